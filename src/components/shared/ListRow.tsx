@@ -1,0 +1,131 @@
+import type { ReactNode } from 'react';
+
+import { sizes, type Color } from '@/theme/theme';
+
+import { Box } from './Box';
+import { Card } from './Card';
+import { Icon } from './Icon';
+import { PressableBox } from './PressableBox';
+import { SelectionMark } from './SelectionMark';
+import { Tag, type TagProps } from './Tag';
+import { Text } from './Text';
+import { useIsLargeText } from './use-is-large-text';
+
+export interface ListRowProps {
+  title: string;
+  subtitle?: string;
+  subtitleColor?: Color;
+  /** An Avatar or IconBadge. */
+  leading?: ReactNode;
+  /** The trailing column shows `value` (bold), `tag`, `trailing` and `meta`, in that order. */
+  value?: string;
+  tag?: TagProps;
+  trailing?: ReactNode;
+  meta?: string;
+  hasChevron?: boolean;
+  /** A control with its own press target, outside the row's. */
+  accessory?: ReactNode;
+  /** When defined, the row is a checkbox. */
+  isSelected?: boolean;
+  onPress?: () => void;
+  onLongPress?: () => void;
+  testID?: string;
+  /** Extra content under the row, inside its press target. */
+  children?: ReactNode;
+  /** Buttons under the row, outside its press target. */
+  footer?: ReactNode;
+}
+
+/** One card in a list: leading picture, title and subtitle, then status at the trailing edge. */
+export function ListRow({
+  accessory,
+  footer,
+  onPress,
+  onLongPress,
+  testID,
+  children,
+  ...summary
+}: ListRowProps) {
+  const { isSelected } = summary;
+  const layout = { flex: 1, gap: 's', padding: 'sm' } as const;
+  return (
+    <Card testID={testID} padding="none" borderColor={isSelected ? 'accent' : 'raised'}>
+      <Box flexDirection="row" alignItems="center">
+        {onPress ? (
+          <PressableBox
+            {...layout}
+            role={isSelected === undefined ? 'button' : 'checkbox'}
+            aria-checked={isSelected}
+            onPress={() => onPress()}
+            onLongPress={onLongPress}
+          >
+            <RowSummary {...summary} />
+            {children}
+          </PressableBox>
+        ) : (
+          <Box {...layout} accessible={!children}>
+            <RowSummary {...summary} />
+            {children}
+          </Box>
+        )}
+        {accessory ? <Box paddingRight="sm">{accessory}</Box> : null}
+      </Box>
+      {footer ? (
+        <Box paddingHorizontal="sm" paddingBottom="sm">
+          {footer}
+        </Box>
+      ) : null}
+    </Card>
+  );
+}
+
+function RowSummary({
+  title,
+  subtitle,
+  subtitleColor = 'textSecondary',
+  leading,
+  value,
+  tag,
+  trailing,
+  meta,
+  hasChevron,
+  isSelected,
+}: ListRowProps) {
+  const isStacked = useIsLargeText();
+  const status = Boolean(value || tag || trailing || meta) && (
+    <Box
+      gap="xs"
+      alignItems={isStacked ? 'flex-start' : 'flex-end'}
+      maxWidth={isStacked ? '100%' : '44%'}
+    >
+      {value ? <Text variant="rowTitle">{value}</Text> : null}
+      {tag && <Tag {...tag} />}
+      {trailing}
+      {meta ? <Text variant="caption">{meta}</Text> : null}
+    </Box>
+  );
+
+  return (
+    <Box
+      flexDirection="row"
+      alignItems="center"
+      gap="sm"
+      minHeight={sizes.touchTarget}
+      paddingHorizontal="xxs"
+    >
+      {leading}
+      <Box flex={1} gap="xxs">
+        <Text variant="rowTitle">{title}</Text>
+        {subtitle ? (
+          <Text variant="caption" color={subtitleColor}>
+            {subtitle}
+          </Text>
+        ) : null}
+        {isStacked && status}
+      </Box>
+      {!isStacked && status}
+      {hasChevron && <Icon name="chevron-forward" size={18} color="textSecondary" />}
+      {isSelected !== undefined && <SelectionMark isSelected={isSelected} />}
+    </Box>
+  );
+}

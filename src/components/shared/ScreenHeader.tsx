@@ -1,0 +1,88 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+
+import { sizes } from '@/theme/theme';
+
+import { Box } from './Box';
+import { IconButton } from './IconButton';
+import { useIsTabScreen } from './screen-insets';
+import { Text } from './Text';
+
+interface ScreenHeaderProps {
+  title: string;
+  subtitle?: string;
+  /** IconButtons or a TextLink at the trailing edge. */
+  actions?: ReactNode;
+  /** Replaces the title on a tab, for example with the site switcher. */
+  leading?: ReactNode;
+  /** Overrides the back button of a pushed screen, for example to return to a previous step. */
+  onBack?: () => void;
+}
+
+/** A large title on a tab; a back button and a centred title on a pushed screen. */
+export function ScreenHeader(props: ScreenHeaderProps) {
+  return useIsTabScreen() ? <TabHeader {...props} /> : <StackHeader {...props} />;
+}
+
+function TabHeader({ title, subtitle, actions, leading }: ScreenHeaderProps) {
+  return (
+    <Box flexDirection="row" alignItems="center" gap="s" paddingHorizontal="m" paddingBottom="sm">
+      <Box flex={1} minHeight={sizes.touchTarget} justifyContent="center">
+        {leading ?? (
+          <Text role="heading" variant="title" numberOfLines={2} maxFontSizeMultiplier={1.2}>
+            {title}
+          </Text>
+        )}
+        {subtitle ? (
+          <Text variant="caption" numberOfLines={1}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </Box>
+      {actions}
+    </Box>
+  );
+}
+
+function StackHeader({ title, subtitle, actions, onBack }: ScreenHeaderProps) {
+  const navigation = useNavigation();
+  const [actionsWidth, setActionsWidth] = useState(0);
+  return (
+    <Box flexDirection="row" alignItems="center" paddingHorizontal="xs" paddingBottom="sm">
+      <IconButton
+        icon="chevron-back"
+        label="Back"
+        variant="plain"
+        onPress={onBack ?? navigation.goBack}
+      />
+      {/* Mirrors the width of the actions so that the title is centred. */}
+      <Box width={Math.max(0, actionsWidth - sizes.touchTarget)} />
+      <Box flex={1} paddingHorizontal="xs">
+        <Text
+          role="heading"
+          variant="subheading"
+          textAlign="center"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.4}
+        >
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="caption" textAlign="center" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </Box>
+      <Box
+        flexDirection="row"
+        justifyContent="flex-end"
+        gap="s"
+        minWidth={sizes.touchTarget}
+        paddingRight="sm"
+        onLayout={(event) => setActionsWidth(event.nativeEvent.layout.width)}
+      >
+        {actions}
+      </Box>
+    </Box>
+  );
+}

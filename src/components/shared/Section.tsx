@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+
+import { sizes } from '@/theme/theme';
+
+import { Box } from './Box';
+import { Text } from './Text';
+import { TextLink } from './TextLink';
+import type { Action } from './types';
+
+interface SectionHeaderProps {
+  title: string;
+  action?: Action;
+}
+
+/** The heading of a group of cards, with an optional link such as "View all". */
+export function SectionHeader({ title, action }: SectionHeaderProps) {
+  return (
+    <Box
+      flexDirection="row"
+      alignItems="center"
+      gap="sm"
+      minHeight={sizes.touchTarget}
+      paddingHorizontal="xxs"
+    >
+      <Text role="heading" variant="subheading" flex={1}>
+        {title}
+      </Text>
+      {action && <TextLink {...action} maxWidth="50%" />}
+    </Box>
+  );
+}
+
+/** A SectionHeader above its rows or cards, which are 8 points apart. */
+export function Section({
+  children,
+  ...headerProps
+}: SectionHeaderProps & { children: ReactNode }) {
+  return (
+    <Box>
+      <SectionHeader {...headerProps} />
+      <Box gap="s">{children}</Box>
+    </Box>
+  );
+}

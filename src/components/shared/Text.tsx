@@ -1,0 +1,21 @@
+import { createText } from '@shopify/restyle';
+import type { ComponentProps } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { Theme } from '@/theme/theme';
+
+const ThemedText = createText<Theme>();
+
+export type TextProps = ComponentProps<typeof ThemedText> & {
+  /** Gives every digit the same width, for figures in columns. */
+  isTabular?: boolean;
+};
+
+/** Text in one of the theme's variants; it follows the system text size up to 200%. */
+export function Text({ isTabular, style, ...props }: TextProps) {
+  return (
+    <ThemedText maxFontSizeMultiplier={2} style={[isTabular && styles.tabular, style]} {...props} />
+  );
+}
+
+const styles = StyleSheet.create({ tabular: { fontVariant: ['tabular-nums'] } });
