@@ -1,0 +1,14 @@
+// Package accessgroups manages which doors a group of people may open, and when.
+package accessgroups
+
+import "lintel/server/internal/platform"
+
+// Handler serves this package's operations.
+type Handler struct {
+	service *Service
+}
+
+// NewHandler returns a Handler on deps.
+func NewHandler(deps platform.Dependencies) *Handler {
+	return &Handler{service: NewService(deps)}
+}

@@ -1,0 +1,86 @@
+package auth
+
+import (
+	"context"
+	"fmt"
+	"strings"
+
+	"github.com/google/uuid"
+
+	"lintel/server/internal/platform"
+	"lintel/server/internal/platform/apperror"
+	"lintel/server/internal/platform/identity"
+	"lintel/server/internal/platform/secret"
+	"lintel/server/internal/ratelimit"
+)
+
+// Failed sign-ins allowed in one rate limit window. The lowest limit is per account and IP address,
+// so that a few guesses from elsewhere do not lock a guard out.
+const (
+	maxFailuresPerAccountAndIP = 5
+	maxFailuresPerAccount      = 50
+	maxFailuresPerIP           = 200
+)
+
+// Service signs users in and authenticates users and gateways.
+type Service struct {
+	platform.Dependencies
+	rateLimits *ratelimit.Service
+}
+
+// NewService returns a Service on deps.
+func NewService(deps platform.Dependencies) *Service {
+	return &Service{Dependencies: deps, rateLimits: ratelimit.NewService(deps)}
+}
+
+// NormaliseEmail returns the form in which a user's e-mail address is stored.
+func NormaliseEmail(email string) string {
+	return strings.ToLower(strings.TrimSpace(email))
+}
+
+// SignIn checks a password and returns the token of a new session.
+func (s *Service) SignIn(ctx context.Context, email, password string) (string, error) {
+	email = NormaliseEmail(email)
+	var account struct {
+		ID           uuid.UUID
+		PasswordHash string
+	}
+	err := s.DB.WithContext(ctx).Table("users").Select("id, password_hash").
+		Where("email = ? AND active", email).Scan(&account).Error
+	if err != nil {
+		return "", fmt.Errorf("load account: %w", err)
+	}
+
+	// With the hash in the key, setting a new password ends a lockout.
+	accountKey, clientIP := email+" "+account.PasswordHash, identity.GetClientIP(ctx)
+	limits := []ratelimit.Limit{
+		{Key: "signIn accountAndIP " + clientIP + " " + accountKey, MaxAttempts: maxFailuresPerAccountAndIP},
+		{Key: "signIn account " + accountKey, MaxAttempts: maxFailuresPerAccount},
+		{Key: "signIn IP " + clientIP, MaxAttempts: maxFailuresPerIP},
+	}
+	if err := s.rateLimits.CountAttempt(ctx, limits...); err != nil {
+		return "", err
+	}
+	if !s.VerifyPassword(account.PasswordHash, password) {
+		return "", apperror.New(apperror.KindUnauthenticated, "badCredentials", "That e-mail and password don't match.")
+	}
+	if err := s.rateLimits.RefundAttempt(ctx, limits...); err != nil {
+		return "", err
+	}
+	return s.CreateSession(ctx, account.ID)
+}
+
+// AuthenticateGateway returns the gateway that holds gatewayKey.
+func (s *Service) AuthenticateGateway(ctx context.Context, gatewayKey string) (identity.Gateway, error) {
+	var gateway identity.Gateway
+	result := s.DB.WithContext(ctx).Raw(
+		"SELECT id, org_id, site_id FROM gateways WHERE key_hash = ? AND revoked_at IS NULL",
+		secret.HashToken(gatewayKey)).Scan(&gateway)
+	if result.Error != nil {
+		return gateway, fmt.Errorf("load gateway: %w", result.Error)
+	}
+	if result.RowsAffected == 0 {
+		return gateway, apperror.New(apperror.KindUnauthenticated, "badGatewayKey", "This gateway key is unknown or revoked.")
+	}
+	return gateway, nil
+}

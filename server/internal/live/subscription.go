@@ -1,0 +1,78 @@
+package live
+
+import (
+	"slices"
+	"sync"
+
+	"github.com/google/uuid"
+
+	"lintel/server/internal/api"
+	"lintel/server/internal/platform/identity"
+)
+
+// Subscription collects the topics that changed. It holds each topic once, so a reader that falls
+// behind costs no memory and delays nobody.
+type Subscription struct {
+	// Ready receives a value when TakeTopics has something to return.
+	Ready chan struct{}
+
+	hub     *Hub
+	orgID   uuid.UUID
+	accepts func(Update) bool
+
+	mutex  sync.Mutex
+	topics []api.LiveTopic
+}
+
+// SubscribeUser receives the updates within user's role and sites.
+func (h *Hub) SubscribeUser(user identity.User) *Subscription {
+	return h.addSubscription(user.OrgID, func(update Update) bool { return update.isVisibleTo(user) })
+}
+
+// SubscribeOrganisation receives the given topics from every site of an organisation.
+func (h *Hub) SubscribeOrganisation(orgID uuid.UUID, topics ...api.LiveTopic) *Subscription {
+	return h.addSubscription(orgID, func(update Update) bool { return slices.Contains(topics, update.Topic) })
+}
+
+func (h *Hub) addSubscription(orgID uuid.UUID, accepts func(Update) bool) *Subscription {
+	subscription := &Subscription{Ready: make(chan struct{}, 1), hub: h, orgID: orgID, accepts: accepts}
+	h.mutex.Lock()
+	defer h.mutex.Unlock()
+	h.subscriptions[subscription] = struct{}{}
+	return subscription
+}
+
+// TakeTopics returns the topics that changed since the previous call.
+func (s *Subscription) TakeTopics() []api.LiveTopic {
+	s.mutex.Lock()
+	defer s.mutex.Unlock()
+	topics := s.topics
+	s.topics = nil
+	return topics
+}
+
+// Close ends the subscription.
+func (s *Subscription) Close() {
+	s.hub.mutex.Lock()
+	defer s.hub.mutex.Unlock()
+	delete(s.hub.subscriptions, s)
+}
+
+func (s *Subscription) addUpdates(updates []Update) {
+	s.mutex.Lock()
+	defer s.mutex.Unlock()
+	for _, update := range updates {
+		if update.OrgID == s.orgID && !slices.Contains(s.topics, update.Topic) && s.accepts(update) {
+			s.topics = append(s.topics, update.Topic)
+			sendSignal(s.Ready)
+		}
+	}
+}
+
+// sendSignal does not block when a signal is already waiting in channel.
+func sendSignal(channel chan<- struct{}) {
+	select {
+	case channel <- struct{}{}:
+	default:
+	}
+}

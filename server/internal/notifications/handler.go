@@ -1,0 +1,14 @@
+// Package notifications queues and delivers messages to users and visitors.
+package notifications
+
+import "lintel/server/internal/platform"
+
+// Handler serves this package's operations.
+type Handler struct {
+	service *Service
+}
+
+// NewHandler returns a Handler on deps.
+func NewHandler(deps platform.Dependencies) *Handler {
+	return &Handler{service: NewService(deps)}
+}

@@ -1,0 +1,54 @@
+package database
+
+import (
+	"errors"
+	"strings"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5/pgconn"
+	"github.com/jackc/pgx/v5/pgtype"
+)
+
+var likeEscaper = strings.NewReplacer(`\`, `\\`, `%`, `\%`, `_`, `\_`)
+
+// NewID returns a time-ordered UUID, which keeps inserts at the end of an index.
+func NewID() uuid.UUID {
+	return uuid.Must(uuid.NewV7())
+}
+
+// ResolveID returns the ID that a client chose for a new row, or a new one.
+func ResolveID(clientID *uuid.UUID) uuid.UUID {
+	if clientID != nil && *clientID != uuid.Nil {
+		return *clientID
+	}
+	return NewID()
+}
+
+// NewArray binds elements as one array parameter, for `= ANY(?)` and `unnest(?::type[])`. GORM
+// expands a plain slice into one parameter per element.
+func NewArray[Element any](elements []Element) pgtype.Array[Element] {
+	return pgtype.Array[Element]{
+		Elements: elements,
+		Dims:     []pgtype.ArrayDimension{{Length: int32(len(elements)), LowerBound: 1}},
+		Valid:    true,
+	}
+}
+
+// BuildContainsPattern returns a LIKE pattern that matches text literally at any position.
+func BuildContainsPattern(text string) string {
+	return "%" + likeEscaper.Replace(text) + "%"
+}
+
+// GetViolatedConstraint returns the name of the constraint or unique index that caused err, or "".
+// GORM's TranslateError stays off because it discards this name.
+func GetViolatedConstraint(err error) string {
+	if postgresError, found := errors.AsType[*pgconn.PgError](err); found {
+		return postgresError.ConstraintName
+	}
+	return ""
+}
+
+// IsDuplicateID reports whether err comes from inserting a client-chosen ID that is already in use.
+func IsDuplicateID(err error) bool {
+	return strings.HasSuffix(GetViolatedConstraint(err), "_pkey")
+}

@@ -1,0 +1,93 @@
+package server
+
+import (
+	"lintel/server/internal/accessgroups"
+	"lintel/server/internal/alarms"
+	"lintel/server/internal/api"
+	"lintel/server/internal/attendance"
+	"lintel/server/internal/audit"
+	"lintel/server/internal/auth"
+	"lintel/server/internal/credentials"
+	"lintel/server/internal/devices"
+	"lintel/server/internal/doors"
+	"lintel/server/internal/events"
+	"lintel/server/internal/gateways"
+	"lintel/server/internal/home"
+	"lintel/server/internal/ingest"
+	"lintel/server/internal/notifications"
+	"lintel/server/internal/organisations"
+	"lintel/server/internal/people"
+	"lintel/server/internal/platform"
+	"lintel/server/internal/shifts"
+	"lintel/server/internal/sites"
+	"lintel/server/internal/users"
+)
+
+// The aliases give each embedded Handler its own field name.
+type (
+	accessgroupsHandler  = accessgroups.Handler
+	alarmsHandler        = alarms.Handler
+	attendanceHandler    = attendance.Handler
+	auditHandler         = audit.Handler
+	authHandler          = auth.Handler
+	credentialsHandler   = credentials.Handler
+	devicesHandler       = devices.Handler
+	doorsHandler         = doors.Handler
+	eventsHandler        = events.Handler
+	gatewaysHandler      = gateways.Handler
+	homeHandler          = home.Handler
+	ingestHandler        = ingest.Handler
+	notificationsHandler = notifications.Handler
+	organisationsHandler = organisations.Handler
+	peopleHandler        = people.Handler
+	shiftsHandler        = shifts.Handler
+	sitesHandler         = sites.Handler
+	usersHandler         = users.Handler
+)
+
+// handlers implements the whole API by embedding the handler of each feature.
+type handlers struct {
+	*healthHandler
+	*accessgroupsHandler
+	*alarmsHandler
+	*attendanceHandler
+	*auditHandler
+	*authHandler
+	*credentialsHandler
+	*devicesHandler
+	*doorsHandler
+	*eventsHandler
+	*gatewaysHandler
+	*homeHandler
+	*ingestHandler
+	*notificationsHandler
+	*organisationsHandler
+	*peopleHandler
+	*shiftsHandler
+	*sitesHandler
+	*usersHandler
+}
+
+func newHandlers(deps platform.Dependencies) api.StrictServerInterface {
+	return handlers{
+		&healthHandler{db: deps.DB},
+		accessgroups.NewHandler(deps),
+		alarms.NewHandler(deps),
+		attendance.NewHandler(deps),
+		audit.NewHandler(deps),
+		auth.NewHandler(deps),
+		credentials.NewHandler(deps),
+		devices.NewHandler(deps),
+		doors.NewHandler(deps),
+		events.NewHandler(deps),
+		gateways.NewHandler(deps),
+		home.NewHandler(deps),
+		ingest.NewHandler(deps),
+		notifications.NewHandler(deps),
+		organisations.NewHandler(deps),
+		people.NewHandler(deps),
+		shifts.NewHandler(deps),
+		sites.NewHandler(deps),
+		users.NewHandler(deps),
+	}
+}

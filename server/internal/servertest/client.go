@@ -1,0 +1,141 @@
+package servertest
+
+import (
+	"bytes"
+	"io"
+	"net/http"
+	"net/http/httptest"
+	"sync"
+	"testing"
+
+	"github.com/go-json-experiment/json"
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/require"
+
+	"lintel/server/internal/api"
+)
+
+// Object is a JSON object in a request, or a row's values by column.
+type Object = map[string]any
+
+// Client calls the HTTP API in process.
+type Client struct {
+	// UserID and Email are set when the client is a signed-in user.
+	UserID uuid.UUID
+	Email  string
+	Token  string
+
+	server  *Server
+	headers http.Header
+}
+
+// Response is an HTTP response that has been read to its end.
+type Response struct {
+	Status int
+	Header http.Header
+	Body   []byte
+
+	t testing.TB
+}
+
+// NewClient returns a client that sends token as its bearer token; "" is an anonymous client.
+func (s *Server) NewClient(token string) Client {
+	return Client{Token: token, server: s, headers: http.Header{"Content-Type": {"application/json"}}}
+}
+
+// WithHeader returns a copy of the client that sends one more header.
+func (c Client) WithHeader(name, value string) Client {
+	c.headers = c.headers.Clone()
+	c.headers.Set(name, value)
+	return c
+}
+
+func (c Client) Get(path string) Response { return c.Send(http.MethodGet, path, nil) }
+
+func (c Client) Post(path string, body any) Response { return c.Send(http.MethodPost, path, body) }
+
+func (c Client) Put(path string, body any) Response { return c.Send(http.MethodPut, path, body) }
+
+func (c Client) Delete(path string) Response { return c.Send(http.MethodDelete, path, nil) }
+
+// Send sends a []byte body as it is, and any other body as JSON.
+func (c Client) Send(method, path string, body any) Response {
+	t := c.server.t
+	t.Helper()
+	content, isRaw := body.([]byte)
+	if !isRaw && body != nil {
+		var err error
+		content, err = json.Marshal(body, json.Deterministic(true))
+		require.NoError(t, err)
+	}
+	request := httptest.NewRequest(method, path, bytes.NewReader(content))
+	request.Header = c.headers.Clone()
+	if c.Token != "" {
+		request.Header.Set("Authorization", "Bearer "+c.Token)
+	}
+	const noTimeout = -1
+	response, err := c.server.App.Test(request, noTimeout)
+	require.NoError(t, err)
+	defer response.Body.Close()
+	responseBody, err := io.ReadAll(response.Body)
+	require.NoError(t, err)
+	return Response{Status: response.StatusCode, Header: response.Header, Body: responseBody, t: t}
+}
+
+// RequireStatus stops the test unless the response has expectedStatus.
+func (r Response) RequireStatus(expectedStatus int) {
+	r.t.Helper()
+	require.Equal(r.t, expectedStatus, r.Status, "body: %s", r.Body)
+}
+
+// RequireError is RequireStatus for a refusal, and returns its body.
+func (r Response) RequireError(expectedStatus int) api.ErrorBody {
+	r.t.Helper()
+	r.RequireStatus(expectedStatus)
+	var body api.ErrorBody
+	require.NoError(r.t, json.Unmarshal(r.Body, &body))
+	return body
+}
+
+// RequireFieldError stops the test unless the response is a 422 for field, and returns its message.
+func (r Response) RequireFieldError(field string) string {
+	r.t.Helper()
+	body := r.RequireError(http.StatusUnprocessableEntity)
+	require.NotNil(r.t, body.FieldErrors, "body: %s", r.Body)
+	require.Contains(r.t, *body.FieldErrors, field)
+	return (*body.FieldErrors)[field]
+}
+
+// DecodeBody stops the test unless the response is a success, and returns its JSON body.
+func DecodeBody[Body any](response Response) Body {
+	response.t.Helper()
+	require.Less(response.t, response.Status, http.StatusMultipleChoices, "body: %s", response.Body)
+	var body Body
+	require.NoError(response.t, json.Unmarshal(response.Body, &body))
+	return body
+}
+
+// RunConcurrently starts callCount calls of run at the same moment, and returns their results.
+func RunConcurrently[Result any](callCount int, run func(index int) Result) []Result {
+	results := make([]Result, callCount)
+	start := make(chan struct{})
+	var calls sync.WaitGroup
+	for index := range callCount {
+		calls.Go(func() {
+			<-start
+			results[index] = run(index)
+		})
+	}
+	close(start)
+	calls.Wait()
+	return results
+}
+
+// CountByStatus returns how many of responses have each status.
+func CountByStatus(responses []Response) map[int]int {
+	counts := map[int]int{}
+	for _, response := range responses {
+		counts[response.Status]++
+	}
+	return counts
+}

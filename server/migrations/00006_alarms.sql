@@ -1,0 +1,21 @@
+-- +goose Up
+CREATE TABLE alarms (
+    id uuid PRIMARY KEY,
+    site_id uuid NOT NULL REFERENCES sites,
+    door_id uuid REFERENCES doors,
+    visitor_id uuid,
+    type text NOT NULL CHECK (
+        type IN ('fire', 'doorHeld', 'doorForced', 'tamper', 'deviceOffline', 'blocklistHit')
+    ),
+    state text NOT NULL CHECK (state IN ('open', 'acknowledged', 'resolved')),
+    raised_at timestamptz NOT NULL,
+    ack_by uuid REFERENCES users,
+    ack_at timestamptz,
+    ack_note text,
+    resolved_by uuid REFERENCES users,
+    resolved_at timestamptz,
+    note text,
+    CHECK (state <> 'resolved' OR note IS NOT NULL)
+);
+CREATE INDEX alarms_site_index ON alarms (site_id, state, raised_at, id);
+CREATE INDEX alarms_resolved_index ON alarms (site_id, resolved_at) WHERE state = 'resolved';
