@@ -1,0 +1,91 @@
+import { useIsFocused } from '@react-navigation/native';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useQuery,
+  type InfiniteData,
+  type QueryKey,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useMemo } from 'react';
+
+import type { ApiError } from '@/api/api-error';
+import type { ApiRequest, Page } from '@/api/request';
+import type { LiveTopic } from '@/api/schema.gen';
+import { useRuntime } from '@/runtime/context';
+import type { Persistence, QueryDescriptor } from '@/sync/query-client';
+
+const UNSTORED_QUERY_LIFETIME_MS = 30 * 60_000;
+
+export interface QueryOptions {
+  /** `keep` for what an emergency needs offline; `never` for searches and secrets. */
+  persistence?: Persistence;
+  /** Polls while the screen is focused and the app is in the foreground. */
+  refetchIntervalMs?: number;
+  /** Shows the previous request's data while a changed request loads, as when typing a search. */
+  keepsPreviousData?: boolean;
+}
+
+type Topics = LiveTopic | LiveTopic[];
+
+function useCommonOptions(
+  topics: Topics,
+  request: ApiRequest | null,
+  { persistence = 'default', refetchIntervalMs, keepsPreviousData }: QueryOptions,
+  isPaged: boolean,
+) {
+  const descriptor: QueryDescriptor = { topics: [topics].flat(), request, persistence, isPaged };
+  return {
+    queryKey: [descriptor],
+    enabled: request !== null,
+    subscribed: useIsFocused(),
+    refetchInterval: refetchIntervalMs,
+    placeholderData: keepsPreviousData ? keepPreviousData : undefined,
+    gcTime: persistence === 'never' ? UNSTORED_QUERY_LIFETIME_MS : Infinity,
+  };
+}
+
+/** Fetches `request`, and again whenever one of `topics` changes. A null request fetches nothing. */
+export function useApiQuery<Response>(
+  topics: Topics,
+  request: ApiRequest<Response> | null,
+  options: QueryOptions = {},
+): UseQueryResult<Response, ApiError> {
+  const { api } = useRuntime();
+  return useQuery<Response, ApiError>({
+    ...useCommonOptions(topics, request, options, false),
+    queryFn: () => api.send(request!),
+  });
+}
+
+/** `useApiQuery` for a list that the server pages with `cursor` and `nextCursor`. */
+export function usePagedQuery<Response extends Page>(
+  topics: Topics,
+  request: ApiRequest<Response> | null,
+  options: QueryOptions = {},
+) {
+  const { api } = useRuntime();
+  const query = useInfiniteQuery<Response, ApiError, InfiniteData<Response>, QueryKey, string>({
+    ...useCommonOptions(topics, request, options, true),
+    queryFn: ({ pageParam }) =>
+      api.send({ ...request!, query: { ...request?.query, cursor: pageParam || undefined } }),
+    initialPageParam: '',
+    getNextPageParam: (page) => page.nextCursor || undefined,
+  });
+  const pages = query.data?.pages;
+  const items = useMemo(
+    (): Response['items'] => pages?.flatMap((page) => page.items) ?? [],
+    [pages],
+  );
+
+  async function loadMore(): Promise<void> {
+    if (!query.hasNextPage || query.isFetchingNextPage) return;
+    // Cancelling a refetch in flight would lose the change that caused it.
+    if (query.isFetching) await query.refetch({ cancelRefetch: false });
+    await query.fetchNextPage({ cancelRefetch: false });
+  }
+
+  return { ...query, items, firstPage: pages?.[0], loadMore };
+}
+
+export type PagedQuery<Response extends Page> = ReturnType<typeof usePagedQuery<Response>>;

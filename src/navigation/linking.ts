@@ -1,0 +1,30 @@
+import type { LinkingOptions, ParamListBase } from '@react-navigation/native';
+import { createURL } from 'expo-linking';
+
+import type { Role } from '@/api/schema.gen';
+
+import { isTab } from './tabs';
+import type { RegisteredRoute } from './types';
+
+function mapNamesToPaths(routes: RegisteredRoute[]): Record<string, string> {
+  return Object.fromEntries(routes.map(({ name, path }) => [name, path]));
+}
+
+/** A link selects the route's tab if the role has one, and otherwise opens it above the tabs. */
+export function buildLinking(
+  routes: RegisteredRoute[],
+  role: Role | undefined,
+): LinkingOptions<ParamListBase> {
+  const tabRoutes = routes.filter(({ name }) => role && isTab(name, role));
+  const stackRoutes = routes.filter((route) => !tabRoutes.includes(route));
+  return {
+    prefixes: ['lintel://', createURL('/')],
+    config: {
+      initialRouteName: role ? 'Tabs' : 'SignIn',
+      screens: {
+        ...(role ? { Tabs: { screens: mapNamesToPaths(tabRoutes) } } : { SignIn: 'sign-in' }),
+        ...mapNamesToPaths(stackRoutes),
+      },
+    },
+  };
+}

@@ -1,0 +1,19 @@
+import { ALL_ROLES } from '@/lib/roles';
+import { MoreScreen } from '@/screens/more/MoreScreen';
+import { PendingWritesScreen } from '@/screens/pending-writes/PendingWritesScreen';
+
+import type { Feature } from '../types';
+
+export type CoreParamList = {
+  SignIn: undefined;
+  Tabs: undefined;
+  More: undefined;
+  PendingWrites: undefined;
+};
+
+export const coreFeature: Feature<CoreParamList> = {
+  routes: {
+    More: { component: MoreScreen, roles: ALL_ROLES, path: 'more' },
+    PendingWrites: { component: PendingWritesScreen, roles: ALL_ROLES, path: 'pending-actions' },
+  },
+};

@@ -1,0 +1,9 @@
+import type { Feature } from '../types';
+
+export type DevicesParamList = {
+  DeviceHealth: undefined;
+};
+
+export const devicesFeature: Feature<DevicesParamList> = {
+  routes: {},
+};

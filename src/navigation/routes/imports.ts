@@ -1,0 +1,11 @@
+import type { Feature } from '../types';
+
+export type ImportsParamList = {
+  Imports: undefined;
+  ImportWizard: { kind: 'people' | 'credentials' };
+  BulkRegistration: undefined;
+};
+
+export const importsFeature: Feature<ImportsParamList> = {
+  routes: {},
+};
