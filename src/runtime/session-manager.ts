@@ -1,6 +1,6 @@
 import { replaceEqualDeep, type QueryClient } from '@tanstack/react-query';
 
-import { getProfile, signIn, signOut } from '@/api/auth';
+import { getHealth, getProfile, signIn, signOut } from '@/api/auth';
 import type { ApiClient } from '@/api/request';
 import type { SignInInput, Profile } from '@/api/schema.gen';
 import type { DeviceServices } from '@/services/types';
@@ -46,6 +46,21 @@ export class SessionManager {
     const { profile, serverUrl } = useSessionStore.getState();
     if (token && profile) return this.start(token, profile);
     useSessionStore.setState({ status: 'signedOut', serverUrl: serverUrl || defaultServerUrl });
+  }
+
+  /** Rejects with an `ApiError`, and keeps the current server, unless the new one answers. */
+  async changeServer(serverUrl: string): Promise<void> {
+    const previousUrl = useSessionStore.getState().serverUrl;
+    if (serverUrl === previousUrl) return;
+    // The token must never reach another server.
+    if (useSessionStore.getState().status === 'signedIn') await this.signOut();
+    useSessionStore.setState({ serverUrl });
+    try {
+      await this.api.send(getHealth());
+    } catch (error) {
+      useSessionStore.setState({ serverUrl: previousUrl });
+      throw error;
+    }
   }
 
   async signIn(credentials: SignInInput): Promise<void> {

@@ -1,0 +1,15 @@
+import type { FakeDevice } from '../stand-ins/fake-device';
+
+export interface PreviewSettings {
+  serverUrl: string;
+  device: Partial<FakeDevice>;
+}
+
+declare global {
+  interface Window {
+    /** End-to-end tests set this before the bundle runs. */
+    previewSettings?: PreviewSettings;
+    /** The stand-in phone, for end-to-end tests and the browser's console. */
+    fakeDevice: FakeDevice;
+  }
+}

@@ -1,0 +1,23 @@
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+import { TextInput } from 'react-native';
+
+import { createHttpClient } from '@/api/http-client';
+import { App } from '@/App';
+import { useSessionStore } from '@/store/session';
+
+import { createBrowserServices } from './browser/browser-services';
+import { FakeDevice } from './stand-ins/fake-device';
+
+// BottomSheetTextInput calls this, which react-native-web has only under its former name.
+Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
+
+window.fakeDevice = new FakeDevice(window.previewSettings?.device);
+
+const appProps = {
+  api: createHttpClient(useSessionStore.getState),
+  services: createBrowserServices(window.fakeDevice),
+  defaultServerUrl: window.previewSettings?.serverUrl ?? process.env.EXPO_PUBLIC_SERVER_URL,
+};
+
+registerRootComponent(() => createElement(App, appProps));

@@ -1,0 +1,24 @@
+function createProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/src', '<rootDir>/dev/testing'],
+    testMatch: ['**/__tests__/**/*.test.{ts,tsx}'],
+    setupFilesAfterEnv: ['<rootDir>/dev/testing/jest-setup.ts'],
+    transform: {
+      '\\.[jt]sx?$': [
+        'babel-jest',
+        {
+          caller: { name: 'metro', bundler: 'jest', platform },
+          presets: ['babel-preset-expo'],
+        },
+      ],
+    },
+  };
+}
+
+module.exports = {
+  projects: [createProject('ios'), createProject('android')],
+  // With a cold cache, a file's first test also pays for transforming React Native.
+  testTimeout: 60_000,
+};
