@@ -2,7 +2,8 @@ import { ApiError, createNetworkError } from '@/api/api-error';
 import { resolvePath, type ApiClient, type ApiRequest, type HttpMethod } from '@/api/request';
 
 type Row = { id?: unknown };
-type Refusal = Pick<ApiError, 'status' | 'message'> & Partial<Pick<ApiError, 'code' | 'fieldErrors'>>;
+type Refusal = Pick<ApiError, 'status' | 'message'> &
+  Partial<Pick<ApiError, 'code' | 'fieldErrors'>>;
 type Responder = (request: ApiRequest) => unknown;
 
 /**

@@ -22,7 +22,8 @@ export function createBrowserFiles(device: FakeDevice, fakeFiles: FileService): 
         input.type = 'file';
         input.accept = mimeTypes.join(',');
         input.oncancel = () => resolve(null);
-        input.onchange = () => resolve(input.files?.[0] ? convertToLocalFile(input.files[0]) : null);
+        input.onchange = () =>
+          resolve(input.files?.[0] ? convertToLocalFile(input.files[0]) : null);
         input.click();
       }),
 

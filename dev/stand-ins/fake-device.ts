@@ -42,7 +42,11 @@ export class FakeDevice implements DeviceSettings {
   hasNetwork = true;
   /** What the document picker and the camera return under Jest. Null is a cancellation. */
   pickedDocument: LocalFile | null = null;
-  capturedPhoto: LocalFile | null = { uri: 'file:///photo.jpg', name: 'photo.jpg', type: 'image/jpeg' };
+  capturedPhoto: LocalFile | null = {
+    uri: 'file:///photo.jpg',
+    name: 'photo.jpg',
+    type: 'image/jpeg',
+  };
   /** The data of a tapped notification that launched the app. */
   launchNotification: NotificationData | null = null;
 

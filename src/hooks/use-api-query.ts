@@ -78,14 +78,7 @@ export function usePagedQuery<Response extends Page>(
     [pages],
   );
 
-  async function loadMore(): Promise<void> {
-    if (!query.hasNextPage || query.isFetchingNextPage) return;
-    // Cancelling a refetch in flight would lose the change that caused it.
-    if (query.isFetching) await query.refetch({ cancelRefetch: false });
-    await query.fetchNextPage({ cancelRefetch: false });
-  }
-
-  return { ...query, items, firstPage: pages?.[0], loadMore };
+  return { ...query, items, firstPage: pages?.[0] };
 }
 
 export type PagedQuery<Response extends Page> = ReturnType<typeof usePagedQuery<Response>>;

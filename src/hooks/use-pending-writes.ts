@@ -8,7 +8,9 @@ import {
   type RowType,
 } from '@/store/write-queue';
 
-type EntityType = { [Type in RowType]: RowData<Type> extends { id: string } ? Type : never }[RowType];
+type EntityType = {
+  [Type in RowType]: RowData<Type> extends { id: string } ? Type : never;
+}[RowType];
 
 /** Returns the queued, failed and refused writes that match `predicate`, oldest first. */
 export function usePendingWrites(predicate?: (write: QueuedWrite) => boolean): QueuedWrite[] {

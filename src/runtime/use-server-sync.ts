@@ -69,7 +69,8 @@ export function useServerSync({ session, refresher, writeSender }: Runtime): voi
   useEffect(
     function refetchWhenServerReturns() {
       return useConnectionStore.subscribe((state, previous) => {
-        if (state.isServerReachable && !previous.isServerReachable) void refresher.scheduleRefetch();
+        if (state.isServerReachable && !previous.isServerReachable)
+          void refresher.scheduleRefetch();
       });
     },
     [refresher],

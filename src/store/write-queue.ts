@@ -113,7 +113,9 @@ export async function updateWrite(id: string, changes: Partial<QueuedWrite>): Pr
   const current = getState().writes.find((write) => write.id === id);
   if (!current) return;
   const updated = { ...current, ...changes };
-  setState(({ writes }) => ({ writes: writes.map((write) => (write.id === id ? updated : write)) }));
+  setState(({ writes }) => ({
+    writes: writes.map((write) => (write.id === id ? updated : write)),
+  }));
   if (updated.isAccepted) return AsyncStorage.removeItem(getStorageKey(updated));
   // After a restart no caller is waiting.
   const state = updated.state === 'sending' ? 'queued' : updated.state;

@@ -89,7 +89,9 @@ export class QueryPersister {
   private async restoreQueries(keys: string[]): Promise<void> {
     const entries = (await AsyncStorage.multiGet(keys))
       .flatMap(([key, json]) =>
-        json ? [{ key, byteCount: countBytes(key + json), ...(JSON.parse(json) as StoredQuery) }] : [],
+        json
+          ? [{ key, byteCount: countBytes(key + json), ...(JSON.parse(json) as StoredQuery) }]
+          : [],
       )
       .sort((first, second) => first.updatedAt - second.updatedAt);
     for (const { key, byteCount, queryKey, data, updatedAt } of entries) {

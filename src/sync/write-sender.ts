@@ -18,7 +18,8 @@ import { getVersionKey, incrementVersion } from './write-versions';
 const MAX_SERVER_ERROR_RETRIES = 3;
 const MAX_RETRY_DELAY_MS = 30_000;
 
-export type WriteResult<Response> = { status: 'sent'; data: Response } | { status: 'queued'; warning?: string };
+export type WriteResult<Response> =
+  { status: 'sent'; data: Response } | { status: 'queued'; warning?: string };
 
 interface Caller {
   resolve: (result: WriteResult<unknown>) => void;
@@ -56,7 +57,9 @@ export class WriteSender {
   async submit<Response>(write: Write<Response>): Promise<WriteResult<Response>> {
     while (this.replacedVersionKeys.has(getVersionKey(write))) write = incrementVersion(write);
     const { id, queuedWarning } = await enqueueWrite(write);
-    const result = new Promise((resolve, reject) => this.callers.set(id, { resolve, reject, queuedWarning }));
+    const result = new Promise((resolve, reject) =>
+      this.callers.set(id, { resolve, reject, queuedWarning }),
+    );
     if (this.retryTimer || !selectIsOnline(useConnectionStore.getState())) this.releaseCallers();
     void this.flush();
     return result as Promise<WriteResult<Response>>;
@@ -126,7 +129,8 @@ export class WriteSender {
   /** Edits queued from the same version as `accepted` would otherwise conflict with it. */
   private async rebaseLaterEdits(accepted: QueuedWrite, versionKey: string): Promise<void> {
     const laterEdits = getWrites().filter(
-      (write) => write.id !== accepted.id && isWaiting(write) && getVersionKey(write) === versionKey,
+      (write) =>
+        write.id !== accepted.id && isWaiting(write) && getVersionKey(write) === versionKey,
     );
     await Promise.all(
       laterEdits.map((edit) => updateWrite(edit.id, { request: incrementVersion(edit).request })),

@@ -1,6 +1,4 @@
-import { useState } from 'react';
-
-import { Banner, ConfirmSheet, MenuRow } from '@/components/shared';
+import { Banner, ConfirmSheet, MenuRow, useSheet } from '@/components/shared';
 import { usePendingWriteCounts } from '@/hooks/use-pending-writes';
 import { useSessionManager } from '@/hooks/use-session';
 import { formatCount } from '@/lib/format-text';
@@ -9,15 +7,14 @@ import { formatCount } from '@/lib/format-text';
 export function SignOutRow() {
   const session = useSessionManager();
   const { queuedCount, failedCount } = usePendingWriteCounts();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const sheet = useSheet();
   const unsentCount = queuedCount + failedCount;
 
   return (
     <>
-      <MenuRow icon="log-out" label="Sign out" isDestructive onPress={() => setIsSheetOpen(true)} />
+      <MenuRow icon="log-out" label="Sign out" isDestructive onPress={sheet.open} />
       <ConfirmSheet
-        isOpen={isSheetOpen}
-        onClose={() => setIsSheetOpen(false)}
+        {...sheet.props}
         icon="log-out"
         title="Sign out of Lintel?"
         message="This phone will stop getting your alerts."

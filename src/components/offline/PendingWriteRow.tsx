@@ -20,7 +20,9 @@ export function PendingWriteRow({ write, nowMs, onResend, onRemove }: PendingWri
 
   return (
     <ListRow
-      leading={<IconBadge icon={state === 'queued' ? 'cloud-upload' : 'alert-circle'} tone={tag.tone} />}
+      leading={
+        <IconBadge icon={state === 'queued' ? 'cloud-upload' : 'alert-circle'} tone={tag.tone} />
+      }
       title={write.label}
       subtitle={formatDayAndTime(createdAt, nowMs)}
       tag={tag}

@@ -4,7 +4,10 @@ import { Tag, type TagProps } from '@/components/shared/Tag';
 import { usePendingWrite } from '@/hooks/use-pending-writes';
 import type { QueuedWrite } from '@/store/write-queue';
 
-export function getWriteTag({ state, tagLabel }: Pick<QueuedWrite, 'state' | 'tagLabel'>): TagProps {
+export function getWriteTag({
+  state,
+  tagLabel,
+}: Pick<QueuedWrite, 'state' | 'tagLabel'>): TagProps {
   if (state === 'refused') return { label: 'Refused', tone: 'danger' };
   if (state === 'failed') return { label: 'Not sent', tone: 'danger' };
   return { label: tagLabel ?? 'Queued', tone: 'info' };

@@ -1,6 +1,4 @@
-import { useState } from 'react';
-
-import { MenuRow } from '@/components/shared';
+import { MenuRow, useSheet } from '@/components/shared';
 import { useSelectedSite } from '@/hooks/use-selected-site';
 import { useUserSites } from '@/hooks/use-session';
 
@@ -10,7 +8,7 @@ import { SiteSheet } from './SiteSheet';
 export function SiteMenuRow() {
   const sites = useUserSites();
   const selectedSite = useSelectedSite();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const sheet = useSheet();
 
   return (
     <>
@@ -18,9 +16,9 @@ export function SiteMenuRow() {
         icon="business"
         label="Site"
         description={selectedSite?.name ?? 'No site yet'}
-        onPress={sites.length > 1 ? () => setIsSheetOpen(true) : undefined}
+        onPress={sites.length > 1 ? sheet.open : undefined}
       />
-      <SiteSheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
+      <SiteSheet {...sheet.props} />
     </>
   );
 }

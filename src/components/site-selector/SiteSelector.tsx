@@ -1,6 +1,4 @@
-import { useState } from 'react';
-
-import { Icon, IconBadge, PressableBox, Text } from '@/components/shared';
+import { Icon, IconBadge, PressableBox, Text, useSheet } from '@/components/shared';
 import { useSelectedSite } from '@/hooks/use-selected-site';
 import { useProfile } from '@/hooks/use-session';
 import { sizes } from '@/theme/theme';
@@ -11,7 +9,7 @@ import { SiteSheet } from './SiteSheet';
 export function SiteSelector() {
   const { organisation, sites } = useProfile();
   const name = useSelectedSite()?.name ?? organisation.name;
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const sheet = useSheet();
   const hasChoice = sites.length > 1;
 
   return (
@@ -20,7 +18,7 @@ export function SiteSelector() {
         role={hasChoice ? 'button' : 'heading'}
         aria-label={hasChoice ? `${name}, change site` : undefined}
         disabled={!hasChoice}
-        onPress={() => setIsSheetOpen(true)}
+        onPress={sheet.open}
         flexDirection="row"
         alignItems="center"
         alignSelf="flex-start"
@@ -40,7 +38,7 @@ export function SiteSelector() {
         </Text>
         {hasChoice && <Icon name="chevron-down" size={16} />}
       </PressableBox>
-      <SiteSheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
+      <SiteSheet {...sheet.props} />
     </>
   );
 }

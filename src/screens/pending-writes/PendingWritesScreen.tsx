@@ -30,7 +30,7 @@ export function PendingWritesScreen() {
             }
           />
         )}
-        empty={
+        placeholder={
           <EmptyState
             illustration="allClear"
             title="Everything is sent"

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { object, string } from 'yup';
 
 import {
@@ -13,6 +12,7 @@ import {
   Text,
   TextField,
   TextLink,
+  useSheet,
 } from '@/components/shared';
 import { ServerSheet } from '@/components/sign-in/ServerSheet';
 import { SignInGlow } from '@/components/sign-in/SignInGlow';
@@ -84,8 +84,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
 
 function SignInFooter() {
   const serverUrl = useServerUrl();
-  const [isServerSheetOpen, setIsServerSheetOpen] = useState(false);
-  const openServerSheet = () => setIsServerSheetOpen(true);
+  const serverSheet = useSheet();
 
   return (
     <>
@@ -96,13 +95,13 @@ function SignInFooter() {
             <Text variant="caption" flexShrink={1} numberOfLines={1}>
               {formatServerUrl(serverUrl)} ·
             </Text>
-            <TextLink label="Change server" onPress={openServerSheet} />
+            <TextLink label="Change server" onPress={serverSheet.open} />
           </Box>
         </Box>
       ) : (
-        <Button label="Choose your server" onPress={openServerSheet} />
+        <Button label="Choose your server" onPress={serverSheet.open} />
       )}
-      <ServerSheet isOpen={isServerSheetOpen} onClose={() => setIsServerSheetOpen(false)} />
+      <ServerSheet {...serverSheet.props} />
     </>
   );
 }
