@@ -1,5 +1,5 @@
 import {
-  BottomTabBarHeightCallbackContext,
+  TabBarLayoutCallbackContext,
   type BottomTabBarProps,
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
@@ -22,7 +22,7 @@ const NARROW_WINDOW_WIDTH = 360;
 
 /** The floating pill tab bar. It reports its height so that screens can keep content clear of it. */
 export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
-  const reportHeight = useContext(BottomTabBarHeightCallbackContext);
+  const reportLayout = useContext(TabBarLayoutCallbackContext);
   const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
 
   const selectTab = (route: (typeof state.routes)[number], isFocused: boolean) => {
@@ -32,7 +32,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
 
   return (
     <Box
-      onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
+      onLayout={(event) => reportLayout?.(event.nativeEvent.layout)}
       paddingHorizontal={isNarrow ? 's' : 'm'}
       style={[styles.container, { paddingBottom: Math.max(insets.bottom, theme.spacing.m) }]}
     >

@@ -1,4 +1,4 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import { createContext, useContext } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -9,13 +9,13 @@ export const HasFooterContext = createContext(false);
 
 /** Reports whether the calling screen is shown as a tab rather than pushed on the stack. */
 export function useIsTabScreen(): boolean {
-  return useContext(BottomTabBarHeightContext) !== undefined;
+  return useContext(TabBarLayoutContext) !== undefined;
 }
 
 /** Returns the bottom padding that keeps content clear of the tab bar or the home indicator. */
 export function useBottomPadding(): number {
   const hasFooter = useContext(HasFooterContext);
-  const tabBarHeight = useContext(BottomTabBarHeightContext);
+  const tabBarHeight = useContext(TabBarLayoutContext)?.height;
   const insets = useSafeAreaInsets();
   return theme.spacing.m + (hasFooter ? 0 : (tabBarHeight ?? insets.bottom));
 }

@@ -1,0 +1,42 @@
+import type { Tone } from '@/theme/theme';
+
+import { Box } from './Box';
+import { Card } from './Card';
+import { Tag, type TagProps } from './Tag';
+import { Text } from './Text';
+
+export interface TimelineItem {
+  title: string;
+  description?: string;
+  /** Left out for a step that has not happened yet. */
+  tone?: Tone;
+  tag?: TagProps;
+}
+
+/** A card of steps in order, joined by a line. */
+export function Timeline({ items }: { items: TimelineItem[] }) {
+  return (
+    <Card>
+      {items.map(({ title, description, tone, tag }, index) => {
+        const isLast = index === items.length - 1;
+        return (
+          <Box key={index} accessible flexDirection="row" gap="sm">
+            <Box alignItems="center" gap="xs" paddingTop="xs">
+              <Box width={12} height={12} borderRadius="pill" backgroundColor={tone ?? 'muted'} />
+              {!isLast && <Box flex={1} width={2} borderRadius="pill" backgroundColor="border" />}
+            </Box>
+            <Box flex={1} gap="xxs" paddingBottom={isLast ? 'none' : 'sm'}>
+              <Box flexDirection="row" flexWrap="wrap" justifyContent="space-between" columnGap="s">
+                <Text variant="rowTitle" flexShrink={1}>
+                  {title}
+                </Text>
+                {tag && <Tag {...tag} />}
+              </Box>
+              {description ? <Text variant="caption">{description}</Text> : null}
+            </Box>
+          </Box>
+        );
+      })}
+    </Card>
+  );
+}
