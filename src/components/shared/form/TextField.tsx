@@ -33,17 +33,13 @@ export function TextField({
 }: TextFieldProps) {
   const { submitForm } = useFormikContext();
   const { value, error, setValue, markTouched } = useFormField<string | null | undefined>(name);
-  const { inputRef, nextInputRef } = useInputOrder(name, props.editable !== false);
+  const { inputRef, isLastInput, focusNextInput } = useInputOrder(name, props.editable !== false);
 
   const getReturnKeyProps = (): Partial<InputProps> => {
     if (props.multiline) return {};
     if (shouldSubmitOnReturn) return { enterKeyHint: 'go', onSubmitEditing: submitForm };
-    if (!nextInputRef) return { enterKeyHint: 'done' };
-    return {
-      enterKeyHint: 'next',
-      submitBehavior: 'submit',
-      onSubmitEditing: () => nextInputRef.current?.focus(),
-    };
+    if (isLastInput) return { enterKeyHint: 'done' };
+    return { enterKeyHint: 'next', submitBehavior: 'submit', onSubmitEditing: focusNextInput };
   };
 
   return (

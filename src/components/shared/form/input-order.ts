@@ -22,7 +22,7 @@ interface InputOrder {
 
 export const InputOrderContext = createContext<InputOrder>({ inputs: [], setInputs: () => {} });
 
-/** Registers the input of the field `name`, and returns its ref and the next input's, if any. */
+/** Registers the input of the field `name`, so that its return key can focus the next input. */
 export function useInputOrder(name: string, isEditable: boolean) {
   const { inputs, setInputs } = useContext(InputOrderContext);
   const inputRef = useRef<TextInput>(null);
@@ -37,6 +37,10 @@ export function useInputOrder(name: string, isEditable: boolean) {
     return () => setInputs((current) => current.filter((other) => other !== input));
   }, [name, isEditable, inputCount, setInputs]);
 
-  const index = inputs.findIndex((input) => input.name === name);
-  return { inputRef, nextInputRef: inputs[index + 1]?.ref };
+  const nextInput = inputs[inputs.findIndex((input) => input.name === name) + 1];
+  return {
+    inputRef,
+    isLastInput: !nextInput,
+    focusNextInput: () => nextInput?.ref.current?.focus(),
+  };
 }
