@@ -1,7 +1,7 @@
 package devicesim
 
 import (
-	"crypto/md5" //nolint:gosec // HTTP Digest on these terminals is MD5.
+	"crypto/md5"
 	"crypto/rand"
 	"encoding/json"
 	"fmt"
@@ -141,7 +141,7 @@ func (t *HikvisionTerminal) authenticateRequest(response http.ResponseWriter, re
 }
 
 func hashDigest(parts ...string) string {
-	return fmt.Sprintf("%x", md5.Sum([]byte(strings.Join(parts, ":")))) //nolint:gosec // See the import.
+	return fmt.Sprintf("%x", md5.Sum([]byte(strings.Join(parts, ":"))))
 }
 
 func (t *HikvisionTerminal) searchRows(response http.ResponseWriter, request *http.Request) {
