@@ -124,6 +124,10 @@ components:
     AccessResult:
       type: string
       enum: [granted, deniedRestricted, deniedAntipassback, deniedInterlock, unknownCredential]
+    AlarmType:
+      type: string
+      enum: [fire, doorHeld, doorForced, tamper, deviceOffline, blocklistHit]
+    AlarmState: {type: string, enum: [open, acknowledged, resolved]}
     SignInInput:
       type: object
       required: [email, password]

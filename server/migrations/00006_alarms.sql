@@ -8,6 +8,8 @@ CREATE TABLE alarms (
         type IN ('fire', 'doorHeld', 'doorForced', 'tamper', 'deviceOffline', 'blocklistHit')
     ),
     state text NOT NULL CHECK (state IN ('open', 'acknowledged', 'resolved')),
+    -- When the condition began: the opening of a held door, or a reader's last heartbeat.
+    onset_at timestamptz,
     raised_at timestamptz NOT NULL,
     ack_by uuid REFERENCES users,
     ack_at timestamptz,
@@ -19,3 +21,9 @@ CREATE TABLE alarms (
 );
 CREATE INDEX alarms_site_index ON alarms (site_id, state, raised_at, id);
 CREATE INDEX alarms_resolved_index ON alarms (site_id, resolved_at) WHERE state = 'resolved';
+CREATE UNIQUE INDEX alarms_onset_key ON alarms (door_id, type, onset_at) WHERE onset_at IS NOT NULL;
+-- An input that repeats its signal has one open alarm. After an acknowledgement it raises another.
+CREATE UNIQUE INDEX alarms_open_input_key ON alarms (door_id, type)
+    WHERE state = 'open' AND type IN ('fire', 'tamper');
+CREATE UNIQUE INDEX alarms_visitor_key ON alarms (visitor_id)
+    WHERE visitor_id IS NOT NULL AND state <> 'resolved';

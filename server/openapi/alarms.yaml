@@ -1,0 +1,6 @@
+components:
+  schemas:
+    AlarmType:
+      type: string
+      enum: [fire, doorHeld, doorForced, tamper, deviceOffline, blocklistHit]
+    AlarmState: { type: string, enum: [open, acknowledged, resolved] }
