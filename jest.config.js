@@ -4,7 +4,7 @@ function createProject(platform) {
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/src', '<rootDir>/dev/testing'],
     testMatch: ['**/__tests__/**/*.test.{ts,tsx}'],
-    setupFilesAfterEnv: ['<rootDir>/dev/testing/jest-setup.ts'],
+    setupFilesAfterEnv: ['<rootDir>/dev/testing/jest-setup.js'],
     transform: {
       '\\.[jt]sx?$': [
         'babel-jest',

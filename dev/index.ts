@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { TextInput } from 'react-native';
+import { enableScreens } from 'react-native-screens';
 
 import { createHttpClient } from '@/api/http-client';
 import { App } from '@/App';
@@ -11,6 +12,9 @@ import { FakeDevice } from './stand-ins/fake-device';
 
 // BottomSheetTextInput calls this, which react-native-web has only under its former name.
 Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
+
+// Hides inactive tabs, as a phone does.
+enableScreens();
 
 window.fakeDevice = new FakeDevice(window.previewSettings?.device);
 

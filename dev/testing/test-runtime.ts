@@ -1,3 +1,4 @@
+/// <reference types="jest" />
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import type { DeviceServices } from '@/services/types';

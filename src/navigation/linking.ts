@@ -1,10 +1,10 @@
-import type { LinkingOptions, ParamListBase } from '@react-navigation/native';
+import type { LinkingOptions } from '@react-navigation/native';
 import { createURL } from 'expo-linking';
 
 import type { Role } from '@/api/schema.gen';
 
 import { isTab } from './tabs';
-import type { RegisteredRoute } from './types';
+import type { AppParamList, RegisteredRoute } from './types';
 
 function mapNamesToPaths(routes: RegisteredRoute[]): Record<string, string> {
   return Object.fromEntries(routes.map(({ name, path }) => [name, path]));
@@ -14,7 +14,7 @@ function mapNamesToPaths(routes: RegisteredRoute[]): Record<string, string> {
 export function buildLinking(
   routes: RegisteredRoute[],
   role: Role | undefined,
-): LinkingOptions<ParamListBase> {
+): LinkingOptions<AppParamList> {
   const tabRoutes = routes.filter(({ name }) => role && isTab(name, role));
   const stackRoutes = routes.filter((route) => !tabRoutes.includes(route));
   return {

@@ -1,5 +1,6 @@
 import { replaceEqualDeep, type QueryClient } from '@tanstack/react-query';
 
+import { ApiError } from '@/api/api-error';
 import { getHealth, getProfile, signIn, signOut } from '@/api/auth';
 import type { ApiClient } from '@/api/request';
 import type { SignInInput, Profile } from '@/api/schema.gen';
@@ -57,9 +58,13 @@ export class SessionManager {
     useSessionStore.setState({ serverUrl });
     try {
       await this.api.send(getHealth());
-    } catch (error) {
+    } catch {
       useSessionStore.setState({ serverUrl: previousUrl });
-      throw error;
+      throw new ApiError({
+        status: 0,
+        code: 'serverNotFound',
+        message: 'No Lintel server answers at this address. Check it and your connection.',
+      });
     }
   }
 

@@ -1,3 +1,5 @@
+import type { NavigatorScreenParams, ParamListBase } from '@react-navigation/native';
+
 import { ALL_ROLES } from '@/lib/roles';
 import { MoreScreen } from '@/screens/more/MoreScreen';
 import { PendingWritesScreen } from '@/screens/pending-writes/PendingWritesScreen';
@@ -6,7 +8,7 @@ import type { Feature } from '../types';
 
 export type CoreParamList = {
   SignIn: undefined;
-  Tabs: undefined;
+  Tabs: NavigatorScreenParams<ParamListBase> | undefined;
   More: undefined;
   PendingWrites: undefined;
 };

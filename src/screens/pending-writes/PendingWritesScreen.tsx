@@ -32,7 +32,7 @@ export function PendingWritesScreen() {
         )}
         placeholder={
           <EmptyState
-            illustration="allClear"
+            illustration="approvals"
             title="Everything is sent"
             message="What you do without a connection waits here until you reconnect."
           />
