@@ -18,4 +18,13 @@ module.exports = defineConfig([
       ],
     },
   },
+  {
+    files: ['e2e/**', 'dev/scripts/**'],
+    rules: {
+      // Metro inlines environment variables, but these files run in Node.
+      'expo/no-env-var-destructuring': 'off',
+      // Playwright requires `{}` as the first parameter of a fixture without dependencies.
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
+    },
+  },
 ]);

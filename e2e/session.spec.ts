@@ -59,13 +59,12 @@ test('a phone that started offline reconnects by itself', async ({ page, phone, 
   await phone.goOffline();
   await phone.signIn(org.admin, '/more');
   await page.getByText("You're offline").waitFor();
-  const readySignal = page
-    .waitForEvent('websocket')
-    .then((socket) => socket.waitForEvent('framereceived'));
+  let hasLiveMessage = false;
+  page.on('websocket', (socket) => socket.on('framereceived', () => (hasLiveMessage = true)));
 
   await phone.goOnline();
 
-  await readySignal;
+  await expect.poll(() => hasLiveMessage).toBe(true);
   await expect(page.getByText(/You're offline|Server unreachable/)).toBeHidden();
 });
 

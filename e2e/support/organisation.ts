@@ -71,7 +71,10 @@ export class TestOrganisation {
       ...fields,
     });
     if (cardNumber) {
-      await this.admin.post(`/people/${person.id}/credentials`, { kind: 'card', value: cardNumber });
+      await this.admin.post(`/people/${person.id}/credentials`, {
+        kind: 'card',
+        value: cardNumber,
+      });
     }
     return person;
   }

@@ -21,7 +21,10 @@ export class Phone {
   /** Sets the stand-in device's state, such as `deniedPermissions`, now and at each later start. */
   async configureDevice(settings: Partial<FakeDevice>): Promise<void> {
     Object.assign(this.deviceSettings, settings);
-    await this.page.evaluate((values) => void Object.assign(window.fakeDevice ?? {}, values), settings);
+    await this.page.evaluate(
+      (values) => void Object.assign(window.fakeDevice ?? {}, values),
+      settings,
+    );
   }
 
   /** Starts the app cold at a deep link's path. It keeps its storage, and works offline. */
