@@ -1,0 +1,42 @@
+package servertest
+
+import (
+	"slices"
+	"strings"
+	"testing"
+	"time"
+
+	"github.com/gorilla/websocket"
+	"github.com/stretchr/testify/require"
+
+	"lintel/server/internal/api"
+)
+
+const socketReadTimeout = 30 * time.Second
+
+// Socket is a client of the live update WebSocket.
+type Socket struct {
+	connection *websocket.Conn
+}
+
+// OpenSocket connects to the server at baseURL and waits for its ready signal.
+func OpenSocket(t testing.TB, baseURL, token string) Socket {
+	t.Helper()
+	connection, _, err := websocket.DefaultDialer.Dial(strings.Replace(baseURL, "http", "ws", 1)+"/live", nil)
+	require.NoError(t, err)
+	t.Cleanup(func() { connection.Close() })
+	require.NoError(t, connection.SetReadDeadline(time.Now().Add(socketReadTimeout)))
+	require.NoError(t, connection.WriteJSON(Object{"token": token}))
+	require.NoError(t, connection.ReadJSON(&api.LiveMessage{}))
+	return Socket{connection: connection}
+}
+
+// WaitForTopic reads until a message names topic. It returns the error if the socket closes first.
+func (s Socket) WaitForTopic(topic api.LiveTopic) error {
+	for {
+		var message api.LiveMessage
+		if err := s.connection.ReadJSON(&message); err != nil || slices.Contains(message.Topics, topic) {
+			return err
+		}
+	}
+}
