@@ -23,6 +23,78 @@ paths:
         '200':
           description: The server can take requests.
         default: {$ref: '#/components/responses/ErrorResponse'}
+  /access-groups:
+    get:
+      operationId: listAccessGroups
+      summary: Access groups by name, with the doors and members at the caller's sites.
+      x-access: [admin, operator]
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: A page of access groups.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/AccessGroupList'}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+    post:
+      operationId: createAccessGroup
+      summary: Adds an access group.
+      x-access: [admin]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/AccessGroupInput'}
+      responses:
+        '201':
+          description: The new access group.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/AccessGroup'}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /access-groups/{id}:
+    get:
+      operationId: getAccessGroup
+      summary: One access group.
+      x-access: [admin]
+      parameters:
+        - $ref: '#/components/parameters/PathId'
+      responses:
+        '200':
+          description: The access group.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/AccessGroup'}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+    put:
+      operationId: updateAccessGroup
+      summary: Edits an access group. It needs `version`.
+      x-access: [admin]
+      parameters:
+        - $ref: '#/components/parameters/PathId'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/AccessGroupInput'}
+      responses:
+        '200':
+          description: The edited access group.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/AccessGroup'}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+    delete:
+      operationId: deleteAccessGroup
+      summary: Deletes an access group. While it has members the answer is 409, naming them.
+      x-access: [admin]
+      parameters:
+        - $ref: '#/components/parameters/PathId'
+      responses:
+        '204': {description: The access group is deleted.}
+        default: {$ref: '#/components/responses/ErrorResponse'}
   /auth/login:
     post:
       operationId: signIn
@@ -62,6 +134,315 @@ paths:
             application/json:
               schema: {$ref: '#/components/schemas/Profile'}
         default: {$ref: '#/components/responses/ErrorResponse'}
+  /doors:
+    get:
+      operationId: listDoors
+      summary: Doors by name. HR gets only their names.
+      x-access: [admin, operator, hr]
+      parameters:
+        - $ref: '#/components/parameters/SiteFilter'
+        - $ref: '#/components/parameters/SearchFilter'
+        - {name: state, in: query, schema: {$ref: '#/components/schemas/DoorState'}, x-oapi-codegen-extra-tags: {validate: 'omitnil,oneof=closed open held forced offline'}}
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: A page of doors.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/DoorList'}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+    post:
+      operationId: createDoor
+      summary: Adds a door, which starts closed.
+      x-access: [admin]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/DoorInput'}
+      responses:
+        '201':
+          description: The new door.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Door'}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /doors/{id}:
+    get:
+      operationId: getDoor
+      summary: One door, with its live state.
+      x-access: [admin, operator]
+      parameters:
+        - $ref: '#/components/parameters/PathId'
+      responses:
+        '200':
+          description: The door.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Door'}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+    put:
+      operationId: updateDoor
+      summary: Edits a door. It needs `version`; an absent `isPerimeter`, `driver` or `directionMode` stays.
+      x-access: [admin]
+      parameters:
+        - $ref: '#/components/parameters/PathId'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/DoorInput'}
+      responses:
+        '200':
+          description: The edited door.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Door'}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+    delete:
+      operationId: deleteDoor
+      summary: Deletes a door. While access groups have it the answer is 409, naming them.
+      x-access: [admin]
+      parameters:
+        - $ref: '#/components/parameters/PathId'
+      responses:
+        '204': {description: The door is deleted. Its history stays.}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /door-state-counts:
+    get:
+      operationId: countDoorStates
+      summary: How many doors are in each state.
+      x-access: [admin, operator]
+      parameters:
+        - $ref: '#/components/parameters/SiteFilter'
+      responses:
+        '200':
+          description: One count for each state.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/DoorStateCounts'}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /interlock-groups:
+    get:
+      operationId: listInterlockGroups
+      summary: The interlock groups that doors have, all on one page.
+      x-access: [admin, operator]
+      parameters:
+        - $ref: '#/components/parameters/SiteFilter'
+      responses:
+        '200':
+          description: The groups, by name.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/InterlockGroupList'}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /gateways:
+    get:
+      operationId: listGateways
+      summary: Gateways by name, the revoked ones last.
+      x-access: [admin]
+      parameters:
+        - $ref: '#/components/parameters/SiteFilter'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: A page of gateways.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/GatewayList'}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+    post:
+      operationId: createGateway
+      summary: Adds a gateway and issues its key.
+      x-access: [admin]
+      x-skip-idempotency: true
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/GatewayInput'}
+      responses:
+        '201':
+          description: The new gateway with its key.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/GatewayWithKey'}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /gateways/{id}:
+    get:
+      operationId: getGateway
+      summary: One gateway.
+      x-access: [admin]
+      parameters:
+        - $ref: '#/components/parameters/PathId'
+      responses:
+        '200':
+          description: The gateway.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Gateway'}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+    put:
+      operationId: updateGateway
+      summary: Renames a gateway. Its site never changes.
+      x-access: [admin]
+      parameters:
+        - $ref: '#/components/parameters/PathId'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/GatewayUpdate'}
+      responses:
+        '200':
+          description: The renamed gateway.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Gateway'}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /gateways/{id}/rotate-key:
+    post:
+      operationId: rotateGatewayKey
+      summary: Issues a new key. The previous key is refused from the next request.
+      x-access: [admin]
+      x-skip-idempotency: true
+      parameters:
+        - $ref: '#/components/parameters/PathId'
+      responses:
+        '200':
+          description: The gateway with its new key.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/GatewayWithKey'}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /gateways/{id}/revoke:
+    post:
+      operationId: revokeGateway
+      summary: Refuses the gateway's key permanently. Repeating it changes nothing.
+      x-access: [admin]
+      parameters:
+        - $ref: '#/components/parameters/PathId'
+      responses:
+        '200':
+          description: The revoked gateway.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Gateway'}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /organisation:
+    get:
+      operationId: getOrganisation
+      summary: The caller's organisation, with its usage against the edition's limits.
+      x-access: [admin]
+      responses:
+        '200':
+          description: The organisation.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Organisation'}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+    put:
+      operationId: updateOrganisation
+      summary: Edits the organisation. The edition and deployment change only from the command line.
+      x-access: [admin]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/OrganisationUpdate'}
+      responses:
+        '200':
+          description: The edited organisation.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Organisation'}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /organisation/setup:
+    get:
+      operationId: getSetupProgress
+      summary: Which steps of the set-up are complete.
+      x-access: [admin]
+      responses:
+        '200':
+          description: One flag for each step.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/SetupProgress'}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /sites:
+    get:
+      operationId: listSites
+      summary: The caller's sites, by name.
+      x-access: [admin, operator, hr, host]
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: A page of sites.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/SiteList'}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+    post:
+      operationId: createSite
+      summary: Adds a site. Past the edition's limit it answers 422.
+      x-access: [admin]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/SiteInput'}
+      responses:
+        '201':
+          description: The new site.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Site'}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /sites/{id}:
+    get:
+      operationId: getSite
+      summary: One site.
+      x-access: [admin, operator, hr, host]
+      parameters:
+        - $ref: '#/components/parameters/PathId'
+      responses:
+        '200':
+          description: The site.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Site'}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+    put:
+      operationId: updateSite
+      summary: Edits a site. It needs `version`.
+      x-access: [admin]
+      parameters:
+        - $ref: '#/components/parameters/PathId'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/SiteInput'}
+      responses:
+        '200':
+          description: The edited site.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Site'}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+    delete:
+      operationId: deleteSite
+      summary: Deletes a site. While it is in use the answer is 409, naming what uses it.
+      x-access: [admin]
+      parameters:
+        - $ref: '#/components/parameters/PathId'
+      responses:
+        '204': {description: The site is deleted. Its history stays.}
+        default: {$ref: '#/components/responses/ErrorResponse'}
 components:
   securitySchemes:
     bearerToken:
@@ -80,12 +461,14 @@ components:
       in: query
       description: Letter case and accents are ignored.
       schema: {type: string, maxLength: 200}
-    Limit: {name: limit, in: query, schema: {type: integer, minimum: 1, maximum: 500, default: 50}}
+      x-oapi-codegen-extra-tags: {validate: 'omitnil,max=200,text'}
+    Limit: {name: limit, in: query, schema: {type: integer, minimum: 1, maximum: 500, default: 50}, x-oapi-codegen-extra-tags: {validate: 'omitnil,min=1,max=500'}}
     Cursor:
       name: cursor
       in: query
       description: The `nextCursor` of the previous page.
       schema: {type: string, maxLength: 4000}
+      x-oapi-codegen-extra-tags: {validate: 'omitnil,max=4000,text'}
   responses:
     ErrorResponse:
       description: The request was refused or failed.
@@ -112,18 +495,63 @@ components:
       minimum: 1
       maximum: 2000000000
       description: Grows by 1 with each edit. An edit that carries an older value gets 409.
+      x-oapi-codegen-extra-tags: {validate: 'omitnil,min=1,max=2000000000'}
     Role: {type: string, enum: [admin, operator, hr, host]}
     Edition: {type: string, enum: [small, medium, large]}
     Deployment: {type: string, enum: [clientServer, enterprise]}
     Direction: {type: string, enum: [in, out]}
     CredentialKind: {type: string, enum: [card, biometric, pin]}
     DoorState: {type: string, enum: [closed, open, held, forced, offline]}
-    AntiPassbackMode: {type: string, enum: ['off', soft, hard]}
-    Driver: {type: string, enum: [api, uhppote, zktecoAdms, hikvisionIsapi]}
-    DirectionMode: {type: string, enum: [reported, in, out, alternate]}
+    AntiPassbackMode: {type: string, enum: ['off', soft, hard], x-oapi-codegen-extra-tags: {validate: 'omitnil,oneof=off soft hard'}}
+    Driver: {type: string, enum: [api, uhppote, zktecoAdms, hikvisionIsapi], x-oapi-codegen-extra-tags: {validate: 'omitnil,oneof=api uhppote zktecoAdms hikvisionIsapi'}}
+    DirectionMode: {type: string, enum: [reported, in, out, alternate], x-oapi-codegen-extra-tags: {validate: 'omitnil,oneof=reported in out alternate'}}
     AccessResult:
       type: string
       enum: [granted, deniedRestricted, deniedAntipassback, deniedInterlock, unknownCredential]
+    AccessWindow:
+      type: object
+      description: |
+        `from` is inclusive and `to` exclusive; `to` can be `24:00`. A window whose `to` is before
+        its `from` ends on the next day.
+      required: [day, from, to]
+      properties:
+        day: {type: integer, minimum: 0, maximum: 6, description: 0 is Sunday., x-oapi-codegen-extra-tags: {validate: 'omitnil,min=0,max=6'}}
+        from: {type: string, format: time-of-day, x-oapi-codegen-extra-tags: {validate: 'omitnil,time_of_day'}}
+        to: {type: string, format: time-of-day, x-oapi-codegen-extra-tags: {validate: 'omitnil,time_of_day'}}
+    AccessGroupInput:
+      type: object
+      required: [name, doorIds, windows]
+      properties:
+        id: {type: string, format: uuid, description: An edit ignores it.}
+        version: {$ref: '#/components/schemas/Version'}
+        name: {type: string, minLength: 1, maxLength: 120, x-oapi-codegen-extra-tags: {validate: 'omitnil,max=120,text,not_blank,min=1'}}
+        doorIds:
+          type: array
+          maxItems: 5000
+          uniqueItems: true
+          items: {type: string, format: uuid}
+          x-oapi-codegen-extra-tags: {validate: 'omitnil,max=5000,unique,dive'}
+        windows:
+          type: array
+          maxItems: 70
+          items: {$ref: '#/components/schemas/AccessWindow'}
+          x-oapi-codegen-extra-tags: {validate: 'omitnil,max=70,dive'}
+    AccessGroup:
+      type: object
+      required: [id, name, doorIds, windows, memberCount, version]
+      properties:
+        id: {type: string, format: uuid}
+        name: {type: string}
+        doorIds: {type: array, items: {type: string, format: uuid}}
+        windows: {type: array, items: {$ref: '#/components/schemas/AccessWindow'}}
+        memberCount: {type: integer, description: Active people.}
+        version: {$ref: '#/components/schemas/Version'}
+    AccessGroupList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/AccessGroup'}}
+        nextCursor: {$ref: '#/components/schemas/NextCursor'}
     AlarmType:
       type: string
       enum: [fire, doorHeld, doorForced, tamper, deviceOffline, blocklistHit]
@@ -183,6 +611,135 @@ components:
         countryCode: {type: string}
         currentDate: {type: string, format: date}
         utcOffsetMin: {type: integer}
+    DoorInput:
+      type: object
+      required: [siteId, name, readerId, heldOpenSec, antiPassback]
+      properties:
+        id: {type: string, format: uuid, description: An edit ignores it.}
+        version: {$ref: '#/components/schemas/Version'}
+        siteId: {type: string, format: uuid}
+        name: {type: string, minLength: 1, maxLength: 120, x-oapi-codegen-extra-tags: {validate: 'omitnil,max=120,text,not_blank,min=1'}}
+        readerId: {type: string, minLength: 1, maxLength: 64, description: Unique in the site., x-oapi-codegen-extra-tags: {validate: 'omitnil,max=64,text,not_blank,min=1'}}
+        interlockGroup: {type: string, maxLength: 60, description: Letter case is ignored., x-oapi-codegen-extra-tags: {validate: 'omitnil,max=60,text'}}
+        heldOpenSec: {type: integer, minimum: 5, maximum: 600, x-oapi-codegen-extra-tags: {validate: 'omitnil,min=5,max=600'}}
+        antiPassback: {$ref: '#/components/schemas/AntiPassbackMode'}
+        isPerimeter: {type: boolean, default: true}
+        driver: {$ref: '#/components/schemas/Driver'}
+        deviceAddress: {type: string, maxLength: 200, x-oapi-codegen-extra-tags: {validate: 'omitnil,max=200,text'}}
+        directionMode: {$ref: '#/components/schemas/DirectionMode'}
+    Door:
+      type: object
+      required:
+        - id
+        - siteId
+        - siteName
+        - name
+        - readerId
+        - heldOpenSec
+        - antiPassback
+        - isPerimeter
+        - driver
+        - directionMode
+        - state
+        - version
+      properties:
+        id: {type: string, format: uuid}
+        siteId: {type: string, format: uuid}
+        siteName: {type: string}
+        name: {type: string}
+        readerId: {type: string}
+        interlockGroup: {type: string}
+        heldOpenSec: {type: integer}
+        antiPassback: {$ref: '#/components/schemas/AntiPassbackMode'}
+        isPerimeter: {type: boolean}
+        driver: {$ref: '#/components/schemas/Driver'}
+        deviceAddress: {type: string, description: For admins only.}
+        directionMode: {$ref: '#/components/schemas/DirectionMode'}
+        state: {$ref: '#/components/schemas/DoorState'}
+        version: {$ref: '#/components/schemas/Version'}
+    DoorName:
+      type: object
+      required: [id, siteId, siteName, name]
+      properties:
+        id: {type: string, format: uuid}
+        siteId: {type: string, format: uuid}
+        siteName: {type: string}
+        name: {type: string}
+    DoorListItem:
+      anyOf:
+        - $ref: '#/components/schemas/Door'
+        - $ref: '#/components/schemas/DoorName'
+    DoorList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/DoorListItem'}}
+        nextCursor: {$ref: '#/components/schemas/NextCursor'}
+    DoorStateCounts:
+      type: object
+      required: [closed, open, held, forced, offline]
+      properties:
+        closed: {type: integer}
+        open: {type: integer}
+        held: {type: integer}
+        forced: {type: integer}
+        offline: {type: integer}
+    InterlockGroup:
+      type: object
+      required: [siteId, name, doors]
+      properties:
+        siteId: {type: string, format: uuid}
+        name: {type: string}
+        doors: {type: array, items: {$ref: '#/components/schemas/DoorName'}}
+    InterlockGroupList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/InterlockGroup'}}
+        nextCursor: {$ref: '#/components/schemas/NextCursor'}
+    GatewayInput:
+      type: object
+      required: [siteId, name]
+      properties:
+        id: {type: string, format: uuid}
+        siteId: {type: string, format: uuid}
+        name: {type: string, minLength: 1, maxLength: 120, x-oapi-codegen-extra-tags: {validate: 'omitnil,max=120,text,not_blank,min=1'}}
+    GatewayUpdate:
+      type: object
+      required: [name, version]
+      properties:
+        name: {type: string, minLength: 1, maxLength: 120, x-oapi-codegen-extra-tags: {validate: 'omitnil,max=120,text,not_blank,min=1'}}
+        version: {$ref: '#/components/schemas/Version'}
+    GatewayStatus:
+      type: string
+      description: A gateway is `offline` after 90 seconds without a heartbeat.
+      enum: [neverSeen, online, offline, revoked]
+    Gateway:
+      type: object
+      required: [id, siteId, siteName, name, status, createdAt, version]
+      properties:
+        id: {type: string, format: uuid}
+        siteId: {type: string, format: uuid}
+        siteName: {type: string}
+        name: {type: string}
+        status: {$ref: '#/components/schemas/GatewayStatus'}
+        lastSeenAt: {type: string, format: date-time}
+        revokedAt: {type: string, format: date-time}
+        createdAt: {type: string, format: date-time}
+        version: {$ref: '#/components/schemas/Version'}
+    GatewayWithKey:
+      allOf:
+        - $ref: '#/components/schemas/Gateway'
+        - type: object
+          required: [gatewayKey]
+          properties:
+            gatewayKey: {type: string, description: Sent once. The server keeps only its hash.}
+    GatewayList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/Gateway'}}
+        nextCursor: {$ref: '#/components/schemas/NextCursor'}
     LiveMessage:
       type: object
       description: |
@@ -216,3 +773,73 @@ components:
         - blocklist
         - notifications
         - rollCalls
+    OrganisationUpdate:
+      type: object
+      required: [name, timezone, version]
+      properties:
+        name: {type: string, minLength: 1, maxLength: 120, x-oapi-codegen-extra-tags: {validate: 'omitnil,max=120,text,not_blank,min=1'}}
+        timezone: {type: string, format: timezone, x-oapi-codegen-extra-tags: {validate: 'omitnil,max=64,timezone'}}
+        version: {$ref: '#/components/schemas/Version'}
+    Organisation:
+      type: object
+      required: [id, name, edition, deployment, timezone, siteUsage, peopleUsage, version]
+      properties:
+        id: {type: string, format: uuid}
+        name: {type: string}
+        edition: {$ref: '#/components/schemas/Edition'}
+        deployment: {$ref: '#/components/schemas/Deployment'}
+        timezone: {type: string, description: The default for new sites.}
+        siteUsage: {$ref: '#/components/schemas/EditionUsage'}
+        peopleUsage: {$ref: '#/components/schemas/EditionUsage'}
+        version: {$ref: '#/components/schemas/Version'}
+    EditionUsage:
+      type: object
+      required: [count]
+      properties:
+        count: {type: integer, description: Deactivated people and deleted sites do not count.}
+        limit: {type: integer, description: Absent when there is no limit.}
+    SetupProgress:
+      type: object
+      required: [hasSite, hasDoor, hasGateway, hasAccessGroup, hasShift, hasPerson]
+      properties:
+        hasSite: {type: boolean}
+        hasDoor: {type: boolean}
+        hasGateway: {type: boolean}
+        hasAccessGroup: {type: boolean}
+        hasShift: {type: boolean}
+        hasPerson: {type: boolean}
+    SiteInput:
+      type: object
+      required: [name, lat, lng]
+      properties:
+        id: {type: string, format: uuid, description: An edit ignores it.}
+        version: {$ref: '#/components/schemas/Version'}
+        name: {type: string, minLength: 1, maxLength: 120, x-oapi-codegen-extra-tags: {validate: 'omitnil,max=120,text,not_blank,min=1'}}
+        lat: {type: number, minimum: -90, maximum: 90, x-oapi-codegen-extra-tags: {validate: 'omitnil,min=-90,max=90'}}
+        lng: {type: number, minimum: -180, maximum: 180, x-oapi-codegen-extra-tags: {validate: 'omitnil,min=-180,max=180'}}
+        timezone:
+          type: string
+          format: timezone
+          description: A new site defaults to the organisation's, and an edited one keeps its own.
+          x-oapi-codegen-extra-tags: {validate: 'omitnil,max=64,timezone'}
+        countryCode: {type: string, format: country-code, x-oapi-codegen-extra-tags: {validate: 'omitnil,iso3166_1_alpha2'}}
+    Site:
+      type: object
+      required: [id, orgId, name, lat, lng, timezone, version]
+      properties:
+        id: {type: string, format: uuid}
+        orgId: {type: string, format: uuid}
+        name: {type: string}
+        lat: {type: number}
+        lng: {type: number}
+        timezone: {type: string}
+        countryCode: {type: string}
+        doorCount: {type: integer, description: For admins only.}
+        peopleCount: {type: integer, description: Active people. For admins only.}
+        version: {$ref: '#/components/schemas/Version'}
+    SiteList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/Site'}}
+        nextCursor: {$ref: '#/components/schemas/NextCursor'}

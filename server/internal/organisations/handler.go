@@ -1,7 +1,13 @@
 // Package organisations manages organisations and the limits of their editions.
 package organisations
 
-import "lintel/server/internal/platform"
+import (
+	"context"
+
+	"lintel/server/internal/api"
+	"lintel/server/internal/platform"
+	"lintel/server/internal/platform/identity"
+)
 
 // Handler serves this package's operations.
 type Handler struct {
@@ -11,4 +17,19 @@ type Handler struct {
 // NewHandler returns a Handler on deps.
 func NewHandler(deps platform.Dependencies) *Handler {
 	return &Handler{service: NewService(deps)}
+}
+
+func (h *Handler) GetOrganisation(ctx context.Context, _ api.GetOrganisationRequestObject) (api.GetOrganisationResponseObject, error) {
+	organisation, err := h.service.GetOrganisation(ctx, identity.GetUser(ctx).OrgID)
+	return api.GetOrganisation200JSONResponse(organisation), err
+}
+
+func (h *Handler) UpdateOrganisation(ctx context.Context, request api.UpdateOrganisationRequestObject) (api.UpdateOrganisationResponseObject, error) {
+	organisation, err := h.service.UpdateOrganisation(ctx, identity.GetUser(ctx), *request.Body)
+	return api.UpdateOrganisation200JSONResponse(organisation), err
+}
+
+func (h *Handler) GetSetupProgress(ctx context.Context, _ api.GetSetupProgressRequestObject) (api.GetSetupProgressResponseObject, error) {
+	progress, err := h.service.GetSetupProgress(ctx, identity.GetUser(ctx).OrgID)
+	return api.GetSetupProgress200JSONResponse(progress), err
 }

@@ -1,0 +1,22 @@
+package pagination
+
+import (
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+)
+
+// NameKey is the sort key of a list in alphabetical order.
+type NameKey struct {
+	Name string    `json:"name"`
+	ID   uuid.UUID `json:"id"`
+}
+
+// OrderByName is a GORM scope that reads request's page from a query with name and id columns.
+func OrderByName(request Request[NameKey]) func(*gorm.DB) *gorm.DB {
+	return func(query *gorm.DB) *gorm.DB {
+		if request.After != nil {
+			query = query.Where("(lower(name), id) > (lower(?), ?)", request.After.Name, request.After.ID)
+		}
+		return query.Order("lower(name), id").Limit(request.QueryLimit())
+	}
+}
