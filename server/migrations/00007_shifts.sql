@@ -37,5 +37,5 @@ CREATE TABLE holidays (
     site_id uuid NOT NULL REFERENCES sites,
     date date NOT NULL,
     name text NOT NULL,
-    CONSTRAINT holidays_date_key UNIQUE (site_id, date)
+    CONSTRAINT holidays_date_key UNIQUE (date, site_id)
 );

@@ -1,0 +1,158 @@
+package attendance
+
+import (
+	"context"
+	"fmt"
+	"slices"
+	"time"
+
+	"github.com/go-json-experiment/json"
+	"github.com/google/uuid"
+
+	"lintel/server/internal/platform/database"
+	"lintel/server/internal/platform/sitetime"
+	"lintel/server/internal/rules"
+)
+
+var leaveCoverageByHalfDay = map[string]rules.LeaveCoverage{
+	"":           rules.LeaveCoverageFullDay,
+	"firstHalf":  rules.LeaveCoverageFirstHalf,
+	"secondHalf": rules.LeaveCoverageSecondHalf,
+}
+
+// dateRange excludes Until. A zero bound is unbounded.
+type dateRange struct {
+	From  time.Time
+	Until time.Time
+}
+
+func (r dateRange) containsDate(date time.Time) bool {
+	return !date.Before(r.From) && (r.Until.IsZero() || date.Before(r.Until))
+}
+
+type settings struct {
+	SiteID           uuid.UUID
+	Timezone         timezone
+	WorkedTimeMethod rules.WorkedTimeMethod
+}
+
+type timezone struct {
+	location *time.Location
+}
+
+func (t *timezone) UnmarshalText(name []byte) (err error) {
+	t.location, err = sitetime.LoadLocation(string(name))
+	return err
+}
+
+// punchRecord is a door event or a correction. A correction that only hides an event has no At.
+type punchRecord struct {
+	ID              uuid.UUID
+	At              time.Time
+	Direction       rules.PunchDirection
+	ReplacedEventID uuid.UUID
+}
+
+type storedDay struct {
+	Date   time.Time
+	SiteID uuid.UUID
+	rules.AttendanceDay
+}
+
+// personInputs is one document of the SQL function read_attendance_inputs.
+type personInputs struct {
+	PersonID uuid.UUID
+	OrgID    uuid.UUID
+	settings
+	PastSettings []struct {
+		dateRange
+		settings
+	}
+	Shifts []struct {
+		dateRange
+		rules.Shift
+	}
+	Holidays []time.Time
+	Leave    []struct {
+		dateRange
+		HalfDay string
+	}
+	Events      []punchRecord
+	Corrections []punchRecord
+	StoredDays  []storedDay
+}
+
+func (s *Service) readInputs(ctx context.Context, intervals map[uuid.UUID]rules.Interval) ([]personInputs, error) {
+	var personIDs []uuid.UUID
+	var starts, ends []time.Time
+	for personID, interval := range intervals {
+		personIDs, starts, ends = append(personIDs, personID), append(starts, interval.Start), append(ends, interval.End)
+	}
+	var documents []string
+	err := s.DB.WithContext(ctx).Raw("SELECT read_attendance_inputs(?, ?, ?)",
+		database.NewArray(personIDs), database.NewArray(starts), database.NewArray(ends)).Scan(&documents).Error
+	if err != nil {
+		return nil, fmt.Errorf("read attendance inputs person_count=%d: %w", len(personIDs), err)
+	}
+	people := make([]personInputs, len(documents))
+	for index, document := range documents {
+		if err := json.Unmarshal([]byte(document), &people[index]); err != nil {
+			return nil, fmt.Errorf("decode attendance inputs: %w", err)
+		}
+	}
+	return people, nil
+}
+
+func (p *personInputs) getSettings(date time.Time) settings {
+	for _, past := range p.PastSettings {
+		if past.containsDate(date) {
+			return past.settings
+		}
+	}
+	return p.settings
+}
+
+// getSchedule is the person's rules.Calendar.
+func (p *personInputs) getSchedule(date time.Time) rules.DaySchedule {
+	settings := p.getSettings(date)
+	schedule := rules.DaySchedule{
+		Date:             date,
+		Location:         settings.Timezone.location,
+		IsHoliday:        slices.ContainsFunc(p.Holidays, date.Equal),
+		WorkedTimeMethod: settings.WorkedTimeMethod,
+	}
+	for index := range p.Shifts {
+		if p.Shifts[index].containsDate(date) {
+			schedule.Shift = &p.Shifts[index].Shift
+		}
+	}
+	for _, leave := range p.Leave {
+		if leave.containsDate(date) {
+			schedule.Leave |= leaveCoverageByHalfDay[leave.HalfDay]
+		}
+	}
+	return schedule
+}
+
+// assignPunches returns the punches that count, and the records that their SourceIndex refers to.
+func (p *personInputs) assignPunches() (map[time.Time][]rules.AssignedPunch, []punchRecord) {
+	records := slices.DeleteFunc(slices.Concat(p.Events, p.Corrections), func(record punchRecord) bool {
+		return record.At.IsZero() || slices.ContainsFunc(p.Corrections, func(correction punchRecord) bool {
+			return correction.ReplacedEventID == record.ID
+		})
+	})
+	punches := make([]rules.Punch, len(records))
+	for index, record := range records {
+		punches[index] = rules.Punch{SourceIndex: index, At: record.At, Direction: record.Direction}
+	}
+	return rules.AssignPunches(p.getSchedule, punches), records
+}
+
+func (p *personInputs) findStoredDay(date time.Time) (storedDay, bool) {
+	for _, day := range p.StoredDays {
+		if day.Date.Equal(date) {
+			return day, true
+		}
+	}
+	return storedDay{}, false
+}

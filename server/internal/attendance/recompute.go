@@ -1,0 +1,139 @@
+package attendance
+
+import (
+	"context"
+	"fmt"
+	"slices"
+	"time"
+
+	"github.com/google/uuid"
+
+	"lintel/server/internal/platform/database"
+	"lintel/server/internal/rules"
+)
+
+const (
+	oneDay = 24 * time.Hour
+	// inputMargin is how far around a change punches are read at first. It is enough unless a shift
+	// changes nearby.
+	inputMargin = 3 * oneDay
+	// maxDaysPerRead bounds the memory of a recompute that covers many people and dates.
+	maxDaysPerRead = 10_000
+)
+
+// PunchRange says that a person's punches changed between two instants, both included.
+type PunchRange struct {
+	PersonID uuid.UUID
+	From     time.Time
+	To       time.Time
+}
+
+// RecomputePunchRanges updates the days that ranges can affect, with one read and at most one write
+// in the usual case. The caller's transaction must hold the locks on the people rows.
+func (s *Service) RecomputePunchRanges(ctx context.Context, ranges []PunchRange) error {
+	for _, changes := range groupPunchRanges(ranges) {
+		if err := s.recomputeIntervals(ctx, changes, inputMargin); err != nil {
+			return err
+		}
+	}
+	return nil
+}
+
+// groupPunchRanges merges each person's nearby ranges. Group n holds each person's nth interval, so
+// that one stray old punch does not make a batch read all the history in between.
+func groupPunchRanges(ranges []PunchRange) []map[uuid.UUID]rules.Interval {
+	const maxGap = 30 * oneDay
+	intervalsByPerson := map[uuid.UUID][]rules.Interval{}
+	sorted := slices.SortedFunc(slices.Values(ranges), func(a, b PunchRange) int { return a.From.Compare(b.From) })
+	for _, next := range sorted {
+		intervals := intervalsByPerson[next.PersonID]
+		lastIndex := len(intervals) - 1
+		if lastIndex < 0 || next.From.Sub(intervals[lastIndex].End) > maxGap {
+			intervalsByPerson[next.PersonID] = append(intervals, rules.Interval{Start: next.From, End: next.To})
+		} else if next.To.After(intervals[lastIndex].End) {
+			intervals[lastIndex].End = next.To
+		}
+	}
+	var groups []map[uuid.UUID]rules.Interval
+	for personID, intervals := range intervalsByPerson {
+		for index, interval := range intervals {
+			if index == len(groups) {
+				groups = append(groups, map[uuid.UUID]rules.Interval{})
+			}
+			groups[index][personID] = interval
+		}
+	}
+	return groups
+}
+
+// RecomputeDates locks the people rows and updates their days from fromDate to toDate. Call it in
+// the transaction that changed leave, corrections, holidays or shifts, after the change.
+func (s *Service) RecomputeDates(ctx context.Context, personIDs []uuid.UUID, fromDate, toDate time.Time) error {
+	if err := s.lockPeople(ctx, personIDs); err != nil {
+		return err
+	}
+	// Whatever the zone and shift, a day starts less than 2 days before its date and ends within 3.
+	changed := rules.Interval{Start: fromDate.Add(-2 * oneDay), End: toDate.Add(3 * oneDay)}
+	if latestPunchAt := s.Clock.Now().Add(oneDay); changed.End.After(latestPunchAt) {
+		changed.End = latestPunchAt
+	}
+	if changed.End.Before(changed.Start) {
+		return nil
+	}
+	dayCount := int(changed.End.Sub(changed.Start)/oneDay) + int(2*inputMargin/oneDay)
+	for chunk := range slices.Chunk(personIDs, max(1, maxDaysPerRead/dayCount)) {
+		changes := make(map[uuid.UUID]rules.Interval, len(chunk))
+		for _, personID := range chunk {
+			changes[personID] = changed
+		}
+		if err := s.recomputeIntervals(ctx, changes, inputMargin); err != nil {
+			return err
+		}
+	}
+	return nil
+}
+
+// RecomputeFromDate is RecomputeDates for a change that has no end date.
+func (s *Service) RecomputeFromDate(ctx context.Context, personIDs []uuid.UUID, fromDate time.Time) error {
+	return s.RecomputeDates(ctx, personIDs, fromDate, s.Clock.Now())
+}
+
+func (s *Service) lockPeople(ctx context.Context, personIDs []uuid.UUID) error {
+	err := s.DB.WithContext(ctx).Exec(
+		"SELECT FROM people WHERE id = ANY(?) ORDER BY id FOR NO KEY UPDATE", database.NewArray(personIDs)).Error
+	if err != nil {
+		return fmt.Errorf("lock people person_count=%d: %w", len(personIDs), err)
+	}
+	return nil
+}
+
+func (s *Service) recomputeIntervals(ctx context.Context, changes map[uuid.UUID]rules.Interval, margin time.Duration) error {
+	if len(changes) == 0 {
+		return nil
+	}
+	readIntervals := make(map[uuid.UUID]rules.Interval, len(changes))
+	for personID, changed := range changes {
+		readIntervals[personID] = rules.Interval{Start: changed.Start.Add(-margin), End: changed.End.Add(margin)}
+	}
+	people, err := s.readInputs(ctx, readIntervals)
+	if err != nil {
+		return err
+	}
+	var writes dayWrites
+	needsWiderRead := map[uuid.UUID]rules.Interval{}
+	for index := range people {
+		person := &people[index]
+		calendar := rules.Calendar(person.getSchedule)
+		firstDate, lastDate := calendar.GetAffectedDates(changes[person.PersonID])
+		needed, read := calendar.GetInputInterval(firstDate, lastDate), readIntervals[person.PersonID]
+		if needed.Start.Before(read.Start) || needed.End.After(read.End) {
+			needsWiderRead[person.PersonID] = changes[person.PersonID]
+			continue
+		}
+		writes.addChangedDays(person, firstDate, lastDate)
+	}
+	if err := s.storeDays(ctx, writes); err != nil {
+		return err
+	}
+	return s.recomputeIntervals(ctx, needsWiderRead, 2*margin)
+}

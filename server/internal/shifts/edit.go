@@ -1,0 +1,215 @@
+package shifts
+
+import (
+	"context"
+	"fmt"
+	"strings"
+	"time"
+
+	"github.com/google/uuid"
+
+	"lintel/server/internal/api"
+	"lintel/server/internal/audit"
+	"lintel/server/internal/platform/apperror"
+	"lintel/server/internal/platform/database"
+	"lintel/server/internal/platform/identity"
+	"lintel/server/internal/rules"
+)
+
+// CreateShift adds a shift whose values apply to every date.
+func (s *Service) CreateShift(ctx context.Context, user identity.User, input api.ShiftInput) (api.Shift, error) {
+	values, err := parseShiftValues(api.ShiftPeriod{
+		Start: input.Start, End: input.End, GraceMin: getValueOrZero(input.GraceMin),
+		OvertimeAfterMin: getValueOrZero(input.OvertimeAfterMin), WeekOff: getValueOrZero(input.WeekOff),
+	})
+	if err != nil {
+		return api.Shift{}, err
+	}
+	row := shift{
+		ID: database.ResolveID(input.ID), OrgID: user.OrgID, Name: strings.TrimSpace(input.Name),
+		Version: 1, CreatedAt: s.Clock.Now(),
+	}
+	err = s.runScheduleChange(ctx, user.OrgID, func(ctx context.Context) error {
+		if err := s.DB.WithContext(ctx).Create(&row).Error; err != nil {
+			return translateShiftError(err, row.ID)
+		}
+		if err := s.insertVersion(ctx, shiftVersion{ShiftID: row.ID, Shift: values}); err != nil {
+			return err
+		}
+		return s.audit.RecordChanges(ctx, user, audit.Change{
+			Action: "created", EntityType: "shift", EntityID: row.ID, EntityName: row.Name,
+			After: buildShiftAuditValues(row.Name, values),
+		})
+	})
+	if err != nil {
+		return api.Shift{}, err
+	}
+	return s.GetShift(ctx, user, row.ID)
+}
+
+// UpdateShift renames a shift, and changes its values from input.EffectiveFrom.
+func (s *Service) UpdateShift(ctx context.Context, user identity.User, shiftID uuid.UUID, input api.ShiftUpdate) (api.Shift, error) {
+	values, err := parseShiftValues(api.ShiftPeriod{
+		Start: input.Start, End: input.End, GraceMin: input.GraceMin,
+		OvertimeAfterMin: input.OvertimeAfterMin, WeekOff: input.WeekOff,
+	})
+	if err != nil {
+		return api.Shift{}, err
+	}
+	name, fromDate := strings.TrimSpace(input.Name), s.getToday(user)
+	if input.EffectiveFrom != nil {
+		fromDate = input.EffectiveFrom.Time
+	}
+	if err := validateEffectiveDate(fromDate, s.getToday(user)); err != nil {
+		return api.Shift{}, err
+	}
+	err = s.runScheduleChange(ctx, user.OrgID, func(ctx context.Context) error {
+		row, err := s.getShiftRow(ctx, user.OrgID, shiftID)
+		if err != nil {
+			return err
+		}
+		if row.Version != input.Version {
+			return apperror.NewEditConflict("shift")
+		}
+		err = s.queryShifts(ctx, user.OrgID).Where("id = ?", shiftID).
+			Updates(map[string]any{"name": name, "version": row.Version + 1}).Error
+		if err != nil {
+			return translateShiftError(err, shiftID)
+		}
+		previousValues, err := s.changeValues(ctx, shiftID, fromDate, values)
+		if err != nil {
+			return err
+		}
+		after := buildShiftAuditValues(name, values)
+		if values != previousValues {
+			after["appliesFrom"] = fromDate.Format(time.DateOnly)
+		}
+		return s.audit.RecordChanges(ctx, user, audit.Change{
+			Action: "updated", EntityType: "shift", EntityID: shiftID, EntityName: name,
+			Before: buildShiftAuditValues(row.Name, previousValues), After: after,
+		})
+	})
+	if err != nil {
+		return api.Shift{}, err
+	}
+	return s.GetShift(ctx, user, shiftID)
+}
+
+// changeValues applies values from fromDate until the next version, and returns what they replace.
+func (s *Service) changeValues(ctx context.Context, shiftID uuid.UUID, fromDate time.Time, values rules.Shift) (rules.Shift, error) {
+	versionsByShift, err := s.listVersions(ctx, shiftID)
+	if err != nil {
+		return rules.Shift{}, err
+	}
+	previousValues := getVersionOn(versionsByShift[shiftID], fromDate).Shift
+	if values == previousValues {
+		return previousValues, nil
+	}
+	if err := s.endPeriodsAt(ctx, "shift_versions", "shift_id", []uuid.UUID{shiftID}, fromDate); err != nil {
+		return previousValues, err
+	}
+	if err := s.insertVersion(ctx, shiftVersion{ShiftID: shiftID, FromDate: &fromDate, Shift: values}); err != nil {
+		return previousValues, err
+	}
+	var personIDs []uuid.UUID
+	err = s.DB.WithContext(ctx).Table("shift_assignments").Distinct().
+		Where("shift_id = ? AND dates && daterange(?::date, NULL)", shiftID, fromDate).Pluck("person_id", &personIDs).Error
+	if err != nil {
+		return previousValues, fmt.Errorf("list people shift_id=%s: %w", shiftID, err)
+	}
+	return previousValues, s.attendance.RecomputeFromDate(ctx, personIDs, fromDate)
+}
+
+// insertVersion adds a version that lasts until the shift's next one.
+func (s *Service) insertVersion(ctx context.Context, version shiftVersion) error {
+	err := s.DB.WithContext(ctx).Exec(`
+		INSERT INTO shift_versions (shift_id, dates, start_minute, end_minute, grace_min, overtime_after_min, week_off_mask)
+		SELECT @ShiftID, daterange(@FromDate, min(lower(dates))), @StartMinute, @EndMinute, @GraceMin, @OvertimeAfterMin, @WeekOffMask
+		FROM shift_versions WHERE shift_id = @ShiftID AND lower(dates) > @FromDate`, version).Error
+	if err != nil {
+		return fmt.Errorf("insert shift version shift_id=%s: %w", version.ShiftID, err)
+	}
+	return nil
+}
+
+// endPeriodsAt frees the dates from date onwards in the owners' rows of table that contain date.
+func (s *Service) endPeriodsAt(ctx context.Context, table, ownerColumn string, ownerIDs []uuid.UUID, date time.Time) error {
+	statement := fmt.Sprintf(`
+		WITH deleted AS (DELETE FROM %[1]s WHERE %[2]s = ANY(@ownerIDs) AND lower(dates) = @date)
+		UPDATE %[1]s SET dates = daterange(lower(dates), @date)
+		WHERE %[2]s = ANY(@ownerIDs) AND CAST(@date AS date) <@ dates AND lower(dates) IS DISTINCT FROM @date`,
+		table, ownerColumn)
+	err := s.DB.WithContext(ctx).Exec(statement, map[string]any{"ownerIDs": database.NewArray(ownerIDs), "date": date}).Error
+	if err != nil {
+		return fmt.Errorf("end periods table=%s date=%s: %w", table, date.Format(time.DateOnly), err)
+	}
+	return nil
+}
+
+// DeleteShift hides a shift that no active person works today or later.
+func (s *Service) DeleteShift(ctx context.Context, user identity.User, shiftID uuid.UUID) error {
+	return s.runScheduleChange(ctx, user.OrgID, func(ctx context.Context) error {
+		row, err := s.getShiftRow(ctx, user.OrgID, shiftID)
+		if err != nil {
+			return err
+		}
+		today := s.getToday(user)
+		if err := s.requireUnusedShift(ctx, row, today); err != nil {
+			return err
+		}
+		// Only deactivated people remain; if they return, it is without a shift.
+		err = s.DB.WithContext(ctx).Exec(`
+			WITH deleted AS (DELETE FROM shift_assignments WHERE shift_id = @shiftID AND lower(dates) >= @today),
+			ended AS (
+				UPDATE shift_assignments SET dates = daterange(lower(dates), @today)
+				WHERE shift_id = @shiftID AND CAST(@today AS date) <@ dates AND lower(dates) IS DISTINCT FROM @today)
+			UPDATE shifts SET deleted_at = @now WHERE id = @shiftID`,
+			map[string]any{"shiftID": shiftID, "today": today, "now": s.Clock.Now()}).Error
+		if err != nil {
+			return fmt.Errorf("delete shift id=%s: %w", shiftID, err)
+		}
+		return s.audit.RecordChanges(ctx, user, audit.Change{
+			Action: "deleted", EntityType: "shift", EntityID: shiftID, EntityName: row.Name,
+		})
+	})
+}
+
+func (s *Service) requireUnusedShift(ctx context.Context, row shift, today time.Time) error {
+	var usage struct {
+		PersonCount int
+		FirstName   string
+	}
+	err := s.DB.WithContext(ctx).Raw(`
+		SELECT count(DISTINCT people.id) AS person_count, min(full_name) AS first_name
+		FROM shift_assignments JOIN people ON people.id = person_id
+		WHERE shift_id = ? AND active AND dates && daterange(?::date, NULL)`, row.ID, today).Scan(&usage).Error
+	if err != nil {
+		return fmt.Errorf("count people shift_id=%s: %w", row.ID, err)
+	}
+	people := usage.FirstName
+	switch usage.PersonCount {
+	case 0:
+		return nil
+	case 1:
+	case 2:
+		people += " and 1 other person"
+	default:
+		people += fmt.Sprintf(" and %d other people", usage.PersonCount-1)
+	}
+	return apperror.New(apperror.KindConflict, "inUse",
+		fmt.Sprintf("%s is assigned to %s. Give them another shift first.", row.Name, people))
+}
+
+func translateShiftError(err error, shiftID uuid.UUID) error {
+	if database.GetViolatedConstraint(err) == "shifts_name_key" {
+		return apperror.NewFieldError("duplicateName", "name", "Another shift has this name.")
+	}
+	return fmt.Errorf("store shift id=%s: %w", shiftID, err)
+}
+
+func getValueOrZero[Value any](optional *Value) (value Value) {
+	if optional != nil {
+		value = *optional
+	}
+	return value
+}
