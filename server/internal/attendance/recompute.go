@@ -29,14 +29,16 @@ type PunchRange struct {
 }
 
 // RecomputePunchRanges updates the days that ranges can affect, with one read and at most one write
-// in the usual case. The caller's transaction must hold the locks on the people rows.
-func (s *Service) RecomputePunchRanges(ctx context.Context, ranges []PunchRange) error {
+// in the usual case. The caller's transaction must hold the locks on the people rows. It returns the
+// derived direction of each event from an alternating terminal on those days.
+func (s *Service) RecomputePunchRanges(ctx context.Context, ranges []PunchRange) (isInByEventID map[uuid.UUID]bool, err error) {
+	result := newRecomputeResult()
 	for _, changes := range groupPunchRanges(ranges) {
-		if err := s.recomputeIntervals(ctx, changes, inputMargin); err != nil {
-			return err
+		if err := s.computeIntervals(ctx, changes, inputMargin, result); err != nil {
+			return nil, err
 		}
 	}
-	return nil
+	return result.isInByEventID, s.storeDays(ctx, result)
 }
 
 // groupPunchRanges merges each person's nearby ranges. Group n holds each person's nth interval, so
@@ -86,7 +88,11 @@ func (s *Service) RecomputeDates(ctx context.Context, personIDs []uuid.UUID, fro
 		for _, personID := range chunk {
 			changes[personID] = changed
 		}
-		if err := s.recomputeIntervals(ctx, changes, inputMargin); err != nil {
+		result := newRecomputeResult()
+		if err := s.computeIntervals(ctx, changes, inputMargin, result); err != nil {
+			return err
+		}
+		if err := s.storeDays(ctx, result); err != nil {
 			return err
 		}
 	}
@@ -107,7 +113,10 @@ func (s *Service) lockPeople(ctx context.Context, personIDs []uuid.UUID) error {
 	return nil
 }
 
-func (s *Service) recomputeIntervals(ctx context.Context, changes map[uuid.UUID]rules.Interval, margin time.Duration) error {
+// computeIntervals adds to result the days that each person's changed interval can affect.
+func (s *Service) computeIntervals(
+	ctx context.Context, changes map[uuid.UUID]rules.Interval, margin time.Duration, result *recomputeResult,
+) error {
 	if len(changes) == 0 {
 		return nil
 	}
@@ -119,7 +128,6 @@ func (s *Service) recomputeIntervals(ctx context.Context, changes map[uuid.UUID]
 	if err != nil {
 		return err
 	}
-	var writes dayWrites
 	needsWiderRead := map[uuid.UUID]rules.Interval{}
 	for index := range people {
 		person := &people[index]
@@ -130,10 +138,7 @@ func (s *Service) recomputeIntervals(ctx context.Context, changes map[uuid.UUID]
 			needsWiderRead[person.PersonID] = changes[person.PersonID]
 			continue
 		}
-		writes.addChangedDays(person, firstDate, lastDate)
+		result.addDays(person, firstDate, lastDate)
 	}
-	if err := s.storeDays(ctx, writes); err != nil {
-		return err
-	}
-	return s.recomputeIntervals(ctx, needsWiderRead, 2*margin)
+	return s.computeIntervals(ctx, needsWiderRead, 2*margin, result)
 }

@@ -39,49 +39,62 @@ type personDay struct {
 	storedDay
 }
 
-// dayWrites collects the differences between computed and stored days.
-type dayWrites struct {
-	upserts   []personDay
-	deletions []personDay
-	updates   []live.Update
+// recomputeResult collects the differences between computed and stored days.
+type recomputeResult struct {
+	upserts       []personDay
+	deletions     []personDay
+	updates       []live.Update
+	isInByEventID map[uuid.UUID]bool
 }
 
-func (w *dayWrites) addChangedDays(person *personInputs, firstDate, lastDate time.Time) {
-	punchesByDate, _ := person.assignPunches()
+func newRecomputeResult() *recomputeResult {
+	return &recomputeResult{isInByEventID: map[uuid.UUID]bool{}}
+}
+
+func (r *recomputeResult) addDays(person *personInputs, firstDate, lastDate time.Time) {
+	punchesByDate, records := person.assignPunches()
 	for date := firstDate; !date.After(lastDate); date = date.Add(oneDay) {
-		stored, isStored := person.findStoredDay(date)
-		computed := storedDay{Date: date, SiteID: person.getSettings(date).SiteID}
-		punches := punchesByDate[date]
-		switch {
-		case len(punches) > 0:
-			computed.AttendanceDay = rules.ComputeAttendanceDay(person.getSchedule(date), punches)
-			if computed.SiteID == stored.SiteID && computed.Equal(stored.AttendanceDay) {
-				continue
+		r.addDay(person, date, punchesByDate[date])
+		for _, punch := range punchesByDate[date] {
+			if record := records[punch.SourceIndex]; record.Direction == rules.PunchAlternating {
+				r.isInByEventID[record.ID] = punch.Direction == rules.PunchIn
 			}
-			w.upserts = append(w.upserts, personDay{person.PersonID, computed})
-		case isStored:
-			w.deletions = append(w.deletions, personDay{person.PersonID, computed})
-		default:
-			continue
-		}
-		w.updates = append(w.updates, live.Update{
-			OrgID: person.OrgID, SiteID: computed.SiteID, PersonID: person.PersonID, Topic: api.LiveTopicAttendance,
-		})
-		if computed.OvertimeMin != stored.OvertimeMin {
-			w.updates = append(w.updates, live.Update{OrgID: person.OrgID, SiteID: computed.SiteID, Topic: api.LiveTopicApprovals})
 		}
 	}
 }
 
-func (s *Service) storeDays(ctx context.Context, writes dayWrites) error {
-	if err := s.executeForDays(ctx, upsertDaysStatement, writes.upserts); err != nil {
-		return fmt.Errorf("upsert attendance days day_count=%d: %w", len(writes.upserts), err)
+func (r *recomputeResult) addDay(person *personInputs, date time.Time, punches []rules.AssignedPunch) {
+	stored, isStored := person.findStoredDay(date)
+	computed := storedDay{Date: date, SiteID: person.getSettings(date).SiteID}
+	switch {
+	case len(punches) > 0:
+		computed.AttendanceDay = rules.ComputeAttendanceDay(person.getSchedule(date), punches)
+		if computed.SiteID == stored.SiteID && computed.Equal(stored.AttendanceDay) {
+			return
+		}
+		r.upserts = append(r.upserts, personDay{person.PersonID, computed})
+	case isStored:
+		r.deletions = append(r.deletions, personDay{person.PersonID, computed})
+	default:
+		return
 	}
-	if err := s.executeForDays(ctx, deleteDaysStatement, writes.deletions); err != nil {
-		return fmt.Errorf("delete attendance days day_count=%d: %w", len(writes.deletions), err)
+	update := live.Update{OrgID: person.OrgID, SiteID: computed.SiteID, PersonID: person.PersonID, Topic: api.LiveTopicAttendance}
+	r.updates = append(r.updates, update)
+	if computed.OvertimeMin != stored.OvertimeMin {
+		update.Topic = api.LiveTopicApprovals
+		r.updates = append(r.updates, update)
 	}
-	if len(writes.updates) > 0 {
-		s.Hub.Publish(ctx, writes.updates...)
+}
+
+func (s *Service) storeDays(ctx context.Context, result *recomputeResult) error {
+	if err := s.executeForDays(ctx, upsertDaysStatement, result.upserts); err != nil {
+		return fmt.Errorf("upsert attendance days day_count=%d: %w", len(result.upserts), err)
+	}
+	if err := s.executeForDays(ctx, deleteDaysStatement, result.deletions); err != nil {
+		return fmt.Errorf("delete attendance days day_count=%d: %w", len(result.deletions), err)
+	}
+	if len(result.updates) > 0 {
+		s.Hub.Publish(ctx, result.updates...)
 	}
 	return nil
 }
