@@ -7,6 +7,7 @@ import (
 	"fmt"
 	"time"
 
+	"github.com/go-json-experiment/json"
 	"github.com/gofiber/fiber/v2"
 	"github.com/google/uuid"
 	"gorm.io/gorm/clause"
@@ -18,6 +19,8 @@ import (
 )
 
 const keyLifetime = 30 * 24 * time.Hour
+
+type storedBodyKey struct{}
 
 type idempotencyKey struct {
 	UserID         uuid.UUID
@@ -59,13 +62,26 @@ func (s *Service) HandleRequest(c *fiber.Ctx) error {
 		if insertion.RowsAffected == 0 {
 			return s.replayResponse(ctx, c, record)
 		}
-		c.SetUserContext(ctx)
+		var storedBody []byte
+		c.SetUserContext(context.WithValue(ctx, storedBodyKey{}, &storedBody))
 		if err := c.Next(); err != nil {
 			return err
 		}
+		if storedBody == nil {
+			storedBody = c.Response().Body()
+		}
 		return s.DB.WithContext(ctx).Where("user_id = ? AND key_hash = ?", record.UserID, record.KeyHash).
-			Updates(idempotencyKey{ResponseStatus: c.Response().StatusCode(), ResponseBody: c.Response().Body()}).Error
+			Updates(idempotencyKey{ResponseStatus: c.Response().StatusCode(), ResponseBody: storedBody}).Error
 	})
+}
+
+// ReplaceStoredBody stores body for replay in place of the current response, which holds a secret.
+// It does nothing in a request without an Idempotency-Key.
+func ReplaceStoredBody(ctx context.Context, body any) (err error) {
+	if storedBody, found := ctx.Value(storedBodyKey{}).(*[]byte); found {
+		*storedBody, err = json.Marshal(body)
+	}
+	return err
 }
 
 func (s *Service) replayResponse(ctx context.Context, c *fiber.Ctx, repeated idempotencyKey) error {

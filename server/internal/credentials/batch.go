@@ -1,0 +1,148 @@
+package credentials
+
+import (
+	"context"
+	"fmt"
+	"strings"
+
+	"github.com/go-json-experiment/json"
+	"github.com/google/uuid"
+
+	"lintel/server/internal/api"
+	"lintel/server/internal/live"
+	"lintel/server/internal/platform/apperror"
+	"lintel/server/internal/platform/credentialkey"
+	"lintel/server/internal/platform/database"
+	"lintel/server/internal/platform/validation"
+)
+
+const duplicateCode = "duplicateCredential"
+
+var valueLabelsByKind = map[api.CredentialKind]string{
+	api.CredentialKindCard:      "card number",
+	api.CredentialKindBiometric: "template reference",
+}
+
+// Enrolment is a credential to be given to a person.
+type Enrolment struct {
+	PersonID uuid.UUID
+	api.CredentialInput
+}
+
+type lookupKey struct {
+	Kind     api.CredentialKind
+	MatchKey string
+}
+
+// Batch checks and inserts any number of cards and template references with two statements.
+type Batch struct {
+	service          *Service
+	orgID            uuid.UUID
+	holderNamesByKey map[lookupKey]string
+	addedKeys        map[lookupKey]bool
+	rows             []credential
+}
+
+// NewBatch returns an empty Batch to which any of candidates can be added. The caller has checked
+// that their people are within its scope.
+func (s *Service) NewBatch(ctx context.Context, orgID uuid.UUID, candidates []Enrolment) (*Batch, error) {
+	var matchKeys []string
+	for _, candidate := range candidates {
+		if candidate.Value != nil {
+			matchKeys = append(matchKeys, s.buildLookupKey(candidate.Kind, *candidate.Value).MatchKey)
+		}
+	}
+	var existingRows []struct {
+		Kind     api.CredentialKind
+		MatchKey string
+		FullName string
+	}
+	err := s.DB.WithContext(ctx).Table("credentials").Select("kind", "match_key", "full_name").
+		Joins("JOIN people ON people.id = credentials.person_id").
+		Where("credentials.org_id = ? AND match_key = ANY(?) AND status <> 'revoked'", orgID, database.NewArray(matchKeys)).
+		Scan(&existingRows).Error
+	if err != nil {
+		return nil, fmt.Errorf("load enrolled credentials candidate_count=%d: %w", len(candidates), err)
+	}
+	batch := &Batch{service: s, orgID: orgID, holderNamesByKey: map[lookupKey]string{}, addedKeys: map[lookupKey]bool{}}
+	for _, row := range existingRows {
+		batch.holderNamesByKey[lookupKey{row.Kind, row.MatchKey}] = row.FullName
+	}
+	return batch, nil
+}
+
+// Check returns the refusal that Add would return, and adds nothing.
+func (b *Batch) Check(enrolment Enrolment) error {
+	if err := validation.ValidateStruct(enrolment.CredentialInput); err != nil {
+		return err
+	}
+	if enrolment.Kind == api.CredentialKindPIN {
+		return apperror.NewFieldError("suppliedPin", "value", "Lintel generates PINs, so one can't be chosen or imported.")
+	}
+	label := valueLabelsByKind[enrolment.Kind]
+	if enrolment.Value == nil || strings.TrimSpace(*enrolment.Value) == "" {
+		return apperror.NewFieldError("invalidInput", "value", fmt.Sprintf("Enter the %s.", label))
+	}
+	key := b.service.buildLookupKey(enrolment.Kind, *enrolment.Value)
+	if holderName, found := b.holderNamesByKey[key]; found {
+		return apperror.NewFieldError(duplicateCode, "value", fmt.Sprintf("This %s already belongs to %s.", label, holderName))
+	}
+	if b.addedKeys[key] {
+		return apperror.NewFieldError(duplicateCode, "value", fmt.Sprintf("This %s is a duplicate of an earlier row.", label))
+	}
+	return nil
+}
+
+// Add includes enrolment in the batch and returns the credential's ID, or returns a refusal.
+func (b *Batch) Add(enrolment Enrolment) (uuid.UUID, error) {
+	if err := b.Check(enrolment); err != nil {
+		return uuid.Nil, err
+	}
+	row := b.service.buildCredential(b.orgID, enrolment, *enrolment.Value)
+	row.Value = new(strings.TrimSpace(*enrolment.Value))
+	b.addedKeys[lookupKey{row.Kind, row.MatchKey}] = true
+	b.rows = append(b.rows, row)
+	return row.ID, nil
+}
+
+// Insert stores what was added. The caller writes the audit entry.
+func (b *Batch) Insert(ctx context.Context) error {
+	return b.service.insertCredentials(ctx, b.rows...)
+}
+
+func (s *Service) buildLookupKey(kind api.CredentialKind, value string) lookupKey {
+	return lookupKey{Kind: kind, MatchKey: credentialkey.Build(kind, value, s.Config.CredentialHMACKey)}
+}
+
+// buildCredential leaves Value unset, because a PIN's is never stored.
+func (s *Service) buildCredential(orgID uuid.UUID, enrolment Enrolment, value string) credential {
+	return credential{
+		ID:       database.ResolveID(enrolment.ID),
+		OrgID:    orgID,
+		PersonID: enrolment.PersonID,
+		Kind:     enrolment.Kind,
+		MatchKey: s.buildLookupKey(enrolment.Kind, value).MatchKey,
+		Status:   api.CredentialStatusActive,
+		IssuedAt: s.Clock.Now(),
+	}
+}
+
+func (s *Service) insertCredentials(ctx context.Context, rows ...credential) error {
+	if len(rows) == 0 {
+		return nil
+	}
+	encodedRows, err := json.Marshal(rows)
+	if err != nil {
+		return fmt.Errorf("encode credentials row_count=%d: %w", len(rows), err)
+	}
+	err = s.DB.WithContext(ctx).
+		Exec("INSERT INTO credentials SELECT * FROM json_populate_recordset(NULL::credentials, ?)", string(encodedRows)).Error
+	if database.GetViolatedConstraint(err) == "credentials_match_key" {
+		return apperror.NewFieldError(duplicateCode, "value", "This credential was just given to someone else.")
+	}
+	if err != nil {
+		return fmt.Errorf("insert credentials row_count=%d: %w", len(rows), err)
+	}
+	s.Hub.Publish(ctx, live.Update{OrgID: rows[0].OrgID, Topic: api.LiveTopicPeople})
+	return nil
+}

@@ -1,0 +1,96 @@
+package people
+
+import (
+	"context"
+	"fmt"
+	"strings"
+
+	"github.com/go-json-experiment/json"
+	"github.com/google/uuid"
+
+	"lintel/server/internal/api"
+	"lintel/server/internal/organisations"
+	"lintel/server/internal/platform/apperror"
+	"lintel/server/internal/platform/identity"
+	"lintel/server/internal/platform/validation"
+	"lintel/server/internal/shifts"
+)
+
+// Batch checks and inserts new people with a number of statements that does not grow with their count.
+type Batch struct {
+	service            *Service
+	admin              identity.User
+	known              references
+	addedCodes         map[string]bool
+	rows               []person
+	personIDsByShiftID map[uuid.UUID][]uuid.UUID
+}
+
+// NewBatch returns an empty Batch to which any of candidates can be added. A caller that goes on to
+// Insert locks the organisation first, so that what the checks read cannot change.
+func (s *Service) NewBatch(ctx context.Context, admin identity.User, candidates []api.PersonInput) (*Batch, error) {
+	employeeCodes := make([]string, len(candidates))
+	for index, candidate := range candidates {
+		employeeCodes[index] = strings.TrimSpace(candidate.EmployeeCode)
+	}
+	known, err := s.loadReferences(ctx, admin.OrgID, employeeCodes)
+	if err != nil {
+		return nil, err
+	}
+	return &Batch{
+		service:            s,
+		admin:              admin,
+		known:              known,
+		addedCodes:         map[string]bool{},
+		personIDsByShiftID: map[uuid.UUID][]uuid.UUID{},
+	}, nil
+}
+
+// Add includes input in the batch and returns the person's ID, or returns a refusal.
+func (b *Batch) Add(input api.PersonInput) (uuid.UUID, error) {
+	if err := validation.ValidateStruct(input); err != nil {
+		return uuid.Nil, err
+	}
+	row, err := b.service.buildPerson(b.admin, b.known, input)
+	if err != nil {
+		return uuid.Nil, err
+	}
+	if b.addedCodes[row.EmployeeCode] {
+		return uuid.Nil, apperror.NewFieldError(duplicateCodeErrorCode, "employeeCode",
+			fmt.Sprintf("Employee code %s is a duplicate of an earlier row.", row.EmployeeCode))
+	}
+	b.addedCodes[row.EmployeeCode] = true
+	b.rows = append(b.rows, row)
+	if input.ShiftID != nil {
+		b.personIDsByShiftID[*input.ShiftID] = append(b.personIDsByShiftID[*input.ShiftID], row.ID)
+	}
+	return row.ID, nil
+}
+
+// Insert stores what was added, in ctx's transaction, or refuses all of it at the edition's people
+// limit. The caller writes the audit entry.
+func (b *Batch) Insert(ctx context.Context) error {
+	if len(b.rows) == 0 {
+		return nil
+	}
+	s, orgID := b.service, b.admin.OrgID
+	if err := organisations.NewService(s.Dependencies).CheckPeopleLimit(ctx, orgID, len(b.rows)); err != nil {
+		return err
+	}
+	encodedRows, err := json.Marshal(b.rows)
+	if err != nil {
+		return fmt.Errorf("encode people row_count=%d: %w", len(b.rows), err)
+	}
+	err = s.DB.WithContext(ctx).
+		Exec("INSERT INTO people SELECT * FROM json_populate_recordset(NULL::people, ?)", string(encodedRows)).Error
+	if err != nil {
+		return translateWriteError(err)
+	}
+	for shiftID, personIDs := range b.personIDsByShiftID {
+		if err := shifts.NewService(s.Dependencies).AssignInitialShift(ctx, orgID, shiftID, personIDs); err != nil {
+			return err
+		}
+	}
+	s.publishChange(ctx, orgID)
+	return nil
+}
