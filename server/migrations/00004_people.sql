@@ -20,7 +20,9 @@ CREATE TABLE people (
     CONSTRAINT people_access_group_fkey FOREIGN KEY (org_id, access_group_id)
         REFERENCES access_groups (org_id, id)
 );
-CREATE INDEX people_org_order_index ON people (org_id, search_key, id);
+-- The included columns let a search that has no trigram read this index alone.
+CREATE INDEX people_org_order_index ON people (org_id, search_key, id)
+    INCLUDE (site_id, active, access_group_id);
 CREATE INDEX people_site_order_index ON people (site_id, search_key, id);
 CREATE INDEX people_search_index ON people USING gin (search_key gin_trgm_ops);
 

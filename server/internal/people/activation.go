@@ -57,7 +57,7 @@ func (s *Service) deactivatePerson(ctx context.Context, orgID, personID uuid.UUI
 }
 
 func (s *Service) reactivatePerson(ctx context.Context, orgID, personID uuid.UUID, today time.Time) error {
-	if err := organisations.NewService(s.Dependencies).CheckPeopleLimit(ctx, orgID, 1); err != nil {
+	if err := organisations.NewService(s.Dependencies).RequirePeopleCapacity(ctx, orgID, 1); err != nil {
 		return err
 	}
 	err := s.DB.WithContext(ctx).Exec(`

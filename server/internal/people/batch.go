@@ -74,7 +74,7 @@ func (b *Batch) Insert(ctx context.Context) error {
 		return nil
 	}
 	s, orgID := b.service, b.admin.OrgID
-	if err := organisations.NewService(s.Dependencies).CheckPeopleLimit(ctx, orgID, len(b.rows)); err != nil {
+	if err := organisations.NewService(s.Dependencies).RequirePeopleCapacity(ctx, orgID, len(b.rows)); err != nil {
 		return err
 	}
 	encodedRows, err := json.Marshal(b.rows)

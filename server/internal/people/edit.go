@@ -18,7 +18,7 @@ import (
 func (s *Service) CreatePerson(ctx context.Context, admin identity.User, input api.PersonInput) (api.Person, error) {
 	var created api.Person
 	err := s.DB.RunInTransaction(ctx, func(ctx context.Context) error {
-		if err := organisations.NewService(s.Dependencies).LockOrganisation(ctx, admin.OrgID); err != nil {
+		if _, err := organisations.NewService(s.Dependencies).LockOrganisation(ctx, admin.OrgID); err != nil {
 			return err
 		}
 		batch, err := s.NewBatch(ctx, admin, []api.PersonInput{input})

@@ -25,7 +25,7 @@ func NewService(deps platform.Dependencies) *Service {
 
 // lockPerson locks the organisation and then the person, and returns the person's current state.
 func (s *Service) lockPerson(ctx context.Context, user identity.User, personID uuid.UUID) (api.Person, error) {
-	if err := organisations.NewService(s.Dependencies).LockOrganisation(ctx, user.OrgID); err != nil {
+	if _, err := organisations.NewService(s.Dependencies).LockOrganisation(ctx, user.OrgID); err != nil {
 		return api.Person{}, err
 	}
 	err := s.DB.WithContext(ctx).Exec("SELECT FROM people WHERE id = ? AND org_id = ? FOR NO KEY UPDATE", personID, user.OrgID).Error
