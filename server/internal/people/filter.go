@@ -67,7 +67,11 @@ func (s *Service) buildMatchQuery(ctx context.Context, user identity.User, filte
 // holders of the card with that number.
 func (s *Service) buildSearchCondition(ctx context.Context, user identity.User, search string) *gorm.DB {
 	condition := s.DB.WithContext(ctx)
-	for word := range strings.FieldsSeq(textnorm.Fold(strings.ReplaceAll(search, ",", " "))) {
+	words := strings.Fields(textnorm.Fold(strings.ReplaceAll(search, ",", " ")))
+	if len(words) == 0 {
+		return condition.Where("false")
+	}
+	for _, word := range words {
 		if utf8.RuneCountInString(word) < trigramLength {
 			// With LIKE, a cached plan could read the whole trigram index for a word that has no trigram.
 			condition = condition.Where("strpos(search_key, ?) > 0", word)
