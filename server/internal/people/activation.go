@@ -9,8 +9,10 @@ import (
 
 	"lintel/server/internal/api"
 	"lintel/server/internal/organisations"
+	"lintel/server/internal/platform/apperror"
 	"lintel/server/internal/platform/identity"
 	"lintel/server/internal/platform/sitetime"
+	"lintel/server/internal/sites"
 )
 
 // SetActive deactivates or reactivates a person, and changes nothing when they are in that state.
@@ -32,7 +34,7 @@ func (s *Service) SetActive(ctx context.Context, admin identity.User, personID u
 		if isActive {
 			action, applyChange = "reactivated", s.reactivatePerson
 		}
-		if err := applyChange(ctx, admin.OrgID, personID, today); err != nil {
+		if err := applyChange(ctx, admin.OrgID, before, today); err != nil {
 			return err
 		}
 		s.publishChange(ctx, admin.OrgID)
@@ -43,31 +45,39 @@ func (s *Service) SetActive(ctx context.Context, admin identity.User, personID u
 
 // deactivatePerson starts the period after any earlier one, which can end later than today when the
 // person has since moved to a site in another time zone.
-func (s *Service) deactivatePerson(ctx context.Context, orgID, personID uuid.UUID, today time.Time) error {
+func (s *Service) deactivatePerson(ctx context.Context, orgID uuid.UUID, current api.Person, today time.Time) error {
 	err := s.DB.WithContext(ctx).Exec(`
 		WITH deactivated AS (UPDATE people SET active = false WHERE org_id = @orgID AND id = @personID)
 		INSERT INTO inactive_periods (person_id, dates)
 		SELECT @personID, daterange(greatest(CAST(@today AS date), max(upper(dates))), NULL)
 		FROM inactive_periods WHERE person_id = @personID`,
-		map[string]any{"orgID": orgID, "personID": personID, "today": today}).Error
+		map[string]any{"orgID": orgID, "personID": current.ID, "today": today}).Error
 	if err != nil {
-		return fmt.Errorf("deactivate person_id=%s: %w", personID, err)
+		return fmt.Errorf("deactivate person_id=%s: %w", current.ID, err)
 	}
 	return nil
 }
 
-func (s *Service) reactivatePerson(ctx context.Context, orgID, personID uuid.UUID, today time.Time) error {
+func (s *Service) reactivatePerson(ctx context.Context, orgID uuid.UUID, current api.Person, today time.Time) error {
 	if err := organisations.NewService(s.Dependencies).RequirePeopleCapacity(ctx, orgID, 1); err != nil {
 		return err
 	}
-	err := s.DB.WithContext(ctx).Exec(`
+	err := sites.NewService(s.Dependencies).RetainSite(ctx, orgID, current.SiteID)
+	if apperror.HasKind(err, apperror.KindNotFound) {
+		return apperror.New(apperror.KindInvalid, "siteDeleted",
+			fmt.Sprintf("%s was deleted. Move %s to another site first.", current.SiteName, current.FullName))
+	}
+	if err != nil {
+		return err
+	}
+	err = s.DB.WithContext(ctx).Exec(`
 		WITH reactivated AS (UPDATE people SET active = true WHERE org_id = @orgID AND id = @personID),
 			ended AS (DELETE FROM inactive_periods WHERE person_id = @personID AND upper_inf(dates) RETURNING *)
 		INSERT INTO inactive_periods (person_id, dates)
 		SELECT person_id, daterange(lower(dates), @today) FROM ended WHERE lower(dates) < @today`,
-		map[string]any{"orgID": orgID, "personID": personID, "today": today}).Error
+		map[string]any{"orgID": orgID, "personID": current.ID, "today": today}).Error
 	if err != nil {
-		return fmt.Errorf("reactivate person_id=%s: %w", personID, err)
+		return fmt.Errorf("reactivate person_id=%s: %w", current.ID, err)
 	}
 	return nil
 }

@@ -31,12 +31,13 @@ type references struct {
 	HoldersByCode        map[string]codeHolder `gorm:"serializer:json"`
 }
 
+// loadReferences also keeps the sites from being deleted until ctx's transaction ends.
 func (s *Service) loadReferences(ctx context.Context, orgID uuid.UUID, employeeCodes []string) (references, error) {
 	var loaded references
 	err := s.DB.WithContext(ctx).Raw(`
+		WITH locked_sites AS (SELECT id, country_code FROM sites WHERE org_id = @orgID AND deleted_at IS NULL FOR KEY SHARE)
 		SELECT
-			(SELECT json_object_agg(id, country_code) FROM sites WHERE org_id = @orgID AND deleted_at IS NULL)
-				AS country_codes_by_site_id,
+			(SELECT json_object_agg(id, country_code) FROM locked_sites) AS country_codes_by_site_id,
 			(SELECT json_agg(id) FROM access_groups WHERE org_id = @orgID) AS access_group_ids,
 			(SELECT json_agg(id) FROM shifts WHERE org_id = @orgID AND deleted_at IS NULL) AS shift_ids,
 			(SELECT json_object_agg(employee_code, json_build_object('id', id, 'fullName', full_name))

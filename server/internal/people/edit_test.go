@@ -125,3 +125,14 @@ func TestRepeatedDeactivationChangesNothing(t *testing.T) {
 
 	require.Equal(t, 1, org.CountRows("audit_entries WHERE action = 'deactivated'"))
 }
+
+func TestPersonOfADeletedSiteCannotBeReactivated(t *testing.T) {
+	t.Parallel()
+	org := servertest.NewOrganisation(t)
+	siteID := org.CreateSite(object{"name": "Depot", "deleted_at": org.Clock.Now()})
+	personID := org.CreatePerson(object{"site_id": siteID, "active": false})
+
+	refusal := org.Admin.Post(buildPath(personID)+"/reactivate", nil).RequireError(http.StatusUnprocessableEntity)
+
+	require.Contains(t, refusal.Message, "Depot was deleted")
+}
