@@ -95,6 +95,51 @@ paths:
       responses:
         '204': {description: The access group is deleted.}
         default: {$ref: '#/components/responses/ErrorResponse'}
+  /audit-entries:
+    get:
+      operationId: listAuditEntries
+      summary: Who changed what, newest first.
+      x-access: [admin]
+      parameters:
+        - {name: actorUserId, in: query, schema: {type: string, format: uuid}}
+        - {name: entityType, in: query, schema: {type: string, maxLength: 64}, x-oapi-codegen-extra-tags: {validate: 'omitnil,max=64,text'}}
+        - name: entityId
+          in: query
+          description: A person's id also matches the entries about their credentials.
+          schema: {type: string, format: uuid}
+        - name: siteId
+          in: query
+          description: Leaves out entries that concern the whole organisation.
+          schema: {type: string, format: uuid}
+        - name: from
+          in: query
+          description: First date, in the time zone of `siteId` or else the organisation's.
+          schema: {type: string, format: date}
+          x-oapi-codegen-extra-tags: {validate: 'omitnil,calendar_year'}
+        - {name: to, in: query, description: Last date., schema: {type: string, format: date}, x-oapi-codegen-extra-tags: {validate: 'omitnil,calendar_year'}}
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page of entries.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/AuditEntryList'}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /audit-filter-options:
+    get:
+      operationId: getAuditFilterOptions
+      summary: The kinds of record in the log, and the first 50 users by name who have an entry.
+      x-access: [admin]
+      parameters:
+        - {name: actorSearch, in: query, schema: {type: string, maxLength: 200}, x-oapi-codegen-extra-tags: {validate: 'omitnil,max=200,text'}}
+      responses:
+        '200':
+          description: Values for the filters of `listAuditEntries`.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/AuditFilterOptions'}
+        default: {$ref: '#/components/responses/ErrorResponse'}
   /auth/login:
     post:
       operationId: signIn
@@ -133,6 +178,70 @@ paths:
           content:
             application/json:
               schema: {$ref: '#/components/schemas/Profile'}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /people/{id}/credentials:
+    post:
+      operationId: enrolCredential
+      summary: Gives a person a card, a biometric template reference or a generated PIN.
+      description: |
+        A new PIN revokes the person's previous one. It is in the first response only: a repeat with
+        the same `Idempotency-Key` gets the credential without `pin`.
+      x-access: [admin]
+      parameters:
+        - $ref: '#/components/parameters/PathId'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/CredentialInput'}
+      responses:
+        '201':
+          description: The active credential.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/PersonCredential'}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /credentials/{id}/suspend:
+    post:
+      operationId: suspendCredential
+      summary: Denies a credential until it is reactivated.
+      x-access: [admin, operator]
+      parameters:
+        - $ref: '#/components/parameters/PathId'
+      responses:
+        '200':
+          description: The suspended credential.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/PersonCredential'}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /credentials/{id}/reactivate:
+    post:
+      operationId: reactivateCredential
+      summary: Ends a credential's suspension.
+      x-access: [admin]
+      parameters:
+        - $ref: '#/components/parameters/PathId'
+      responses:
+        '200':
+          description: The active credential.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/PersonCredential'}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /credentials/{id}/revoke:
+    post:
+      operationId: revokeCredential
+      summary: Denies a credential for good. Its value can then be enrolled again.
+      x-access: [admin]
+      parameters:
+        - $ref: '#/components/parameters/PathId'
+      responses:
+        '200':
+          description: The revoked credential.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/PersonCredential'}
         default: {$ref: '#/components/responses/ErrorResponse'}
   /doors:
     get:
@@ -370,6 +479,122 @@ paths:
           content:
             application/json:
               schema: {$ref: '#/components/schemas/SetupProgress'}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /people:
+    get:
+      operationId: listPeople
+      summary: People in name order. `search` matches name, employee code and card number.
+      x-access: [admin, operator, hr]
+      parameters:
+        - $ref: '#/components/parameters/SearchFilter'
+        - $ref: '#/components/parameters/SiteFilter'
+        - $ref: '#/components/parameters/PersonAccessGroupFilter'
+        - $ref: '#/components/parameters/PersonShiftFilter'
+        - $ref: '#/components/parameters/PersonActiveFilter'
+        - $ref: '#/components/parameters/PersonCardFilter'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page of people.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/PersonList'}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+    post:
+      operationId: createPerson
+      summary: Adds an active person, within the edition's people limit.
+      x-access: [admin]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/PersonInput'}
+      responses:
+        '201':
+          description: The new person.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Person'}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /person-summaries:
+    get:
+      operationId: listPersonSummaries
+      summary: Everyone that `listPeople` would list, in one answer. Over 5,000 matches get 422.
+      x-access: [admin, operator, hr]
+      parameters:
+        - $ref: '#/components/parameters/SearchFilter'
+        - $ref: '#/components/parameters/SiteFilter'
+        - $ref: '#/components/parameters/PersonAccessGroupFilter'
+        - $ref: '#/components/parameters/PersonShiftFilter'
+        - $ref: '#/components/parameters/PersonActiveFilter'
+        - $ref: '#/components/parameters/PersonCardFilter'
+      responses:
+        '200':
+          description: The matching people in name order.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/PersonSummaryList'}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /people/{id}:
+    get:
+      operationId: getPerson
+      summary: One person.
+      x-access: [admin, operator, hr]
+      parameters:
+        - $ref: '#/components/parameters/PathId'
+      responses:
+        '200':
+          description: The person.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Person'}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+    put:
+      operationId: updatePerson
+      summary: Replaces a person's details.
+      x-access: [admin]
+      parameters:
+        - $ref: '#/components/parameters/PathId'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/PersonUpdate'}
+      responses:
+        '200':
+          description: The edited person.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Person'}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /people/{id}/deactivate:
+    post:
+      operationId: deactivatePerson
+      summary: Denies the person at every door, and stops counting their absence.
+      x-access: [admin]
+      parameters:
+        - $ref: '#/components/parameters/PathId'
+      responses:
+        '200':
+          description: The inactive person.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Person'}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /people/{id}/reactivate:
+    post:
+      operationId: reactivatePerson
+      summary: Makes a person active again, within the edition's people limit.
+      x-access: [admin]
+      parameters:
+        - $ref: '#/components/parameters/PathId'
+      responses:
+        '200':
+          description: The active person.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Person'}
         default: {$ref: '#/components/responses/ErrorResponse'}
   /shifts:
     get:
@@ -630,6 +855,22 @@ components:
       description: The `nextCursor` of the previous page.
       schema: {type: string, maxLength: 4000}
       x-oapi-codegen-extra-tags: {validate: 'omitnil,max=4000,text'}
+    PersonAccessGroupFilter:
+      name: accessGroupId
+      in: query
+      description: For admins and operators.
+      schema: {type: string, format: uuid}
+    PersonShiftFilter:
+      name: shiftId
+      in: query
+      description: Today's shift. For admins and HR.
+      schema: {type: string, format: uuid}
+    PersonActiveFilter: {name: active, in: query, schema: {type: boolean}}
+    PersonCardFilter:
+      name: hasCard
+      in: query
+      description: Whether the person holds a card that is not revoked. For admins and operators.
+      schema: {type: boolean}
   responses:
     ErrorResponse:
       description: The request was refused or failed.
@@ -661,7 +902,7 @@ components:
     Edition: {type: string, enum: [small, medium, large]}
     Deployment: {type: string, enum: [clientServer, enterprise]}
     Direction: {type: string, enum: [in, out]}
-    CredentialKind: {type: string, enum: [card, biometric, pin]}
+    CredentialKind: {type: string, enum: [card, biometric, pin], x-oapi-codegen-extra-tags: {validate: 'omitnil,oneof=card biometric pin'}}
     DoorState: {type: string, enum: [closed, open, held, forced, offline]}
     AntiPassbackMode: {type: string, enum: ['off', soft, hard], x-oapi-codegen-extra-tags: {validate: 'omitnil,oneof=off soft hard'}}
     Driver: {type: string, enum: [api, uhppote, zktecoAdms, hikvisionIsapi], x-oapi-codegen-extra-tags: {validate: 'omitnil,oneof=api uhppote zktecoAdms hikvisionIsapi'}}
@@ -717,6 +958,49 @@ components:
       type: string
       enum: [fire, doorHeld, doorForced, tamper, deviceOffline, blocklistHit]
     AlarmState: {type: string, enum: [open, acknowledged, resolved]}
+    AuditEntry:
+      type: object
+      required: [id, action, entityType, entityId, entityName, at]
+      properties:
+        id: {type: string, format: uuid}
+        actorUserId:
+          type: string
+          format: uuid
+          description: Absent for the command line and periodic jobs.
+        actorName: {type: string}
+        action: {type: string, description: 'A past-tense verb in camel case, such as `created`.'}
+        entityType: {type: string, description: 'A noun in camel case, such as `accessGroup`.'}
+        entityId: {type: string, format: uuid}
+        entityName: {type: string, description: The record's name at the time.}
+        siteName: {type: string}
+        before: {$ref: '#/components/schemas/AuditSnapshot'}
+        after: {$ref: '#/components/schemas/AuditSnapshot'}
+        at: {type: string, format: date-time, description: In the time zone of `from` and `to`.}
+    AuditSnapshot:
+      type: object
+      description: A record's values, in the order in which they read best.
+      additionalProperties: true
+      x-go-type: jsontext.Value
+      x-go-type-import: {path: github.com/go-json-experiment/json/jsontext}
+    AuditEntryList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/AuditEntry'}}
+        nextCursor: {$ref: '#/components/schemas/NextCursor'}
+    AuditFilterOptions:
+      type: object
+      required: [entityTypes, actors]
+      properties:
+        entityTypes: {type: array, items: {type: string}}
+        actors: {type: array, items: {$ref: '#/components/schemas/AuditActor'}}
+    AuditActor:
+      type: object
+      required: [id, displayName, email]
+      properties:
+        id: {type: string, format: uuid}
+        displayName: {type: string}
+        email: {type: string}
     SignInInput:
       type: object
       required: [email, password]
@@ -772,6 +1056,30 @@ components:
         countryCode: {type: string}
         currentDate: {type: string, format: date}
         utcOffsetMin: {type: integer}
+    CredentialStatus: {type: string, enum: [active, suspended, revoked]}
+    CredentialInput:
+      type: object
+      required: [kind]
+      properties:
+        id: {type: string, format: uuid}
+        kind: {$ref: '#/components/schemas/CredentialKind'}
+        value:
+          type: string
+          maxLength: 128
+          description: The card number or template reference. Refused for a PIN.
+          x-oapi-codegen-extra-tags: {validate: 'omitnil,max=128,text'}
+    PersonCredential:
+      type: object
+      required: [id, personId, kind, status, issuedAt]
+      properties:
+        id: {type: string, format: uuid}
+        personId: {type: string, format: uuid}
+        kind: {$ref: '#/components/schemas/CredentialKind'}
+        value: {type: string, description: Absent for a PIN.}
+        pin: {type: string, description: Only in the response that generates it.}
+        status: {$ref: '#/components/schemas/CredentialStatus'}
+        issuedAt: {type: string, format: date-time}
+        revokedAt: {type: string, format: date-time}
     DoorInput:
       type: object
       required: [siteId, name, readerId, heldOpenSec, antiPassback]
@@ -969,6 +1277,111 @@ components:
         hasAccessGroup: {type: boolean}
         hasShift: {type: boolean}
         hasPerson: {type: boolean}
+    Person:
+      type: object
+      description: HR gets no access group or credentials, and an operator no shift.
+      required:
+        - id
+        - siteId
+        - siteName
+        - employeeCode
+        - fullName
+        - active
+        - startDate
+        - version
+        - createdAt
+      properties:
+        id: {type: string, format: uuid}
+        siteId: {type: string, format: uuid}
+        siteName: {type: string}
+        employeeCode: {type: string}
+        fullName: {type: string}
+        email: {type: string}
+        phone: {type: string, description: E.164.}
+        accessGroupId: {type: string, format: uuid}
+        accessGroupName: {type: string}
+        shiftId: {type: string, format: uuid, description: The shift on the site's current date.}
+        shiftName: {type: string}
+        active: {type: boolean}
+        startDate: {type: string, format: date}
+        userId:
+          type: string
+          format: uuid
+          description: The active user who is linked to this person. For admins.
+        presence: {$ref: '#/components/schemas/PersonPresence'}
+        credentials: {type: array, items: {$ref: '#/components/schemas/PersonCredential'}}
+        version: {$ref: '#/components/schemas/Version'}
+        createdAt: {type: string, format: date-time}
+    PersonPresence:
+      type: object
+      description: The person's latest passage through a perimeter door of the caller's sites.
+      required: [isOnSite, inside, siteId, siteName, doorName, lastAt]
+      properties:
+        isOnSite: {type: boolean, description: 'Inside, and seen in the last 24 hours.'}
+        inside: {type: boolean}
+        siteId: {type: string, format: uuid}
+        siteName: {type: string}
+        doorName: {type: string}
+        lastAt: {type: string, format: date-time}
+    PersonList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/Person'}}
+        nextCursor: {$ref: '#/components/schemas/NextCursor'}
+        totalCount: {type: integer, description: On the first page of a list without `search`.}
+    PersonSummary:
+      type: object
+      required: [id, fullName, employeeCode]
+      properties:
+        id: {type: string, format: uuid}
+        fullName: {type: string}
+        employeeCode: {type: string}
+    PersonSummaryList:
+      type: object
+      required: [items]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/PersonSummary'}}
+    EmployeeCode: {type: string, minLength: 1, maxLength: 64, x-oapi-codegen-extra-tags: {validate: 'omitnil,max=64,text,not_blank,min=1'}}
+    PersonName: {type: string, minLength: 1, maxLength: 120, x-oapi-codegen-extra-tags: {validate: 'omitnil,max=120,text,not_blank,min=1'}}
+    PersonPhone:
+      type: string
+      maxLength: 40
+      description: A number without a leading `+` is read as one of the site's country.
+      x-oapi-codegen-extra-tags: {validate: 'omitnil,max=40,text'}
+    PersonInput:
+      type: object
+      required: [siteId, employeeCode, fullName]
+      properties:
+        id: {type: string, format: uuid}
+        siteId: {type: string, format: uuid}
+        employeeCode: {$ref: '#/components/schemas/EmployeeCode'}
+        fullName: {$ref: '#/components/schemas/PersonName'}
+        email: {type: string, format: email, x-oapi-codegen-extra-tags: {validate: 'omitnil,max=254,text,email'}}
+        phone: {$ref: '#/components/schemas/PersonPhone'}
+        accessGroupId: {type: string, format: uuid}
+        shiftId: {type: string, format: uuid}
+        startDate: {type: string, format: date, description: Defaults to the site's current date., x-oapi-codegen-extra-tags: {validate: 'omitnil,calendar_year'}}
+    PersonUpdate:
+      type: object
+      required: [siteId, employeeCode, fullName, startDate, version]
+      properties:
+        siteId: {type: string, format: uuid}
+        employeeCode: {$ref: '#/components/schemas/EmployeeCode'}
+        fullName: {$ref: '#/components/schemas/PersonName'}
+        email: {type: string, format: email, x-oapi-codegen-extra-tags: {validate: 'omitnil,max=254,text,email'}}
+        phone: {$ref: '#/components/schemas/PersonPhone'}
+        accessGroupId: {type: string, format: uuid}
+        shiftChange: {$ref: '#/components/schemas/PersonShiftChange'}
+        startDate: {type: string, format: date, x-oapi-codegen-extra-tags: {validate: 'omitnil,calendar_year'}}
+        version: {$ref: '#/components/schemas/Version'}
+    PersonShiftChange:
+      type: object
+      description: |
+        Applies from the site's current date. An edit without it leaves the person's shift
+        assignments alone, so it cannot undo one that was made in the meantime.
+      properties:
+        shiftId: {type: string, format: uuid, description: Absent for no shift.}
     ShiftWeekOff:
       type: array
       description: Weekdays off; 0 is Sunday.
