@@ -46,9 +46,19 @@ CREATE TABLE door_states (
         GENERATED ALWAYS AS (CASE WHEN is_offline THEN 'offline' ELSE sensor_state END) STORED,
     sensor_changed_at timestamptz,
     opened_at timestamptz,
-    last_grant_at timestamptz,
-    last_heartbeat_at timestamptz
-);
+    -- The earliest time for the current opening's held alarm; NULL when closed or already raised.
+    held_check_at timestamptz,
+    -- An interlocked door's last grant, until the door closes.
+    reserved_at timestamptz,
+    -- The last heartbeat in which the reader was online.
+    last_heartbeat_at timestamptz,
+    -- The last heartbeat that named the reader, and what it reported.
+    health_reported_at timestamptz,
+    clock_drift_sec bigint,
+    backlog_count integer NOT NULL DEFAULT 0,
+    rejected_count integer NOT NULL DEFAULT 0,
+    fault text
+) WITH (fillfactor = 40);
 
 CREATE TABLE access_groups (
     id uuid PRIMARY KEY,

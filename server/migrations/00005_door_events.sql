@@ -19,6 +19,10 @@ CREATE TABLE door_events (
     result text,
     denial_reason text,
     warning text,
+    -- server, gateway or device.
+    decided_by text,
+    -- Identifies the credential in a record from a device that has no counter.
+    record_key text COLLATE "C",
     -- Set when the device clock is implausible; the event changes no presence or attendance.
     clock_flag text,
     -- A granted, unflagged swipe by a known person at a perimeter door.
@@ -27,6 +31,8 @@ CREATE TABLE door_events (
     is_alternating boolean NOT NULL DEFAULT false,
     CONSTRAINT door_events_sequence_key UNIQUE (door_id, sequence_epoch, device_seq)
 );
+CREATE UNIQUE INDEX door_events_record_key ON door_events (door_id, at, record_key)
+    WHERE record_key IS NOT NULL;
 CREATE INDEX door_events_site_index ON door_events (site_id, at, id) WHERE type = 'swipe';
 CREATE INDEX door_events_door_index ON door_events (door_id, at, id);
 CREATE INDEX door_events_person_index ON door_events (person_id, at) WHERE person_id IS NOT NULL;

@@ -1,7 +1,14 @@
-// Package ingest decides and stores the events that gateways post.
+// Package ingest decides and stores the events that gateways post, and owns the state that follows
+// from them: presence and door state.
 package ingest
 
-import "lintel/server/internal/platform"
+import (
+	"context"
+
+	"lintel/server/internal/api"
+	"lintel/server/internal/platform"
+	"lintel/server/internal/platform/identity"
+)
 
 // Handler serves this package's operations.
 type Handler struct {
@@ -11,4 +18,34 @@ type Handler struct {
 // NewHandler returns a Handler on deps.
 func NewHandler(deps platform.Dependencies) *Handler {
 	return &Handler{service: NewService(deps)}
+}
+
+// IngestEvents answers an invalid event with its own error, and ingests the others.
+func (h *Handler) IngestEvents(ctx context.Context, request api.IngestEventsRequestObject) (api.IngestEventsResponseObject, error) {
+	results := make([]api.GatewayEventResult, len(request.Body.Events))
+	validEvents := make([]api.GatewayEvent, 0, len(results))
+	validIndexes := make([]int, 0, len(results))
+	for index, data := range request.Body.Events {
+		event, err := parseEvent(data)
+		if err != nil {
+			results[index] = buildErrorResult(parseDeviceSeq(data), err)
+			continue
+		}
+		validEvents, validIndexes = append(validEvents, event), append(validIndexes, index)
+	}
+
+	validResults, err := h.service.IngestEvents(ctx, identity.GetGateway(ctx), validEvents)
+	if err != nil {
+		return nil, err
+	}
+	for position, index := range validIndexes {
+		results[index] = validResults[position]
+	}
+	return api.IngestEvents200JSONResponse{Results: results}, nil
+}
+
+// RecordHeartbeat stores the health that a gateway reports.
+func (h *Handler) RecordHeartbeat(ctx context.Context, request api.RecordHeartbeatRequestObject) (api.RecordHeartbeatResponseObject, error) {
+	result, err := h.service.RecordHeartbeat(ctx, identity.GetGateway(ctx), request.Body.Readers)
+	return api.RecordHeartbeat200JSONResponse(result), err
 }

@@ -1,6 +1,22 @@
 package ingest
 
-import "lintel/server/internal/platform"
+import (
+	"context"
+	"fmt"
+	"slices"
+
+	"lintel/server/internal/api"
+	"lintel/server/internal/platform"
+	"lintel/server/internal/platform/database"
+	"lintel/server/internal/platform/identity"
+)
+
+// maxAttemptCount is generous: an attempt fails only when a competing transaction has committed.
+const maxAttemptCount = 20
+
+// retriedConstraints guard the rows that cannot be locked because they do not exist yet. When another
+// transaction has inserted one, the next attempt loads it.
+var retriedConstraints = []string{"door_events_sequence_key", "door_events_record_key", "presence_states_pkey"}
 
 // Service decides and stores the events that gateways post.
 type Service struct {
@@ -10,4 +26,58 @@ type Service struct {
 // NewService returns a Service on deps.
 func NewService(deps platform.Dependencies) *Service {
 	return &Service{Dependencies: deps}
+}
+
+// IngestEvents decides and stores inputs in their order, in one transaction, and returns one result
+// for each.
+func (s *Service) IngestEvents(ctx context.Context, gateway identity.Gateway, inputs []api.GatewayEvent) ([]api.GatewayEventResult, error) {
+	for attempt := 1; ; attempt++ {
+		b := newBatch(gateway, inputs, s.Clock.Now(), s.Config.CredentialHMACKey)
+		// A single event is nearly always new, so its first attempt leaves that check to the insert.
+		b.shouldLoadStoredEvents = len(inputs) > 1 || attempt > 1
+		err := s.DB.RunInTransaction(ctx, func(ctx context.Context) error {
+			if err := s.loadBatch(ctx, b); err != nil {
+				return err
+			}
+			b.applyEvents()
+			return s.storeBatch(ctx, b)
+		})
+		if err == nil {
+			return b.buildResults(s.Clock.Now()), nil
+		}
+		if attempt == maxAttemptCount || !slices.Contains(retriedConstraints, database.GetViolatedConstraint(err)) {
+			return nil, fmt.Errorf("ingest event_count=%d gateway_id=%s: %w", len(inputs), gateway.ID, err)
+		}
+	}
+}
+
+// loadBatch locks and reads all that the batch depends on. Each step issues a constant number of
+// statements, and none when it has no work, so a live swipe at an ordinary door needs only the first.
+func (s *Service) loadBatch(ctx context.Context, b *batch) error {
+	return runSteps(ctx, b,
+		s.loadEventContexts,
+		s.lockBatchDoors,
+		s.markDuplicates,
+		s.replaceServerDecisions,
+		s.loadEarlierPassages,
+		s.loadEarlierDoorEvents,
+	)
+}
+
+func (s *Service) storeBatch(ctx context.Context, b *batch) error {
+	return runSteps(ctx, b,
+		s.storeEventsAndPresence,
+		s.storeBatchDoors,
+		s.recomputeAttendance,
+		s.raiseBatchAlarms,
+	)
+}
+
+func runSteps(ctx context.Context, b *batch, steps ...func(context.Context, *batch) error) error {
+	for _, runStep := range steps {
+		if err := runStep(ctx, b); err != nil {
+			return err
+		}
+	}
+	return nil
 }

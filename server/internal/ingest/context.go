@@ -1,0 +1,133 @@
+package ingest
+
+import (
+	"context"
+	"fmt"
+	"time"
+
+	"github.com/go-json-experiment/json"
+	"github.com/google/uuid"
+
+	"lintel/server/internal/api"
+	"lintel/server/internal/platform/database"
+	"lintel/server/internal/platform/sitetime"
+	"lintel/server/internal/rules"
+)
+
+// eventContext is what the database knows about one event's site, door and credential. It is read for
+// every event, so a changed rule applies to the next swipe on any instance.
+type eventContext struct {
+	EventIndex int
+
+	Timezone               string
+	LockdownAt             time.Time
+	AntiPassbackResetHours int
+
+	DoorID        uuid.UUID
+	Driver        api.Driver
+	DirectionMode api.DirectionMode
+	AntiPassback  rules.AntiPassbackMode
+	IsPerimeter   bool
+	IsInterlocked bool
+
+	CredentialID     uuid.UUID
+	CredentialStatus rules.CredentialStatus
+	PersonID         uuid.UUID
+	IsPersonActive   bool
+	AccessGroupID    uuid.UUID
+	IsDoorInGroup    bool
+	WindowsJSON      string
+
+	Inside              bool
+	LastAt              time.Time
+	IsAntiPassbackReset bool
+}
+
+type contextLookup struct {
+	EventIndex int                `json:"event_index"`
+	ReaderID   string             `json:"reader_id"`
+	Kind       api.CredentialKind `json:"kind,omitzero"`
+	MatchKey   string             `json:"match_key,omitzero"`
+	// PastAt gives a backlog's swipe to whoever held a reissued card number at that time.
+	PastAt time.Time `json:"past_at,omitzero"`
+}
+
+// The lateral subqueries run in the order of the sorted events, which locks people by ID. A row lock
+// that had to wait returns the row's newest version, so presence is current.
+const eventContextQuery = `
+	SELECT event.*, person.active AS is_person_active, person.access_group_id,
+		presence.inside, presence.last_at, presence.is_anti_passback_reset,
+		(SELECT windows FROM access_groups WHERE id = person.access_group_id) AS windows_json,
+		(SELECT true FROM access_group_doors
+			WHERE access_group_id = person.access_group_id AND door_id = event.door_id) AS is_door_in_group
+	FROM (
+		SELECT lookup.event_index, sites.timezone, sites.lockdown_at, organisations.anti_passback_reset_hours,
+			door.*, credential.*
+		FROM sites
+		JOIN organisations ON organisations.id = sites.org_id
+		CROSS JOIN jsonb_to_recordset(@lookups)
+			AS lookup (event_index integer, reader_id text, kind text, match_key text, past_at timestamptz)
+		LEFT JOIN LATERAL (
+			SELECT id AS door_id, driver, direction_mode, anti_passback, is_perimeter,
+				interlock_group IS NOT NULL AS is_interlocked
+			FROM doors WHERE site_id = sites.id AND reader_id = lookup.reader_id AND deleted_at IS NULL
+			LIMIT 1
+		) AS door ON true
+		LEFT JOIN LATERAL (
+			SELECT id AS credential_id, status AS credential_status, person_id
+			FROM credentials WHERE match_key = lookup.match_key AND org_id = sites.org_id AND kind = lookup.kind
+			ORDER BY (lookup.past_at BETWEEN issued_at AND revoked_at) IS TRUE DESC, status = 'revoked', issued_at DESC
+			LIMIT 1
+		) AS credential ON true
+		WHERE sites.id = @siteID
+		ORDER BY credential.person_id
+	) AS event
+	LEFT JOIN LATERAL (
+		SELECT id, active, access_group_id FROM people WHERE id = event.person_id FOR NO KEY UPDATE
+	) AS person ON true
+	LEFT JOIN LATERAL (
+		SELECT inside, last_at, is_anti_passback_reset
+		FROM presence_states WHERE site_id = @siteID AND person_id = person.id FOR NO KEY UPDATE
+	) AS presence ON true`
+
+// loadEventContexts also locks the people whose credentials were swiped.
+func (s *Service) loadEventContexts(ctx context.Context, b *batch) error {
+	lookups := make(database.JSONRows[contextLookup], len(b.events))
+	for index, e := range b.events {
+		lookups[index] = contextLookup{EventIndex: index, ReaderID: e.input.ReaderID, Kind: e.CredentialKind, MatchKey: e.matchKey}
+		if !e.isLive(b.now) {
+			lookups[index].PastAt = e.At
+		}
+	}
+	contexts := make([]eventContext, 0, len(lookups))
+	err := s.DB.WithContext(ctx).
+		Raw(eventContextQuery, map[string]any{"lookups": lookups, "siteID": b.gateway.SiteID}).Scan(&contexts).Error
+	if err != nil {
+		return fmt.Errorf("load event contexts: %w", err)
+	}
+	for index := range contexts {
+		if err := b.addContext(&contexts[index]); err != nil {
+			return err
+		}
+	}
+	return nil
+}
+
+func (b *batch) addContext(context *eventContext) (err error) {
+	b.events[context.EventIndex].setContext(context)
+	if context.PersonID != uuid.Nil && b.peopleByID[context.PersonID] == nil {
+		b.peopleByID[context.PersonID] = newPerson(presenceState{
+			PersonID: context.PersonID, Inside: context.Inside, LastAt: context.LastAt,
+			IsAntiPassbackReset: context.IsAntiPassbackReset,
+		})
+	}
+	if _, isParsed := b.windowsByGroupID[context.AccessGroupID]; !isParsed && context.WindowsJSON != "" {
+		var windows []rules.AccessWindow
+		if err := json.Unmarshal([]byte(context.WindowsJSON), &windows); err != nil {
+			return fmt.Errorf("decode windows of access_group_id=%s: %w", context.AccessGroupID, err)
+		}
+		b.windowsByGroupID[context.AccessGroupID] = windows
+	}
+	b.location, err = sitetime.LoadLocation(context.Timezone)
+	return err
+}

@@ -1,0 +1,183 @@
+package ingest
+
+import (
+	"crypto/sha256"
+	"encoding/hex"
+	"strings"
+	"time"
+
+	"github.com/google/uuid"
+
+	"lintel/server/internal/api"
+	"lintel/server/internal/platform/credentialkey"
+	"lintel/server/internal/platform/database"
+	"lintel/server/internal/rules"
+)
+
+const (
+	maxLiveAge      = 10 * time.Second
+	maxFutureOffset = 5 * time.Minute
+)
+
+var (
+	minPlausibleTime = time.Date(2010, 1, 1, 0, 0, 0, 0, time.UTC)
+	// A flagged time is clamped to a range that every client can format in every time zone.
+	minStoredTime = time.Date(1970, 1, 1, 0, 0, 0, 0, time.UTC)
+	maxStoredTime = time.Date(2200, 1, 1, 0, 0, 0, 0, time.UTC)
+)
+
+// event is one posted event on its way to a door_events row.
+type event struct {
+	doorEvent
+	input    *api.GatewayEvent
+	matchKey string
+	context  *eventContext
+
+	// err refuses this event alone.
+	err error
+	// original is the stored event, or the earlier one in the batch, that this one duplicates.
+	original *doorEvent
+}
+
+func newEvent(input *api.GatewayEvent, now time.Time, hmacKey string) *event {
+	e := &event{input: input, doorEvent: doorEvent{
+		ID:            database.NewID(),
+		SequenceEpoch: getOrZero(input.SequenceEpoch),
+		DeviceSeq:     input.DeviceSeq,
+		At:            getEarlier(getLater(input.At, minStoredTime), maxStoredTime).UTC().Truncate(time.Microsecond),
+		Type:          input.Type,
+		ClockFlag:     getClockFlag(input.At, now),
+	}}
+	if e.isSwipe() {
+		e.CredentialKind = getOrZero(input.CredentialKind)
+		e.matchKey = credentialkey.Build(e.CredentialKind, getOrZero(input.CredentialValue), hmacKey)
+	}
+	return e
+}
+
+func getClockFlag(at, now time.Time) api.ClockFlag {
+	switch {
+	case at.Before(minPlausibleTime):
+		return api.ClockFlagReset
+	case at.After(now.Add(maxFutureOffset)):
+		return api.ClockFlagFuture
+	default:
+		return ""
+	}
+}
+
+// setContext fills the fields that depend on the event's door and credential.
+func (e *event) setContext(context *eventContext) {
+	e.context, e.DoorID = context, context.DoorID
+	if e.DoorID == uuid.Nil {
+		e.err = errUnknownReader
+		return
+	}
+	if !e.isSwipe() {
+		return
+	}
+	e.CredentialID, e.PersonID = context.CredentialID, context.PersonID
+	if e.CredentialID == uuid.Nil && e.CredentialKind != api.CredentialKindPIN {
+		e.CredentialValue = strings.TrimSpace(getOrZero(e.input.CredentialValue))
+	}
+	if context.Driver == api.DriverZktecoAdms {
+		e.RecordKey = e.buildRecordKey()
+	}
+	e.setDirection()
+	if e.input.Result != nil {
+		e.setDecision(e.getEnforcingDecider(), rules.AccessDecision{
+			Result:       rules.AccessResult(*e.input.Result),
+			DenialReason: rules.DenialReason(getOrZero(e.input.DenialReason)),
+			Warning:      rules.AccessWarning(getOrZero(e.input.Warning)),
+		})
+	}
+}
+
+// buildRecordKey returns a digest, because PostgreSQL logs the key that violates a unique index.
+func (e *event) buildRecordKey() string {
+	if e.CredentialKind == api.CredentialKindPIN {
+		return string(api.CredentialKindPIN)
+	}
+	digest := sha256.Sum256([]byte(string(e.CredentialKind) + ":" + e.matchKey))
+	return hex.EncodeToString(digest[:8])
+}
+
+func (e *event) setDirection() {
+	switch e.context.DirectionMode {
+	case api.DirectionModeIn:
+		e.Direction = rules.DirectionIn
+	case api.DirectionModeOut:
+		e.Direction = rules.DirectionOut
+	case api.DirectionModeAlternate:
+		e.IsAlternating = true
+	case api.DirectionModeReported:
+		if e.Direction = rules.Direction(getOrZero(e.input.Direction)); e.Direction == "" {
+			e.err = errMissingDirection
+		}
+	}
+}
+
+// getEnforcingDecider returns who decided an event that arrived with its result.
+func (e *event) getEnforcingDecider() api.AccessDecider {
+	if reported := e.input.DecidedBy; reported != nil && *reported != api.AccessDeciderServer {
+		return *reported
+	}
+	if driver := e.context.Driver; driver == api.DriverZktecoAdms || driver == api.DriverHikvisionIsapi {
+		return api.AccessDeciderDevice
+	}
+	return api.AccessDeciderGateway
+}
+
+func (e *event) setDecision(decider api.AccessDecider, decision rules.AccessDecision) {
+	e.DecidedBy, e.Result = decider, decision.Result
+	if e.Result == rules.AccessGranted {
+		e.Warning = decision.Warning
+	} else {
+		e.DenialReason = decision.DenialReason
+	}
+	e.IsPunch = e.countsAsPunch(e.context.IsPerimeter)
+}
+
+func (e *doorEvent) countsAsPunch(isPerimeter bool) bool {
+	return e.Result == rules.AccessGranted && isPerimeter && e.PersonID != uuid.Nil && e.ClockFlag == ""
+}
+
+func (e *event) isSwipe() bool {
+	return e.Type == api.DoorEventTypeSwipe
+}
+
+func (e *event) isGrant() bool {
+	return e.Result == rules.AccessGranted || e.Type == api.DoorEventTypeExitRequest
+}
+
+func (e *event) needsDecision() bool {
+	return e.isSwipe() && e.Result == ""
+}
+
+// isLive reports whether the event is happening now, as opposed to being part of a backlog.
+func (e *event) isLive(now time.Time) bool {
+	return e.ClockFlag == "" && now.Sub(e.At) <= maxLiveAge
+}
+
+func (e *event) shouldUnlock(now time.Time) bool {
+	return e.original == nil && e.DecidedBy == api.AccessDeciderServer && e.Result == rules.AccessGranted && e.isLive(now)
+}
+
+func (e *event) buildResult(now time.Time) api.GatewayEventResult {
+	if e.err != nil {
+		return buildErrorResult(e.DeviceSeq, e.err)
+	}
+	stored := &e.doorEvent
+	if e.original != nil {
+		stored = e.original
+	}
+	return api.GatewayEventResult{
+		DeviceSeq:    e.DeviceSeq,
+		IsDuplicate:  e.original != nil,
+		ShouldUnlock: e.shouldUnlock(now),
+		Result:       omitZero(api.AccessResult(stored.Result)),
+		DenialReason: omitZero(api.DenialReason(stored.DenialReason)),
+		Warning:      omitZero(api.AccessWarning(stored.Warning)),
+		ClockFlag:    omitZero(stored.ClockFlag),
+	}
+}
