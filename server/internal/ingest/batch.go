@@ -71,12 +71,9 @@ func (b *batch) applyEvents() {
 }
 
 func (b *batch) addEventAlarm(alarmType api.AlarmType, e *event) {
-	raisedAt := getEarlier(e.At, b.now)
-	if e.ClockFlag != "" {
-		raisedAt = b.now
-	}
 	b.triggers = append(b.triggers, alarms.Trigger{
-		OrgID: b.gateway.OrgID, SiteID: b.gateway.SiteID, Type: alarmType, DoorID: &e.DoorID, RaisedAt: raisedAt,
+		OrgID: b.gateway.OrgID, SiteID: b.gateway.SiteID, Type: alarmType, DoorID: &e.DoorID,
+		RaisedAt: getEarlier(e.At, b.now),
 	})
 }
 

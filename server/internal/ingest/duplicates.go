@@ -18,7 +18,6 @@ type eventKey struct {
 	DoorID        uuid.UUID `json:"door_id"`
 	SequenceEpoch int64     `json:"sequence_epoch"`
 	DeviceSeq     int64     `json:"device_seq"`
-	At            time.Time `json:"at,omitzero"`
 	RecordKey     string    `json:"record_key,omitzero"`
 }
 
@@ -27,7 +26,7 @@ func (e *doorEvent) getSequenceKey() eventKey {
 }
 
 func (e *doorEvent) getRecordKey() eventKey {
-	return eventKey{DoorID: e.DoorID, At: e.At.UTC(), RecordKey: e.RecordKey}
+	return eventKey{DoorID: e.DoorID, RecordKey: e.RecordKey}
 }
 
 // markDuplicates divides the valid events into duplicates and b.newEvents.
@@ -84,12 +83,12 @@ func (s *Service) loadStoredEvents(ctx context.Context, b *batch) ([]doorEvent, 
 			) AS stored USING (door_id, sequence_epoch, device_seq)
 			UNION ALL
 			SELECT stored.*
-			FROM jsonb_to_recordset(?) AS key (door_id uuid, at timestamptz, record_key text)
+			FROM jsonb_to_recordset(?) AS key (door_id uuid, record_key text)
 			JOIN LATERAL (
 				SELECT * FROM door_events
-				WHERE (door_id, at, record_key) >= (key.door_id, key.at, key.record_key) AND record_key IS NOT NULL
-				ORDER BY door_id, at, record_key LIMIT 1
-			) AS stored USING (door_id, at, record_key)
+				WHERE (door_id, record_key) >= (key.door_id, key.record_key) AND record_key IS NOT NULL
+				ORDER BY door_id, record_key LIMIT 1
+			) AS stored USING (door_id, record_key)
 		) AS stored`, sequenceKeys, recordKeys).Scan(&storedEvents).Error
 	if err != nil {
 		return nil, fmt.Errorf("load stored events: %w", err)

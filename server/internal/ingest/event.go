@@ -2,7 +2,7 @@ package ingest
 
 import (
 	"crypto/sha256"
-	"encoding/hex"
+	"fmt"
 	"strings"
 	"time"
 
@@ -48,6 +48,10 @@ func newEvent(input *api.GatewayEvent, now time.Time, hmacKey string) *event {
 		Type:          input.Type,
 		ClockFlag:     getClockFlag(input.At, now),
 	}}
+	if e.ClockFlag != "" {
+		// Under an implausible time the event would appear in no list or report.
+		e.ReportedAt, e.At = e.At, now.UTC().Truncate(time.Microsecond)
+	}
 	if e.isSwipe() {
 		e.CredentialKind = getOrZero(input.CredentialKind)
 		e.matchKey = credentialkey.Build(e.CredentialKind, getOrZero(input.CredentialValue), hmacKey)
@@ -93,13 +97,15 @@ func (e *event) setContext(context *eventContext) {
 	}
 }
 
-// buildRecordKey returns a digest, because PostgreSQL logs the key that violates a unique index.
+// buildRecordKey holds nothing of a PIN, and only a digest of another credential, because PostgreSQL
+// logs the key that violates a unique index.
 func (e *event) buildRecordKey() string {
-	if e.CredentialKind == api.CredentialKindPIN {
-		return string(api.CredentialKindPIN)
+	credential := string(e.CredentialKind)
+	if e.CredentialKind != api.CredentialKindPIN {
+		credential += ":" + e.matchKey
 	}
-	digest := sha256.Sum256([]byte(string(e.CredentialKind) + ":" + e.matchKey))
-	return hex.EncodeToString(digest[:8])
+	digest := sha256.Sum256([]byte(credential))
+	return fmt.Sprintf("%d:%x", e.input.At.UnixMilli(), digest[:8])
 }
 
 func (e *event) setDirection() {

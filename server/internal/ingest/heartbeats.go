@@ -9,6 +9,7 @@ import (
 
 	"lintel/server/internal/alarms"
 	"lintel/server/internal/api"
+	"lintel/server/internal/gateways"
 	"lintel/server/internal/live"
 	"lintel/server/internal/platform/database"
 	"lintel/server/internal/platform/identity"
@@ -18,11 +19,12 @@ const heartbeatTimeout = 90 * time.Second
 
 // RecordHeartbeat stores the health of readers. It ignores a reader that no door of the site has.
 func (s *Service) RecordHeartbeat(ctx context.Context, gateway identity.Gateway, readers []api.ReaderHeartbeat) (api.HeartbeatResult, error) {
+	if err := gateways.NewService(s.Dependencies).RecordHeartbeat(ctx, gateway); err != nil {
+		return api.HeartbeatResult{}, err
+	}
 	var hasReconnectedReader bool
 	err := s.DB.WithContext(ctx).Raw(`
-		WITH seen_gateway AS (
-			UPDATE gateways SET last_seen_at = @now WHERE id = @gatewayID
-		), reported AS MATERIALIZED (
+		WITH reported AS MATERIALIZED (
 			SELECT door_id, is_offline AS was_offline, "isOnline" IS NOT false AS is_online, reader.*
 			FROM jsonb_to_recordset(@readers) AS reader ("readerId" text, "isOnline" boolean,
 				"clockDriftSec" bigint, "backlogCount" integer, "rejectedCount" integer, fault text)
@@ -39,7 +41,7 @@ func (s *Service) RecordHeartbeat(ctx context.Context, gateway identity.Gateway,
 		)
 		SELECT EXISTS (SELECT FROM reported WHERE was_offline AND is_online)`,
 		map[string]any{
-			"now": s.Clock.Now(), "gatewayID": gateway.ID, "siteID": gateway.SiteID,
+			"now": s.Clock.Now(), "siteID": gateway.SiteID,
 			"readers": database.JSONRows[api.ReaderHeartbeat](readers),
 		}).Scan(&hasReconnectedReader).Error
 	if err != nil {

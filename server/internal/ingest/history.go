@@ -65,16 +65,26 @@ func (s *Service) loadEarlierDoorEvents(ctx context.Context, b *batch) error {
 	}
 	var earlierEvents []doorEvent
 	err := s.DB.WithContext(ctx).Raw(`
-		SELECT event.* FROM jsonb_to_recordset(?) AS lookup (id uuid, since timestamptz, until timestamptz), LATERAL (
+		WITH grant_lookups AS (
+			SELECT * FROM jsonb_to_recordset(?) AS (id uuid, since timestamptz, until timestamptz)
+		), sensor_lookups AS (
+			SELECT * FROM jsonb_to_recordset(?) AS (id uuid, since timestamptz, until timestamptz)
+		)
+		SELECT event.* FROM grant_lookups AS lookup, LATERAL (
 			SELECT door_id, at, type FROM door_events
-			WHERE door_id = lookup.id AND at BETWEEN lookup.since AND lookup.until
-				AND (result = 'granted' OR type IN ('exitRequest', 'remoteUnlock'))
-			ORDER BY at DESC, id DESC LIMIT 1
+			WHERE door_id = lookup.id AND at BETWEEN since AND until AND type = 'swipe' AND result = 'granted'
+			ORDER BY at DESC LIMIT 1
 		) AS event
 		UNION ALL
-		SELECT event.* FROM jsonb_to_recordset(?) AS lookup (id uuid, since timestamptz, until timestamptz), LATERAL (
+		SELECT event.* FROM grant_lookups AS lookup, LATERAL (
 			SELECT door_id, at, type FROM door_events
-			WHERE door_id = lookup.id AND at BETWEEN lookup.since AND lookup.until
+			WHERE door_id = lookup.id AND at BETWEEN since AND until AND type IN ('exitRequest', 'remoteUnlock')
+			ORDER BY at DESC LIMIT 1
+		) AS event
+		UNION ALL
+		SELECT event.* FROM sensor_lookups AS lookup, LATERAL (
+			SELECT door_id, at, type FROM door_events
+			WHERE door_id = lookup.id AND at BETWEEN since AND until
 				AND type IN ('doorOpened', 'doorClosed') AND clock_flag IS NULL
 			ORDER BY at DESC, id DESC LIMIT 1
 		) AS event`, grantLookups, sensorLookups).Scan(&earlierEvents).Error
@@ -105,9 +115,6 @@ func (b *batch) listDoorLookups() (grantLookups, sensorLookups database.JSONRows
 	}
 	for _, e := range b.newEvents {
 		switch door := b.doors[e.DoorID]; {
-		case e.Type == api.DoorEventTypeDoorOpened && e.ClockFlag != "":
-			addGrantLookup(door, e.At)
-			addGrantLookup(door, b.now)
 		case e.Type == api.DoorEventTypeDoorOpened:
 			addGrantLookup(door, e.At)
 			addSensorLookup(door, e.At)

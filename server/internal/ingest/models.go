@@ -17,6 +17,7 @@ type doorEvent struct {
 	SequenceEpoch   int64               `json:"sequence_epoch"`
 	DeviceSeq       int64               `json:"device_seq"`
 	At              time.Time           `json:"at"`
+	ReportedAt      time.Time           `json:"reported_at,omitzero"`
 	Type            api.DoorEventType   `json:"type"`
 	Direction       rules.Direction     `json:"direction,omitzero"`
 	CredentialKind  api.CredentialKind  `json:"credential_kind,omitzero"`

@@ -4,7 +4,6 @@ import (
 	"time"
 
 	"lintel/server/internal/api"
-	"lintel/server/internal/rules"
 )
 
 const (
@@ -29,8 +28,8 @@ func (b *batch) applyGrant(e *event) {
 func (b *batch) applyOpening(e *event) {
 	door := b.doors[e.DoorID]
 	if e.ClockFlag != "" {
-		// The grant carries either the same wrong clock or, from a live swipe, the server's.
-		if !door.isOpeningGranted(e.At) && !door.isOpeningGranted(b.now) {
+		// Its true time is unknown, so it can raise an alarm but cannot set the door's state.
+		if !door.isOpeningGranted(e.At) {
 			b.addEventAlarm(api.AlarmTypeDoorForced, e)
 		}
 		return

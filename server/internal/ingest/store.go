@@ -25,11 +25,12 @@ const storeEventsStatement = `
 			AS changed (person_id uuid, inside boolean, last_door_id uuid, last_at timestamptz)
 		WHERE site_id = @siteID AND presence_states.person_id = changed.person_id
 	)
-	INSERT INTO door_events (site_id, received_at, id, door_id, sequence_epoch, device_seq, at, type,
+	INSERT INTO door_events (site_id, received_at, id, door_id, sequence_epoch, device_seq, at, reported_at, type,
 		direction, credential_kind, credential_value, credential_id, person_id, result,
 		denial_reason, warning, decided_by, record_key, clock_flag, is_punch, is_alternating)
 	SELECT @siteID, @now, *
-	FROM jsonb_to_recordset(@events) AS (id uuid, door_id uuid, sequence_epoch bigint, device_seq bigint, at timestamptz, type text,
+	FROM jsonb_to_recordset(@events) AS (id uuid, door_id uuid, sequence_epoch bigint, device_seq bigint,
+		at timestamptz, reported_at timestamptz, type text,
 		direction text, credential_kind text, credential_value text, credential_id uuid, person_id uuid, result text,
 		denial_reason text, warning text, decided_by text, record_key text, clock_flag text, is_punch boolean, is_alternating boolean)
 	ORDER BY door_id, sequence_epoch, device_seq`

@@ -5,6 +5,7 @@ import (
 
 	"lintel/server/internal/auth"
 	"lintel/server/internal/idempotency"
+	"lintel/server/internal/ingest"
 	"lintel/server/internal/platform"
 	"lintel/server/internal/platform/jobs"
 	"lintel/server/internal/ratelimit"
@@ -12,6 +13,8 @@ import (
 
 func listJobs(deps platform.Dependencies) []jobs.Job {
 	return []jobs.Job{
+		{Name: "raiseHeldAlarms", Interval: 500 * time.Millisecond, Run: ingest.NewService(deps).RaiseHeldAlarms},
+		{Name: "raiseOfflineAlarms", Interval: 2 * time.Second, Run: ingest.NewService(deps).RaiseOfflineAlarms},
 		{Name: "deleteExpiredSessions", Interval: time.Hour, Run: auth.NewService(deps).DeleteExpiredSessions},
 		{Name: "deleteExpiredRateLimits", Interval: time.Hour, Run: ratelimit.NewService(deps).DeleteExpiredCounters},
 		{Name: "deleteExpiredIdempotencyKeys", Interval: time.Hour, Run: idempotency.NewService(deps).DeleteExpiredKeys},
