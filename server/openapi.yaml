@@ -440,6 +440,40 @@ paths:
             application/json:
               schema: {$ref: '#/components/schemas/Gateway'}
         default: {$ref: '#/components/responses/ErrorResponse'}
+  /gateway/events:
+    post:
+      operationId: ingestEvents
+      summary: Decides and stores reader events, in the order given. A live swipe is a batch of one.
+      x-access: [gateway]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/GatewayEventBatch'}
+      responses:
+        '200':
+          description: One result per event, in the same order. Every event without `error` is stored.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/GatewayEventResults'}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /gateway/heartbeats:
+    post:
+      operationId: recordHeartbeat
+      summary: Reports reader health, and returns the server's time and each reader's last sequence.
+      x-access: [gateway]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/HeartbeatInput'}
+      responses:
+        '200':
+          description: The heartbeat was stored.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/HeartbeatResult'}
+        default: {$ref: '#/components/responses/ErrorResponse'}
   /organisation:
     get:
       operationId: getOrganisation
@@ -901,7 +935,7 @@ components:
     Role: {type: string, enum: [admin, operator, hr, host]}
     Edition: {type: string, enum: [small, medium, large]}
     Deployment: {type: string, enum: [clientServer, enterprise]}
-    Direction: {type: string, enum: [in, out]}
+    Direction: {type: string, enum: [in, out], x-oapi-codegen-extra-tags: {validate: 'omitnil,oneof=in out'}}
     CredentialKind: {type: string, enum: [card, biometric, pin], x-oapi-codegen-extra-tags: {validate: 'omitnil,oneof=card biometric pin'}}
     DoorState: {type: string, enum: [closed, open, held, forced, offline]}
     AntiPassbackMode: {type: string, enum: ['off', soft, hard], x-oapi-codegen-extra-tags: {validate: 'omitnil,oneof=off soft hard'}}
@@ -910,6 +944,7 @@ components:
     AccessResult:
       type: string
       enum: [granted, deniedRestricted, deniedAntipassback, deniedInterlock, unknownCredential]
+      x-oapi-codegen-extra-tags: {validate: 'omitnil,oneof=granted deniedRestricted deniedAntipassback deniedInterlock unknownCredential'}
     AccessWindow:
       type: object
       description: |
@@ -1209,6 +1244,140 @@ components:
       properties:
         items: {type: array, items: {$ref: '#/components/schemas/Gateway'}}
         nextCursor: {$ref: '#/components/schemas/NextCursor'}
+    DoorEventType: {type: string, enum: [swipe, doorOpened, doorClosed, exitRequest, fire, tamper], x-oapi-codegen-extra-tags: {validate: 'omitnil,oneof=swipe doorOpened doorClosed exitRequest fire tamper'}}
+    DenialReason:
+      type: string
+      description: Only a gateway reports `deniedByDevice`, `notUnlocked` and `pinOffline`.
+      enum:
+        - unknownCredential
+        - credentialSuspended
+        - credentialRevoked
+        - personInactive
+        - noAccessGroup
+        - doorNotInGroup
+        - outsideHours
+        - lockdown
+        - alreadyInside
+        - alreadyOutside
+        - partnerDoorOpen
+        - deniedByDevice
+        - notUnlocked
+        - pinOffline
+      x-oapi-codegen-extra-tags: {validate: 'omitnil,oneof=unknownCredential credentialSuspended credentialRevoked personInactive noAccessGroup doorNotInGroup outsideHours lockdown alreadyInside alreadyOutside partnerDoorOpen deniedByDevice notUnlocked pinOffline'}
+    AccessWarning: {type: string, enum: [antiPassback], x-oapi-codegen-extra-tags: {validate: 'omitnil,oneof=antiPassback'}}
+    AccessDecider: {type: string, enum: [server, gateway, device], x-oapi-codegen-extra-tags: {validate: 'omitnil,oneof=server gateway device'}}
+    ClockFlag:
+      type: string
+      description: The event's time is over 5 minutes ahead (`future`) or before 2010 (`reset`).
+      enum: [future, reset]
+    DeviceFault:
+      type: string
+      enum: [unreachable, unauthorised, misconfigured, wrongAddress, unsupportedMode, listenerDisabled]
+      x-oapi-codegen-extra-tags: {validate: 'omitnil,oneof=unreachable unauthorised misconfigured wrongAddress unsupportedMode listenerDisabled'}
+    GatewayEventBatch:
+      type: object
+      required: [events]
+      properties:
+        events:
+          type: array
+          maxItems: 1000
+          description: Each event is validated separately, so an invalid one never blocks the others.
+          items:
+            allOf: [{$ref: '#/components/schemas/GatewayEvent'}]
+            x-go-type: jsontext.Value
+            x-go-type-import: {path: github.com/go-json-experiment/json/jsontext}
+          x-oapi-codegen-extra-tags: {validate: max=1000}
+    GatewayEvent:
+      type: object
+      description: Identified by its door, `sequenceEpoch` and `deviceSeq`.
+      required: [readerId, deviceSeq, at, type]
+      properties:
+        readerId: {type: string, minLength: 1, maxLength: 200, x-oapi-codegen-extra-tags: {validate: 'omitnil,max=200,text,not_blank,min=1'}}
+        deviceSeq: {type: integer, format: int64, minimum: 0, maximum: 9007199254740992, x-oapi-codegen-extra-tags: {validate: 'omitnil,min=0,max=9007199254740992'}}
+        sequenceEpoch:
+          type: integer
+          format: int64
+          minimum: 0
+          maximum: 9007199254740992
+          default: 0
+          description: Takes a higher value when the device's counter restarts.
+          x-oapi-codegen-extra-tags: {validate: 'omitnil,min=0,max=9007199254740992'}
+        at:
+          type: string
+          format: date-time
+          description: An implausible time is flagged, never refused.
+          x-oapi-codegen-extra-tags: {validate: '-'}
+        type: {$ref: '#/components/schemas/DoorEventType'}
+        direction: {$ref: '#/components/schemas/Direction'}
+        credentialKind: {$ref: '#/components/schemas/CredentialKind'}
+        credentialValue:
+          type: string
+          maxLength: 200
+          description: Required for a swipe, except for a PIN that arrives with its `result`.
+          x-oapi-codegen-extra-tags: {validate: 'omitnil,max=200,text'}
+        result: {$ref: '#/components/schemas/AccessResult'}
+        decidedBy: {$ref: '#/components/schemas/AccessDecider'}
+        denialReason: {$ref: '#/components/schemas/DenialReason'}
+        warning: {$ref: '#/components/schemas/AccessWarning'}
+    GatewayEventResults:
+      type: object
+      required: [results]
+      properties:
+        results: {type: array, items: {$ref: '#/components/schemas/GatewayEventResult'}}
+    GatewayEventResult:
+      type: object
+      required: [deviceSeq, isDuplicate, shouldUnlock]
+      properties:
+        deviceSeq: {type: integer, format: int64, description: 0 when the event has no valid one.}
+        isDuplicate: {type: boolean}
+        shouldUnlock: {type: boolean}
+        result: {$ref: '#/components/schemas/AccessResult'}
+        denialReason: {$ref: '#/components/schemas/DenialReason'}
+        warning: {$ref: '#/components/schemas/AccessWarning'}
+        clockFlag: {$ref: '#/components/schemas/ClockFlag'}
+        error: {$ref: '#/components/schemas/ErrorBody'}
+    HeartbeatInput:
+      type: object
+      properties:
+        readers:
+          type: array
+          maxItems: 2000
+          items: {$ref: '#/components/schemas/ReaderHeartbeat'}
+          x-go-type-skip-optional-pointer: true
+          x-oapi-codegen-extra-tags: {validate: 'omitnil,max=2000,dive'}
+    ReaderHeartbeat:
+      type: object
+      required: [readerId]
+      properties:
+        readerId: {type: string, minLength: 1, maxLength: 200, x-oapi-codegen-extra-tags: {validate: 'omitnil,max=200,text,not_blank,min=1'}}
+        isOnline: {type: boolean, default: true}
+        clockDriftSec:
+          type: integer
+          format: int64
+          minimum: -9007199254740992
+          maximum: 9007199254740992
+          description: The device's time minus the server's.
+          x-oapi-codegen-extra-tags: {validate: 'omitnil,min=-9007199254740992,max=9007199254740992'}
+        backlogCount: {type: integer, minimum: 0, maximum: 2000000000, x-oapi-codegen-extra-tags: {validate: 'omitnil,min=0,max=2000000000'}}
+        rejectedCount: {type: integer, minimum: 0, maximum: 2000000000, x-oapi-codegen-extra-tags: {validate: 'omitnil,min=0,max=2000000000'}}
+        fault: {$ref: '#/components/schemas/DeviceFault'}
+    HeartbeatResult:
+      type: object
+      required: [serverTime, readers]
+      properties:
+        serverTime: {type: string, format: date-time}
+        readers:
+          type: array
+          description: Every reader of the gateway's site.
+          items: {$ref: '#/components/schemas/ReaderSequence'}
+    ReaderSequence:
+      type: object
+      description: The highest stored `deviceSeq` of the highest epoch. Both are absent before the first event.
+      required: [readerId]
+      properties:
+        readerId: {type: string}
+        sequenceEpoch: {type: integer, format: int64}
+        lastDeviceSeq: {type: integer, format: int64}
     LiveMessage:
       type: object
       description: |
