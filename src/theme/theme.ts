@@ -45,6 +45,10 @@ const colors = {
   violetLight: '#D6C9FF',
   neutralLight: '#DCDCE0',
 
+  fire: '#D42A10',
+  fireDeep: '#7A1203',
+
+  scrim: '#00000040',
   backdrop: '#000000B3',
   backgroundClear: '#12121200',
   tabBar: '#202022F0',
@@ -98,6 +102,9 @@ export const theme = createTheme({
     micro: { fontFamily: 'Inter_500Medium', fontSize: 11, lineHeight: 14, color: 'textSecondary' },
   },
 });
+
+/** Below this window width, margins tighten. */
+export const NARROW_WINDOW_WIDTH = 360;
 
 /** Fixed dimensions in points. */
 export const sizes = { touchTarget: 44, button: 54, input: 56 };

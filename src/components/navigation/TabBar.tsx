@@ -14,11 +14,10 @@ import { CountBadge } from '@/components/shared/CountBadge';
 import { PressableBox } from '@/components/shared/PressableBox';
 import { SlidingIndicator } from '@/components/shared/SlidingIndicator';
 import { Text } from '@/components/shared/Text';
-import { theme } from '@/theme/theme';
+import { NARROW_WINDOW_WIDTH, theme } from '@/theme/theme';
 
 const BAR_HEIGHT = 66;
 const ICON_SIZE = 23;
-const NARROW_WINDOW_WIDTH = 360;
 
 /** The floating pill tab bar. It reports its height so that screens can keep content clear of it. */
 export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {

@@ -49,7 +49,7 @@ export function Banner({
       <Box paddingVertical="sm" paddingLeft="xxs">
         <Icon name={icon} size={20} color={tone} />
       </Box>
-      <Box flex={1} paddingTop="sm" paddingBottom={hasActionRow ? 'none' : 'sm'}>
+      <Box flex={1} gap="xxs" paddingTop="sm" paddingBottom={hasActionRow ? 'none' : 'sm'}>
         {title ? (
           <Text variant="rowTitle" fontSize={15} lineHeight={20} color={`${tone}Light`}>
             {title}

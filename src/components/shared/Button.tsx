@@ -51,7 +51,7 @@ export function Button({
       minHeight={isSmall ? sizes.touchTarget : sizes.button}
       paddingHorizontal={isSmall ? 'm' : 'l'}
       paddingVertical="s"
-      borderRadius="pill"
+      borderRadius="sheet"
       backgroundColor={VARIANT_COLORS[variant].background}
       opacity={isDisabled ? 0.4 : 1}
       {...props}

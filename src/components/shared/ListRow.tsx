@@ -2,14 +2,26 @@ import type { ReactNode } from 'react';
 
 import { sizes, type Color } from '@/theme/theme';
 
-import { Box } from './Box';
+import { Box, type BoxProps } from './Box';
 import { Card } from './Card';
 import { Icon } from './Icon';
 import { PressableBox } from './PressableBox';
 import { SelectionMark } from './SelectionMark';
 import { Tag, type TagProps } from './Tag';
 import { Text } from './Text';
-import { useIsLargeText } from './use-is-large-text';
+import { useIsLargeText, useScaledWindowWidth } from './use-is-large-text';
+
+// The window width that each character of the title and tag needs for them to sit side by side.
+const WIDTH_PER_CHARACTER = 10;
+const STATUS_BESIDE_TEXT: BoxProps = { alignItems: 'flex-end', gap: 'xs', maxWidth: '44%' };
+const STATUS_BELOW_TEXT: BoxProps = {
+  flexDirection: 'row',
+  flexWrap: 'wrap',
+  alignItems: 'center',
+  columnGap: 's',
+  rowGap: 'xs',
+  marginTop: 'xs',
+};
 
 export interface ListRowProps {
   title: string;
@@ -91,13 +103,11 @@ function RowSummary({
   hasChevron,
   isSelected,
 }: ListRowProps) {
-  const isStacked = useIsLargeText();
+  const scaledWidth = useScaledWindowWidth();
+  const isCrowded = (title.length + (tag?.label.length ?? 0)) * WIDTH_PER_CHARACTER >= scaledWidth;
+  const isStacked = useIsLargeText() || isCrowded;
   const status = Boolean(value || tag || trailing || meta) && (
-    <Box
-      gap="xs"
-      alignItems={isStacked ? 'flex-start' : 'flex-end'}
-      maxWidth={isStacked ? '100%' : '44%'}
-    >
+    <Box {...(isStacked ? STATUS_BELOW_TEXT : STATUS_BESIDE_TEXT)}>
       {value ? <Text variant="rowTitle">{value}</Text> : null}
       {tag && <Tag {...tag} />}
       {trailing}

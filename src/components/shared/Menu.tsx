@@ -76,16 +76,24 @@ export function MenuRow({
     >
       {icon && <IconBadge icon={icon} tone={isDestructive ? 'danger' : tone} size={36} />}
       <Box flex={1}>
-        <Text variant="rowTitle" color={isDestructive ? 'danger' : 'textPrimary'}>
-          {label}
-        </Text>
+        <Box
+          flexDirection="row"
+          flexWrap="wrap"
+          alignItems="center"
+          justifyContent="space-between"
+          columnGap="sm"
+        >
+          <Text variant="rowTitle" color={isDestructive ? 'danger' : 'textPrimary'} flexShrink={1}>
+            {label}
+          </Text>
+          {value ? (
+            <Text variant="bodySmall" color="textSecondary" flexShrink={1}>
+              {value}
+            </Text>
+          ) : null}
+        </Box>
         {description ? <Text variant="caption">{description}</Text> : null}
       </Box>
-      {value ? (
-        <Text variant="bodySmall" color="textSecondary" textAlign="right" maxWidth="45%">
-          {value}
-        </Text>
-      ) : null}
       <CountBadge count={count} tone="accent" />
       {hasChevron && <Icon name="chevron-forward" size={18} color="textSecondary" />}
     </Box>

@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 
-import { sizes } from '@/theme/theme';
+import { NARROW_WINDOW_WIDTH, sizes } from '@/theme/theme';
 
 import { Box } from './Box';
 import { IconButton } from './IconButton';
 import { useIsTabScreen } from './screen-insets';
 import { Text } from './Text';
+import { useScaledWindowWidth } from './use-is-large-text';
 
 interface ScreenHeaderProps {
   title: string;
@@ -47,6 +48,7 @@ function TabHeader({ title, subtitle, actions, leading }: ScreenHeaderProps) {
 function StackHeader({ title, subtitle, actions, onBack }: ScreenHeaderProps) {
   const navigation = useNavigation();
   const [actionsWidth, setActionsWidth] = useState(0);
+  const isNarrow = useScaledWindowWidth() < NARROW_WINDOW_WIDTH;
   return (
     <Box flexDirection="row" alignItems="center" paddingHorizontal="xs" paddingBottom="sm">
       <IconButton
@@ -56,7 +58,7 @@ function StackHeader({ title, subtitle, actions, onBack }: ScreenHeaderProps) {
         onPress={onBack ?? navigation.goBack}
       />
       {/* Mirrors the width of the actions so that the title is centred. */}
-      <Box width={Math.max(0, actionsWidth - sizes.touchTarget)} />
+      {!isNarrow && <Box width={Math.max(0, actionsWidth - sizes.touchTarget)} />}
       <Box flex={1} paddingHorizontal="xs">
         <Text
           role="heading"

@@ -18,14 +18,17 @@ export function SectionHeader({ title, action }: SectionHeaderProps) {
     <Box
       flexDirection="row"
       alignItems="center"
-      gap="sm"
+      justifyContent="space-between"
+      flexWrap="wrap"
+      alignContent="center"
+      columnGap="sm"
       minHeight={sizes.touchTarget}
       paddingHorizontal="xxs"
     >
-      <Text role="heading" variant="subheading" flex={1}>
+      <Text role="heading" variant="subheading" flexShrink={1}>
         {title}
       </Text>
-      {action && <TextLink {...action} maxWidth="50%" />}
+      {action && <TextLink {...action} maxWidth="100%" />}
     </Box>
   );
 }

@@ -22,7 +22,7 @@ export function SkeletonGroup({ children }: PropsWithChildren) {
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
   useEffect(() => {
-    opacity.set(withRepeat(withTiming(0.5, { duration: 800 }), -1, true));
+    opacity.set(withRepeat(withTiming(0.6, { duration: 800 }), -1, true));
   }, [opacity]);
 
   return (

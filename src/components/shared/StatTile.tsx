@@ -6,10 +6,14 @@ import { theme, type Tone } from '@/theme/theme';
 
 import { Box } from './Box';
 import { Card } from './Card';
-import { Text } from './Text';
+import { MAX_FONT_SCALE, Text } from './Text';
 
-// The narrowest column, gap included, in which a one-word label fits at normal text size.
+// Widths in points at the normal text size.
 const MIN_COLUMN_WIDTH = 85;
+const LABEL_CHARACTER_WIDTH = 7.5;
+const VALUE_CHARACTER_WIDTH = 13;
+const TILE_CHROME_WIDTH = 18;
+const MAX_VALUE_FONT_SCALE = 1.5;
 
 interface StatTileProps {
   label: string;
@@ -21,6 +25,7 @@ interface StatTileProps {
 
 /** A figure above its label. With `onPress` it opens or filters the list behind the figure. */
 export function StatTile({ label, value, tone, isSelected = false, onPress }: StatTileProps) {
+  const { fontScale } = useWindowDimensions();
   const text = typeof value === 'number' ? formatNumber(value) : value;
   return (
     <Card
@@ -31,13 +36,19 @@ export function StatTile({ label, value, tone, isSelected = false, onPress }: St
       tone={isSelected ? (tone ?? 'accent') : undefined}
       borderColor={isSelected ? (tone ?? 'accent') : 'raised'}
       flexGrow={1}
+      flexBasis={0}
+      minWidth={estimateMinWidth(label, text, fontScale)}
       minHeight={68}
       paddingLeft="sm"
       paddingRight="xs"
       paddingTop="sm"
       paddingBottom="s"
     >
-      <Text variant="heading" color={tone ?? 'textPrimary'} maxFontSizeMultiplier={1.5}>
+      <Text
+        variant="heading"
+        color={tone ?? 'textPrimary'}
+        maxFontSizeMultiplier={MAX_VALUE_FONT_SCALE}
+      >
         {text}
       </Text>
       <Text variant="caption" marginBottom="xxs">
@@ -45,6 +56,16 @@ export function StatTile({ label, value, tone, isSelected = false, onPress }: St
       </Text>
     </Card>
   );
+}
+
+// React Native has no `min-content` width, and breaks a word that does not fit.
+function estimateMinWidth(label: string, value: string, fontScale: number): number {
+  const longestWordLength = Math.max(...label.split(' ').map((word) => word.length));
+  const labelWidth =
+    longestWordLength * LABEL_CHARACTER_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
+  const valueWidth =
+    value.length * VALUE_CHARACTER_WIDTH * Math.min(fontScale, MAX_VALUE_FONT_SCALE);
+  return Math.max(labelWidth, valueWidth) + TILE_CHROME_WIDTH;
 }
 
 /** Lays StatTiles out in equal columns, on as many evenly filled lines as the width needs. */
@@ -58,13 +79,8 @@ export function StatRow({ children, maxColumns = 4 }: PropsWithChildren<{ maxCol
   return (
     <Box gap="s">
       {Array.from({ length: lineCount }, (_, lineIndex) => (
-        <Box key={lineIndex} flexDirection="row" gap="s">
-          {Children.map(
-            tiles.slice(lineIndex * columnCount, (lineIndex + 1) * columnCount),
-            (tile) => (
-              <Box flex={1}>{tile}</Box>
-            ),
-          )}
+        <Box key={lineIndex} flexDirection="row" flexWrap="wrap" gap="s">
+          {tiles.slice(lineIndex * columnCount, (lineIndex + 1) * columnCount)}
         </Box>
       ))}
     </Box>

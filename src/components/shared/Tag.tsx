@@ -14,8 +14,8 @@ export interface TagProps {
 /** A status word in its tone, on a tint of that tone. */
 export function Tag({ label, tone = 'neutral', icon, hasDot = false }: TagProps) {
   return (
-    // The outer row keeps the tag at its content width inside a stretching column.
-    <Box flexDirection="row" maxWidth="100%">
+    // The outer row keeps the tag at its content size inside a stretching parent.
+    <Box flexDirection="row" alignItems="center" maxWidth="100%">
       <Box
         flexDirection="row"
         flexShrink={1}

@@ -4,6 +4,8 @@ import { StyleSheet } from 'react-native';
 
 import type { Theme } from '@/theme/theme';
 
+export const MAX_FONT_SCALE = 2;
+
 const ThemedText = createText<Theme>();
 
 export type TextProps = ComponentProps<typeof ThemedText> & {
@@ -14,7 +16,12 @@ export type TextProps = ComponentProps<typeof ThemedText> & {
 /** Text in one of the theme's variants; it follows the system text size up to 200%. */
 export function Text({ isTabular, style, ...props }: TextProps) {
   return (
-    <ThemedText maxFontSizeMultiplier={2} style={[isTabular && styles.tabular, style]} {...props} />
+    <ThemedText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      minWidth={0}
+      style={[isTabular && styles.tabular, style]}
+      {...props}
+    />
   );
 }
 

@@ -25,13 +25,17 @@ export interface ToastOptions {
 
 /** Shows and announces a result at the top of the screen. Errors and links stay longer. */
 export function showToast(options: ToastOptions): void {
-  const { title, message, tone, onPress } = options;
+  const { title, message } = options;
   Toast.show({
     type: 'card',
     props: options,
-    visibilityTime: onPress || tone === 'danger' ? LONG_DURATION_MS : SHORT_DURATION_MS,
+    visibilityTime: needsAttention(options) ? LONG_DURATION_MS : SHORT_DURATION_MS,
   });
   AccessibilityInfo.announceForAccessibility(message ? `${title}. ${message}` : title);
+}
+
+function needsAttention({ tone, onPress }: ToastOptions): boolean {
+  return tone === 'danger' || onPress !== undefined;
 }
 
 const toastConfig: ToastConfig = { card: (params) => <ToastCard {...params} /> };
@@ -50,22 +54,31 @@ function ToastCard({ props, isVisible, hide }: ToastConfigParams<ToastOptions>) 
     onPress?.();
   };
 
+  // A plain confirmation lets touches through, so that it never delays the next action.
+  const isPressable = isVisible && needsAttention(props);
+
   return (
-    <Box aria-hidden={!isVisible} width="100%" maxWidth={480} paddingHorizontal="m">
+    <Box
+      aria-hidden={!isVisible}
+      maxWidth="92%"
+      style={{ pointerEvents: isPressable ? 'auto' : 'none' }}
+    >
       <PressableBox
-        disabled={!isVisible}
+        role={isPressable ? 'button' : 'status'}
+        tabIndex={isPressable ? 0 : -1}
         onPress={handlePress}
         flexDirection="row"
         alignItems="center"
-        gap="sm"
-        padding="sm"
-        borderRadius="card"
+        gap="s"
+        padding="s"
+        paddingRight="m"
+        borderRadius="sheet"
         borderWidth={1}
-        backgroundColor="raised"
-        borderColor="border"
+        backgroundColor="control"
+        borderColor={`${tone}Border`}
       >
-        <IconBadge icon={icon} tone={tone} size={40} />
-        <Box flex={1}>
+        <IconBadge icon={icon} tone={tone} size={36} />
+        <Box flexShrink={1} paddingHorizontal="xxs">
           <Text variant="rowTitle">{title}</Text>
           {message ? <Text variant="caption">{message}</Text> : null}
         </Box>

@@ -2,8 +2,13 @@ import { useWindowDimensions } from 'react-native';
 
 const MIN_SCALED_WIDTH = 290;
 
+/** Returns the window width divided by the system font scale. */
+export function useScaledWindowWidth(): number {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale;
+}
+
 /** Reports whether text is so large for the window that side-by-side content should stack. */
 export function useIsLargeText(): boolean {
-  const { width, fontScale } = useWindowDimensions();
-  return width / fontScale < MIN_SCALED_WIDTH;
+  return useScaledWindowWidth() < MIN_SCALED_WIDTH;
 }

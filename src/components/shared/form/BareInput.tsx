@@ -5,6 +5,7 @@ import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-nati
 import { theme } from '@/theme/theme';
 
 import { IsInSheetContext } from '../sheets/sheet-context';
+import { MAX_FONT_SCALE } from '../Text';
 
 export type BareInputProps = TextInputProps & { ref?: Ref<TextInput> };
 
@@ -17,7 +18,7 @@ export function BareInput({ style, ...props }: BareInputProps) {
   return (
     <InputComponent
       keyboardAppearance="dark"
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={theme.colors.textPlaceholder}
       cursorColor={theme.colors.accent}
       selectionColor={Platform.select({

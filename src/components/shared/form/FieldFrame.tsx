@@ -17,13 +17,13 @@ export function FieldFrame({ label, hint, error, isOptional, children }: FieldFr
   return (
     <Box gap="s">
       {label ? (
-        <Box flexDirection="row" gap="s" paddingHorizontal="xxs">
-          <Text variant="caption" flex={1}>
+        <Box flexDirection="row" flexWrap="wrap" columnGap="xs" paddingHorizontal="xxs">
+          <Text variant="caption" flexShrink={1}>
             {label}
           </Text>
           {isOptional && (
             <Text variant="caption" color="textPlaceholder">
-              Optional
+              (optional)
             </Text>
           )}
         </Box>

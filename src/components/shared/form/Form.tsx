@@ -11,6 +11,8 @@ import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'rea
 
 import { ApiError, getErrorMessage } from '@/api/api-error';
 
+import { showToast } from '../Toast';
+import { useIsMounted } from '../use-is-mounted';
 import type { FormStatus } from './form-status';
 import { InputOrderContext, type RegisteredInput } from './input-order';
 
@@ -33,6 +35,7 @@ export function Form<Values extends FormikValues>({
 }: FormProps<Values>) {
   const [inputs, setInputs] = useState<RegisteredInput[]>([]);
   const pendingSubmission = useRef<Promise<void>>(null);
+  const isMounted = useIsMounted();
 
   const submitValues = async (values: Values, helpers: FormikHelpers<Values>) => {
     const status: FormStatus = { submittedValues: values };
@@ -46,6 +49,9 @@ export function Form<Values extends FormikValues>({
         message: getErrorMessage(error),
         fieldErrors: isApiError ? error.fieldErrors : {},
       };
+      if (!isMounted()) {
+        showToast({ tone: 'danger', title: 'Not saved', message: status.failure.message });
+      }
     }
     helpers.setStatus(status);
   };

@@ -1,11 +1,11 @@
-import type { FormikValues } from 'formik';
+import { useFormikContext, type FormikValues } from 'formik';
 import { useEffect, useState } from 'react';
 
 import { Box } from '../Box';
 import { Sheet, type SheetProps } from '../sheets/Sheet';
+import { useIsMounted } from '../use-is-mounted';
 import { DiscardSheet } from './DiscardSheet';
 import { Form, renderFormChildren, type FormProps } from './Form';
-import { useHasUnsavedChanges } from './form-status';
 import { FormError } from './FormError';
 import { SubmitButton } from './SubmitButton';
 
@@ -33,20 +33,23 @@ function OpenFormSheet<Values extends FormikValues>({
   children,
   ...formProps
 }: Omit<FormSheetProps<Values>, 'isOpen'>) {
-  const [hasUnsavedChanges, setHasUnsavedChanges] = useState(false);
+  const [isDirty, setIsDirty] = useState(false);
   const [isDiscardOpen, setIsDiscardOpen] = useState(false);
+  const isMounted = useIsMounted();
 
   const submitAndClose: FormProps<Values>['onSubmit'] = async (values, helpers) => {
+    // The form outlives this component, and can be pressed, during the sheet's exit animation.
+    if (!isMounted()) return;
     await onSubmit(values, helpers);
-    onClose();
+    if (isMounted()) onClose();
   };
 
   return (
     <>
       <Sheet
         isOpen
-        onClose={hasUnsavedChanges ? () => setIsDiscardOpen(true) : onClose}
-        canDragToClose={!hasUnsavedChanges}
+        onClose={isDirty ? () => setIsDiscardOpen(true) : onClose}
+        canDragToClose={!isDirty}
         title={title}
         subtitle={subtitle}
       >
@@ -59,7 +62,7 @@ function OpenFormSheet<Values extends FormikValues>({
                 label={submitLabel}
                 variant={isDestructive ? 'dangerSolid' : 'primary'}
               />
-              <UnsavedChangesObserver onChange={setHasUnsavedChanges} />
+              <DirtyObserver onChange={setIsDirty} />
             </Box>
           )}
         </Form>
@@ -73,8 +76,8 @@ function OpenFormSheet<Values extends FormikValues>({
   );
 }
 
-function UnsavedChangesObserver({ onChange }: { onChange: (hasUnsavedChanges: boolean) => void }) {
-  const hasUnsavedChanges = useHasUnsavedChanges();
-  useEffect(() => onChange(hasUnsavedChanges), [hasUnsavedChanges, onChange]);
+function DirtyObserver({ onChange }: { onChange: (isDirty: boolean) => void }) {
+  const { dirty } = useFormikContext();
+  useEffect(() => onChange(dirty), [dirty, onChange]);
   return null;
 }

@@ -1,6 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
+import { ApiError } from '@/api/api-error';
 import { ConnectionBanner } from '@/components/offline/ConnectionBanner';
 
 import { ErrorState } from '../ErrorState';
@@ -31,7 +32,7 @@ export function QueryContent<Data>({
   children,
 }: QueryContentProps<Data>) {
   const { data, error } = query;
-  if (data === undefined && error) {
+  if (error && (data === undefined || isAccessLost(error))) {
     return (
       <ErrorState
         error={error}
@@ -48,4 +49,9 @@ export function QueryContent<Data>({
       {children(data)}
     </>
   );
+}
+
+// Cached data must not stand in for a record that was deleted or is no longer permitted.
+function isAccessLost(error: Error): boolean {
+  return error instanceof ApiError && (error.status === 403 || error.status === 404);
 }

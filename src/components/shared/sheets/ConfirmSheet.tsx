@@ -7,6 +7,8 @@ import { Box } from '../Box';
 import { Button } from '../Button';
 import { Hero } from '../Hero';
 import type { IconName } from '../Icon';
+import { showToast } from '../Toast';
+import { useIsMounted } from '../use-is-mounted';
 import { Sheet } from './Sheet';
 
 interface ConfirmSheetProps {
@@ -46,6 +48,7 @@ function Confirmation({
 }: Omit<ConfirmSheetProps, 'isOpen'>) {
   const [isConfirming, setIsConfirming] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string>();
+  const isMounted = useIsMounted();
 
   // `isConfirming` stays true after success, so a press during the exit animation does nothing.
   const handleConfirm = async () => {
@@ -53,8 +56,9 @@ function Confirmation({
     setErrorMessage(undefined);
     try {
       await onConfirm();
-      onClose();
+      if (isMounted()) onClose();
     } catch (error) {
+      if (!isMounted()) showToast({ tone: 'danger', title: getErrorMessage(error) });
       setErrorMessage(getErrorMessage(error));
       setIsConfirming(false);
     }

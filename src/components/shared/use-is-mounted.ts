@@ -1,0 +1,15 @@
+import { useCallback, useEffect, useRef } from 'react';
+
+/** Returns a function that reports whether the calling component is still mounted. */
+export function useIsMounted(): () => boolean {
+  const isMountedRef = useRef(false);
+
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, []);
+
+  return useCallback(() => isMountedRef.current, []);
+}
