@@ -7,6 +7,21 @@ CREATE TABLE device_logins (
     password_ciphertext bytea NOT NULL
 );
 
+-- +goose StatementBegin
+CREATE FUNCTION delete_device_login() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    DELETE FROM device_logins WHERE door_id = NEW.id;
+    RETURN NULL;
+END
+$$;
+-- +goose StatementEnd
+CREATE TRIGGER door_terminal_removed AFTER UPDATE ON doors FOR EACH ROW
+    WHEN (NEW.deleted_at IS NOT NULL OR NEW.driver <> 'hikvisionIsapi')
+    EXECUTE FUNCTION delete_device_login();
+
+CREATE INDEX door_events_flagged_index ON door_events (door_id, received_at)
+    WHERE clock_flag IS NOT NULL;
+
 -- An operator's remote unlock. A row that is still pending at expires_at has expired.
 CREATE TABLE unlock_commands (
     id uuid PRIMARY KEY,

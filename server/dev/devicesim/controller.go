@@ -39,15 +39,16 @@ type Controller struct {
 	now        func() time.Time
 	connection *net.UDPConn
 
-	mutex           sync.Mutex
-	records         []ControllerRecord
-	overwrittenSize int
-	storedCards     map[uint32]bool
-	unlockCounts    map[uint8]int
-	clockOffset     time.Duration
-	isPCControlled  bool
-	isFireActive    bool
-	isDisconnected  bool
+	mutex              sync.Mutex
+	records            []ControllerRecord
+	overwrittenSize    int
+	storedCards        map[uint32]bool
+	unlockCounts       map[uint8]int
+	statusRequestCount int
+	clockOffset        time.Duration
+	isPCControlled     bool
+	isFireActive       bool
+	isDisconnected     bool
 }
 
 // StartController listens on a free loopback port. now returns the time in the site's zone.
@@ -135,6 +136,13 @@ func (c *Controller) CountUnlocks(doorNumber uint8) int {
 	c.mutex.Lock()
 	defer c.mutex.Unlock()
 	return c.unlockCounts[doorNumber]
+}
+
+// CountStatusRequests returns how often the controller has been polled.
+func (c *Controller) CountStatusRequests() int {
+	c.mutex.Lock()
+	defer c.mutex.Unlock()
+	return c.statusRequestCount
 }
 
 func (c *Controller) withLock(update func()) {

@@ -21,6 +21,7 @@ func (c *Controller) handleRequest(request any) any {
 	}
 	switch request := request.(type) {
 	case *messages.GetStatusRequest:
+		c.statusRequestCount++
 		return c.buildStatus()
 	case *messages.GetEventRequest:
 		return c.buildEvent(int(request.Index))

@@ -1,3 +1,5 @@
+import { DeviceHealthScreen } from '@/screens/device-health/DeviceHealthScreen';
+
 import type { Feature } from '../types';
 
 export type DevicesParamList = {
@@ -5,5 +7,7 @@ export type DevicesParamList = {
 };
 
 export const devicesFeature: Feature<DevicesParamList> = {
-  routes: {},
+  routes: {
+    DeviceHealth: { component: DeviceHealthScreen, roles: ['admin', 'operator'], path: 'device-health' },
+  },
 };

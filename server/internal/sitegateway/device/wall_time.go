@@ -1,6 +1,9 @@
 package device
 
-import "time"
+import (
+	"fmt"
+	"time"
+)
 
 // WallTime is what a device's clock shows, without a time zone: the seconds since 1970-01-01
 // 00:00:00 on that clock.
@@ -21,6 +24,9 @@ func ParseWallTime(layout, value string) (WallTime, error) {
 	parsed, err := time.Parse(layout, value)
 	if err != nil {
 		return 0, err
+	}
+	if parsed.Year() < 1970 || parsed.Year() > 2999 {
+		return 0, fmt.Errorf("year must be from 1970 to 2999, got %d", parsed.Year())
 	}
 	return NewWallTime(parsed), nil
 }

@@ -25,9 +25,9 @@ type Entry struct {
 	Key Key `json:"-"`
 	device.Event
 	// IsDecidedByGateway marks a Result that the gateway enforced, as opposed to the device.
-	IsDecidedByGateway     bool   `json:"isDecidedByGateway,omitempty"`
-	DenialReason           string `json:"denialReason,omitempty"`
-	HasAntiPassbackWarning bool   `json:"hasAntiPassbackWarning,omitempty"`
+	IsDecidedByGateway bool   `json:"isDecidedByGateway,omitempty"`
+	DenialReason       string `json:"denialReason,omitempty"`
+	Warning            string `json:"warning,omitempty"`
 }
 
 // Counts is the number of one door's entries in each queue.

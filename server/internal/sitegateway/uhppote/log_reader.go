@@ -5,15 +5,12 @@ import (
 	"fmt"
 	"time"
 
+	"lintel/server/internal/rules"
 	"lintel/server/internal/sitegateway/device"
 )
 
-const (
-	// batchSize bounds the requests between two status polls, and so the delay of a live swipe.
-	batchSize = 50
-	// earliestPlausibleYear separates old records from those of a reset clock.
-	earliestPlausibleYear = 2010
-)
+// batchSize bounds the requests between two status polls, and so the delay of a live swipe.
+const batchSize = 50
 
 // cursor identifies the last record read. Index 0 is the start of the log.
 type cursor struct {
@@ -47,7 +44,6 @@ func (r *logReader) seekTime(ctx context.Context, start time.Time) error {
 	if err != nil {
 		return err
 	}
-	startWallTime := device.NewWallTime(start.In(r.target.Location))
 	r.cursor = &cursor{}
 	for low, high := max(oldest.Index, 1), current.Newest.Index; low <= high; {
 		middle := low + (high-low)/2
@@ -55,7 +51,8 @@ func (r *logReader) seekTime(ctx context.Context, start time.Time) error {
 		if err != nil {
 			return err
 		}
-		if entry.WallTime < startWallTime && entry.WallTime.In(time.UTC).Year() >= earliestPlausibleYear {
+		// A record of a reset clock may be recent.
+		if at := entry.WallTime.In(r.target.Location); at.Before(start) && rules.CheckEventClock(at, start) != rules.ClockReset {
 			r.cursor, low = newCursor(entry), middle+1
 		} else {
 			high = middle - 1

@@ -1,0 +1,30 @@
+package sitegateway
+
+import (
+	"context"
+	"time"
+
+	"lintel/server/internal/api"
+)
+
+func (g *gateway) sendHeartbeat(ctx context.Context) error {
+	countsByDoor := g.spool.CountByDoor()
+	var readers []api.ReaderHeartbeat
+	for _, running := range g.listSessions() {
+		health := running.getHealth()
+		for _, door := range running.target.Doors {
+			reader := api.ReaderHeartbeat{
+				ReaderID:      door.ReaderID,
+				IsOnline:      new(health.isOnline()),
+				Fault:         toOptional(api.DeviceFault(health.fault)),
+				BacklogCount:  new(countsByDoor[door.ID].Backlog),
+				RejectedCount: new(countsByDoor[door.ID].Rejected + health.badRecordCount),
+			}
+			if health.clockDrift != nil {
+				reader.ClockDriftSec = new(int64(*health.clockDrift / time.Second))
+			}
+			readers = append(readers, reader)
+		}
+	}
+	return g.server.postHeartbeat(ctx, readers)
+}
