@@ -21,6 +21,11 @@ const (
 	flaggedEventPeriod = 7 * 24 * time.Hour
 )
 
+// lastEventTimeSQL reads swipes and other events separately, as each has its own index.
+const lastEventTimeSQL = `greatest(
+	(SELECT max(at) FROM door_events WHERE door_id = doors.id AND type = 'swipe'),
+	(SELECT max(at) FROM door_events WHERE door_id = doors.id AND type <> 'swipe'))`
+
 const deviceHealthSQL = `
 	SELECT doors.id, doors.name, site_id, driver, username, fault, last_heartbeat_at, last_event_at,
 		clock_drift_sec, backlog_count, rejected_count, flagged_count, to_json(warnings) AS warnings,
@@ -33,9 +38,7 @@ const deviceHealthSQL = `
 	FROM doors
 	JOIN door_states ON door_states.door_id = doors.id
 	LEFT JOIN device_logins ON device_logins.door_id = doors.id,
-	LATERAL (
-		SELECT max(at) AS last_event_at FROM door_events WHERE door_id = doors.id AND clock_flag IS NULL
-	) AS last_event,
+	LATERAL (SELECT ` + lastEventTimeSQL + ` AS last_event_at) AS last_event,
 	LATERAL (
 		SELECT count(*) AS flagged_count FROM door_events
 		WHERE door_id = doors.id AND clock_flag IS NOT NULL AND received_at >= ?

@@ -54,9 +54,8 @@ func TestReaderOfASilentGatewayIsOffline(t *testing.T) {
 	assert.Equal(t, 1, listHealth(s.Admin, "").OfflineCount)
 }
 
-func TestFlaggedEventIsCountedAndIsNotTheLastEvent(t *testing.T) {
+func TestFlaggedEventIsCountedAndDatedByItsArrival(t *testing.T) {
 	s := newControllerSite(t)
-	s.postEntry(s.Clock.Now())
 
 	s.postEntry(s.Clock.Now().Add(time.Hour))
 

@@ -24,9 +24,7 @@ const snapshotSiteSQL = `
 				'deviceAddress', device_address, 'directionMode', direction_mode,
 				'antiPassback', anti_passback, 'interlockGroup', interlock_group,
 				'isPerimeter', is_perimeter, 'isOpen', sensor_state <> 'closed',
-				'historyStart', greatest(created_at, (
-					SELECT date_trunc('day', max(at)) - interval '7 days'
-					FROM door_events WHERE door_id = doors.id AND at <= @now )))
+				'historyStart', greatest(created_at, date_trunc('day', ` + lastEventTimeSQL + `) - interval '7 days'))
 			FROM doors JOIN door_states ON door_id = id
 			WHERE site_id = sites.id AND deleted_at IS NULL ORDER BY id),
 		'accessGroups', ARRAY(
@@ -38,7 +36,7 @@ const snapshotSiteSQL = `
 			WHERE access_groups.org_id = sites.org_id
 			GROUP BY access_groups.id ORDER BY access_groups.id))::text
 	FROM sites JOIN organisations ON organisations.id = sites.org_id
-	WHERE sites.id = @siteID `
+	WHERE sites.id = ?`
 
 // BuildSnapshot returns the gateway's site, and the people who changed since encodedCursor.
 func (s *Service) BuildSnapshot(ctx context.Context, gateway identity.Gateway, encodedCursor *string) (api.Snapshot, error) {
@@ -64,8 +62,7 @@ func (s *Service) BuildSnapshot(ctx context.Context, gateway identity.Gateway, e
 
 func (s *Service) readSnapshotSite(ctx context.Context, gateway identity.Gateway) (api.SnapshotSite, error) {
 	var encodedSite string
-	err := s.DB.WithContext(ctx).Raw(snapshotSiteSQL, map[string]any{"siteID": gateway.SiteID, "now": s.Clock.Now()}).
-		Scan(&encodedSite).Error
+	err := s.DB.WithContext(ctx).Raw(snapshotSiteSQL, gateway.SiteID).Scan(&encodedSite).Error
 	if err != nil {
 		return api.SnapshotSite{}, fmt.Errorf("read snapshot site_id=%s: %w", gateway.SiteID, err)
 	}

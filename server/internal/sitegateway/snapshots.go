@@ -7,28 +7,37 @@ import (
 	"net/http"
 	"reflect"
 	"slices"
+	"time"
 
 	"lintel/server/internal/api"
 	"lintel/server/internal/sitegateway/spool"
 )
 
+// savedConfiguration is the part of the stored snapshot other than its people.
+type savedConfiguration struct {
+	Site api.SnapshotSite `json:"site"`
+	// ClockOffset keeps a machine with a wrong clock on the server's time after a restart.
+	ClockOffset time.Duration `json:"clockOffset"`
+}
+
 // snapshotFollower keeps the gateway's rules and devices in step with the server.
 type snapshotFollower struct {
 	*gateway
-	cursor    *string
-	savedSite api.SnapshotSite
+	cursor *string
+	saved  savedConfiguration
 }
 
 // restoreSnapshot resumes from the stored snapshot and the events that the server has not seen.
 func (f *snapshotFollower) restoreSnapshot(ctx context.Context) error {
-	people, err := spool.LoadSnapshot[api.SnapshotPerson](f.spool, &f.savedSite)
+	people, err := spool.LoadSnapshot[api.SnapshotPerson](f.spool, &f.saved)
 	if err != nil {
 		return fmt.Errorf("load stored snapshot: %w", err)
 	}
-	if f.savedSite.Timezone == "" {
+	if f.saved.Site.Timezone == "" {
 		return nil
 	}
-	if err := f.site.ApplySnapshot(api.Snapshot{Site: f.savedSite, People: people, IsComplete: true}); err != nil {
+	f.server.clockOffset.Store(int64(f.saved.ClockOffset))
+	if err := f.site.ApplySnapshot(api.Snapshot{Site: f.saved.Site, People: people, IsComplete: true}); err != nil {
 		return err
 	}
 	backlog, err := f.spool.ListBacklog(math.MaxInt)
@@ -38,7 +47,7 @@ func (f *snapshotFollower) restoreSnapshot(ctx context.Context) error {
 	for _, entry := range backlog {
 		f.site.ApplyEvents(f.server.Now(), entry.Event)
 	}
-	return f.startDevices(ctx, f.savedSite)
+	return f.startDevices(ctx, f.saved.Site)
 }
 
 func (f *snapshotFollower) fetchSnapshot(ctx context.Context) error {
@@ -84,17 +93,18 @@ func (f *snapshotFollower) saveSnapshot(ctx context.Context, snapshot api.Snapsh
 	for index := range site.Doors {
 		site.Doors[index].DevicePassword = ""
 	}
+	next := savedConfiguration{Site: site, ClockOffset: time.Duration(f.server.clockOffset.Load())}
 	people := f.site.TakeUnsavedPeople()
-	if len(people) == 0 && reflect.DeepEqual(site, f.savedSite) {
+	if len(people) == 0 && reflect.DeepEqual(site, f.saved.Site) && (next.ClockOffset-f.saved.ClockOffset).Abs() < time.Second {
 		return nil
 	}
-	if err := spool.SaveSnapshot(f.spool, site, people, snapshot.IsComplete); err != nil {
+	if err := spool.SaveSnapshot(f.spool, next, people, snapshot.IsComplete); err != nil {
 		return fmt.Errorf("save snapshot: %w", err)
 	}
-	hasSameDirections := slices.EqualFunc(site.Doors, f.savedSite.Doors, func(door, saved api.SnapshotDoor) bool {
+	hasSameDirections := slices.EqualFunc(site.Doors, f.saved.Site.Doors, func(door, saved api.SnapshotDoor) bool {
 		return door.DirectionMode == saved.DirectionMode
 	})
-	f.savedSite = site
+	f.saved = next
 	if hasSameDirections {
 		return nil
 	}
