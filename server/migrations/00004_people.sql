@@ -55,4 +55,4 @@ CREATE TABLE credentials (
 CREATE UNIQUE INDEX credentials_match_key ON credentials (org_id, kind, match_key)
     WHERE status <> 'revoked';
 CREATE INDEX credentials_lookup_index ON credentials (match_key, org_id);
-CREATE INDEX credentials_person_index ON credentials (person_id);
+CREATE INDEX credentials_person_index ON credentials (person_id) INCLUDE (kind, status);

@@ -2,23 +2,23 @@ package people
 
 import (
 	"context"
-	"strings"
-	"unicode/utf8"
 
 	"gorm.io/gorm"
 
 	"lintel/server/internal/api"
 	"lintel/server/internal/platform/apperror"
-	"lintel/server/internal/platform/credentialkey"
 	"lintel/server/internal/platform/database"
 	"lintel/server/internal/platform/identity"
 	"lintel/server/internal/platform/textnorm"
 )
 
-const trigramLength = 3
-
 // Filter narrows a list of people. A nil field does not narrow it.
 type Filter api.ListPersonSummariesParams
+
+// isCountable reports whether one index of people can count the matches.
+func (f Filter) isCountable() bool {
+	return textnorm.TrimOptional(f.Search) == nil && f.ShiftID == nil && f.HasCard == nil
+}
 
 func canReadAccess(user identity.User) bool {
 	return user.HasRole(api.RoleAdmin, api.RoleOperator)
@@ -58,30 +58,11 @@ func (s *Service) buildMatchQuery(ctx context.Context, user identity.User, filte
 		query = query.Not(hasCard)
 	}
 	if search := textnorm.TrimOptional(filter.Search); search != nil {
-		query = query.Where(s.buildSearchCondition(ctx, user, *search))
+		condition, err := s.buildSearchCondition(ctx, user, *search)
+		if err != nil {
+			return nil, err
+		}
+		query = query.Where(condition)
 	}
 	return query, nil
-}
-
-// buildSearchCondition matches people whose name and code contain every word of search, and the
-// holders of the card with that number.
-func (s *Service) buildSearchCondition(ctx context.Context, user identity.User, search string) *gorm.DB {
-	condition := s.DB.WithContext(ctx)
-	words := strings.Fields(textnorm.Fold(strings.ReplaceAll(search, ",", " ")))
-	if len(words) == 0 {
-		return condition.Where("false")
-	}
-	for _, word := range words {
-		if utf8.RuneCountInString(word) < trigramLength {
-			// With LIKE, a cached plan could read the whole trigram index for a word that has no trigram.
-			condition = condition.Where("strpos(search_key, ?) > 0", word)
-		} else {
-			condition = condition.Where("search_key LIKE ?", database.BuildContainsPattern(word))
-		}
-	}
-	if !canReadAccess(user) {
-		return condition
-	}
-	return condition.Or("id = ANY(ARRAY(SELECT person_id FROM credentials WHERE match_key = ? AND org_id = ? AND kind = 'card'))",
-		credentialkey.Build(api.CredentialKindCard, search, ""), user.OrgID)
 }

@@ -11,7 +11,6 @@ import (
 	"lintel/server/internal/platform/apperror"
 	"lintel/server/internal/platform/identity"
 	"lintel/server/internal/platform/pagination"
-	"lintel/server/internal/platform/textnorm"
 )
 
 const maxSummaryCount = 5000
@@ -34,7 +33,7 @@ func (s *Service) ListPeople(ctx context.Context, user identity.User, filter Fil
 	}
 	if page.After != nil {
 		query = query.Where("(search_key, id) > (?, ?)", page.After.SearchKey, page.After.ID)
-	} else if textnorm.TrimOptional(filter.Search) == nil {
+	} else if filter.isCountable() {
 		var totalCount int64
 		if err := query.Session(&gorm.Session{}).Count(&totalCount).Error; err != nil {
 			return list, fmt.Errorf("count people org_id=%s: %w", user.OrgID, err)

@@ -24,6 +24,7 @@ func TestSearchMatchesNameCodeAndCard(t *testing.T) {
 		"ortega, tom": {"Tomás Ortega"},
 		"1042":        {"Tomás Ortega"},
 		"ab7731":      {"Tomás Ortega"},
+		"00ab77":      {"Tomás Ortega"},
 		"soren o'b":   {"Søren O’Brien"},
 		"o":           {"Søren O’Brien", "Tomás Ortega"},
 		"小明":          {"王小明"},
