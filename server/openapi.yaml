@@ -1748,7 +1748,9 @@ components:
       properties:
         items: {type: array, items: {$ref: '#/components/schemas/Person'}}
         nextCursor: {$ref: '#/components/schemas/NextCursor'}
-        totalCount: {type: integer, description: On the first page of a list without `search`.}
+        totalCount:
+          type: integer
+          description: On the first page of a list without `search`, `shiftId` and `hasCard`.
     PersonSummary:
       type: object
       required: [id, fullName, employeeCode]
