@@ -5,7 +5,6 @@ import (
 	"fmt"
 	"strings"
 
-	"github.com/go-json-experiment/json"
 	"github.com/google/uuid"
 
 	"lintel/server/internal/api"
@@ -131,12 +130,8 @@ func (s *Service) insertCredentials(ctx context.Context, rows ...credential) err
 	if len(rows) == 0 {
 		return nil
 	}
-	encodedRows, err := json.Marshal(rows)
-	if err != nil {
-		return fmt.Errorf("encode credentials row_count=%d: %w", len(rows), err)
-	}
-	err = s.DB.WithContext(ctx).
-		Exec("INSERT INTO credentials SELECT * FROM json_populate_recordset(NULL::credentials, ?)", string(encodedRows)).Error
+	err := s.DB.WithContext(ctx).
+		Exec("INSERT INTO credentials SELECT * FROM json_populate_recordset(NULL::credentials, ?)", database.JSONRows[credential](rows)).Error
 	if database.GetViolatedConstraint(err) == "credentials_match_key" {
 		return apperror.NewFieldError(duplicateCode, "value", "This credential was just given to someone else.")
 	}

@@ -5,12 +5,12 @@ import (
 	"fmt"
 	"strings"
 
-	"github.com/go-json-experiment/json"
 	"github.com/google/uuid"
 
 	"lintel/server/internal/api"
 	"lintel/server/internal/organisations"
 	"lintel/server/internal/platform/apperror"
+	"lintel/server/internal/platform/database"
 	"lintel/server/internal/platform/identity"
 	"lintel/server/internal/platform/validation"
 	"lintel/server/internal/shifts"
@@ -77,12 +77,8 @@ func (b *Batch) Insert(ctx context.Context) error {
 	if err := organisations.NewService(s.Dependencies).RequirePeopleCapacity(ctx, orgID, len(b.rows)); err != nil {
 		return err
 	}
-	encodedRows, err := json.Marshal(b.rows)
-	if err != nil {
-		return fmt.Errorf("encode people row_count=%d: %w", len(b.rows), err)
-	}
-	err = s.DB.WithContext(ctx).
-		Exec("INSERT INTO people SELECT * FROM json_populate_recordset(NULL::people, ?)", string(encodedRows)).Error
+	err := s.DB.WithContext(ctx).
+		Exec("INSERT INTO people SELECT * FROM json_populate_recordset(NULL::people, ?)", database.JSONRows[person](b.rows)).Error
 	if err != nil {
 		return translateWriteError(err)
 	}

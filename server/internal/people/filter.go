@@ -2,13 +2,17 @@ package people
 
 import (
 	"context"
+	"time"
 
+	"github.com/google/uuid"
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"lintel/server/internal/api"
 	"lintel/server/internal/platform/apperror"
 	"lintel/server/internal/platform/database"
 	"lintel/server/internal/platform/identity"
+	"lintel/server/internal/platform/sitetime"
 	"lintel/server/internal/platform/textnorm"
 )
 
@@ -46,10 +50,7 @@ func (s *Service) buildMatchQuery(ctx context.Context, user identity.User, filte
 		query = query.Where("access_group_id = ?", *filter.AccessGroupID)
 	}
 	if filter.ShiftID != nil {
-		query = query.Where(`EXISTS (
-			SELECT FROM shift_assignments, sites
-			WHERE person_id = people.id AND sites.id = people.site_id AND shift_id = ?
-				AND dates @> (?::timestamptz AT TIME ZONE sites.timezone)::date)`, *filter.ShiftID, s.Clock.Now())
+		query = query.Where(s.buildShiftCondition(user, *filter.ShiftID))
 	}
 	const hasCard = "EXISTS (SELECT FROM credentials WHERE person_id = people.id AND kind = 'card' AND status <> 'revoked')"
 	if filter.HasCard != nil && *filter.HasCard {
@@ -65,4 +66,16 @@ func (s *Service) buildMatchQuery(ctx context.Context, user identity.User, filte
 		query = query.Where(condition)
 	}
 	return query, nil
+}
+
+// buildShiftCondition matches the people who have the shift on their site's current date.
+func (s *Service) buildShiftCondition(user identity.User, shiftID uuid.UUID) clause.Expr {
+	siteDates := make([]time.Time, len(user.Sites))
+	for index, site := range user.Sites {
+		siteDates[index] = sitetime.GetDate(s.Clock.Now(), site.Location)
+	}
+	return gorm.Expr(`EXISTS (
+		SELECT FROM shift_assignments
+		WHERE person_id = people.id AND shift_id = ? AND dates @> (?::date[])[array_position(?::uuid[], people.site_id)])`,
+		shiftID, database.NewArray(siteDates), database.NewArray(user.SiteIDs()))
 }

@@ -1,6 +1,7 @@
 package server
 
 import (
+	"lintel/server/internal/accesscheck"
 	"lintel/server/internal/accessgroups"
 	"lintel/server/internal/alarms"
 	"lintel/server/internal/api"
@@ -25,6 +26,7 @@ import (
 
 // The aliases give each embedded Handler its own field name.
 type (
+	accesscheckHandler   = accesscheck.Handler
 	accessgroupsHandler  = accessgroups.Handler
 	alarmsHandler        = alarms.Handler
 	attendanceHandler    = attendance.Handler
@@ -48,6 +50,7 @@ type (
 // handlers implements the whole API by embedding the handler of each feature.
 type handlers struct {
 	*healthHandler
+	*accesscheckHandler
 	*accessgroupsHandler
 	*alarmsHandler
 	*attendanceHandler
@@ -71,6 +74,7 @@ type handlers struct {
 func newHandlers(deps platform.Dependencies) api.StrictServerInterface {
 	return handlers{
 		&healthHandler{db: deps.DB},
+		accesscheck.NewHandler(deps),
 		accessgroups.NewHandler(deps),
 		alarms.NewHandler(deps),
 		attendance.NewHandler(deps),
