@@ -21,6 +21,7 @@ import (
 
 	"lintel/server/dev/devdb"
 	"lintel/server/dev/seed"
+	"lintel/server/dev/simulator"
 	"lintel/server/internal/platform"
 	"lintel/server/internal/platform/config"
 	"lintel/server/internal/platform/database"
@@ -103,6 +104,9 @@ func runServer(ctx context.Context, opts options, databaseURL string) error {
 		if err := seed.CreateCompanyOnce(ctx, deps); err != nil {
 			return fmt.Errorf("seed sample company: %w", err)
 		}
+	}
+	if opts.shouldSeed && opts.shouldSimulate {
+		go simulator.Run(ctx, serverURL, clock, logger)
 	}
 	fmt.Println("Lintel dev server is listening on", serverURL)
 	return instance.Run(ctx, listener)

@@ -21,6 +21,13 @@ type company struct {
 	// siteIDs holds Riverside HQ, then Harbour Depot.
 	siteIDs     []uuid.UUID
 	usersByRole map[api.Role]identity.User
+	// gateways is in the order of siteIDs.
+	gateways []identity.Gateway
+	// Package sample lists the names.
+	doorIDsByName        map[string]uuid.UUID
+	accessGroupIDsByName map[string]uuid.UUID
+	shiftIDsByName       map[string]uuid.UUID
+	personIDsByName      map[string]uuid.UUID
 }
 
 // CreateCompanyOnce does nothing when the sample company exists.
@@ -34,6 +41,15 @@ func CreateCompanyOnce(ctx context.Context, deps platform.Dependencies) error {
 		c.createOrganisation,
 		c.createSites,
 		c.createLogins,
+		c.createDoors,
+		c.createGateways,
+		c.createAccessGroups,
+		c.createShifts,
+		c.createPeople,
+		c.createCards,
+		c.withdrawAccess,
+		c.linkLoginsToPeople,
+		c.createHistory,
 	}
 	return deps.DB.RunInTransaction(ctx, func(ctx context.Context) error {
 		for _, runStep := range steps {

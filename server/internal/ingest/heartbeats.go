@@ -15,7 +15,11 @@ import (
 	"lintel/server/internal/platform/identity"
 )
 
-const heartbeatTimeout = 90 * time.Second
+const (
+	heartbeatTimeout = 90 * time.Second
+	// startupGracePeriod lets gateways reconnect, so that the server's own downtime raises no alarms.
+	startupGracePeriod = 45 * time.Second
+)
 
 // RecordHeartbeat stores the health of readers. It ignores a reader that no door of the site has.
 func (s *Service) RecordHeartbeat(ctx context.Context, gateway identity.Gateway, readers []api.ReaderHeartbeat) (api.HeartbeatResult, error) {
@@ -73,8 +77,19 @@ func (s *Service) listLastSequences(ctx context.Context, siteID uuid.UUID) ([]ap
 	return sequences, nil
 }
 
-// RaiseOfflineAlarms marks offline each reader whose heartbeats have stopped, and raises its alarm.
-func (s *Service) RaiseOfflineAlarms(ctx context.Context) error {
+// NewOfflineCheck returns the job that marks offline each reader whose heartbeats have stopped, and
+// raises its alarm.
+func (s *Service) NewOfflineCheck() func(context.Context) error {
+	startedAt := s.Clock.Now()
+	return func(ctx context.Context) error {
+		if s.Clock.Since(startedAt).Abs() < startupGracePeriod {
+			return nil
+		}
+		return s.raiseOfflineAlarms(ctx)
+	}
+}
+
+func (s *Service) raiseOfflineAlarms(ctx context.Context) error {
 	return s.DB.RunInTransaction(ctx, func(ctx context.Context) error {
 		var triggers []alarms.Trigger
 		err := s.DB.WithContext(ctx).Raw(`

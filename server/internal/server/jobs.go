@@ -14,7 +14,7 @@ import (
 func listJobs(deps platform.Dependencies) []jobs.Job {
 	return []jobs.Job{
 		{Name: "raiseHeldAlarms", Interval: 500 * time.Millisecond, Run: ingest.NewService(deps).RaiseHeldAlarms},
-		{Name: "raiseOfflineAlarms", Interval: 2 * time.Second, Run: ingest.NewService(deps).RaiseOfflineAlarms},
+		{Name: "raiseOfflineAlarms", Interval: 2 * time.Second, Run: ingest.NewService(deps).NewOfflineCheck()},
 		{Name: "deleteExpiredSessions", Interval: time.Hour, Run: auth.NewService(deps).DeleteExpiredSessions},
 		{Name: "deleteExpiredRateLimits", Interval: time.Hour, Run: ratelimit.NewService(deps).DeleteExpiredCounters},
 		{Name: "deleteExpiredIdempotencyKeys", Interval: time.Hour, Run: idempotency.NewService(deps).DeleteExpiredKeys},
