@@ -16,6 +16,7 @@ components:
         - organisation
         - sites
         - doors
+        - doorSettings
         - gateways
         - accessGroups
         - people

@@ -41,6 +41,8 @@ func newRootCommand() *cobra.Command {
 		newMigrateCommand(),
 		newServeCommand(),
 		newCreateOrganisationCommand(),
+		newListOrganisationsCommand(),
+		newChangeEditionCommand(),
 	)
 	return command
 }

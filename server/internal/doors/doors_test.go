@@ -130,3 +130,15 @@ func TestAnotherOrganisationsRowsAreNotFound(t *testing.T) {
 	other.Admin.Put(otherPath, buildInput(org, servertest.Object{"version": 1})).RequireStatus(http.StatusNotFound)
 	other.Admin.Post("/doors", buildInput(org, nil)).RequireStatus(http.StatusNotFound)
 }
+
+func TestNewDoorIsPublished(t *testing.T) {
+	org := servertest.NewOrganisation(t)
+	topics := []api.LiveTopic{api.LiveTopicDoors, api.LiveTopicDoorSettings}
+	subscription := org.Deps.Hub.SubscribeOrganisation(org.ID, topics...)
+	defer subscription.Close()
+
+	org.Admin.Post("/doors", buildInput(org, nil)).RequireStatus(http.StatusCreated)
+
+	org.Deps.Hub.Flush(t.Context())
+	require.ElementsMatch(t, topics, subscription.TakeTopics())
+}

@@ -61,7 +61,7 @@ func (s *Service) UpdateDoor(ctx context.Context, user identity.User, doorID uui
 			return translateError(err, doorID)
 		}
 		// The door may have left this site.
-		s.Hub.Publish(ctx, live.Update{OrgID: user.OrgID, SiteID: before.SiteID, Topic: api.LiveTopicDoors})
+		s.publishChange(ctx, before)
 		return s.recordChange(ctx, user, after, audit.Change{Action: "updated", Before: before, After: after})
 	})
 	return after.toAPI(user), err
@@ -137,7 +137,14 @@ func (s *Service) lockDoor(ctx context.Context, user identity.User, doorID uuid.
 
 // recordChange audits change as a change of row, and publishes it.
 func (s *Service) recordChange(ctx context.Context, user identity.User, row door, change audit.Change) error {
-	s.Hub.Publish(ctx, live.Update{OrgID: user.OrgID, SiteID: row.SiteID, Topic: api.LiveTopicDoors})
+	s.publishChange(ctx, row)
 	change.EntityType, change.EntityID, change.EntityName, change.SiteID = "door", row.ID, row.Name, &row.SiteID
 	return audit.NewService(s.Dependencies).RecordChanges(ctx, user, change)
+}
+
+// publishChange also sends doorSettings, for clients that ignore the frequent changes of door state.
+func (s *Service) publishChange(ctx context.Context, row door) {
+	s.Hub.Publish(ctx,
+		live.Update{OrgID: row.OrgID, SiteID: row.SiteID, Topic: api.LiveTopicDoors},
+		live.Update{OrgID: row.OrgID, SiteID: row.SiteID, Topic: api.LiveTopicDoorSettings})
 }

@@ -34,6 +34,7 @@ var rolesByTopic = map[api.LiveTopic][]api.Role{
 	api.LiveTopicOrganisation:  allRoles,
 	api.LiveTopicSites:         allRoles,
 	api.LiveTopicDoors:         securityRoles,
+	api.LiveTopicDoorSettings:  staffRoles,
 	api.LiveTopicGateways:      adminRoles,
 	api.LiveTopicAccessGroups:  securityRoles,
 	api.LiveTopicPeople:        staffRoles,

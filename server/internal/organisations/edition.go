@@ -66,7 +66,7 @@ func (s *Service) requireWithinLimits(ctx context.Context, organisation Organisa
 	var messages []string
 	for _, usage := range []Usage{siteUsage, peopleUsage} {
 		if usage.count > usage.limit {
-			messages = append(messages, fmt.Sprintf("%s, and %s has %s.", usage.rule, organisation.Name, wording.FormatNumber(usage.count)))
+			messages = append(messages, fmt.Sprintf("%s, and this organisation has %s.", usage.rule, wording.FormatNumber(usage.count)))
 		}
 	}
 	if len(messages) > 0 {

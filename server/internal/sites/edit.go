@@ -6,6 +6,7 @@ import (
 	"github.com/google/uuid"
 
 	"lintel/server/internal/api"
+	"lintel/server/internal/attendance"
 	"lintel/server/internal/audit"
 	"lintel/server/internal/live"
 	"lintel/server/internal/organisations"
@@ -39,6 +40,10 @@ func (s *Service) CreateSite(ctx context.Context, user identity.User, input api.
 // UpdateSite edits a site.
 func (s *Service) UpdateSite(ctx context.Context, user identity.User, siteID uuid.UUID, input api.SiteInput) (api.Site, error) {
 	err := s.DB.RunInTransaction(ctx, func(ctx context.Context) error {
+		// A change of time zone needs this lock, which must precede the site's.
+		if _, err := organisations.NewService(s.Dependencies).LockOrganisation(ctx, user.OrgID); err != nil {
+			return err
+		}
 		before, err := s.lockSite(ctx, user.OrgID, siteID, "NO KEY UPDATE")
 		if err != nil {
 			return err
@@ -49,8 +54,8 @@ func (s *Service) UpdateSite(ctx context.Context, user identity.User, siteID uui
 		after := before
 		after.applyInput(input)
 		after.Version++
-		if err := s.DB.WithContext(ctx).Select("*").Updates(&after).Error; err != nil {
-			return translateError(err, siteID)
+		if err := s.storeEdit(ctx, before, after); err != nil {
+			return err
 		}
 		return s.recordChange(ctx, user, after, audit.Change{Action: "updated", Before: before, After: after})
 	})
@@ -58,6 +63,17 @@ func (s *Service) UpdateSite(ctx context.Context, user identity.User, siteID uui
 		return api.Site{}, err
 	}
 	return s.GetSite(ctx, user, siteID)
+}
+
+func (s *Service) storeEdit(ctx context.Context, before, after site) error {
+	updateRow := func() error {
+		return translateError(s.DB.WithContext(ctx).Select("*").Updates(&after).Error, after.ID)
+	}
+	if after.Timezone == before.Timezone {
+		return updateRow()
+	}
+	scope := attendance.Scope{OrgID: after.OrgID, SiteID: &after.ID}
+	return attendance.NewService(s.Dependencies).ApplyFromToday(ctx, scope, updateRow)
 }
 
 // recordChange audits change as a change of row, and publishes it.
