@@ -82,19 +82,6 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/components/schemas/DoorStateCounts' }
-  /interlock-groups:
-    get:
-      operationId: listInterlockGroups
-      summary: The interlock groups that doors have, all on one page.
-      x-access: [admin, operator]
-      parameters:
-        - $ref: '#/components/parameters/SiteFilter'
-      responses:
-        '200':
-          description: The groups, by name.
-          content:
-            application/json:
-              schema: { $ref: '#/components/schemas/InterlockGroupList' }
 components:
   schemas:
     DoorInput:
@@ -170,16 +157,3 @@ components:
         held: { type: integer }
         forced: { type: integer }
         offline: { type: integer }
-    InterlockGroup:
-      type: object
-      required: [siteId, name, doors]
-      properties:
-        siteId: { type: string, format: uuid }
-        name: { type: string }
-        doors: { type: array, items: { $ref: '#/components/schemas/DoorName' } }
-    InterlockGroupList:
-      type: object
-      required: [items, nextCursor]
-      properties:
-        items: { type: array, items: { $ref: '#/components/schemas/InterlockGroup' } }
-        nextCursor: { $ref: '#/components/schemas/NextCursor' }

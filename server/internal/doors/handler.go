@@ -47,8 +47,3 @@ func (h *Handler) CountDoorStates(ctx context.Context, request api.CountDoorStat
 	counts, err := h.service.CountDoorStates(ctx, identity.GetUser(ctx), request.Params.SiteID)
 	return api.CountDoorStates200JSONResponse(counts), err
 }
-
-func (h *Handler) ListInterlockGroups(ctx context.Context, request api.ListInterlockGroupsRequestObject) (api.ListInterlockGroupsResponseObject, error) {
-	page, err := h.service.ListInterlockGroups(ctx, identity.GetUser(ctx), request.Params.SiteID)
-	return api.ListInterlockGroups200JSONResponse(page), err
-}

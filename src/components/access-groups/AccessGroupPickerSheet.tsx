@@ -1,0 +1,44 @@
+import type { AccessGroup } from '@/api/schema.gen';
+import { PagedOptionSheet, type SheetProps } from '@/components/shared';
+import { useAccessGroups } from '@/hooks/use-access-groups';
+import { formatWeekHours } from '@/lib/access-windows';
+import { formatCount, joinParts } from '@/lib/format-text';
+import { matchesSearch } from '@/lib/matches-search';
+
+interface AccessGroupPickerSheetProps extends Pick<SheetProps, 'isOpen' | 'onClose'> {
+  /** The ID of the selected group. */
+  value?: string | null;
+  onSelect: (group: AccessGroup) => void;
+}
+
+function useMatchingGroups(search: string) {
+  const query = useAccessGroups();
+  const items = query.items.filter((group) => matchesSearch(group.name, search));
+  return { ...query, data: query.data && { pages: [{ items }] } };
+}
+
+/** Picks one access group and closes. For admins and operators. */
+export function AccessGroupPickerSheet({ value, ...props }: AccessGroupPickerSheetProps) {
+  return (
+    <PagedOptionSheet
+      {...props}
+      title="Access group"
+      searchPlaceholder="Search access groups"
+      useItems={useMatchingGroups}
+      getOption={(group) => ({
+        value: group.id,
+        label: group.name,
+        description: joinParts(
+          formatCount(group.doorIds.length, 'door'),
+          formatWeekHours(group.windows),
+        ),
+      })}
+      selectedValues={[value]}
+      empty={{
+        illustration: 'calendar',
+        title: 'No access groups yet',
+        message: 'An administrator adds them under More, Access groups.',
+      }}
+    />
+  );
+}
