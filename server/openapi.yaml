@@ -470,20 +470,6 @@ paths:
             application/json:
               schema: {$ref: '#/components/schemas/DoorStateCounts'}
         default: {$ref: '#/components/responses/ErrorResponse'}
-  /interlock-groups:
-    get:
-      operationId: listInterlockGroups
-      summary: The interlock groups that doors have, all on one page.
-      x-access: [admin, operator]
-      parameters:
-        - $ref: '#/components/parameters/SiteFilter'
-      responses:
-        '200':
-          description: The groups, by name.
-          content:
-            application/json:
-              schema: {$ref: '#/components/schemas/InterlockGroupList'}
-        default: {$ref: '#/components/responses/ErrorResponse'}
   /gateways:
     get:
       operationId: listGateways
@@ -1523,19 +1509,6 @@ components:
         held: {type: integer}
         forced: {type: integer}
         offline: {type: integer}
-    InterlockGroup:
-      type: object
-      required: [siteId, name, doors]
-      properties:
-        siteId: {type: string, format: uuid}
-        name: {type: string}
-        doors: {type: array, items: {$ref: '#/components/schemas/DoorName'}}
-    InterlockGroupList:
-      type: object
-      required: [items, nextCursor]
-      properties:
-        items: {type: array, items: {$ref: '#/components/schemas/InterlockGroup'}}
-        nextCursor: {$ref: '#/components/schemas/NextCursor'}
     GatewayInput:
       type: object
       required: [siteId, name]
@@ -1729,6 +1702,7 @@ components:
         - organisation
         - sites
         - doors
+        - doorSettings
         - gateways
         - accessGroups
         - people
