@@ -1,6 +1,7 @@
 import { getPerson, listPeople, listPersonSummaries, type PeopleFilter } from '@/api/people';
 
 import { useApiQuery, usePagedQuery } from './use-api-query';
+import { useQueryWithQueuedRow } from './use-pending-writes';
 import { useOnlineWrite } from './use-write';
 
 export function usePeople(filter: PeopleFilter) {
@@ -11,8 +12,17 @@ export function usePeople(filter: PeopleFilter) {
   });
 }
 
-export const usePerson = (personId: string | undefined) =>
-  useApiQuery(['people', 'presence', 'shifts'], personId ? getPerson(personId) : null);
+/** Returns the person as their queued writes will leave them. Without `personId` it fetches nothing. */
+export function usePerson(personId: string | undefined) {
+  const query = useApiQuery(
+    ['people', 'presence', 'shifts'],
+    personId ? getPerson(personId) : null,
+    {
+      placeholderRowId: personId,
+    },
+  );
+  return useQueryWithQueuedRow('Person', personId, query);
+}
 
 /** `submit` resolves with everyone who matches a filter, for "Select all". */
 export const useListPersonSummaries = () => useOnlineWrite([], listPersonSummaries);

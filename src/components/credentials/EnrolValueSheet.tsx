@@ -1,4 +1,4 @@
-import * as yup from 'yup';
+import { object, string } from 'yup';
 
 import type { Person } from '@/api/schema.gen';
 import { showWriteToast } from '@/components/offline/write-toasts';
@@ -11,8 +11,8 @@ import { CardNumberField } from './CardNumberField';
 const MAX_VALUE_LENGTH = 128;
 
 const SCHEMAS = {
-  card: yup.object({ value: yup.string().trim().required('Enter the card number.') }),
-  biometric: yup.object({ value: yup.string().trim().required('Enter the template reference.') }),
+  card: object({ value: string().trim().required('Enter the card number.') }),
+  biometric: object({ value: string().trim().required('Enter the template reference.') }),
 };
 
 interface EnrolValueSheetProps extends Pick<SheetProps, 'isOpen' | 'onClose'> {
