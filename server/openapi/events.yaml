@@ -100,6 +100,7 @@ components:
         denialReason: { $ref: '#/components/schemas/DenialReason' }
         warning: { $ref: '#/components/schemas/AccessWarning' }
         clockFlag: { $ref: '#/components/schemas/ClockFlag' }
+        decidedBy: { $ref: '#/components/schemas/AccessDecider' }
         at: { type: string, format: date-time }
         deviceSeq: { type: integer, format: int64 }
     DoorEventList:

@@ -4,6 +4,7 @@ import (
 	"time"
 
 	"lintel/server/internal/auth"
+	"lintel/server/internal/home"
 	"lintel/server/internal/idempotency"
 	"lintel/server/internal/ingest"
 	"lintel/server/internal/platform"
@@ -18,5 +19,6 @@ func listJobs(deps platform.Dependencies) []jobs.Job {
 		{Name: "deleteExpiredSessions", Interval: time.Hour, Run: auth.NewService(deps).DeleteExpiredSessions},
 		{Name: "deleteExpiredRateLimits", Interval: time.Hour, Run: ratelimit.NewService(deps).DeleteExpiredCounters},
 		{Name: "deleteExpiredIdempotencyKeys", Interval: time.Hour, Run: idempotency.NewService(deps).DeleteExpiredKeys},
+		{Name: "refreshOccupancySamples", Interval: home.SampleRefreshInterval, Run: home.NewService(deps).RefreshOccupancySamples},
 	}
 }
