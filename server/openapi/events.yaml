@@ -32,7 +32,7 @@ paths:
   /people-on-site:
     get:
       operationId: listPeopleOnSite
-      summary: People who entered in the last 24 hours and have not left, latest entry first.
+      summary: People who entered in the last 24 hours and have not left, by name.
       x-access: [admin, operator, hr]
       parameters:
         - $ref: '#/components/parameters/SiteFilter'

@@ -18,12 +18,24 @@ import (
 // PresenceLifetime is how long a person counts as on site after an entry with no exit.
 const PresenceLifetime = 24 * time.Hour
 
-const latestEntryFirst = "presence.last_at DESC, presence.person_id DESC"
+// maxSortedPeopleCount is the largest crowd that is read whole and sorted for each page.
+const maxSortedPeopleCount = 2000
 
-// ListPeopleOnSite returns a page of the people who are inside user's sites, latest entry first.
+type nameKey struct {
+	SearchKey string
+	PersonID  uuid.UUID
+	SiteID    uuid.UUID
+}
+
+type personOnSiteRow struct {
+	api.PersonOnSite
+	SearchKey string
+}
+
+// ListPeopleOnSite returns a page of the people who are inside user's sites, by name.
 func (s *Service) ListPeopleOnSite(ctx context.Context, user identity.User, params api.ListPeopleOnSiteParams) (api.PersonOnSiteList, error) {
 	var list api.PersonOnSiteList
-	page, err := pagination.ParseRequest[sortKey](params.Limit, params.Cursor)
+	page, err := pagination.ParseRequest[nameKey](params.Limit, params.Cursor)
 	if err != nil {
 		return list, err
 	}
@@ -35,35 +47,50 @@ func (s *Service) ListPeopleOnSite(ctx context.Context, user identity.User, para
 		return list, err
 	}
 
-	presence := s.queryPresence(ctx, siteIDs).Order(latestEntryFirst).Limit(page.QueryLimit())
+	query := s.joinPeopleAndPresence(ctx, siteIDs, list.TotalCount).Where("people.org_id = ?", user.OrgID)
 	if params.Search != nil {
-		presence = presence.Where("person_id IN (SELECT id FROM people WHERE org_id = ? AND search_key LIKE ?)",
-			user.OrgID, database.BuildContainsPattern(textnorm.Fold(*params.Search)))
+		query = query.Where("strpos(people.search_key, ?) > 0", textnorm.Fold(*params.Search))
 	}
-	if page.After != nil {
-		presence = presence.Where("(last_at, person_id) < (?, ?)", page.After.At, page.After.ID)
+	if after := page.After; after != nil {
+		query = query.Where("people.search_key >= ? AND (people.search_key, people.id, presence.site_id) > (?, ?, ?)",
+			after.SearchKey, after.SearchKey, after.PersonID, after.SiteID)
 	}
-	var people []api.PersonOnSite
-	err = s.DB.WithContext(ctx).Table("(?) AS presence", presence).
-		Select(`presence.person_id, presence.site_id, presence.last_at, doors.name AS last_door_name,
-			people.full_name, people.site_id AS person_site_id, people.employee_code`).
-		Joins("JOIN people ON people.id = presence.person_id").
-		Joins("JOIN doors ON doors.id = presence.last_door_id").
-		Order(latestEntryFirst).Scan(&people).Error
+	var rows []personOnSiteRow
+	err = query.Select(`presence.person_id, presence.site_id, presence.last_at,
+			people.full_name, people.search_key, people.site_id AS person_site_id, people.employee_code,
+			(SELECT name FROM doors WHERE id = presence.last_door_id) AS last_door_name`).
+		Order("people.search_key, people.id, presence.site_id").Limit(page.QueryLimit()).Scan(&rows).Error
 	if err != nil {
 		return list, fmt.Errorf("list people on site user_id=%s: %w", user.ID, err)
 	}
-	for index := range people {
-		person := &people[index]
-		person.LastAt = person.LastAt.In(user.GetSiteLocation(person.SiteID))
-		if !isPersonInScope(user, person.PersonSiteID) {
-			person.PersonSiteID, person.EmployeeCode = nil, nil
-		}
-	}
-	list.Items, list.NextCursor, err = pagination.TrimPage(page, people, func(person api.PersonOnSite) sortKey {
-		return sortKey{At: person.LastAt, ID: person.PersonID}
+	rows, list.NextCursor, err = pagination.TrimPage(page, rows, func(row personOnSiteRow) nameKey {
+		return nameKey{SearchKey: row.SearchKey, PersonID: row.PersonID, SiteID: row.SiteID}
 	})
+	for _, row := range rows {
+		list.Items = append(list.Items, row.toAPI(user))
+	}
 	return list, err
+}
+
+// joinPeopleAndPresence fixes the join order by peopleCount, because the planner's statistics lag
+// behind a site that fills and empties every day. In a large crowd most people are inside, so
+// reading people in name order fills a page at once.
+func (s *Service) joinPeopleAndPresence(ctx context.Context, siteIDs []uuid.UUID, peopleCount int) *gorm.DB {
+	presence := s.queryPresence(ctx, siteIDs)
+	if peopleCount > maxSortedPeopleCount {
+		return s.DB.WithContext(ctx).Table("people CROSS JOIN LATERAL (? OFFSET 0) AS presence", presence.Where("person_id = people.id"))
+	}
+	return s.DB.WithContext(ctx).Table(
+		"(?) AS presence CROSS JOIN LATERAL (SELECT * FROM people WHERE id = presence.person_id OFFSET 0) AS people", presence)
+}
+
+func (r personOnSiteRow) toAPI(user identity.User) api.PersonOnSite {
+	person := r.PersonOnSite
+	person.LastAt = person.LastAt.In(user.GetSiteLocation(person.SiteID))
+	if !isPersonInScope(user, person.PersonSiteID) {
+		person.PersonSiteID, person.EmployeeCode = nil, nil
+	}
+	return person
 }
 
 // CountPeopleOnSite counts the people who entered siteIDs within PresenceLifetime and have not left.

@@ -45,8 +45,8 @@ func TestListPeopleOnSite(t *testing.T) {
 			org.Clock.Now().Add(-presence.age))
 	}
 
-	t.Run("pages those who entered the caller's sites in the last 24 hours, latest first", func(t *testing.T) {
-		assert.Equal(t, []string{"Tomás Ortega", "Mei Kato"}, collectNamesOnSite(operator, "limit=1"))
+	t.Run("pages those who entered the caller's sites in the last 24 hours, by name", func(t *testing.T) {
+		assert.Equal(t, []string{"Mei Kato", "Tomás Ortega"}, collectNamesOnSite(operator, "limit=1"))
 	})
 
 	t.Run("counts beyond the page", func(t *testing.T) {
@@ -64,4 +64,19 @@ func TestListPeopleOnSite(t *testing.T) {
 	t.Run("another organisation gets nobody", func(t *testing.T) {
 		assert.Empty(t, collectNamesOnSite(org.CreateOrganisation().Admin, ""))
 	})
+}
+
+func TestListPeopleOnSiteInLargeCrowd(t *testing.T) {
+	org := servertest.NewOrganisation(t)
+	org.ExecuteSQL(`
+		WITH created AS (
+			INSERT INTO people (id, org_id, site_id, employee_code, full_name, search_key, active, start_date, created_at)
+			SELECT gen_random_uuid(), ?, ?, code, code, code, true, '2027-01-01', '2027-01-01' FROM generate_series(1000, 3499) code
+			RETURNING id, site_id, full_name)
+		INSERT INTO presence_states (person_id, site_id, inside, last_door_id, last_at)
+		SELECT id, site_id, full_name <> '2000', ?, ? FROM created`, org.ID, org.SiteID, org.CreateDoor("R1"), org.Clock.Now())
+
+	names := collectNamesOnSite(org.Admin, "search=000&limit=1")
+
+	assert.Equal(t, []string{"1000", "3000"}, names)
 }

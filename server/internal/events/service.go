@@ -19,7 +19,7 @@ func NewService(deps platform.Dependencies) *Service {
 	return &Service{Dependencies: deps}
 }
 
-// sortKey orders this package's lists, newest first.
+// sortKey orders a list newest first.
 type sortKey struct {
 	At time.Time
 	ID uuid.UUID
