@@ -47,19 +47,11 @@ func (s *Service) ListPeopleOnSite(ctx context.Context, user identity.User, para
 		return list, err
 	}
 
-	query := s.joinPeopleAndPresence(ctx, siteIDs, list.TotalCount).Where("people.org_id = ?", user.OrgID)
+	candidates := s.joinPeopleAndPresence(ctx, siteIDs, list.TotalCount).Where("people.org_id = ?", user.OrgID)
 	if params.Search != nil {
-		query = query.Where("strpos(people.search_key, ?) > 0", textnorm.Fold(*params.Search))
+		candidates = candidates.Where("strpos(people.search_key, ?) > 0", textnorm.Fold(*params.Search))
 	}
-	if after := page.After; after != nil {
-		query = query.Where("people.search_key >= ? AND (people.search_key, people.id, presence.site_id) > (?, ?, ?)",
-			after.SearchKey, after.SearchKey, after.PersonID, after.SiteID)
-	}
-	var rows []personOnSiteRow
-	err = query.Select(`presence.person_id, presence.site_id, presence.last_at,
-			people.full_name, people.search_key, people.site_id AS person_site_id, people.employee_code,
-			(SELECT name FROM doors WHERE id = presence.last_door_id) AS last_door_name`).
-		Order("people.search_key, people.id, presence.site_id").Limit(page.QueryLimit()).Scan(&rows).Error
+	rows, err := s.findPeoplePage(ctx, candidates, page)
 	if err != nil {
 		return list, fmt.Errorf("list people on site user_id=%s: %w", user.ID, err)
 	}
@@ -70,6 +62,22 @@ func (s *Service) ListPeopleOnSite(ctx context.Context, user identity.User, para
 		list.Items = append(list.Items, row.toAPI(user))
 	}
 	return list, err
+}
+
+func (s *Service) findPeoplePage(ctx context.Context, query *gorm.DB, page pagination.Request[nameKey]) ([]personOnSiteRow, error) {
+	if after := page.After; after != nil {
+		query = query.Where("people.search_key >= ? AND (people.search_key, people.id, presence.site_id) > (?, ?, ?)",
+			after.SearchKey, after.SearchKey, after.PersonID, after.SiteID)
+	}
+	// The page is found in the name index alone, and only its people's rows are read.
+	query = query.Select("presence.*, people.search_key").Order("people.search_key, people.id, presence.site_id")
+	var rows []personOnSiteRow
+	err := s.DB.WithContext(ctx).Table("(?) AS page", query.Limit(page.QueryLimit())).
+		Select("page.*, people.full_name, people.site_id AS person_site_id, people.employee_code, doors.name AS last_door_name").
+		Joins("JOIN people ON people.id = page.person_id").
+		Joins("JOIN doors ON doors.id = page.last_door_id").
+		Order("page.search_key, page.person_id, page.site_id").Scan(&rows).Error
+	return rows, err
 }
 
 // joinPeopleAndPresence fixes the join order by peopleCount, because the planner's statistics lag
