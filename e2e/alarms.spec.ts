@@ -1,0 +1,90 @@
+import { expect, test } from './support/fixtures';
+
+test('Acceptance 5: Door held', async ({ page, phone, org }) => {
+  const door = await org.createDoor({ heldOpenSec: 30 });
+  const gateway = await org.createGateway();
+  await phone.signIn(await org.createUser('operator'), '/alarms');
+  await expect(page.getByText('All quiet')).toBeVisible();
+
+  await phone.setTime('2027-03-01T10:05:00-06:00');
+  await gateway.postEvent(door, { type: 'doorOpened', at: '2027-03-01T10:05:00-06:00' });
+  await phone.setTime('2027-03-01T10:05:31-06:00');
+
+  await page.getByRole('button', { name: /Door held open.*Main entrance.*Open/ }).click();
+  await page.getByRole('button', { name: 'Resolve' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Resolve' }).click();
+  await expect(page.getByText('Add a note to resolve this alarm.')).toBeVisible();
+  expect((await org.admin.get('/alarms')).items).toMatchObject([{ type: 'doorHeld', state: 'open' }]);
+});
+
+test('Acceptance 11: Offline alarms', async ({ page, phone, org }) => {
+  const gateway = await org.createGateway();
+  await gateway.postEvent(await org.createDoor(), { type: 'tamper' });
+  await phone.signIn(await org.createUser('operator'));
+  await expect(page.getByRole('tab', { name: 'Alarms' })).toContainText('1');
+
+  await phone.goOffline();
+  await phone.open('/alarms');
+
+  await expect(page.getByText(/last updated 10:\d\d/)).toBeVisible();
+  const row = page.getByRole('button', { name: 'Reader tampered' });
+  await row.click();
+  await page.getByRole('button', { name: 'Acknowledge', exact: true }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Acknowledge' }).click();
+  await expect(page.getByText('Will be sent when you reconnect', { exact: true })).toBeVisible();
+  await phone.open('/alarms');
+  await expect(row).toContainText('Acknowledge queued');
+
+  await phone.goOnline();
+  await expect(row).toContainText('Acknowledged');
+  expect((await org.admin.get('/alarms')).items).toMatchObject([{ state: 'acknowledged' }]);
+});
+
+test('an alarm is acknowledged and resolved, and keeps both notes', async ({ page, phone, org }) => {
+  const gateway = await org.createGateway();
+  await gateway.postEvent(await org.createDoor({ heldOpenSec: 600 }), { type: 'doorOpened' });
+  await phone.signIn(await org.createUser('operator'));
+  const sheet = page.getByRole('dialog');
+
+  await page.getByRole('button', { name: 'Open alarms: 1' }).click();
+  await page.getByRole('button', { name: 'Door forced' }).click();
+  await page.getByRole('button', { name: 'Acknowledge', exact: true }).click();
+  await sheet.getByRole('textbox').fill('Walking over now');
+  await sheet.getByRole('button', { name: 'Acknowledge' }).click();
+  await expect(sheet).toBeHidden();
+  await page.getByRole('button', { name: 'Resolve' }).click();
+  await sheet.getByRole('textbox').fill('Latch repaired');
+  await sheet.getByRole('button', { name: 'Resolve' }).click();
+
+  await expect(page.getByText('“Walking over now”')).toBeVisible();
+  await expect(page.getByText('“Latch repaired”')).toBeVisible();
+});
+
+test('a fire at another site covers an open sheet until a colleague acknowledges it', async ({ page, phone, org }) => {
+  const siteIds = [(await org.getSite()).id, (await org.createSite()).id];
+  const door = await org.createDoor({ siteId: siteIds[1] });
+  const gateway = await org.createGateway({ siteId: siteIds[1] });
+  await phone.signIn(await org.createUser('operator', { siteIds }), '/alarms');
+  await page.getByRole('button', { name: 'Filter alarms' }).click();
+  const banner = page.getByRole('alertdialog', { name: 'Fire alarm' });
+
+  await gateway.postEvent(door, { type: 'fire' });
+
+  await expect(banner).toContainText('Westgate Depot');
+  await banner.getByRole('button', { name: 'Acknowledge', exact: true }).click({ trial: true });
+  const { items } = await org.admin.get('/alarms');
+  await org.admin.post(`/alarms/${items[0].id}/ack`, {});
+  await expect(banner).toBeHidden();
+});
+
+test('polling delivers a fire when the live socket is blocked', async ({ page, phone, org }) => {
+  const door = await org.createDoor();
+  const gateway = await org.createGateway();
+  await page.routeWebSocket(/\/live$/, (socket) => socket.close());
+  await phone.signIn(await org.createUser('operator'), '/alarms');
+  await expect(page.getByText('All quiet')).toBeVisible();
+
+  await gateway.postEvent(door, { type: 'fire' });
+
+  await expect(page.getByRole('alertdialog', { name: 'Fire alarm' })).toBeVisible();
+});

@@ -1,0 +1,99 @@
+import { expect, test } from './support/fixtures';
+
+test('Acceptance 2: Out-of-hours denial', async ({ page, phone, org }) => {
+  const door = await org.createDoor();
+  const windows = [{ day: 1, from: '18:00', to: '22:00' }];
+  const group = await org.createAccessGroup([door], { windows });
+  await org.createPerson({ accessGroupId: group.id, cardNumber: '1001' });
+  const gateway = await org.createGateway();
+  await phone.signIn(await org.createUser('operator'), '/door-events');
+  await expect(page.getByText('No door events yet')).toBeVisible();
+
+  const { result } = await gateway.swipeCard(door, '1001');
+
+  expect(result).toBe('deniedRestricted');
+  const row = page.getByRole('button', { name: /Priya Nair.*Outside hours.*Denied/ });
+  await expect(row).toBeVisible({ timeout: 5_000 });
+  await row.click();
+  await expect(page.getByRole('dialog')).toContainText('Denied: restricted');
+});
+
+test('Acceptance 3: Hard anti-passback', async ({ page, phone, org }) => {
+  const door = await org.createDoor({ antiPassback: 'hard' });
+  const group = await org.createAccessGroup([door]);
+  await org.createPerson({ accessGroupId: group.id, cardNumber: '1001' });
+  const gateway = await org.createGateway();
+  await gateway.swipeCard(door, '1001');
+  await phone.signIn(await org.createUser('operator'), '/door-events');
+
+  const { result } = await gateway.swipeCard(door, '1001');
+
+  expect(result).toBe('deniedAntipassback');
+  await page.getByRole('button', { name: /Priya Nair.*Already inside.*Denied/ }).click();
+  await expect(page.getByRole('dialog')).toContainText('Denied: anti-passback');
+});
+
+test('Acceptance 4: Interlock', async ({ page, phone, org }) => {
+  const doorA = await org.createDoor({ name: 'Airlock A', interlockGroup: 'Lab' });
+  const doorB = await org.createDoor({ name: 'Airlock B', interlockGroup: 'Lab' });
+  const group = await org.createAccessGroup([doorA, doorB]);
+  await org.createPerson({ accessGroupId: group.id, cardNumber: '1001' });
+  const gateway = await org.createGateway();
+  await gateway.swipeCard(doorA, '1001');
+  await gateway.postEvent(doorA, { type: 'doorOpened' });
+  await phone.signIn(await org.createUser('operator'), '/door-events');
+
+  const { result } = await gateway.swipeCard(doorB, '1001');
+
+  expect(result).toBe('deniedInterlock');
+  await page.getByRole('button', { name: /Airlock B.*Partner door open.*Denied/ }).click();
+  await expect(page.getByRole('dialog')).toContainText('Denied: interlock');
+});
+
+test('each filter narrows the door events', async ({ page, phone, org }) => {
+  const entrance = await org.createDoor();
+  const serverRoom = await org.createDoor({ name: 'Server room' });
+  const group = await org.createAccessGroup([entrance]);
+  await org.createPerson({ accessGroupId: group.id, cardNumber: '1001' });
+  const gateway = await org.createGateway();
+  await gateway.swipeCard(entrance, '1001', { at: '2027-02-28T23:30:00-06:00' });
+  await gateway.swipeCard(entrance, '1001', { direction: 'out' });
+  await gateway.swipeCard(entrance, '9999');
+  await gateway.swipeCard(serverRoom, '1001');
+  await phone.signIn(await org.createUser('operator'), '/door-events');
+  const rows = page.getByRole('button', { name: /(Granted|Denied) \d\d:\d\d/ });
+
+  async function chooseFilter(filterName: string, optionName: string) {
+    await page.getByRole('button', { name: filterName, exact: true }).click();
+    await page.getByRole('dialog').getByRole('radio', { name: optionName }).click();
+    await expect(page.getByRole('dialog')).toBeHidden();
+  }
+
+  await expect(rows).toHaveCount(4);
+  await chooseFilter('Door', 'Main entrance');
+  await expect(rows).toHaveCount(3);
+  await chooseFilter('Person', 'Priya Nair');
+  await expect(rows).toHaveCount(2);
+  await chooseFilter('Dates', 'Today');
+  await expect(rows).toHaveCount(1);
+  await chooseFilter('Result', 'All denials');
+  await expect(page.getByText('No matches')).toBeVisible();
+});
+
+test('a late swipe reaches Home live, and its figures open their lists', async ({ page, phone, org }) => {
+  const door = await org.createDoor();
+  const group = await org.createAccessGroup([door]);
+  const shift = await org.createShift();
+  await org.createPerson({ accessGroupId: group.id, shiftId: shift.id, cardNumber: '1001' });
+  const gateway = await org.createGateway();
+  await phone.signIn(await org.createUser('operator'));
+  await expect(page.getByRole('button', { name: 'People on site: 0 of 1' })).toBeVisible();
+
+  await gateway.swipeCard(door, '1001');
+
+  await page.getByRole('button', { name: 'People on site: 1 of 1' }).click();
+  await expect(page.getByText('1 inside · Riverside HQ')).toBeVisible();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: 'Late today: 1' }).click();
+  await expect(page.getByText('1 today · Riverside HQ')).toBeVisible();
+});

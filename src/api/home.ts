@@ -1,0 +1,4 @@
+import { buildRequest } from './request';
+
+export const getHomeSummary = (siteId: string) =>
+  buildRequest('get', '/home', { query: { siteId } });

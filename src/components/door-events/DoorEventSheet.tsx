@@ -1,0 +1,85 @@
+import { useNavigation } from '@react-navigation/native';
+
+import type { AccessDecider, CredentialKind, DoorEvent } from '@/api/schema.gen';
+import { Button, DetailList, Hero, Sheet } from '@/components/shared';
+import { useNow } from '@/hooks/use-now';
+import { joinParts } from '@/lib/format-text';
+import { formatDay, formatTimeWithSeconds } from '@/lib/format-time';
+import { useCanOpenRoute } from '@/navigation/route-access';
+
+import {
+  ACCESS_RESULT_LABELS,
+  DIRECTION_LABELS,
+  getEventTag,
+  getEventTitle,
+} from './door-event-labels';
+import { DoorEventAvatar } from './DoorEventAvatar';
+import { DoorEventNotices } from './DoorEventNotices';
+
+const CREDENTIAL_KIND_LABELS: Record<CredentialKind, string> = {
+  card: 'Card',
+  biometric: 'Biometric',
+  pin: 'PIN',
+};
+
+/** The server decides as a rule, so only the exceptions are named. */
+const DECIDER_LABELS: Partial<Record<AccessDecider, string>> = {
+  gateway: 'The gateway, while offline',
+  device: 'The reader',
+};
+
+interface DoorEventSheetProps {
+  event: DoorEvent;
+  onClose: () => void;
+}
+
+/** One event in full, with what the user can do about it. Mount it to open it. */
+export function DoorEventSheet({ event, onClose }: DoorEventSheetProps) {
+  const navigation = useNavigation();
+  const canOpenRoute = useCanOpenRoute();
+  const nowMs = useNow();
+  const { personId, credentialKind } = event;
+
+  return (
+    <Sheet isOpen isHeaderHidden title="Door event" onClose={onClose}>
+      <Hero
+        leading={<DoorEventAvatar event={event} size={76} />}
+        title={getEventTitle(event)}
+        subtitle={event.employeeCode}
+        tags={[{ ...getEventTag(event), label: ACCESS_RESULT_LABELS[event.result] }]}
+      />
+      <DoorEventNotices event={event} />
+      <DetailList
+        items={[
+          {
+            label: 'Door',
+            value: joinParts(event.doorName, event.direction && DIRECTION_LABELS[event.direction]),
+          },
+          { label: 'Site', value: event.siteName },
+          {
+            label: 'Time',
+            value: `${formatDay(event.at, nowMs)}, ${formatTimeWithSeconds(event.at)}`,
+          },
+          {
+            label: 'Credential',
+            value: joinParts(
+              credentialKind && CREDENTIAL_KIND_LABELS[credentialKind],
+              event.credentialValue,
+            ),
+          },
+          { label: 'Decided by', value: event.decidedBy && DECIDER_LABELS[event.decidedBy] },
+        ]}
+      />
+      {personId && event.personSiteId && canOpenRoute('PersonDetail') && (
+        <Button
+          label="Open person"
+          onPress={() => {
+            onClose();
+            navigation.navigate('PersonDetail', { personId });
+          }}
+        />
+      )}
+      <Button label="Close" variant="secondary" onPress={onClose} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,23 @@
+import { RecentDoorEvents } from '@/components/door-events/RecentDoorEvents';
+
+export function SiteActivity({ siteId }: { siteId: string }) {
+  return (
+    <RecentDoorEvents
+      title="Recent activity"
+      filter={{ siteId }}
+      emptyMessage="They appear here as people badge in and out."
+    />
+  );
+}
+
+/** For a host, to whom the server gives only their own punches. */
+export function OwnPunches() {
+  return (
+    <RecentDoorEvents
+      title="Your recent punches"
+      filter={{}}
+      omittedName="person"
+      emptyMessage="They appear here when you badge in or out."
+    />
+  );
+}

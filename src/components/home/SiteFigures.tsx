@@ -1,0 +1,90 @@
+import { useNavigation } from '@react-navigation/native';
+
+import type { HomeSummary } from '@/api/schema.gen';
+import {
+  Card,
+  QueryContent,
+  Skeleton,
+  SkeletonGroup,
+  StatRow,
+  StatTile,
+} from '@/components/shared';
+import { useHomeSummary } from '@/hooks/use-home';
+import { useRole } from '@/hooks/use-session';
+import { useCanOpenRoute } from '@/navigation/route-access';
+
+import { OccupancyCard } from './OccupancyCard';
+
+/** The figures that the server gives the user's role, with the screen's connection banner. */
+export function SiteFigures({ siteId }: { siteId: string }) {
+  const query = useHomeSummary(siteId);
+  return (
+    <QueryContent query={query} skeleton={<FiguresSkeleton />}>
+      {(summary) => (
+        <>
+          {summary.occupancy && <OccupancyCard occupancy={summary.occupancy} />}
+          <FigureTiles summary={summary} />
+        </>
+      )}
+    </QueryContent>
+  );
+}
+
+function FigureTiles({ summary }: { summary: HomeSummary }) {
+  const navigation = useNavigation();
+  const canOpenRoute = useCanOpenRoute();
+  const role = useRole();
+  const { openAlarmCount, visitorsOnSiteCount, lateArrivalCount } = summary;
+
+  return (
+    <StatRow>
+      {openAlarmCount !== undefined && (
+        <StatTile
+          label="Open alarms"
+          value={openAlarmCount}
+          tone={openAlarmCount > 0 ? 'danger' : undefined}
+          onPress={() => navigation.navigate('Alarms', {})}
+        />
+      )}
+      {canOpenRoute('Visitors') && (
+        <StatTile
+          label={role === 'host' ? 'Your visitors on site' : 'Visitors on site'}
+          value={visitorsOnSiteCount}
+          onPress={() => navigation.navigate('Visitors', { tab: 'onSite' })}
+        />
+      )}
+      {lateArrivalCount !== undefined && (
+        <StatTile
+          label="Late today"
+          value={lateArrivalCount}
+          tone={lateArrivalCount > 0 ? 'accent' : undefined}
+          onPress={() => navigation.navigate('LateArrivals')}
+        />
+      )}
+    </StatRow>
+  );
+}
+
+function FiguresSkeleton() {
+  const tile = (
+    <Card gap="sm" padding="sm">
+      <Skeleton width={32} height={20} />
+      <Skeleton width="80%" />
+    </Card>
+  );
+  if (useRole() === 'host') return <SkeletonGroup>{tile}</SkeletonGroup>;
+  return (
+    <SkeletonGroup>
+      <Card gap="m" marginBottom="xs">
+        <Skeleton width={100} height={14} />
+        <Skeleton width={130} height={44} borderRadius="input" />
+        <Skeleton height={54} borderRadius="s" />
+      </Card>
+      <StatRow>
+        {tile}
+        {tile}
+        {tile}
+      </StatRow>
+    </SkeletonGroup>
+  );
+}

@@ -1,0 +1,46 @@
+import { useQueryClient } from '@tanstack/react-query';
+import type { ComponentType } from 'react';
+
+import type { Role } from '@/api/schema.gen';
+import { Greeting } from '@/components/home/Greeting';
+import { OwnPunches, SiteActivity } from '@/components/home/HomeActivity';
+import { HomeQuickActions } from '@/components/home/HomeQuickActions';
+import { NoSiteState } from '@/components/home/NoSiteState';
+import { SiteFigures } from '@/components/home/SiteFigures';
+import { IconButton, ScreenHeader, ScrollScreen } from '@/components/shared';
+import { SiteSelector } from '@/components/site-selector/SiteSelector';
+import { useSelectedSite } from '@/hooks/use-selected-site';
+import { useRole } from '@/hooks/use-session';
+import { useCanOpenRoute } from '@/navigation/route-access';
+import type { ScreenProps } from '@/navigation/types';
+
+const SECTIONS_BY_ROLE: Record<Role, ComponentType<{ siteId: string }>[]> = {
+  admin: [SiteFigures, HomeQuickActions, SiteActivity],
+  operator: [SiteFigures, HomeQuickActions, SiteActivity],
+  hr: [SiteFigures, HomeQuickActions, SiteActivity],
+  host: [Greeting, SiteFigures, HomeQuickActions, OwnPunches],
+};
+
+export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
+  const role = useRole();
+  const site = useSelectedSite();
+  const canOpenRoute = useCanOpenRoute();
+  const queryClient = useQueryClient();
+
+  const searchButton = canOpenRoute('People') && (
+    <IconButton icon="search" label="Search people" onPress={() => navigation.navigate('People')} />
+  );
+
+  return (
+    <ScrollScreen
+      header={<ScreenHeader title="Home" leading={<SiteSelector />} actions={searchButton} />}
+      onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
+    >
+      {site &&
+        SECTIONS_BY_ROLE[role].map((HomeSection, index) => (
+          <HomeSection key={index} siteId={site.id} />
+        ))}
+      {!site && role !== 'admin' && <NoSiteState />}
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,55 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import * as eventLabels from '@/components/door-events/door-event-labels';
+import { FakeApi } from '@dev/fakeApi';
+import { renderScreen } from '@dev/testing/render-screen';
+
+import { HomeScreen } from '../HomeScreen';
+
+function buildEvent(id: string, overrides = {}) {
+  const at = '2020-03-01T09:58:00-06:00';
+  return { id, at, doorName: 'Server room', personName: 'Mei Kato', result: 'granted', ...overrides };
+}
+
+function buildApi(events: object[] = []) {
+  return new FakeApi()
+    .setRows('/door-events', events)
+    .respond('get', '/home', { visitorsOnSiteCount: 9, lateArrivalCount: 12 });
+}
+
+test('a figure that the server leaves out has no tile', async () => {
+  await renderScreen(HomeScreen, { api: buildApi(), role: 'hr' });
+
+  await screen.findByRole('button', { name: 'Late today: 12' });
+
+  expect(screen.queryByText('Open alarms')).toBeNull();
+});
+
+test('the visitors tile opens the visitors on site', async () => {
+  const { navigations } = await renderScreen(HomeScreen, { api: buildApi(), role: 'operator' });
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Visitors on site: 9' }));
+
+  expect(navigations).toMatchObject([{ name: 'Visitors', params: { tab: 'onSite' } }]);
+});
+
+test('a denied event explains its reason', async () => {
+  const denial = buildEvent('event-1', { result: 'deniedRestricted', denialReason: 'outsideHours' });
+  await renderScreen(HomeScreen, { api: buildApi([denial]), role: 'operator' });
+
+  fireEvent.press(await screen.findByText('Server room · Outside hours'));
+
+  expect(await screen.findByText(/includes this door, but not at this time/)).toBeOnTheScreen();
+});
+
+test('a new event renders only its own row', async () => {
+  const events = [buildEvent('event-2'), buildEvent('event-1')];
+  const { api, refetchQueries } = await renderScreen(HomeScreen, { api: buildApi(events), role: 'operator' });
+  await screen.findAllByText('Mei Kato');
+  const getEventTag = jest.spyOn(eventLabels, 'getEventTag');
+
+  api.setRows('/door-events', [buildEvent('event-3'), ...events]);
+  await refetchQueries();
+
+  expect(getEventTag.mock.calls.map(([event]) => event.id)).toEqual(['event-3']);
+});
