@@ -3,7 +3,7 @@ import { expect, test } from './support/fixtures';
 test('Acceptance 5: Door held', async ({ page, phone, org }) => {
   const door = await org.createDoor({ heldOpenSec: 30 });
   const gateway = await org.createGateway();
-  await phone.signIn(await org.createUser('operator'), '/alarms');
+  await phone.signIn(org.admin, '/alarms');
   await expect(page.getByText('All quiet')).toBeVisible();
 
   await phone.setTime('2027-03-01T10:05:00-06:00');
@@ -14,13 +14,15 @@ test('Acceptance 5: Door held', async ({ page, phone, org }) => {
   await page.getByRole('button', { name: 'Resolve' }).click();
   await page.getByRole('dialog').getByRole('button', { name: 'Resolve' }).click();
   await expect(page.getByText('Add a note to resolve this alarm.')).toBeVisible();
-  expect((await org.admin.get('/alarms')).items).toMatchObject([{ type: 'doorHeld', state: 'open' }]);
+  expect((await org.admin.get('/alarms')).items).toMatchObject([
+    { type: 'doorHeld', state: 'open' },
+  ]);
 });
 
 test('Acceptance 11: Offline alarms', async ({ page, phone, org }) => {
   const gateway = await org.createGateway();
   await gateway.postEvent(await org.createDoor(), { type: 'tamper' });
-  await phone.signIn(await org.createUser('operator'));
+  await phone.signIn(org.admin);
   await expect(page.getByRole('tab', { name: 'Alarms' })).toContainText('1');
 
   await phone.goOffline();
@@ -40,10 +42,14 @@ test('Acceptance 11: Offline alarms', async ({ page, phone, org }) => {
   expect((await org.admin.get('/alarms')).items).toMatchObject([{ state: 'acknowledged' }]);
 });
 
-test('an alarm is acknowledged and resolved, and keeps both notes', async ({ page, phone, org }) => {
+test('an alarm is acknowledged and resolved, and keeps both notes', async ({
+  page,
+  phone,
+  org,
+}) => {
   const gateway = await org.createGateway();
   await gateway.postEvent(await org.createDoor({ heldOpenSec: 600 }), { type: 'doorOpened' });
-  await phone.signIn(await org.createUser('operator'));
+  await phone.signIn(org.admin);
   const sheet = page.getByRole('dialog');
 
   await page.getByRole('button', { name: 'Open alarms: 1' }).click();
@@ -60,11 +66,16 @@ test('an alarm is acknowledged and resolved, and keeps both notes', async ({ pag
   await expect(page.getByText('“Latch repaired”')).toBeVisible();
 });
 
-test('a fire at another site covers an open sheet until a colleague acknowledges it', async ({ page, phone, org }) => {
-  const siteIds = [(await org.getSite()).id, (await org.createSite()).id];
-  const door = await org.createDoor({ siteId: siteIds[1] });
-  const gateway = await org.createGateway({ siteId: siteIds[1] });
-  await phone.signIn(await org.createUser('operator', { siteIds }), '/alarms');
+test('a fire at another site covers an open sheet until a colleague acknowledges it', async ({
+  page,
+  phone,
+  org,
+}) => {
+  await org.getSite();
+  const secondSite = await org.createSite();
+  const door = await org.createDoor({ siteId: secondSite.id });
+  const gateway = await org.createGateway({ siteId: secondSite.id });
+  await phone.signIn(org.admin, '/alarms');
   await page.getByRole('button', { name: 'Filter alarms' }).click();
   const banner = page.getByRole('alertdialog', { name: 'Fire alarm' });
 
@@ -81,7 +92,7 @@ test('polling delivers a fire when the live socket is blocked', async ({ page, p
   const door = await org.createDoor();
   const gateway = await org.createGateway();
   await page.routeWebSocket(/\/live$/, (socket) => socket.close());
-  await phone.signIn(await org.createUser('operator'), '/alarms');
+  await phone.signIn(org.admin, '/alarms');
   await expect(page.getByText('All quiet')).toBeVisible();
 
   await gateway.postEvent(door, { type: 'fire' });

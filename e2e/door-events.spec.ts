@@ -6,7 +6,7 @@ test('Acceptance 2: Out-of-hours denial', async ({ page, phone, org }) => {
   const group = await org.createAccessGroup([door], { windows });
   await org.createPerson({ accessGroupId: group.id, cardNumber: '1001' });
   const gateway = await org.createGateway();
-  await phone.signIn(await org.createUser('operator'), '/door-events');
+  await phone.signIn(org.admin, '/door-events');
   await expect(page.getByText('No door events yet')).toBeVisible();
 
   const { result } = await gateway.swipeCard(door, '1001');
@@ -24,7 +24,7 @@ test('Acceptance 3: Hard anti-passback', async ({ page, phone, org }) => {
   await org.createPerson({ accessGroupId: group.id, cardNumber: '1001' });
   const gateway = await org.createGateway();
   await gateway.swipeCard(door, '1001');
-  await phone.signIn(await org.createUser('operator'), '/door-events');
+  await phone.signIn(org.admin, '/door-events');
 
   const { result } = await gateway.swipeCard(door, '1001');
 
@@ -41,7 +41,7 @@ test('Acceptance 4: Interlock', async ({ page, phone, org }) => {
   const gateway = await org.createGateway();
   await gateway.swipeCard(doorA, '1001');
   await gateway.postEvent(doorA, { type: 'doorOpened' });
-  await phone.signIn(await org.createUser('operator'), '/door-events');
+  await phone.signIn(org.admin, '/door-events');
 
   const { result } = await gateway.swipeCard(doorB, '1001');
 
@@ -60,7 +60,7 @@ test('each filter narrows the door events', async ({ page, phone, org }) => {
   await gateway.swipeCard(entrance, '1001', { direction: 'out' });
   await gateway.swipeCard(entrance, '9999');
   await gateway.swipeCard(serverRoom, '1001');
-  await phone.signIn(await org.createUser('operator'), '/door-events');
+  await phone.signIn(org.admin, '/door-events');
   const rows = page.getByRole('button', { name: /(Granted|Denied) \d\d:\d\d/ });
 
   async function chooseFilter(filterName: string, optionName: string) {
@@ -80,13 +80,17 @@ test('each filter narrows the door events', async ({ page, phone, org }) => {
   await expect(page.getByText('No matches')).toBeVisible();
 });
 
-test('a late swipe reaches Home live, and its figures open their lists', async ({ page, phone, org }) => {
+test('a late swipe reaches Home live, and its figures open their lists', async ({
+  page,
+  phone,
+  org,
+}) => {
   const door = await org.createDoor();
   const group = await org.createAccessGroup([door]);
   const shift = await org.createShift();
   await org.createPerson({ accessGroupId: group.id, shiftId: shift.id, cardNumber: '1001' });
   const gateway = await org.createGateway();
-  await phone.signIn(await org.createUser('operator'));
+  await phone.signIn(org.admin);
   await expect(page.getByRole('button', { name: 'People on site: 0 of 1' })).toBeVisible();
 
   await gateway.swipeCard(door, '1001');

@@ -128,6 +128,87 @@ paths:
       responses:
         '204': {description: The access group is deleted.}
         default: {$ref: '#/components/responses/ErrorResponse'}
+  /alarms:
+    get:
+      operationId: listAlarms
+      summary: Open alarms, then acknowledged ones, then resolved ones, each newest first.
+      x-access: [admin, operator]
+      parameters:
+        - $ref: '#/components/parameters/SiteFilter'
+        - name: since
+          in: query
+          description: |
+            For polling: the `serverTime` of the previous answer. The first page then holds every
+            unresolved alarm, and `limit` (default 500) applies only to the alarms resolved since
+            then, with a minute's overlap. It cannot be combined with `from` or `to`.
+          schema: {type: string, format: date-time}
+          x-oapi-codegen-extra-tags: {validate: 'omitnil,calendar_year'}
+        - {name: state, in: query, schema: {$ref: '#/components/schemas/AlarmState'}, x-oapi-codegen-extra-tags: {validate: 'omitnil,oneof=open acknowledged resolved'}}
+        - {name: type, in: query, schema: {$ref: '#/components/schemas/AlarmType'}, x-oapi-codegen-extra-tags: {validate: 'omitnil,oneof=fire doorHeld doorForced tamper deviceOffline blocklistHit'}}
+        - $ref: '#/components/parameters/DoorFilter'
+        - $ref: '#/components/parameters/FirstSiteDate'
+        - $ref: '#/components/parameters/LastSiteDate'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: A page of alarms.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/AlarmList'}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /alarms/{id}:
+    get:
+      operationId: getAlarm
+      summary: One alarm.
+      x-access: [admin, operator]
+      parameters:
+        - $ref: '#/components/parameters/PathId'
+      responses:
+        '200':
+          description: The alarm.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Alarm'}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /alarms/{id}/ack:
+    post:
+      operationId: acknowledgeAlarm
+      summary: Acknowledges an open alarm. A later acknowledgement succeeds and changes nothing.
+      x-access: [admin, operator]
+      parameters:
+        - $ref: '#/components/parameters/PathId'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/AlarmAcknowledgeInput'}
+      responses:
+        '200':
+          description: The alarm, with its first acknowledgement.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Alarm'}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /alarms/{id}/resolve:
+    post:
+      operationId: resolveAlarm
+      summary: Resolves an alarm, and acknowledges it if it is open. A resolved alarm gets 409.
+      x-access: [admin, operator]
+      parameters:
+        - $ref: '#/components/parameters/PathId'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/AlarmResolveInput'}
+      responses:
+        '200':
+          description: The resolved alarm.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Alarm'}
+        default: {$ref: '#/components/responses/ErrorResponse'}
   /audit-entries:
     get:
       operationId: listAuditEntries
@@ -470,6 +551,72 @@ paths:
             application/json:
               schema: {$ref: '#/components/schemas/DoorStateCounts'}
         default: {$ref: '#/components/responses/ErrorResponse'}
+  /door-events:
+    get:
+      operationId: listDoorEvents
+      summary: Swipes and their results, newest first. A host gets only their own punches.
+      x-access: [admin, operator, hr, host]
+      parameters:
+        - $ref: '#/components/parameters/SiteFilter'
+        - $ref: '#/components/parameters/DoorFilter'
+        - {name: personId, in: query, schema: {type: string, format: uuid}}
+        - name: result
+          in: query
+          description: Repeat it for several results.
+          schema:
+            type: array
+            maxItems: 5
+            items: {$ref: '#/components/schemas/AccessResult'}
+          x-oapi-codegen-extra-tags: {validate: 'omitnil,max=5,dive,oneof=granted deniedRestricted deniedAntipassback deniedInterlock unknownCredential'}
+        - $ref: '#/components/parameters/FirstSiteDate'
+        - $ref: '#/components/parameters/LastSiteDate'
+        - name: until
+          in: query
+          description: Leaves out the events after this instant.
+          schema: {type: string, format: date-time}
+          x-oapi-codegen-extra-tags: {validate: 'omitnil,calendar_year'}
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: A page of door events.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/DoorEventList'}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /people-on-site:
+    get:
+      operationId: listPeopleOnSite
+      summary: People who entered in the last 24 hours and have not left, by name.
+      x-access: [admin, operator, hr]
+      parameters:
+        - $ref: '#/components/parameters/SiteFilter'
+        - $ref: '#/components/parameters/SearchFilter'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: A page of people.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/PersonOnSiteList'}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /late-arrivals:
+    get:
+      operationId: listLateArrivals
+      summary: People who arrived late since midnight at their site, latest first.
+      x-access: [admin, operator, hr]
+      parameters:
+        - $ref: '#/components/parameters/SiteFilter'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: A page of late arrivals.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/LateArrivalList'}
+        default: {$ref: '#/components/responses/ErrorResponse'}
   /gateways:
     get:
       operationId: listGateways
@@ -563,6 +710,20 @@ paths:
           content:
             application/json:
               schema: {$ref: '#/components/schemas/Gateway'}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /home:
+    get:
+      operationId: getHomeSummary
+      summary: One site's current figures. Those that the caller's role may not see are left out.
+      x-access: [admin, operator, hr, host]
+      parameters:
+        - {name: siteId, in: query, required: true, schema: {type: string, format: uuid}}
+      responses:
+        '200':
+          description: The site's figures.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/HomeSummary'}
         default: {$ref: '#/components/responses/ErrorResponse'}
   /gateway/events:
     post:
@@ -1013,6 +1174,19 @@ components:
       description: The `nextCursor` of the previous page.
       schema: {type: string, maxLength: 4000}
       x-oapi-codegen-extra-tags: {validate: 'omitnil,max=4000,text'}
+    DoorFilter: {name: doorId, in: query, schema: {type: string, format: uuid}}
+    FirstSiteDate:
+      name: from
+      in: query
+      description: The first date to include, in each site's time zone.
+      schema: {type: string, format: date}
+      x-oapi-codegen-extra-tags: {validate: 'omitnil,calendar_year'}
+    LastSiteDate:
+      name: to
+      in: query
+      description: The last date to include, in each site's time zone.
+      schema: {type: string, format: date}
+      x-oapi-codegen-extra-tags: {validate: 'omitnil,calendar_year'}
     PersonAccessGroupFilter:
       name: accessGroupId
       in: query
@@ -1169,6 +1343,51 @@ components:
       type: string
       enum: [fire, doorHeld, doorForced, tamper, deviceOffline, blocklistHit]
     AlarmState: {type: string, enum: [open, acknowledged, resolved]}
+    Alarm:
+      type: object
+      required: [id, siteId, siteName, type, state, raisedAt]
+      properties:
+        id: {type: string, format: uuid}
+        siteId: {type: string, format: uuid}
+        siteName: {type: string}
+        doorId: {type: string, format: uuid}
+        doorName: {type: string}
+        doorState: {$ref: '#/components/schemas/DoorState'}
+        visitorId: {type: string, format: uuid}
+        visitorName: {type: string}
+        type: {$ref: '#/components/schemas/AlarmType'}
+        state: {$ref: '#/components/schemas/AlarmState'}
+        onsetAt:
+          type: string
+          format: date-time
+          description: When a held door was opened, or an offline reader was last heard from.
+        raisedAt: {type: string, format: date-time}
+        ackBy: {type: string, format: uuid}
+        ackByName: {type: string}
+        ackAt: {type: string, format: date-time}
+        ackNote: {type: string}
+        resolvedBy: {type: string, format: uuid}
+        resolvedByName: {type: string}
+        resolvedAt: {type: string, format: date-time}
+        note: {type: string, description: The note given on resolving.}
+    AlarmList:
+      type: object
+      required: [items, nextCursor, openCount, acknowledgedCount, serverTime]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/Alarm'}}
+        nextCursor: {$ref: '#/components/schemas/NextCursor'}
+        openCount: {type: integer, description: Under every filter but `state`.}
+        acknowledgedCount: {type: integer, description: Under every filter but `state`.}
+        serverTime: {type: string, format: date-time, description: The next poll's `since`.}
+    AlarmAcknowledgeInput:
+      type: object
+      properties:
+        note: {type: string, maxLength: 1000, x-oapi-codegen-extra-tags: {validate: 'omitnil,max=1000,text'}}
+    AlarmResolveInput:
+      type: object
+      required: [note]
+      properties:
+        note: {type: string, minLength: 1, maxLength: 1000, x-oapi-codegen-extra-tags: {validate: 'omitnil,max=1000,text,not_blank,min=1'}}
     AuditEntry:
       type: object
       required: [id, action, entityType, entityId, entityName, at]
@@ -1509,6 +1728,82 @@ components:
         held: {type: integer}
         forced: {type: integer}
         offline: {type: integer}
+    DoorEvent:
+      type: object
+      required: [id, siteId, siteName, doorId, doorName, result, at, deviceSeq]
+      properties:
+        id: {type: string, format: uuid}
+        siteId: {type: string, format: uuid}
+        siteName: {type: string}
+        doorId: {type: string, format: uuid}
+        doorName: {type: string}
+        personId: {type: string, format: uuid}
+        personName: {type: string}
+        personSiteId:
+          type: string
+          format: uuid
+          description: The person's own site. Left out, with `employeeCode`, if it is not the caller's.
+        employeeCode: {type: string}
+        credentialId: {type: string, format: uuid}
+        credentialKind: {$ref: '#/components/schemas/CredentialKind'}
+        credentialValue:
+          type: string
+          description: An unknown card's number or template reference. Only an admin gets it.
+        direction: {$ref: '#/components/schemas/Direction'}
+        result: {$ref: '#/components/schemas/AccessResult'}
+        denialReason: {$ref: '#/components/schemas/DenialReason'}
+        warning: {$ref: '#/components/schemas/AccessWarning'}
+        clockFlag: {$ref: '#/components/schemas/ClockFlag'}
+        decidedBy: {$ref: '#/components/schemas/AccessDecider'}
+        at: {type: string, format: date-time}
+        deviceSeq: {type: integer, format: int64}
+    DoorEventList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/DoorEvent'}}
+        nextCursor: {$ref: '#/components/schemas/NextCursor'}
+    PersonOnSite:
+      type: object
+      required: [personId, fullName, siteId, lastDoorName, lastAt]
+      properties:
+        personId: {type: string, format: uuid}
+        fullName: {type: string}
+        personSiteId:
+          type: string
+          format: uuid
+          description: The person's own site. Left out, with `employeeCode`, if it is not the caller's.
+        employeeCode: {type: string}
+        siteId: {type: string, format: uuid, description: The site that the person is inside.}
+        lastDoorName: {type: string}
+        lastAt: {type: string, format: date-time}
+    PersonOnSiteList:
+      type: object
+      required: [items, nextCursor, totalCount]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/PersonOnSite'}}
+        nextCursor: {$ref: '#/components/schemas/NextCursor'}
+        totalCount: {type: integer, description: 'Everyone on site, whatever the search.'}
+    LateArrival:
+      type: object
+      required: [personId, fullName, employeeCode, siteId, date, firstIn]
+      properties:
+        personId: {type: string, format: uuid}
+        fullName: {type: string}
+        employeeCode: {type: string}
+        siteId: {type: string, format: uuid}
+        date: {type: string, format: date, description: The date on which the shift started.}
+        firstIn: {type: string, format: date-time}
+        lateMin:
+          type: integer
+          description: Left out for an operator, who could infer a half day of leave from it.
+    LateArrivalList:
+      type: object
+      required: [items, nextCursor, totalCount]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/LateArrival'}}
+        nextCursor: {$ref: '#/components/schemas/NextCursor'}
+        totalCount: {type: integer}
     GatewayInput:
       type: object
       required: [siteId, name]
@@ -1552,6 +1847,33 @@ components:
       properties:
         items: {type: array, items: {$ref: '#/components/schemas/Gateway'}}
         nextCursor: {$ref: '#/components/schemas/NextCursor'}
+    HomeSummary:
+      type: object
+      required: [visitorsOnSiteCount]
+      properties:
+        visitorsOnSiteCount: {type: integer, description: 'For a host, their own visitors.'}
+        openAlarmCount: {type: integer}
+        lateArrivalCount: {type: integer}
+        occupancy: {$ref: '#/components/schemas/Occupancy'}
+    Occupancy:
+      type: object
+      required: [peopleOnSiteCount, activePeopleCount, intervals]
+      properties:
+        peopleOnSiteCount: {type: integer}
+        activePeopleCount: {type: integer, description: The active people who belong to the site.}
+        intervals:
+          type: array
+          description: The half hours of a 12-hour window, of which at least 6 hours have passed.
+          items: {$ref: '#/components/schemas/OccupancyInterval'}
+    OccupancyInterval:
+      type: object
+      required: [startAt, endAt]
+      properties:
+        startAt: {type: string, format: date-time}
+        endAt: {type: string, format: date-time}
+        peopleCount:
+          type: integer
+          description: People on site at its end, or now for the current one. A future one has none.
     DoorEventType: {type: string, enum: [swipe, doorOpened, doorClosed, exitRequest, fire, tamper], x-oapi-codegen-extra-tags: {validate: 'omitnil,oneof=swipe doorOpened doorClosed exitRequest fire tamper'}}
     DenialReason:
       type: string

@@ -82,7 +82,13 @@ export function useResolveAlarm() {
     tagLabel: 'Resolve queued',
     row: {
       type: 'Alarm',
-      data: { ackByName: displayName, ...alarm, state: 'resolved', resolvedByName: displayName, note },
+      data: {
+        ackByName: displayName,
+        ...alarm,
+        state: 'resolved',
+        resolvedByName: displayName,
+        note,
+      },
     },
   }));
 }

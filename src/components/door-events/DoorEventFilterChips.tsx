@@ -27,10 +27,22 @@ const DENIED_RESULTS: AccessResult[] = [
 const RESULT_OPTIONS: { value: ResultFilter; label: string; description: string }[] = [
   { value: 'granted', label: 'Granted', description: 'The door was released' },
   { value: 'denied', label: 'All denials', description: 'Refused for any reason' },
-  { value: 'deniedRestricted', label: 'Restricted', description: 'No access to that door at that time' },
-  { value: 'deniedAntipassback', label: 'Anti-passback', description: 'The same way twice in a row' },
+  {
+    value: 'deniedRestricted',
+    label: 'Restricted',
+    description: 'No access to that door at that time',
+  },
+  {
+    value: 'deniedAntipassback',
+    label: 'Anti-passback',
+    description: 'The same way twice in a row',
+  },
   { value: 'deniedInterlock', label: 'Interlock', description: 'A linked door was open' },
-  { value: 'unknownCredential', label: 'Unknown credential', description: 'Not enrolled to anyone' },
+  {
+    value: 'unknownCredential',
+    label: 'Unknown credential',
+    description: 'Not enrolled to anyone',
+  },
 ];
 
 export function listResults(filter: ResultFilter): AccessResult[] {

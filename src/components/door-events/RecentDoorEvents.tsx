@@ -21,7 +21,12 @@ interface RecentDoorEventsProps extends Pick<DoorEventRowProps, 'omittedName'> {
 }
 
 /** A section with the newest few events that match `filter`, and a link to all of them. */
-export function RecentDoorEvents({ title, filter, emptyMessage, omittedName }: RecentDoorEventsProps) {
+export function RecentDoorEvents({
+  title,
+  filter,
+  emptyMessage,
+  omittedName,
+}: RecentDoorEventsProps) {
   const navigation = useNavigation();
   const canOpenRoute = useCanOpenRoute();
   const query = useDoorEvents({ limit: DEFAULT_EVENT_COUNT, ...filter });

@@ -83,7 +83,11 @@ export function getEventTag({ result, warning }: DoorEvent): TagProps {
 }
 
 /** Returns what is unusual about the event, in a few words, if anything is. */
-export function getEventRemark({ denialReason, warning, clockFlag }: DoorEvent): string | undefined {
+export function getEventRemark({
+  denialReason,
+  warning,
+  clockFlag,
+}: DoorEvent): string | undefined {
   if (denialReason) return DENIAL_REASONS[denialReason].label;
   if (warning) return 'Anti-passback warning';
   return clockFlag && 'Reader clock wrong';

@@ -19,6 +19,10 @@ test('mergeAlarms keeps the later state of an alarm that two lists hold', () => 
 test('matchesAlarmFilters compares site dates, not UTC dates', () => {
   const alarm = buildAlarm({ raisedAt: '2027-02-28T23:30:00-06:00' });
 
-  expect(matchesAlarmFilters(alarm, { dates: { from: '2027-02-28', to: '2027-02-28' } })).toBe(true);
-  expect(matchesAlarmFilters(alarm, { dates: { from: '2027-03-01', to: '2027-03-01' } })).toBe(false);
+  expect(matchesAlarmFilters(alarm, { dates: { from: '2027-02-28', to: '2027-02-28' } })).toBe(
+    true,
+  );
+  expect(matchesAlarmFilters(alarm, { dates: { from: '2027-03-01', to: '2027-03-01' } })).toBe(
+    false,
+  );
 });

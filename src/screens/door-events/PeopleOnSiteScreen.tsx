@@ -53,7 +53,9 @@ export function PeopleOnSiteScreen() {
       <PagedList
         query={query}
         getKey={(person) => person.personId}
-        renderItem={(person) => <PersonOnSiteRow person={person} dayLabel={formatDay(person.lastAt, nowMs)} />}
+        renderItem={(person) => (
+          <PersonOnSiteRow person={person} dayLabel={formatDay(person.lastAt, nowMs)} />
+        )}
         empty={{
           illustration: 'people',
           title: 'Nobody is on site',

@@ -48,7 +48,11 @@ describe('Alarm detail', () => {
   const params = { alarmId: 'alarm-1' };
 
   test('a later acknowledgement says who was first', async () => {
-    const acknowledged = buildAlarm({ state: 'acknowledged', ackBy: 'user-2', ackByName: 'Sam Reyes' });
+    const acknowledged = buildAlarm({
+      state: 'acknowledged',
+      ackBy: 'user-2',
+      ackByName: 'Sam Reyes',
+    });
     const api = buildApi(buildAlarm()).respond('post', '/alarms/{id}/ack', acknowledged);
     await renderScreen(AlarmDetailScreen, { api, params });
 

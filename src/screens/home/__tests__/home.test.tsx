@@ -8,7 +8,14 @@ import { HomeScreen } from '../HomeScreen';
 
 function buildEvent(id: string, overrides = {}) {
   const at = '2020-03-01T09:58:00-06:00';
-  return { id, at, doorName: 'Server room', personName: 'Mei Kato', result: 'granted', ...overrides };
+  return {
+    id,
+    at,
+    doorName: 'Server room',
+    personName: 'Mei Kato',
+    result: 'granted',
+    ...overrides,
+  };
 }
 
 function buildApi(events: object[] = []) {
@@ -34,7 +41,10 @@ test('the visitors tile opens the visitors on site', async () => {
 });
 
 test('a denied event explains its reason', async () => {
-  const denial = buildEvent('event-1', { result: 'deniedRestricted', denialReason: 'outsideHours' });
+  const denial = buildEvent('event-1', {
+    result: 'deniedRestricted',
+    denialReason: 'outsideHours',
+  });
   await renderScreen(HomeScreen, { api: buildApi([denial]), role: 'operator' });
 
   fireEvent.press(await screen.findByText('Server room · Outside hours'));
@@ -44,7 +54,10 @@ test('a denied event explains its reason', async () => {
 
 test('a new event renders only its own row', async () => {
   const events = [buildEvent('event-2'), buildEvent('event-1')];
-  const { api, refetchQueries } = await renderScreen(HomeScreen, { api: buildApi(events), role: 'operator' });
+  const { api, refetchQueries } = await renderScreen(HomeScreen, {
+    api: buildApi(events),
+    role: 'operator',
+  });
   await screen.findAllByText('Mei Kato');
   const getEventTag = jest.spyOn(eventLabels, 'getEventTag');
 
