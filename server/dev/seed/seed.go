@@ -50,6 +50,7 @@ func CreateCompanyOnce(ctx context.Context, deps platform.Dependencies) error {
 		c.withdrawAccess,
 		c.linkLoginsToPeople,
 		c.createHistory,
+		c.createAlarms,
 	}
 	return deps.DB.RunInTransaction(ctx, func(ctx context.Context) error {
 		for _, runStep := range steps {
