@@ -89,6 +89,8 @@ func Run(ctx context.Context, options Options) (err error) {
 		uploadSignal: make(chan struct{}, 1),
 	}
 	g.sessions.Store(new([]*session))
+	// The stored rules may be old, so the first swipe tries the server.
+	g.isServerReachable.Store(true)
 	if g.server, err = newServerClient(options); err != nil {
 		return err
 	}
@@ -142,6 +144,11 @@ func (g *gateway) serveADMS(address string) (*http.Server, error) {
 		}
 	}()
 	return server, nil
+}
+
+func (g *gateway) markServerReachable() {
+	g.isServerReachable.Store(true)
+	g.signalUpload()
 }
 
 // repeatTask runs task until ctx is done. It logs the start and the end of a series of failures.

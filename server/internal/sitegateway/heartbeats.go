@@ -26,5 +26,9 @@ func (g *gateway) sendHeartbeat(ctx context.Context) error {
 			readers = append(readers, reader)
 		}
 	}
-	return g.server.postHeartbeat(ctx, readers)
+	if err := g.server.postHeartbeat(ctx, readers); err != nil {
+		return err
+	}
+	g.markServerReachable()
+	return nil
 }

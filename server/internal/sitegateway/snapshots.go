@@ -64,8 +64,7 @@ func (f *snapshotFollower) fetchSnapshot(ctx context.Context) error {
 	if err := f.site.ApplySnapshot(snapshot); err != nil {
 		return err
 	}
-	f.isServerReachable.Store(true)
-	f.signalUpload()
+	f.markServerReachable()
 	if err := f.startDevices(ctx, snapshot.Site); err != nil {
 		return err
 	}

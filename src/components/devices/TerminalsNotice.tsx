@@ -29,7 +29,10 @@ export function TerminalsNotice({ personId, credentialKind }: TerminalsNoticePro
     <Banner
       icon="finger-print"
       title={`Also remove them on ${names.length === 1 ? 'this terminal' : 'these terminals'}`}
-      message={[...names, 'Terminals decide by themselves, and accept anyone enrolled on them.'].join('\n')}
+      message={[
+        ...names,
+        'Terminals decide by themselves, and accept anyone enrolled on them.',
+      ].join('\n')}
     />
   );
 }

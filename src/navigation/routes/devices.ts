@@ -8,6 +8,10 @@ export type DevicesParamList = {
 
 export const devicesFeature: Feature<DevicesParamList> = {
   routes: {
-    DeviceHealth: { component: DeviceHealthScreen, roles: ['admin', 'operator'], path: 'device-health' },
+    DeviceHealth: {
+      component: DeviceHealthScreen,
+      roles: ['admin', 'operator'],
+      path: 'device-health',
+    },
   },
 };

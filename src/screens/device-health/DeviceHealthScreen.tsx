@@ -55,7 +55,11 @@ export function DeviceHealthScreen() {
         query={query}
         getKey={({ doorId }) => doorId}
         renderItem={(device) => (
-          <DeviceHealthRow device={device} nowMs={nowMs} onPress={() => openDevice(device.doorId)} />
+          <DeviceHealthRow
+            device={device}
+            nowMs={nowMs}
+            onPress={() => openDevice(device.doorId)}
+          />
         )}
         empty={{
           illustration: 'devices',
@@ -68,7 +72,9 @@ export function DeviceHealthScreen() {
         isFiltered={isFiltered}
         onClearFilters={() => setSelectedCondition(undefined)}
       />
-      {selectedDevice && <DeviceHealthSheet {...sheet.props} device={selectedDevice} nowMs={nowMs} />}
+      {selectedDevice && (
+        <DeviceHealthSheet {...sheet.props} device={selectedDevice} nowMs={nowMs} />
+      )}
     </Screen>
   );
 }
