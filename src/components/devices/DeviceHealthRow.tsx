@@ -1,5 +1,5 @@
 import type { DeviceHealth, DeviceWarning } from '@/api/schema.gen';
-import { Box, Icon, IconBadge, ListRow, Text } from '@/components/shared';
+import { Box, Icon, IconBadge, ListRow, Text, useIsLargeText } from '@/components/shared';
 import { formatNumber, joinParts } from '@/lib/format-text';
 import { formatRelativeTime } from '@/lib/format-time';
 
@@ -22,21 +22,21 @@ export function DeviceHealthRow({ device, nowMs, onPress }: DeviceHealthRowProps
     <ListRow
       leading={<IconBadge icon={driver.icon} tone={condition.tone} />}
       title={device.doorName}
-      subtitle={joinParts(driver.label, driver.isStandalone && 'Decides by itself')}
+      subtitle={joinParts(driver.shortLabel, driver.isStandalone && 'Decides by itself')}
       tag={condition}
       onPress={onPress}
     >
-      <Box flexDirection="row" flexWrap="wrap" gap="s" paddingHorizontal="xxs">
+      <Box flexDirection="row" flexWrap="wrap" rowGap="s" paddingHorizontal="xxs">
         <Figure
           label="Last event"
           value={device.lastEventAt && formatRelativeTime(device.lastEventAt, nowMs)}
-          isWide
+          width="29%"
         />
         <Figure
           label="Clock"
           value={device.clockDriftSec !== undefined && formatClockDrift(device.clockDriftSec)}
           hasWarning={hasWarning('clockDrift')}
-          isWide
+          width="33%"
         />
         <Figure
           label="Waiting"
@@ -65,12 +65,13 @@ interface FigureProps {
   label: string;
   value: string | false | undefined;
   hasWarning?: boolean;
-  isWide?: boolean;
+  width?: `${number}%`;
 }
 
-function Figure({ label, value, hasWarning, isWide }: FigureProps) {
+function Figure({ label, value, hasWarning, width = '19%' }: FigureProps) {
+  const isLargeText = useIsLargeText();
   return (
-    <Box flexGrow={1} minWidth={isWide ? '25%' : undefined}>
+    <Box width={isLargeText ? '50%' : width}>
       <Text variant="micro">{label}</Text>
       <Text variant="labelStrong" color={hasWarning ? 'accent' : 'textPrimary'} isTabular>
         {value || '–'}

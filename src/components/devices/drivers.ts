@@ -3,6 +3,7 @@ import type { IconName } from '@/components/shared';
 
 interface DriverDetails {
   label: string;
+  shortLabel: string;
   description: string;
   icon: IconName;
   /** The device decides from its own user list, so Lintel's access rules do not reach it. */
@@ -15,6 +16,7 @@ interface DriverDetails {
 export const DRIVERS: Record<Driver, DriverDetails> = {
   uhppote: {
     label: 'UHPPOTE controller',
+    shortLabel: 'UHPPOTE',
     description: 'Card readers. Lintel decides every swipe.',
     icon: 'hardware-chip',
     isStandalone: false,
@@ -27,6 +29,7 @@ export const DRIVERS: Record<Driver, DriverDetails> = {
   },
   zktecoAdms: {
     label: 'ZKTeco or eSSL terminal',
+    shortLabel: 'ZKTeco',
     description: 'Fingerprint or face. Decides by itself.',
     icon: 'finger-print',
     isStandalone: true,
@@ -39,8 +42,9 @@ export const DRIVERS: Record<Driver, DriverDetails> = {
   },
   hikvisionIsapi: {
     label: 'Hikvision terminal',
+    shortLabel: 'Hikvision',
     description: 'Face, fingerprint or card. Decides by itself.',
-    icon: 'scan',
+    icon: 'happy',
     isStandalone: true,
     readerIdField: {
       label: 'Reader ID',
@@ -51,6 +55,7 @@ export const DRIVERS: Record<Driver, DriverDetails> = {
   },
   api: {
     label: 'Own integration',
+    shortLabel: 'Own integration',
     description: 'Other software that sends events to Lintel.',
     icon: 'code-slash',
     isStandalone: false,
