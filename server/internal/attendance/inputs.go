@@ -137,15 +137,23 @@ func (p *personInputs) getSchedule(date time.Time) rules.DaySchedule {
 // assignPunches returns the punches that count, and the records that their SourceIndex refers to.
 func (p *personInputs) assignPunches() (map[time.Time][]rules.AssignedPunch, []punchRecord) {
 	records := slices.DeleteFunc(slices.Concat(p.Events, p.Corrections), func(record punchRecord) bool {
-		return record.At.IsZero() || slices.ContainsFunc(p.Corrections, func(correction punchRecord) bool {
-			return correction.ReplacedEventID == record.ID
-		})
+		return record.At.IsZero() || p.isReplaced(record)
 	})
+	return p.assignRecords(records), records
+}
+
+func (p *personInputs) assignRecords(records []punchRecord) map[time.Time][]rules.AssignedPunch {
 	punches := make([]rules.Punch, len(records))
 	for index, record := range records {
 		punches[index] = rules.Punch{SourceIndex: index, At: record.At, Direction: record.Direction}
 	}
-	return rules.AssignPunches(p.getSchedule, punches), records
+	return rules.AssignPunches(p.getSchedule, punches)
+}
+
+func (p *personInputs) isReplaced(event punchRecord) bool {
+	return slices.ContainsFunc(p.Corrections, func(correction punchRecord) bool {
+		return correction.ReplacedEventID == event.ID
+	})
 }
 
 func (p *personInputs) findStoredDay(date time.Time) (storedDay, bool) {
