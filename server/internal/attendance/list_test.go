@@ -1,0 +1,123 @@
+package attendance_test
+
+import (
+	"net/http"
+	"testing"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"lintel/server/internal/api"
+	"lintel/server/internal/servertest"
+)
+
+const mondayQuery = "?from=2027-03-01&to=2027-03-01"
+
+// createTeam returns a workplace at 10:00 on Monday, with its people's IDs by name.
+func createTeam(t *testing.T) (*workplace, map[string]uuid.UUID) {
+	w := newWorkplace(t)
+	shiftID := w.createShift(dayShift)
+	personIDs := map[string]uuid.UUID{}
+	for _, name := range []string{"Tomás", "Priya", "Mei", "Ade"} {
+		personIDs[name] = w.createEmployee(shiftID, object{"full_name": name})
+	}
+	w.postPunches(personIDs["Priya"], "in 03-01 08:54")
+	w.postPunches(personIDs["Tomás"], "in 03-01 09:25")
+	w.insertLeave(personIDs["Mei"], "03-01", "03-01")
+	return w, personIDs
+}
+
+func listNames(client servertest.Client, query string) (names []string) {
+	for _, day := range servertest.DecodeBody[api.AttendanceDayList](client.Get("/attendance-days" + query)).Items {
+		names = append(names, day.PersonName)
+	}
+	return names
+}
+
+func TestListFilters(t *testing.T) {
+	w, _ := createTeam(t)
+
+	for filter, expected := range map[string][]string{
+		"":                 {"Mei", "Priya", "Tomás"},
+		"&status=all":      {"Ade", "Mei", "Priya", "Tomás"},
+		"&status=present":  {"Priya", "Tomás"},
+		"&status=late":     {"Tomás"},
+		"&status=notInYet": {"Ade"},
+		"&search=TOMAS":    {"Tomás"},
+		"&search=%25":      nil,
+	} {
+		assert.Equal(t, expected, listNames(w.Admin, mondayQuery+filter), filter)
+	}
+}
+
+func TestTotalsCountEachFilter(t *testing.T) {
+	w, _ := createTeam(t)
+
+	actual := servertest.DecodeBody[api.AttendanceTotals](w.Admin.Get("/attendance-totals" + mondayQuery))
+
+	assert.Equal(t, api.AttendanceTotals{Present: 2, Late: 1, LateMin: 15, Leave: 1, LeaveDays: 1, NotInYet: 1}, actual)
+}
+
+func TestPagesCoverEveryDayOnce(t *testing.T) {
+	w, _ := createTeam(t)
+	const path = "/attendance-days?from=2027-02-25&to=2027-03-01"
+	expected := servertest.DecodeBody[api.AttendanceDayList](w.Admin.Get(path)).Items
+
+	var actual []api.AttendanceDay
+	for cursor := new(""); cursor != nil; {
+		page := servertest.DecodeBody[api.AttendanceDayList](w.Admin.Get(path + "&limit=3&cursor=" + *cursor))
+		actual, cursor = append(actual, page.Items...), page.NextCursor
+	}
+
+	require.Len(t, expected, 19)
+	assert.Equal(t, expected, actual)
+}
+
+func TestInvalidRangeIsRefused(t *testing.T) {
+	w := newWorkplace(t)
+
+	for path, expected := range map[string]string{
+		"/attendance-days?from=2027-03-02&to=2027-03-01":             "The last day can't be before the first.",
+		"/attendance-days?from=2026-01-01&to=2027-01-02":             "Choose at most 366 days.",
+		"/attendance-days?from=2027-01-01&to=2027-02-01&status=late": "Choose at most 31 days.",
+		"/attendance-totals?from=2027-01-01&to=2027-02-01":           "Choose at most 31 days.",
+	} {
+		assert.Equal(t, expected, w.Admin.Get(path).RequireFieldError("to"), path)
+	}
+}
+
+func TestHostListsOnlyOwnDays(t *testing.T) {
+	w, personIDs := createTeam(t)
+
+	host := w.CreateUser(api.RoleHost, object{"person_id": personIDs["Priya"]})
+
+	assert.Equal(t, []string{"Priya"}, listNames(host, mondayQuery+"&siteId="+w.SiteID.String()))
+	assert.Equal(t, api.AttendanceTotals{Present: 1}, servertest.DecodeBody[api.AttendanceTotals](host.Get("/attendance-totals"+mondayQuery)))
+}
+
+func TestDaysOutsideScopeAreHidden(t *testing.T) {
+	w, personIDs := createTeam(t)
+	otherSiteHR := w.CreateUser(api.RoleHR)
+	w.ExecuteSQL("UPDATE user_sites SET site_id = ? WHERE user_id = ?", w.CreateSite(), otherSiteHR.UserID)
+	personQuery := mondayQuery + "&personId=" + personIDs["Tomás"].String()
+
+	for name, client := range map[string]servertest.Client{
+		"another host":          w.CreateUser(api.RoleHost, object{"person_id": personIDs["Ade"]}),
+		"a host with no person": w.CreateUser(api.RoleHost),
+		"HR at another site":    otherSiteHR,
+		"another organisation":  w.CreateOrganisation().Admin,
+	} {
+		assert.Empty(t, listNames(client, mondayQuery), name)
+		assert.Equal(t, http.StatusNotFound, client.Get("/attendance-days"+personQuery).Status, name)
+		assert.Equal(t, http.StatusNotFound, client.Get("/attendance-totals"+personQuery).Status, name)
+		assert.Equal(t, http.StatusNotFound, client.Get(buildDetailPath(personIDs["Tomás"], "03-01")).Status, name)
+	}
+}
+
+func TestTimestampsCarrySiteOffset(t *testing.T) {
+	w, personID := createDayWorker(t, "in 03-01 09:25")
+
+	assert.Equal(t, "2027-03-01T09:25:00-06:00", w.getDay(personID, "03-01").FirstIn.Format(time.RFC3339))
+}
