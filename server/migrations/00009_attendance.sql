@@ -34,7 +34,15 @@ CREATE TABLE past_attendance_settings (
 );
 CREATE INDEX past_attendance_settings_site_index ON past_attendance_settings (site_id, upper(dates));
 
-CREATE INDEX leave_requests_approved_index ON leave_requests (to_date) WHERE state = 'approved';
+-- list_attendance_days joins the approved request that covers each half of a day, so there must be
+-- at most one.
+ALTER TABLE leave_requests
+    ADD CONSTRAINT leave_requests_first_half_overlap
+        EXCLUDE USING gist (daterange(from_date, to_date, '[]') WITH &&, person_id WITH =)
+        WHERE (state = 'approved' AND half_day IS DISTINCT FROM 'secondHalf'),
+    ADD CONSTRAINT leave_requests_second_half_overlap
+        EXCLUDE USING gist (daterange(from_date, to_date, '[]') WITH &&, person_id WITH =)
+        WHERE (state = 'approved' AND half_day IS DISTINCT FROM 'firstHalf');
 
 -- Returns, for each person, one JSON document with all that the calculation needs about the time
 -- from from_times[n] to to_times[n]. It is a function for the sake of its planner settings: a plan
@@ -113,11 +121,11 @@ $$;
 -- that has not ended at read_at, and on a day with neither shift nor punches.
 -- PostgreSQL inlines the body, so callers' filters reach the indexes and unused columns cost nothing.
 -- +goose StatementBegin
-CREATE FUNCTION list_attendance_days(site_ids uuid[], from_date date, to_date date, read_at timestamptz)
+CREATE FUNCTION list_attendance_days(site_ids uuid[], first_date date, last_date date, read_at timestamptz)
 RETURNS TABLE (
     person_id uuid, org_id uuid, search_key text, full_name text, employee_code text, date date,
     site_id uuid, timezone text, status text, shift_id uuid, start_minute integer, end_minute integer,
-    holiday_name text, leave_days numeric, first_in timestamptz, last_out timestamptz, worked_min integer,
+    holiday_name text, leave_days double precision, first_in timestamptz, last_out timestamptz, worked_min integer,
     late_min integer, early_min integer, overtime_min integer, overtime_state text,
     approved_overtime_min integer, is_at_work boolean, has_punches_during_leave boolean)
 LANGUAGE sql STABLE PARALLEL SAFE
@@ -130,18 +138,17 @@ AS $$
             WHEN day.person_id IS NOT NULL THEN 'present'
             WHEN holidays.date IS NOT NULL THEN 'holiday'
             WHEN version.week_off_mask & calendar.weekday_bit <> 0 THEN 'weekOff'
-            WHEN leave.covers_first_half AND leave.covers_second_half THEN 'leave'
+            WHEN first_half.person_id IS NOT NULL AND second_half.person_id IS NOT NULL THEN 'leave'
             WHEN (calendar.date + make_interval(mins => version.start_minute
                     + ((version.end_minute - version.start_minute + 1439) % 1440 + 1)
-                    / CASE WHEN leave.covers_second_half THEN 2 ELSE 1 END))
+                    / CASE WHEN second_half.person_id IS NOT NULL THEN 2 ELSE 1 END))
                 AT TIME ZONE coalesce(past.timezone, sites.timezone) <= read_at THEN 'absent'
         END,
         assignment.shift_id, version.start_minute, version.end_minute, holidays.name,
         CASE
-            WHEN leave.person_id IS NULL OR holidays.date IS NOT NULL
-                OR version.week_off_mask & calendar.weekday_bit <> 0 THEN 0
-            WHEN leave.covers_first_half AND leave.covers_second_half THEN 1
-            ELSE 0.5
+            WHEN coalesce(first_half.person_id, second_half.person_id) IS NULL THEN 0
+            WHEN holidays.date IS NOT NULL OR version.week_off_mask & calendar.weekday_bit <> 0 THEN 0
+            ELSE num_nonnulls(first_half.person_id, second_half.person_id) * 0.5::double precision
         END,
         day.first_in, day.last_out, coalesce(day.worked_min, 0), coalesce(day.late_min, 0),
         coalesce(day.early_min, 0), coalesce(day.overtime_min, 0), day.overtime_state,
@@ -150,34 +157,38 @@ AS $$
     FROM people
     LEFT JOIN sites ON sites.id = people.site_id
     CROSS JOIN (
-        SELECT from_date + day_index AS date,
-            1 << ((extract(dow FROM from_date)::integer + day_index) % 7) AS weekday_bit
-        FROM generate_series(0, to_date - from_date) day_index
+        SELECT first_date + day_index AS date,
+            1 << ((extract(dow FROM first_date)::integer + day_index) % 7) AS weekday_bit
+        FROM generate_series(0, last_date - first_date) day_index
     ) calendar
     LEFT JOIN past_attendance_settings past
-        ON past.person_id = people.id AND past.dates @> calendar.date AND upper(past.dates) > from_date
+        ON past.person_id = people.id AND past.dates @> calendar.date AND upper(past.dates) > first_date
     LEFT JOIN attendance_days day
         ON day.person_id = people.id AND day.date = calendar.date
-        AND day.site_id = ANY (site_ids) AND day.date BETWEEN from_date AND to_date
+        AND day.site_id = ANY (site_ids) AND day.date BETWEEN first_date AND last_date
     LEFT JOIN shift_assignments assignment
         ON assignment.person_id = people.id AND assignment.dates @> calendar.date
     LEFT JOIN shift_versions version
         ON version.shift_id = assignment.shift_id AND version.dates @> calendar.date
     LEFT JOIN holidays
         ON holidays.site_id = coalesce(past.site_id, people.site_id) AND holidays.date = calendar.date
-        AND holidays.date BETWEEN from_date AND to_date
-    LEFT JOIN (
-        SELECT request.person_id, $2 + day_index AS date,
-            bool_or(request.half_day IS DISTINCT FROM 'secondHalf') AS covers_first_half,
-            bool_or(request.half_day IS DISTINCT FROM 'firstHalf') AS covers_second_half
-        FROM leave_requests request,
-            generate_series(greatest(request.from_date, $2) - $2, least(request.to_date, $3) - $2) day_index
-        WHERE request.state = 'approved' AND request.to_date >= $2 AND request.from_date <= $3
-        GROUP BY 1, 2
-    ) leave ON leave.person_id = people.id AND leave.date = calendar.date
+        AND holidays.date BETWEEN first_date AND last_date
+    LEFT JOIN leave_requests first_half
+        ON first_half.person_id = people.id AND calendar.date BETWEEN first_half.from_date AND first_half.to_date
+        AND first_half.state = 'approved' AND first_half.half_day IS DISTINCT FROM 'secondHalf'
+        AND daterange(first_half.from_date, first_half.to_date, '[]') && daterange(first_date, last_date, '[]')
+    LEFT JOIN leave_requests second_half
+        ON second_half.person_id = people.id AND calendar.date BETWEEN second_half.from_date AND second_half.to_date
+        AND second_half.state = 'approved' AND second_half.half_day IS DISTINCT FROM 'firstHalf'
+        AND daterange(second_half.from_date, second_half.to_date, '[]') && daterange(first_date, last_date, '[]')
     LEFT JOIN inactive_periods inactive
         ON inactive.person_id = people.id AND inactive.dates @> calendar.date
-    WHERE coalesce(past.site_id, people.site_id) = ANY (site_ids)
+    -- The first condition finds the people through indexes, and gives the planner their number.
+    WHERE (people.site_id = ANY (site_ids) OR people.id = ANY (ARRAY(
+            SELECT moved.id FROM past_attendance_settings former JOIN people moved ON moved.id = former.person_id
+            WHERE former.site_id = ANY (site_ids) AND upper(former.dates) > first_date
+                AND moved.site_id <> ALL (site_ids))))
+        AND array_position(site_ids, coalesce(past.site_id, people.site_id)) IS NOT NULL
         AND (day.person_id IS NOT NULL OR (calendar.date >= people.start_date AND inactive.person_id IS NULL))
 $$;
 -- +goose StatementEnd
