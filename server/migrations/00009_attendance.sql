@@ -12,6 +12,7 @@ CREATE TABLE attendance_days (
     overtime_min integer NOT NULL,
     -- The instant from which the day reads as incomplete; NULL when its punches pair up.
     incomplete_at timestamptz,
+    leave_days real NOT NULL DEFAULT 0,
     has_punches_during_leave boolean NOT NULL DEFAULT false,
     -- NULL without overtime. A change of overtime_min sets it to pending again.
     overtime_state text CHECK (overtime_state IN ('pending', 'approved', 'rejected')),
@@ -99,7 +100,7 @@ BEGIN
                 SELECT date::timestamptz AS "Date", site_id AS "SiteID", first_in AS "FirstIn",
                     last_out AS "LastOut", worked_min AS "WorkedMin", late_min AS "LateMin",
                     early_min AS "EarlyMin", overtime_min AS "OvertimeMin", incomplete_at AS "IncompleteAt",
-                    has_punches_during_leave AS "HasPunchesDuringLeave"
+                    leave_days AS "LeaveDays", has_punches_during_leave AS "HasPunchesDuringLeave"
                 FROM attendance_days
                 WHERE person_id = people.id AND date >= span.from_time::date - 1 AND date < upper(span.dates)
             ) item) AS "StoredDays"
@@ -116,9 +117,13 @@ END
 $$;
 -- +goose StatementEnd
 
--- The one place where status is derived. Returns a row for each person and date on which the person
--- belonged to one of site_ids and was either employed or punched. status is NULL on a working day
--- that has not ended at read_at, and on a day with neither shift nor punches.
+CREATE FUNCTION get_punched_day_status(incomplete_at timestamptz, read_at timestamptz)
+RETURNS text LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN CASE WHEN incomplete_at <= read_at THEN 'incomplete' ELSE 'present' END;
+
+-- Derives status for every screen and report. Returns a row for each person and date on which the
+-- person belonged to one of site_ids and was either employed or punched. status is NULL on a working
+-- day that has not ended at read_at, and on a day with neither shift nor punches.
 -- PostgreSQL inlines the body, so callers' filters reach the indexes and unused columns cost nothing.
 -- +goose StatementBegin
 CREATE FUNCTION list_attendance_days(site_ids uuid[], first_date date, last_date date, read_at timestamptz)
@@ -127,15 +132,14 @@ RETURNS TABLE (
     site_id uuid, timezone text, status text, shift_id uuid, start_minute integer, end_minute integer,
     holiday_name text, leave_days double precision, first_in timestamptz, last_out timestamptz, worked_min integer,
     late_min integer, early_min integer, overtime_min integer, overtime_state text,
-    approved_overtime_min integer, is_at_work boolean, has_punches_during_leave boolean)
+    approved_overtime_min integer, is_at_work boolean, has_punches_during_leave boolean, has_punches boolean)
 LANGUAGE sql STABLE PARALLEL SAFE
 AS $$
     SELECT people.id, people.org_id, people.search_key, people.full_name, people.employee_code, calendar.date,
         coalesce(past.site_id, people.site_id),
         coalesce(past.timezone, sites.timezone),
         CASE
-            WHEN day.incomplete_at <= read_at THEN 'incomplete'
-            WHEN day.person_id IS NOT NULL THEN 'present'
+            WHEN day.person_id IS NOT NULL THEN get_punched_day_status(day.incomplete_at, read_at)
             WHEN holidays.date IS NOT NULL THEN 'holiday'
             WHEN version.week_off_mask & calendar.weekday_bit <> 0 THEN 'weekOff'
             WHEN first_half.person_id IS NOT NULL AND second_half.person_id IS NOT NULL THEN 'leave'
@@ -153,7 +157,9 @@ AS $$
         day.first_in, day.last_out, coalesce(day.worked_min, 0), coalesce(day.late_min, 0),
         coalesce(day.early_min, 0), coalesce(day.overtime_min, 0), day.overtime_state,
         coalesce(day.approved_overtime_min, 0), coalesce(day.incomplete_at > read_at, false),
-        coalesce(day.has_punches_during_leave, false)
+        coalesce(day.has_punches_during_leave, false),
+        -- A filter on a plain IS NULL becomes an anti join that the planner expects to return 1 row.
+        CASE WHEN day.person_id IS NULL THEN false ELSE true END
     FROM people
     LEFT JOIN sites ON sites.id = people.site_id
     CROSS JOIN (
@@ -190,5 +196,25 @@ AS $$
                 AND moved.site_id <> ALL (site_ids))))
         AND array_position(site_ids, coalesce(past.site_id, people.site_id)) IS NOT NULL
         AND (day.person_id IS NOT NULL OR (calendar.date >= people.start_date AND inactive.person_id IS NULL))
+$$;
+-- +goose StatementEnd
+
+-- The rows of list_attendance_days with only the columns that totals need. It is faster to sum,
+-- because a day with punches skips every join; its shift_id is NULL.
+-- +goose StatementBegin
+CREATE FUNCTION list_attendance_figures(site_ids uuid[], first_date date, last_date date, read_at timestamptz)
+RETURNS TABLE (
+    person_id uuid, date date, site_id uuid, status text, shift_id uuid, leave_days double precision,
+    worked_min integer, late_min integer, early_min integer, overtime_min integer, overtime_state text,
+    approved_overtime_min integer, has_punches_during_leave boolean)
+LANGUAGE sql STABLE PARALLEL SAFE
+AS $$
+    SELECT person_id, date, site_id, get_punched_day_status(incomplete_at, read_at), NULL::uuid,
+        leave_days::double precision, worked_min, late_min, early_min, overtime_min, overtime_state,
+        approved_overtime_min, has_punches_during_leave
+    FROM attendance_days WHERE site_id = ANY (site_ids) AND date BETWEEN first_date AND last_date
+    UNION ALL
+    SELECT person_id, date, site_id, status, shift_id, leave_days, 0, 0, 0, 0, NULL::text, 0, false
+    FROM list_attendance_days(site_ids, first_date, last_date, read_at) WHERE NOT has_punches
 $$;
 -- +goose StatementEnd

@@ -17,7 +17,7 @@ import (
 
 // GetDayDetail returns one day with the schedule and the punches that its figures come from.
 func (s *Service) GetDayDetail(ctx context.Context, user identity.User, personID uuid.UUID, date time.Time) (detail api.AttendanceDayDetail, err error) {
-	query, err := s.queryDays(ctx, user, Selection{From: date, To: date, PersonID: &personID})
+	query, err := s.queryDays(ctx, fullDays, user, Selection{From: date, To: date, PersonID: &personID})
 	if err != nil {
 		return detail, err
 	}

@@ -83,10 +83,12 @@ func (s *Service) ListDays(ctx context.Context, user identity.User, params api.L
 	if err != nil {
 		return list, err
 	}
-	query, err := s.queryDays(ctx, user, selection)
+	query, err := s.queryDays(ctx, fullDays, user, selection)
 	if err != nil {
 		return list, err
 	}
+	// The organisation's index on people returns them in page order.
+	query = query.Where("org_id = ?", user.OrgID)
 	if params.Search != nil {
 		query = query.Where(`search_key COLLATE "C" LIKE ?`, database.BuildContainsPattern(textnorm.Fold(*params.Search)))
 	}
@@ -118,7 +120,7 @@ func (s *Service) GetTotals(ctx context.Context, user identity.User, selection S
 	if err := selection.validateRange(selection.getScanDayLimit(user)); err != nil {
 		return totals, err
 	}
-	query, err := s.queryDays(ctx, user, selection)
+	query, err := s.queryDays(ctx, dayFigures, user, selection)
 	if err != nil {
 		return totals, err
 	}

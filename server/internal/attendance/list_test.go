@@ -121,3 +121,18 @@ func TestTimestampsCarrySiteOffset(t *testing.T) {
 
 	assert.Equal(t, "2027-03-01T09:25:00-06:00", w.getDay(personID, "03-01").FirstIn.Format(time.RFC3339))
 }
+
+func TestFiguresForTotalsEqualListedDays(t *testing.T) {
+	w, personIDs := createTeam(t)
+	w.postPunches(personIDs["Ade"], "in 02-24 09:30, in 02-25 13:00, out 02-25 19:00, in 02-27 10:00, out 02-27 11:00")
+	w.insertLeave(personIDs["Ade"], "02-25", "02-25", object{"half_day": "firstHalf"})
+	w.insertLeave(personIDs["Ade"], "02-26", "03-01")
+	const columns = `person_id, date, site_id, status, leave_days, worked_min, late_min, early_min, overtime_min,
+		overtime_state, approved_overtime_min, has_punches_during_leave`
+	const arguments = "(ARRAY(SELECT id FROM sites), '2027-02-24', '2027-03-02', '2027-03-01 16:00Z')"
+
+	matchingRowCount := w.CountRows("(SELECT " + columns + " FROM list_attendance_days" + arguments +
+		" INTERSECT SELECT " + columns + " FROM list_attendance_figures" + arguments + ") matching")
+
+	assert.Equal(t, 4*7, matchingRowCount)
+}

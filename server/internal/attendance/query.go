@@ -21,6 +21,14 @@ const (
 	maxScannedDayCount = 31
 )
 
+// daySource is a SQL function that derives statuses.
+type daySource string
+
+const (
+	fullDays   daySource = "list_attendance_days(?, ?, ?, ?)"
+	dayFigures daySource = "list_attendance_figures(?, ?, ?, ?)"
+)
+
 // Selection is the days that a request asks for.
 type Selection struct {
 	From     time.Time
@@ -47,8 +55,8 @@ func (s Selection) getScanDayLimit(user identity.User) int {
 	return maxScannedDayCount
 }
 
-// queryDays selects the rows of list_attendance_days that selection asks for and user may read.
-func (s *Service) queryDays(ctx context.Context, user identity.User, selection Selection) (*gorm.DB, error) {
+// queryDays selects the rows of source that selection asks for and user may read.
+func (s *Service) queryDays(ctx context.Context, source daySource, user identity.User, selection Selection) (*gorm.DB, error) {
 	siteIDs, err := user.ResolveSiteFilter(selection.SiteID)
 	if err != nil {
 		return nil, err
@@ -69,8 +77,7 @@ func (s *Service) queryDays(ctx context.Context, user identity.User, selection S
 		}
 	}
 	query := s.DB.WithContext(ctx).
-		Table("list_attendance_days(?, ?, ?, ?)", database.NewArray(siteIDs), selection.From, selection.To, s.Clock.Now()).
-		Where("org_id = ?", user.OrgID)
+		Table(string(source), database.NewArray(siteIDs), selection.From, selection.To, s.Clock.Now())
 	if personID != nil {
 		query = query.Where("person_id = ?", *personID)
 	}

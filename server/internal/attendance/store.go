@@ -5,26 +5,26 @@ import (
 	"fmt"
 	"time"
 
-	"github.com/go-json-experiment/json"
 	"github.com/google/uuid"
 
 	"lintel/server/internal/api"
 	"lintel/server/internal/live"
+	"lintel/server/internal/platform/database"
 	"lintel/server/internal/rules"
 )
 
 const upsertDaysStatement = `
 	INSERT INTO attendance_days AS stored (person_id, date, site_id, first_in, last_out, worked_min, late_min,
-		early_min, overtime_min, incomplete_at, has_punches_during_leave, overtime_state)
+		early_min, overtime_min, incomplete_at, leave_days, has_punches_during_leave, overtime_state)
 	SELECT day.*, CASE WHEN "OvertimeMin" > 0 THEN 'pending' END
 	FROM json_to_recordset(?::json) AS day ("PersonID" uuid, "Date" date, "SiteID" uuid, "FirstIn" timestamptz,
 		"LastOut" timestamptz, "WorkedMin" integer, "LateMin" integer, "EarlyMin" integer, "OvertimeMin" integer,
-		"IncompleteAt" timestamptz, "HasPunchesDuringLeave" boolean)
+		"IncompleteAt" timestamptz, "LeaveDays" real, "HasPunchesDuringLeave" boolean)
 	ON CONFLICT (person_id, date) DO UPDATE SET
 		site_id = excluded.site_id, first_in = excluded.first_in, last_out = excluded.last_out,
 		worked_min = excluded.worked_min, late_min = excluded.late_min, early_min = excluded.early_min,
 		overtime_min = excluded.overtime_min, incomplete_at = excluded.incomplete_at,
-		has_punches_during_leave = excluded.has_punches_during_leave,
+		leave_days = excluded.leave_days, has_punches_during_leave = excluded.has_punches_during_leave,
 		overtime_state = CASE WHEN stored.overtime_min = excluded.overtime_min
 			THEN stored.overtime_state ELSE excluded.overtime_state END,
 		approved_overtime_min = CASE WHEN stored.overtime_min = excluded.overtime_min
@@ -103,9 +103,5 @@ func (s *Service) executeForDays(ctx context.Context, statement string, days []p
 	if len(days) == 0 {
 		return nil
 	}
-	document, err := json.Marshal(days)
-	if err != nil {
-		return err
-	}
-	return s.DB.WithContext(ctx).Exec(statement, string(document)).Error
+	return s.DB.WithContext(ctx).Exec(statement, database.JSONRows[personDay](days)).Error
 }

@@ -22,6 +22,7 @@ type AttendanceDay struct {
 	OvertimeMin int
 	// IncompleteAt is the instant from which the day reads as incomplete.
 	IncompleteAt          time.Time `json:",omitzero"`
+	LeaveDays             float64
 	HasPunchesDuringLeave bool
 }
 
@@ -43,6 +44,7 @@ func ComputeAttendanceDay(schedule DaySchedule, punches []AssignedPunch) Attenda
 		LastOut:               summary.lastOut,
 		WorkedMin:             summary.countWorkedMinutes(schedule.WorkedTimeMethod),
 		IncompleteAt:          getIncompleteAt(schedule, summary),
+		LeaveDays:             schedule.countLeaveDays(),
 		HasPunchesDuringLeave: slices.ContainsFunc(punches, schedule.isDuringLeave),
 	}
 	if schedule.Shift == nil {
@@ -125,6 +127,17 @@ func getIncompleteAt(schedule DaySchedule, summary punchSummary) time.Time {
 		return duty.End.Add(missingOutTimeout)
 	}
 	return schedule.getShiftInterval(schedule.Date).End.Add(missingOutTimeout)
+}
+
+func (d DaySchedule) countLeaveDays() float64 {
+	switch {
+	case d.Leave == LeaveCoverageNone || d.IsDayOff():
+		return 0
+	case d.Leave == LeaveCoverageFullDay:
+		return 1
+	default:
+		return 0.5
+	}
 }
 
 func (d DaySchedule) isDuringLeave(punch AssignedPunch) bool {
