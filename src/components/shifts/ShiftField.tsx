@@ -1,0 +1,65 @@
+import {
+  PagedOptionSheet,
+  PickerField,
+  useFormField,
+  useSheet,
+  type PickerAppearance,
+} from '@/components/shared';
+import { useShifts } from '@/hooks/use-shifts';
+import { matchesSearch } from '@/lib/matches-search';
+
+import { describeShiftHours } from './shift-text';
+
+interface ShiftFieldProps extends Partial<PickerAppearance> {
+  name: string;
+  /** The name of the initial shift, shown while the list of shifts is unavailable. */
+  fallbackName?: string;
+}
+
+function useMatchingShifts(search: string) {
+  const query = useShifts();
+  return { ...query, items: query.items.filter((shift) => matchesSearch(shift.name, search)) };
+}
+
+/** Picks a shift. The field's value is its ID; an optional field clears to `null`. */
+export function ShiftField({
+  name,
+  fallbackName = 'Current shift',
+  ...appearance
+}: ShiftFieldProps) {
+  const { value, error, setValue } = useFormField<string | null>(name);
+  const selectedShift = useShifts().items.find(({ id }) => id === value);
+  const sheet = useSheet();
+
+  return (
+    <>
+      <PickerField
+        label="Shift"
+        placeholder="Choose a shift"
+        {...appearance}
+        value={value ? (selectedShift?.name ?? fallbackName) : undefined}
+        error={error}
+        onPress={sheet.open}
+        onClear={appearance.isOptional ? () => setValue(null) : undefined}
+      />
+      <PagedOptionSheet
+        {...sheet.props}
+        title="Shift"
+        searchPlaceholder="Search shifts"
+        useItems={useMatchingShifts}
+        getOption={(shift) => ({
+          value: shift.id,
+          label: shift.name,
+          description: describeShiftHours(shift),
+        })}
+        selectedValues={value ? [value] : []}
+        onSelect={(shift) => setValue(shift.id)}
+        empty={{
+          illustration: 'calendar',
+          title: 'No shifts yet',
+          message: 'An administrator adds them under Shifts & policies.',
+        }}
+      />
+    </>
+  );
+}
