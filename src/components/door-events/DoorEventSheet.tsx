@@ -1,11 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
-
-import type { AccessDecider, CredentialKind, DoorEvent } from '@/api/schema.gen';
-import { Button, DetailList, Hero, Sheet } from '@/components/shared';
+import type { AccessDecider, DoorEvent } from '@/api/schema.gen';
+import { DetailList, Hero, Sheet } from '@/components/shared';
 import { useNow } from '@/hooks/use-now';
+import { formatCredential } from '@/lib/credential-labels';
 import { joinParts } from '@/lib/format-text';
 import { formatDay, formatTimeWithSeconds } from '@/lib/format-time';
-import { useCanOpenRoute } from '@/navigation/route-access';
 
 import {
   ACCESS_RESULT_LABELS,
@@ -13,14 +11,9 @@ import {
   getEventTag,
   getEventTitle,
 } from './door-event-labels';
+import { DoorEventActions } from './DoorEventActions';
 import { DoorEventAvatar } from './DoorEventAvatar';
 import { DoorEventNotices } from './DoorEventNotices';
-
-const CREDENTIAL_KIND_LABELS: Record<CredentialKind, string> = {
-  card: 'Card',
-  biometric: 'Biometric',
-  pin: 'PIN',
-};
 
 /** The server decides as a rule, so only the exceptions are named. */
 const DECIDER_LABELS: Partial<Record<AccessDecider, string>> = {
@@ -35,10 +28,8 @@ interface DoorEventSheetProps {
 
 /** One event in full, with what the user can do about it. Mount it to open it. */
 export function DoorEventSheet({ event, onClose }: DoorEventSheetProps) {
-  const navigation = useNavigation();
-  const canOpenRoute = useCanOpenRoute();
   const nowMs = useNow();
-  const { personId, credentialKind } = event;
+  const { credentialKind: kind, credentialValue: value } = event;
 
   return (
     <Sheet isOpen isHeaderHidden title="Door event" onClose={onClose}>
@@ -60,26 +51,11 @@ export function DoorEventSheet({ event, onClose }: DoorEventSheetProps) {
             label: 'Time',
             value: `${formatDay(event.at, nowMs)}, ${formatTimeWithSeconds(event.at)}`,
           },
-          {
-            label: 'Credential',
-            value: joinParts(
-              credentialKind && CREDENTIAL_KIND_LABELS[credentialKind],
-              event.credentialValue,
-            ),
-          },
+          { label: 'Credential', value: kind && formatCredential({ kind, value }) },
           { label: 'Decided by', value: event.decidedBy && DECIDER_LABELS[event.decidedBy] },
         ]}
       />
-      {personId && event.personSiteId && canOpenRoute('PersonDetail') && (
-        <Button
-          label="Open person"
-          onPress={() => {
-            onClose();
-            navigation.navigate('PersonDetail', { personId });
-          }}
-        />
-      )}
-      <Button label="Close" variant="secondary" onPress={onClose} />
+      <DoorEventActions event={event} onClose={onClose} />
     </Sheet>
   );
 }

@@ -7,6 +7,7 @@ import { OwnPunches, SiteActivity } from '@/components/home/HomeActivity';
 import { HomeQuickActions } from '@/components/home/HomeQuickActions';
 import { NoSiteState } from '@/components/home/NoSiteState';
 import { SiteFigures } from '@/components/home/SiteFigures';
+import { SetupChecklist } from '@/components/organisation/SetupChecklist';
 import { IconButton, ScreenHeader, ScrollScreen } from '@/components/shared';
 import { SiteSelector } from '@/components/site-selector/SiteSelector';
 import { useSelectedSite } from '@/hooks/use-selected-site';
@@ -36,6 +37,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
       header={<ScreenHeader title="Home" leading={<SiteSelector />} actions={searchButton} />}
       onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
     >
+      <SetupChecklist />
       {site &&
         SECTIONS_BY_ROLE[role].map((HomeSection, index) => (
           <HomeSection key={index} siteId={site.id} />

@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+
+import type { DoorEvent } from '@/api/schema.gen';
+import { AssignCredentialSheet } from '@/components/credentials/AssignCredentialSheet';
+import { Box, Button, useSheet } from '@/components/shared';
+import { useCanOpenRoute } from '@/navigation/route-access';
+
+interface DoorEventActionsProps {
+  event: DoorEvent;
+  onClose: () => void;
+}
+
+export function DoorEventActions({ event, onClose }: DoorEventActionsProps) {
+  return (
+    <Box gap="s" paddingTop="xs">
+      <AssignCredentialButton event={event} />
+      <OpenPersonButton event={event} onClose={onClose} />
+      <Button label="Close" variant="secondary" onPress={onClose} />
+    </Box>
+  );
+}
+
+/** The server gives an unknown credential's value only to those who may assign it. */
+function AssignCredentialButton({ event }: { event: DoorEvent }) {
+  const sheet = useSheet();
+  const { credentialKind, credentialValue } = event;
+  if (!credentialValue || !credentialKind || credentialKind === 'pin') return null;
+  return (
+    <>
+      <Button label="Assign to a person" onPress={sheet.open} />
+      <AssignCredentialSheet {...sheet.props} kind={credentialKind} value={credentialValue} />
+    </>
+  );
+}
+
+function OpenPersonButton({ event, onClose }: DoorEventActionsProps) {
+  const navigation = useNavigation();
+  const canOpenRoute = useCanOpenRoute();
+  const { personId, personSiteId } = event;
+  if (!personId || !personSiteId || !canOpenRoute('PersonDetail')) return null;
+
+  const openPerson = () => {
+    onClose();
+    navigation.navigate('PersonDetail', { personId });
+  };
+  return <Button label="Open person" onPress={openPerson} />;
+}
