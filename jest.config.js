@@ -9,8 +9,8 @@ function createProject(platform) {
       '\\.[jt]sx?$': [
         'babel-jest',
         {
-          caller: { name: 'metro', bundler: 'jest', platform },
-          presets: ['babel-preset-expo'],
+          caller: { name: 'metro', bundler: 'jest', engine: 'hermes', platform },
+          configFile: require.resolve('./dev/testing/babel.config.js'),
         },
       ],
     },

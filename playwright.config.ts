@@ -18,7 +18,8 @@ export default defineConfig({
     locale: 'en-GB',
     // Far from every test site's zone, so a screen that shows the phone's time fails its test.
     timezoneId: 'Asia/Tokyo',
-    permissions: ['clipboard-write'],
+    // Chromium treats a page that was loaded offline as public, and asks before it calls loopback.
+    permissions: ['clipboard-write', 'local-network-access'],
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
   },

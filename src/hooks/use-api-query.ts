@@ -13,6 +13,7 @@ import type { ApiError } from '@/api/api-error';
 import type { ApiRequest, Page } from '@/api/request';
 import type { LiveTopic } from '@/api/schema.gen';
 import { useRuntime } from '@/runtime/context';
+import { findCachedRow } from '@/sync/find-cached-row';
 import type { Persistence, QueryDescriptor } from '@/sync/query-client';
 
 const UNSTORED_QUERY_LIFETIME_MS = 30 * 60_000;
@@ -24,6 +25,14 @@ export interface QueryOptions {
   refetchIntervalMs?: number;
   /** Shows the previous request's data while a changed request loads, as when typing a search. */
   keepsPreviousData?: boolean;
+}
+
+interface RecordQueryOptions extends QueryOptions {
+  /**
+   * For `GET /things/{id}` whose response is a row of `GET /things`: uses that row from a cached
+   * list while it is the newest copy, so that a record opens at once, and offline.
+   */
+  placeholderRowId?: string;
 }
 
 type Topics = LiveTopic | LiveTopic[];
@@ -49,13 +58,19 @@ function useCommonOptions(
 export function useApiQuery<Response>(
   topics: Topics,
   request: ApiRequest<Response> | null,
-  options: QueryOptions = {},
+  { placeholderRowId, ...options }: RecordQueryOptions = {},
 ): UseQueryResult<Response, ApiError> {
-  const { api } = useRuntime();
-  return useQuery<Response, ApiError>({
+  const { api, queryClient } = useRuntime();
+  const query = useQuery<Response, ApiError>({
     ...useCommonOptions(topics, request, options, false),
     queryFn: () => api.send(request!),
   });
+  if (!request || !placeholderRowId) return query;
+
+  const listPath = request.path.slice(0, request.path.lastIndexOf('/'));
+  const cachedRow = findCachedRow(queryClient, listPath, placeholderRowId);
+  if (!cachedRow || cachedRow.dataUpdatedAt <= query.dataUpdatedAt) return query;
+  return { ...query, ...cachedRow } as UseQueryResult<Response, ApiError>;
 }
 
 /** `useApiQuery` for a list that the server pages with `cursor` and `nextCursor`. */

@@ -1,6 +1,8 @@
+import type { UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
+import type { ApiError } from '@/api/api-error';
 import {
   useWriteQueueStore,
   type QueuedWrite,
@@ -49,6 +51,17 @@ export function useQueuedRow<Type extends RowType>(
     (write) => write.entityId === entityId && hasQueuedRow(write, type),
   );
   return writes.at(-1)?.row?.data as RowData<Type> | undefined;
+}
+
+/** Returns the record's query with the queued row, if there is one, in place of its data. */
+export function useQueryWithQueuedRow<Type extends RowType>(
+  type: Type,
+  entityId: string | undefined,
+  query: UseQueryResult<RowData<Type>, ApiError>,
+): UseQueryResult<RowData<Type>, ApiError> {
+  const row = useQueuedRow(type, entityId);
+  // The server answers 404 for a record whose creation is still queued.
+  return row ? ({ ...query, data: row, error: null } as typeof query) : query;
 }
 
 /** Returns the rows of the queued writes, oldest first. A record edited twice appears twice. */

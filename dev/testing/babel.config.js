@@ -1,0 +1,2 @@
+// With lazy imports, a test transforms and loads only the modules that it uses.
+module.exports = { presets: [['babel-preset-expo', { lazyImports: () => true }]] };
