@@ -36,9 +36,7 @@ func TestSwipeOutsideWindowsIsListedAsDeniedRestricted(t *testing.T) {
 
 	assert.False(t, result.ShouldUnlock)
 	assert.Equal(t, "none", site.getPresence())
-	listed := servertest.DecodeBody[struct {
-		Items []object `json:"items"`
-	}](site.Admin.Get("/door-events")).Items
+	listed := servertest.DecodeBody[objectList](site.Admin.Get("/door-events")).Items
 	require.Len(t, listed, 1)
 	assert.Subset(t, listed[0], object{"result": "deniedRestricted", "denialReason": "outsideHours"})
 }

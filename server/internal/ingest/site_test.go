@@ -16,6 +16,10 @@ import (
 
 type object = servertest.Object
 
+type objectList struct {
+	Items []object `json:"items"`
+}
+
 const (
 	readerID   = "R1"
 	cardNumber = "1001"
