@@ -27,3 +27,6 @@ type Operation struct {
 func (o Operation) AllowsCaller(caller string) bool {
 	return slices.Contains(o.Access, caller)
 }
+
+// IsEnvelope tells the JSON decoder that a malformed event must not fail the whole batch.
+func (*GatewayEventBatch) IsEnvelope() {}

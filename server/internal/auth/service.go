@@ -9,6 +9,7 @@ import (
 
 	"lintel/server/internal/platform"
 	"lintel/server/internal/platform/apperror"
+	"lintel/server/internal/platform/database"
 	"lintel/server/internal/platform/identity"
 	"lintel/server/internal/platform/secret"
 	"lintel/server/internal/ratelimit"
@@ -73,7 +74,7 @@ func (s *Service) SignIn(ctx context.Context, email, password string) (string, e
 // AuthenticateGateway returns the gateway that holds gatewayKey.
 func (s *Service) AuthenticateGateway(ctx context.Context, gatewayKey string) (identity.Gateway, error) {
 	var gateway identity.Gateway
-	result := s.DB.WithContext(ctx).Raw(
+	result := s.DB.WithContext(database.WithPriority(ctx)).Raw(
 		"SELECT id, org_id, site_id FROM gateways WHERE key_hash = ? AND revoked_at IS NULL",
 		secret.HashToken(gatewayKey)).Scan(&gateway)
 	if result.Error != nil {

@@ -25,7 +25,7 @@ type eventContext struct {
 
 	DoorID        uuid.UUID
 	Driver        api.Driver
-	DirectionMode api.DirectionMode
+	DirectionMode rules.DirectionMode
 	AntiPassback  rules.AntiPassbackMode
 	IsPerimeter   bool
 	IsInterlocked bool

@@ -14,14 +14,10 @@ import (
 	"lintel/server/internal/rules"
 )
 
-const (
-	maxLiveAge      = 10 * time.Second
-	maxFutureOffset = 5 * time.Minute
-)
+const maxLiveAge = 10 * time.Second
 
+// A flagged time is clamped to a range that every client can format in every time zone.
 var (
-	minPlausibleTime = time.Date(2010, 1, 1, 0, 0, 0, 0, time.UTC)
-	// A flagged time is clamped to a range that every client can format in every time zone.
 	minStoredTime = time.Date(1970, 1, 1, 0, 0, 0, 0, time.UTC)
 	maxStoredTime = time.Date(2200, 1, 1, 0, 0, 0, 0, time.UTC)
 )
@@ -46,7 +42,7 @@ func newEvent(input *api.GatewayEvent, now time.Time, hmacKey string) *event {
 		DeviceSeq:     input.DeviceSeq,
 		At:            getEarlier(getLater(input.At, minStoredTime), maxStoredTime).UTC().Truncate(time.Microsecond),
 		Type:          input.Type,
-		ClockFlag:     getClockFlag(input.At, now),
+		ClockFlag:     rules.CheckEventClock(input.At, now),
 	}}
 	if e.ClockFlag != "" {
 		// Under an implausible time the event would appear in no list or report.
@@ -57,17 +53,6 @@ func newEvent(input *api.GatewayEvent, now time.Time, hmacKey string) *event {
 		e.matchKey = credentialkey.Build(e.CredentialKind, getOrZero(input.CredentialValue), hmacKey)
 	}
 	return e
-}
-
-func getClockFlag(at, now time.Time) api.ClockFlag {
-	switch {
-	case at.Before(minPlausibleTime):
-		return api.ClockFlagReset
-	case at.After(now.Add(maxFutureOffset)):
-		return api.ClockFlagFuture
-	default:
-		return ""
-	}
 }
 
 // setContext fills the fields that depend on the event's door and credential.
@@ -87,7 +72,10 @@ func (e *event) setContext(context *eventContext) {
 	if context.Driver == api.DriverZktecoAdms {
 		e.RecordKey = e.buildRecordKey()
 	}
-	e.setDirection()
+	e.IsAlternating = context.DirectionMode == rules.DirectionModeAlternate
+	if context.DirectionMode == rules.DirectionModeReported && e.input.Direction == nil {
+		e.err = errMissingDirection
+	}
 	if e.input.Result != nil {
 		e.setDecision(e.getEnforcingDecider(), rules.AccessDecision{
 			Result:       rules.AccessResult(*e.input.Result),
@@ -106,21 +94,6 @@ func (e *event) buildRecordKey() string {
 	}
 	digest := sha256.Sum256([]byte(credential))
 	return fmt.Sprintf("%d:%x", e.input.At.UnixMilli(), digest[:8])
-}
-
-func (e *event) setDirection() {
-	switch e.context.DirectionMode {
-	case api.DirectionModeIn:
-		e.Direction = rules.DirectionIn
-	case api.DirectionModeOut:
-		e.Direction = rules.DirectionOut
-	case api.DirectionModeAlternate:
-		e.IsAlternating = true
-	case api.DirectionModeReported:
-		if e.Direction = rules.Direction(getOrZero(e.input.Direction)); e.Direction == "" {
-			e.err = errMissingDirection
-		}
-	}
 }
 
 // getEnforcingDecider returns who decided an event that arrived with its result.
@@ -184,6 +157,6 @@ func (e *event) buildResult(now time.Time) api.GatewayEventResult {
 		Result:       omitZero(api.AccessResult(stored.Result)),
 		DenialReason: omitZero(api.DenialReason(stored.DenialReason)),
 		Warning:      omitZero(api.AccessWarning(stored.Warning)),
-		ClockFlag:    omitZero(stored.ClockFlag),
+		ClockFlag:    omitZero(api.ClockFlag(stored.ClockFlag)),
 	}
 }

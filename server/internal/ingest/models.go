@@ -29,7 +29,7 @@ type doorEvent struct {
 	Warning         rules.AccessWarning `json:"warning,omitzero"`
 	DecidedBy       api.AccessDecider   `json:"decided_by,omitzero"`
 	RecordKey       string              `json:"record_key,omitzero"`
-	ClockFlag       api.ClockFlag       `json:"clock_flag,omitzero"`
+	ClockFlag       rules.ClockFlag     `json:"clock_flag,omitzero"`
 	IsPunch         bool                `json:"is_punch"`
 	IsAlternating   bool                `json:"is_alternating"`
 }

@@ -31,6 +31,7 @@ func NewService(deps platform.Dependencies) *Service {
 // IngestEvents decides and stores inputs in their order, in one transaction, and returns one result
 // for each.
 func (s *Service) IngestEvents(ctx context.Context, gateway identity.Gateway, inputs []api.GatewayEvent) ([]api.GatewayEventResult, error) {
+	ctx = database.WithPriority(ctx)
 	for attempt := 1; ; attempt++ {
 		b := newBatch(gateway, inputs, s.Clock.Now(), s.Config.CredentialHMACKey)
 		// A single event is nearly always new, so its first attempt leaves that check to the insert.

@@ -10,9 +10,8 @@ import (
 )
 
 func (b *batch) applySwipe(e *event) {
-	if e.IsAlternating {
-		e.Direction = getOppositeDirection(b.findPresence(e))
-	}
+	// At an alternating terminal this is provisional: see storeDerivedDirections.
+	e.Direction = rules.ResolveDirection(e.context.DirectionMode, rules.Direction(getOrZero(e.input.Direction)), b.findPresence(e))
 	if e.needsDecision() {
 		e.setDecision(api.AccessDeciderServer, rules.DecideAccess(b.buildAccessRequest(e)))
 	}
@@ -23,14 +22,6 @@ func (b *batch) applySwipe(e *event) {
 		b.peopleByID[e.PersonID].addPassage(&e.doorEvent, e.shouldUnlock(b.now))
 		b.changedPunches = append(b.changedPunches, &e.doorEvent)
 	}
-}
-
-// getOppositeDirection is provisional for a punch: attendance derives the final direction.
-func getOppositeDirection(presence *rules.Presence) rules.Direction {
-	if presence != nil && presence.IsInside {
-		return rules.DirectionOut
-	}
-	return rules.DirectionIn
 }
 
 func (b *batch) buildAccessRequest(e *event) rules.AccessRequest {

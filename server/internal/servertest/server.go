@@ -38,11 +38,12 @@ type Option func(*platform.Dependencies)
 func NewServer(t testing.TB, options ...Option) *Server {
 	t.Helper()
 	cfg, err := config.Parse(map[string]string{
-		"DATABASE_URL":             CreateTestDatabase(t),
-		"DATABASE_MAX_CONNECTIONS": "8",
-		"PUBLIC_URL":               "https://lintel.example.com",
-		"JWT_SECRET":               "test-only-session-signing-secret",
-		"CREDENTIAL_HMAC_KEY":      "test-only-credential-hmac-secret",
+		"DATABASE_URL":                      CreateTestDatabase(t),
+		"DATABASE_MAX_CONNECTIONS":          "8",
+		"DATABASE_MAX_PRIORITY_CONNECTIONS": "8",
+		"PUBLIC_URL":                        "https://lintel.example.com",
+		"JWT_SECRET":                        "test-only-session-signing-secret",
+		"CREDENTIAL_HMAC_KEY":               "test-only-credential-hmac-secret",
 	})
 	require.NoError(t, err)
 	cfg.PasswordHashCost = bcrypt.MinCost

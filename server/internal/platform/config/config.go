@@ -20,6 +20,8 @@ const (
 type Database struct {
 	URL            string `env:"DATABASE_URL,notEmpty"`
 	MaxConnections int    `env:"DATABASE_MAX_CONNECTIONS" envDefault:"24"`
+	// MaxPriorityConnections are reserved for door events, in addition to MaxConnections.
+	MaxPriorityConnections int `env:"DATABASE_MAX_PRIORITY_CONNECTIONS" envDefault:"16"`
 }
 
 // Config holds the settings of a serving instance.

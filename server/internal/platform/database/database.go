@@ -8,6 +8,7 @@ import (
 	"errors"
 	"fmt"
 	"log/slog"
+	"maps"
 	"time"
 
 	"github.com/jackc/pgx/v5"
@@ -24,11 +25,16 @@ const (
 	createBatchSize = 1000
 )
 
-// DB is a connection pool.
+// DB holds the general connection pool and the one that WithPriority selects.
 type DB struct {
-	orm        *gorm.DB
-	pool       *sql.DB
+	general    pool
+	priority   pool
 	connConfig *pgx.ConnConfig
+}
+
+type pool struct {
+	orm         *gorm.DB
+	connections *sql.DB
 }
 
 // Open connects to PostgreSQL and checks that it answers.
@@ -43,13 +49,30 @@ func Open(ctx context.Context, cfg config.Database) (*DB, error) {
 	// JIT compilation takes longer than any query of this server runs.
 	connConfig.RuntimeParams["jit"] = "off"
 
-	pool := stdlib.OpenDB(*connConfig)
-	pool.SetMaxOpenConns(cfg.MaxConnections)
-	pool.SetMaxIdleConns(cfg.MaxConnections)
-	if err := pool.PingContext(ctx); err != nil {
-		return nil, errors.Join(fmt.Errorf("set DATABASE_URL to a reachable PostgreSQL database: %w", err), pool.Close())
+	general, err := openPool(connConfig, cfg.MaxConnections)
+	if err != nil {
+		return nil, err
 	}
-	orm, err := gorm.Open(postgres.New(postgres.Config{Conn: pool}), &gorm.Config{
+	priorityConfig := connConfig.Copy()
+	maps.Copy(priorityConfig.RuntimeParams, priorityPlannerSettings)
+	priority, err := openPool(priorityConfig, cfg.MaxPriorityConnections)
+	if err != nil {
+		return nil, errors.Join(err, general.connections.Close())
+	}
+	db := &DB{general: general, priority: priority, connConfig: connConfig}
+	if err := general.connections.PingContext(ctx); err != nil {
+		db.Close()
+		return nil, fmt.Errorf("set DATABASE_URL to a reachable PostgreSQL database: %w", err)
+	}
+	return db, nil
+}
+
+// openPool makes no connection until the first query.
+func openPool(connConfig *pgx.ConnConfig, maxConnections int) (pool, error) {
+	connections := stdlib.OpenDB(*connConfig)
+	connections.SetMaxOpenConns(maxConnections)
+	connections.SetMaxIdleConns(maxConnections)
+	orm, err := gorm.Open(postgres.New(postgres.Config{Conn: connections}), &gorm.Config{
 		CreateBatchSize:        createBatchSize,
 		SkipDefaultTransaction: true,
 		DisableAutomaticPing:   true,
@@ -57,14 +80,14 @@ func Open(ctx context.Context, cfg config.Database) (*DB, error) {
 		Logger: gormlogger.Discard,
 	})
 	if err != nil {
-		return nil, errors.Join(fmt.Errorf("open GORM: %w", err), pool.Close())
+		return pool{}, errors.Join(fmt.Errorf("open GORM: %w", err), connections.Close())
 	}
-	return &DB{orm: orm, pool: pool, connConfig: connConfig}, nil
+	return pool{orm: orm, connections: connections}, nil
 }
 
-// Pool returns the underlying pool, for migrations and health checks.
+// Pool returns the general pool, for migrations and health checks.
 func (db *DB) Pool() *sql.DB {
-	return db.pool
+	return db.general.connections
 }
 
 // OpenConnection opens a connection outside the pool, for LISTEN.
@@ -74,7 +97,7 @@ func (db *DB) OpenConnection(ctx context.Context) (*pgx.Conn, error) {
 
 // Close closes the pool.
 func (db *DB) Close() {
-	if err := db.pool.Close(); err != nil {
+	if err := errors.Join(db.general.connections.Close(), db.priority.connections.Close()); err != nil {
 		slog.Warn("close database pool", "error", err)
 	}
 }

@@ -13,12 +13,15 @@ type transaction struct {
 	commitHooks []func()
 }
 
-// WithContext starts a query in ctx's transaction, or on the pool when ctx has none.
+// WithContext starts a query in ctx's transaction, or on a pool when ctx has none.
 func (db *DB) WithContext(ctx context.Context) *gorm.DB {
 	if current := getTransaction(ctx); current != nil {
 		return current.orm.WithContext(ctx)
 	}
-	return db.orm.WithContext(ctx)
+	if hasPriority(ctx) {
+		return db.priority.orm.WithContext(ctx)
+	}
+	return db.general.orm.WithContext(ctx)
 }
 
 // RunInTransaction commits when run returns nil and rolls back otherwise. Inside another

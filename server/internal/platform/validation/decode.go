@@ -15,9 +15,21 @@ import (
 	"lintel/server/internal/platform/apperror"
 )
 
+// lenientOptions let a raw value through whatever it holds, for a later decoding to judge.
+var lenientOptions = json.JoinOptions(jsontext.AllowDuplicateNames(true), jsontext.AllowInvalidUTF8(true))
+
+// envelope is a body whose raw items its handler decodes one by one.
+type envelope interface {
+	IsEnvelope()
+}
+
 // DecodeJSON unmarshals data into target. Its error is a refusal that names the malformed field.
 func DecodeJSON(data []byte, target any) error {
-	err := json.Unmarshal(data, target)
+	var options []json.Options
+	if _, isEnvelope := target.(envelope); isEnvelope {
+		options = append(options, lenientOptions)
+	}
+	err := json.Unmarshal(data, target, options...)
 	if err == nil {
 		return nil
 	}

@@ -38,11 +38,7 @@ func ValidateBody(value any, data []byte) error {
 	if err != nil {
 		return err
 	}
-	var document map[string]any
-	if err := DecodeJSON(data, &document); err != nil {
-		return err
-	}
-	collectMissingFields(fieldErrors, "", reflect.TypeOf(value), document)
+	collectMissingFields(fieldErrors, "", reflect.TypeOf(value), data)
 	return newRefusal(fieldErrors)
 }
 
