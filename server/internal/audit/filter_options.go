@@ -8,14 +8,13 @@ import (
 
 	"lintel/server/internal/api"
 	"lintel/server/internal/platform/database"
+	"lintel/server/internal/platform/pagination"
 	"lintel/server/internal/platform/textnorm"
 )
 
-const maxActorCount = 50
-
-// GetFilterOptions returns the kinds of record in the log, and the users who have an entry.
-func (s *Service) GetFilterOptions(ctx context.Context, orgID uuid.UUID, actorSearch *string) (api.AuditFilterOptions, error) {
-	var options api.AuditFilterOptions
+// ListEntityTypes returns the kinds of record that the log holds.
+func (s *Service) ListEntityTypes(ctx context.Context, orgID uuid.UUID) ([]string, error) {
+	var entityTypes []string
 	// The recursion reads one index entry per kind, where DISTINCT would read the whole log.
 	err := s.DB.WithContext(ctx).Raw(`
 		WITH RECURSIVE kinds (name) AS (
@@ -23,19 +22,35 @@ func (s *Service) GetFilterOptions(ctx context.Context, orgID uuid.UUID, actorSe
 			UNION ALL
 			SELECT (SELECT min(entity_type) FROM audit_entries WHERE org_id = @orgID AND entity_type > name)
 			FROM kinds WHERE name IS NOT NULL)
-		SELECT name FROM kinds WHERE name IS NOT NULL`, map[string]any{"orgID": orgID}).Scan(&options.EntityTypes).Error
+		SELECT name FROM kinds WHERE name IS NOT NULL`, map[string]any{"orgID": orgID}).Scan(&entityTypes).Error
 	if err != nil {
-		return options, fmt.Errorf("list audit entity types org_id=%s: %w", orgID, err)
+		return nil, fmt.Errorf("list audit entity types org_id=%s: %w", orgID, err)
 	}
+	return entityTypes, nil
+}
 
-	actors := s.DB.WithContext(ctx).Table("users").Select("id", "display_name", "email").
-		Joins("CROSS JOIN LATERAL (SELECT FROM audit_entries WHERE org_id = users.org_id AND actor_user_id = users.id ORDER BY at LIMIT 1) AS entry").
-		Where("org_id = ?", orgID)
-	if search := textnorm.TrimOptional(actorSearch); search != nil {
-		actors = actors.Where("display_name || ' ' || email ILIKE ?", database.BuildContainsPattern(*search))
+// ListActors returns one page of the users who have an entry.
+func (s *Service) ListActors(ctx context.Context, orgID uuid.UUID, params api.ListAuditActorsParams) (api.AuditActorList, error) {
+	var list api.AuditActorList
+	page, err := pagination.ParseRequest[pagination.NameKey](params.Limit, params.Cursor)
+	if err != nil {
+		return list, err
 	}
-	if err := actors.Order("display_name, id").Limit(maxActorCount).Scan(&options.Actors).Error; err != nil {
-		return options, fmt.Errorf("list audit actors org_id=%s: %w", orgID, err)
+	// A lateral join probes the index once per user. EXISTS can be planned as a read of the whole log.
+	query := s.DB.WithContext(ctx).Table("users").Select("id", "display_name", "email").Where("org_id = ?", orgID).
+		Joins(`CROSS JOIN LATERAL (
+			SELECT FROM audit_entries WHERE org_id = users.org_id AND actor_user_id = users.id ORDER BY at LIMIT 1) AS entry`)
+	if search := textnorm.TrimOptional(params.Search); search != nil {
+		query = query.Where("display_name || ' ' || email ILIKE ?", database.BuildContainsPattern(*search))
 	}
-	return options, nil
+	if page.After != nil {
+		query = query.Where("(display_name, id) > (?, ?)", page.After.Name, page.After.ID)
+	}
+	if err := query.Order("display_name, id").Limit(page.QueryLimit()).Scan(&list.Items).Error; err != nil {
+		return list, fmt.Errorf("list audit actors org_id=%s: %w", orgID, err)
+	}
+	list.Items, list.NextCursor, err = pagination.TrimPage(page, list.Items, func(actor api.AuditActor) pagination.NameKey {
+		return pagination.NameKey{Name: actor.DisplayName, ID: actor.ID}
+	})
+	return list, err
 }

@@ -24,7 +24,12 @@ func (h *Handler) ListAuditEntries(ctx context.Context, request api.ListAuditEnt
 	return api.ListAuditEntries200JSONResponse(list), err
 }
 
-func (h *Handler) GetAuditFilterOptions(ctx context.Context, request api.GetAuditFilterOptionsRequestObject) (api.GetAuditFilterOptionsResponseObject, error) {
-	options, err := h.service.GetFilterOptions(ctx, identity.GetUser(ctx).OrgID, request.Params.ActorSearch)
-	return api.GetAuditFilterOptions200JSONResponse(options), err
+func (h *Handler) ListAuditEntityTypes(ctx context.Context, _ api.ListAuditEntityTypesRequestObject) (api.ListAuditEntityTypesResponseObject, error) {
+	entityTypes, err := h.service.ListEntityTypes(ctx, identity.GetUser(ctx).OrgID)
+	return api.ListAuditEntityTypes200JSONResponse{Items: entityTypes}, err
+}
+
+func (h *Handler) ListAuditActors(ctx context.Context, request api.ListAuditActorsRequestObject) (api.ListAuditActorsResponseObject, error) {
+	list, err := h.service.ListActors(ctx, identity.GetUser(ctx).OrgID, request.Params)
+	return api.ListAuditActors200JSONResponse(list), err
 }

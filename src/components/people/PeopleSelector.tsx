@@ -15,7 +15,9 @@ import {
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import { useListPersonSummaries, usePeople } from '@/hooks/use-people';
 import { formatNumber } from '@/lib/format-text';
+import { isNarrowed } from '@/lib/people-filter';
 
+import { PeopleFilterChips } from './PeopleFilterChips';
 import { getPersonOption, NO_PEOPLE_TO_CHOOSE } from './person-option';
 
 export interface PeopleSelectorProps {
@@ -32,7 +34,7 @@ export function PeopleSelector({
   onChange,
   initialFilter = { active: true },
 }: PeopleSelectorProps) {
-  const [filter] = useState(initialFilter);
+  const [filter, setFilter] = useState(initialFilter);
   const [searchText, setSearchText] = useState('');
   const search = useDebouncedValue(searchText.trim());
   const query = usePeople({ ...filter, search });
@@ -62,6 +64,7 @@ export function PeopleSelector({
         onChangeText={setSearchText}
         placeholder="Name or employee code"
       />
+      <PeopleFilterChips filter={filter} onChange={setFilter} />
       <Box
         flexDirection="row"
         flexWrap="wrap"
@@ -86,7 +89,7 @@ export function PeopleSelector({
           />
         )}
         empty={NO_PEOPLE_TO_CHOOSE}
-        isFiltered={search !== ''}
+        isFiltered={isNarrowed({ ...filter, search })}
       />
     </>
   );

@@ -1,3 +1,9 @@
+import { AccessCheckScreen } from '@/screens/access-check/AccessCheckScreen';
+import { AuditLogScreen } from '@/screens/audit/AuditLogScreen';
+import { PeopleScreen } from '@/screens/people/PeopleScreen';
+import { PersonDetailScreen } from '@/screens/people/PersonDetailScreen';
+import { PersonEditorScreen } from '@/screens/people/PersonEditorScreen';
+
 import type { Feature } from '../types';
 
 export type PeopleParamList = {
@@ -5,9 +11,23 @@ export type PeopleParamList = {
   PersonDetail: { personId: string };
   PersonEditor: { personId?: string } | undefined;
   AccessCheck: { personId?: string; doorId?: string } | undefined;
-  AuditLog: undefined;
+  AuditLog: { entityId?: string; entityName?: string } | undefined;
 };
 
 export const peopleFeature: Feature<PeopleParamList> = {
-  routes: {},
+  routes: {
+    People: { component: PeopleScreen, roles: ['admin', 'operator', 'hr'], path: 'people' },
+    PersonDetail: {
+      component: PersonDetailScreen,
+      roles: ['admin', 'operator', 'hr'],
+      path: 'people/:personId',
+    },
+    PersonEditor: { component: PersonEditorScreen, roles: ['admin'], path: 'person-editor' },
+    AccessCheck: {
+      component: AccessCheckScreen,
+      roles: ['admin', 'operator'],
+      path: 'access-check',
+    },
+    AuditLog: { component: AuditLogScreen, roles: ['admin'], path: 'audit-log' },
+  },
 };

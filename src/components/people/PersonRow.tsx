@@ -1,0 +1,46 @@
+import type { Person } from '@/api/schema.gen';
+import {
+  CREDENTIAL_ICONS,
+  CREDENTIAL_STATUS_TAGS,
+} from '@/components/credentials/credential-appearance';
+import { getWriteTag } from '@/components/offline/WriteStatusTag';
+import { ListRow, type TagProps } from '@/components/shared';
+import { usePendingWrites } from '@/hooks/use-pending-writes';
+import { joinParts } from '@/lib/format-text';
+
+import { PersonAvatar } from './PersonAvatar';
+
+interface PersonRowProps {
+  person: Person;
+  showsSite: boolean;
+  onPress: (person: Person) => void;
+}
+
+export function PersonRow({ person, showsSite, onPress }: PersonRowProps) {
+  const write = usePendingWrites(
+    ({ entityId, parentId }) => entityId === person.id || parentId === person.id,
+  ).at(-1);
+  return (
+    <ListRow
+      leading={<PersonAvatar person={person} />}
+      title={person.fullName}
+      subtitle={joinParts(
+        person.employeeCode,
+        showsSite ? person.siteName : (person.accessGroupName ?? person.shiftName),
+      )}
+      tag={write ? getWriteTag(write) : getAccessTag(person)}
+      onPress={() => onPress(person)}
+    />
+  );
+}
+
+/** Describes the person's most usable credential. HR gets no credentials, and so no such tag. */
+function getAccessTag({ active, credentials }: Person): TagProps | undefined {
+  if (!active) return { label: 'Inactive', tone: 'neutral' };
+  if (!credentials) return undefined;
+  const credential =
+    credentials.findLast(({ status }) => status === 'active') ??
+    credentials.findLast(({ status }) => status === 'suspended');
+  if (!credential) return { label: 'No credential', tone: 'neutral' };
+  return { ...CREDENTIAL_STATUS_TAGS[credential.status], icon: CREDENTIAL_ICONS[credential.kind] };
+}

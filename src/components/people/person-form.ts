@@ -1,0 +1,39 @@
+import { object, string } from 'yup';
+
+import type { Person } from '@/api/schema.gen';
+import type { PersonDetails } from '@/hooks/use-person-writes';
+
+export const personSchema = object({
+  fullName: string().trim().required('Enter their full name.'),
+  employeeCode: string().trim().required('Enter an employee code.'),
+  siteId: string().required('Choose a site.'),
+  email: string().trim().email('Enter a valid e-mail address.'),
+});
+
+export type PersonFormValues = ReturnType<typeof buildFormValues>;
+
+export function buildFormValues(person: Partial<Person>) {
+  return {
+    fullName: person.fullName ?? '',
+    employeeCode: person.employeeCode ?? '',
+    siteId: person.siteId ?? '',
+    accessGroupId: person.accessGroupId ?? null,
+    shiftId: person.shiftId ?? null,
+    startDate: person.startDate ?? '',
+    email: person.email ?? '',
+    phone: person.phone ?? '',
+  };
+}
+
+export function toPersonDetails(values: PersonFormValues): PersonDetails {
+  return {
+    fullName: values.fullName.trim(),
+    employeeCode: values.employeeCode.trim(),
+    siteId: values.siteId,
+    accessGroupId: values.accessGroupId ?? undefined,
+    shiftId: values.shiftId ?? undefined,
+    startDate: values.startDate,
+    email: values.email.trim() || undefined,
+    phone: values.phone.trim() || undefined,
+  };
+}

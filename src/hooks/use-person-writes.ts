@@ -1,0 +1,57 @@
+import { createPerson, deactivatePerson, reactivatePerson, updatePerson } from '@/api/people';
+import type { Person, PersonInput } from '@/api/schema.gen';
+
+import { useAccessGroups } from './use-access-groups';
+import { useProfile } from './use-session';
+import { useShifts } from './use-shifts';
+import { useSiteNames } from './use-sites';
+import { useQueuedWrite } from './use-write';
+
+/** What the editor sets. A cleared value is present as `undefined`. */
+export type PersonDetails = Omit<PersonInput, 'id'> & Pick<Person, 'startDate'>;
+
+function buildUpdateRequest(person: Person, { shiftId, ...details }: PersonDetails) {
+  const shiftChange = shiftId === person.shiftId ? undefined : { shiftId };
+  return updatePerson(person.id, { ...details, shiftChange, version: person.version });
+}
+
+/** Edits `person`, or creates one when it is undefined. */
+export function useSavePerson(person: Person | undefined) {
+  const siteNames = useSiteNames();
+  const accessGroups = useAccessGroups().items;
+  const shifts = useShifts().items;
+  const createdAt = useProfile().organisation.currentTime;
+
+  return useQueuedWrite((id: string, details: PersonDetails) => ({
+    request: person ? buildUpdateRequest(person, details) : createPerson({ ...details, id }),
+    topics: ['people', 'attendance'],
+    label: `${person ? 'Edit' : 'Add'} ${details.fullName}`,
+    entityId: id,
+    row: {
+      type: 'Person',
+      data: {
+        ...(person ?? { id, active: true, credentials: [], version: 1, createdAt }),
+        ...details,
+        siteName: siteNames.get(details.siteId) ?? '',
+        accessGroupName: accessGroups.find((group) => group.id === details.accessGroupId)?.name,
+        shiftName: shifts.find((shift) => shift.id === details.shiftId)?.name,
+      },
+    },
+  }));
+}
+
+/** The write has no `row`, so screens keep showing the state that the doors still apply. */
+export const useSetPersonActive = () =>
+  useQueuedWrite((person: Person, isActive: boolean) => {
+    const verb = isActive ? 'Reactivate' : 'Deactivate';
+    return {
+      request: isActive ? reactivatePerson(person.id) : deactivatePerson(person.id),
+      topics: ['people', 'attendance'],
+      label: `${verb} ${person.fullName}`,
+      entityId: person.id,
+      tagLabel: `${verb} queued`,
+      queuedWarning: isActive
+        ? 'Doors refuse them until this is sent.'
+        : 'Their credentials still work until this is sent.',
+    };
+  });

@@ -1,0 +1,98 @@
+import { useState } from 'react';
+
+import type { PeopleFilter } from '@/api/people';
+import type { Person } from '@/api/schema.gen';
+import { PeopleFilterChips } from '@/components/people/PeopleFilterChips';
+import { PersonRow } from '@/components/people/PersonRow';
+import {
+  IconButton,
+  PagedList,
+  Screen,
+  ScreenHeader,
+  SearchField,
+  Text,
+} from '@/components/shared';
+import { useDebouncedValue } from '@/hooks/use-debounced-value';
+import { useItemsWithQueuedRows } from '@/hooks/use-pending-writes';
+import { usePeople } from '@/hooks/use-people';
+import { useRole, useUserSites } from '@/hooks/use-session';
+import { formatCount } from '@/lib/format-text';
+import { isNarrowed, matchesPeopleFilter } from '@/lib/people-filter';
+import { useCanOpenRoute } from '@/navigation/route-access';
+import type { ScreenProps } from '@/navigation/types';
+
+const DEFAULT_FILTER: PeopleFilter = { active: true };
+
+export function PeopleScreen({ navigation }: ScreenProps<'People'>) {
+  const canOpenRoute = useCanOpenRoute();
+  const canSearchCards = useRole() !== 'hr';
+  const hasSeveralSites = useUserSites().length > 1;
+  const [chipFilter, setChipFilter] = useState(DEFAULT_FILTER);
+  const [searchText, setSearchText] = useState('');
+  const filter = { ...chipFilter, search: useDebouncedValue(searchText.trim()) };
+  const query = usePeople(filter);
+  const people = useItemsWithQueuedRows('Person', query.items, (person) =>
+    matchesPeopleFilter(person, filter),
+  );
+
+  const canAdd = canOpenRoute('PersonEditor');
+  const totalCount = query.firstPage?.totalCount;
+  const addPerson = () => navigation.navigate('PersonEditor');
+  const openPerson = ({ id }: Person) => navigation.navigate('PersonDetail', { personId: id });
+  const clearFilters = () => {
+    setSearchText('');
+    setChipFilter(DEFAULT_FILTER);
+  };
+
+  const headerActions = (
+    <>
+      {canOpenRoute('Imports') && (
+        <IconButton
+          icon="cloud-upload-outline"
+          label="Bulk import"
+          onPress={() => navigation.navigate('Imports')}
+        />
+      )}
+      {canAdd && <IconButton icon="add" label="Add person" onPress={addPerson} />}
+    </>
+  );
+
+  return (
+    <Screen header={<ScreenHeader title="People" actions={headerActions} />}>
+      <SearchField
+        value={searchText}
+        onChangeText={setSearchText}
+        placeholder={canSearchCards ? 'Name, code or card number' : 'Name or employee code'}
+      />
+      <PeopleFilterChips filter={chipFilter} onChange={setChipFilter} hasStatusChip />
+      <PagedList
+        query={query}
+        items={people}
+        header={
+          totalCount ? (
+            <Text variant="caption" paddingHorizontal="xxs">
+              {formatCount(totalCount, 'person', 'people')}
+            </Text>
+          ) : undefined
+        }
+        renderItem={(person) => (
+          <PersonRow
+            person={person}
+            showsSite={hasSeveralSites && !filter.siteId}
+            onPress={openPerson}
+          />
+        )}
+        empty={{
+          illustration: 'people',
+          title: 'No people yet',
+          message: canAdd
+            ? 'Add the people who need a card, or whose time you track.'
+            : 'People appear here once an administrator adds them.',
+          action: canAdd ? { label: 'Add a person', onPress: addPerson } : undefined,
+        }}
+        isFiltered={isNarrowed(filter)}
+        onClearFilters={clearFilters}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,103 @@
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+
+import type { Person } from '@/api/schema.gen';
+import { AccessGroupField } from '@/components/access-groups/AccessGroupField';
+import { showWriteToast } from '@/components/offline/write-toasts';
+import {
+  buildFormValues,
+  personSchema,
+  toPersonDetails,
+  type PersonFormValues,
+} from '@/components/people/person-form';
+import { DateField, FormLoader, FormScreen, SectionHeader, TextField } from '@/components/shared';
+import { ShiftField } from '@/components/shifts/ShiftField';
+import { SiteField } from '@/components/sites/SiteField';
+import { usePerson } from '@/hooks/use-people';
+import { useSavePerson } from '@/hooks/use-person-writes';
+import { useSelectedSite, useSiteToday } from '@/hooks/use-selected-site';
+import type { ScreenProps } from '@/navigation/types';
+
+export function PersonEditorScreen({ route, navigation }: ScreenProps<'PersonEditor'>) {
+  const personId = route.params?.personId;
+  const query = usePerson(personId);
+
+  if (!personId) {
+    return <PersonForm onSaved={(id) => navigation.replace('PersonDetail', { personId: id })} />;
+  }
+  return (
+    <FormLoader title="Edit person" query={query}>
+      {(person) => <PersonForm initialPerson={person} onSaved={() => navigation.goBack()} />}
+    </FormLoader>
+  );
+}
+
+interface PersonFormProps {
+  initialPerson?: Person;
+  onSaved: (personId: string) => void;
+}
+
+function PersonForm({ initialPerson, onSaved }: PersonFormProps) {
+  // A refetch must not replace the version that the form's values came from.
+  const [person] = useState(initialPerson);
+  const [personId] = useState(() => person?.id ?? randomUUID());
+  const defaults = { siteId: useSelectedSite()?.id, startDate: useSiteToday() };
+  const savePerson = useSavePerson(person);
+
+  const saveValues = async (values: PersonFormValues) => {
+    const result = await savePerson.submit(personId, toPersonDetails(values));
+    showWriteToast(result, person ? 'Changes saved' : 'Person added');
+    onSaved(personId);
+  };
+
+  return (
+    <FormScreen
+      title={person ? 'Edit person' : 'New person'}
+      submitLabel={person ? 'Save changes' : 'Add person'}
+      initialValues={buildFormValues(person ?? defaults)}
+      validationSchema={personSchema}
+      onSubmit={saveValues}
+    >
+      <TextField name="fullName" label="Full name" kind="name" maxLength={120} />
+      <TextField name="employeeCode" label="Employee code" kind="code" maxLength={64} />
+      <SiteField name="siteId" />
+
+      <SectionHeader title="Access and time" />
+      <AccessGroupField
+        name="accessGroupId"
+        fallbackName={person?.accessGroupName}
+        hint="Without a group, no door opens."
+        isOptional
+      />
+      <ShiftField
+        name="shiftId"
+        label="Shift"
+        hint={
+          person
+            ? 'A change applies from today.'
+            : 'Without a shift, they are never late or absent.'
+        }
+        isOptional
+      />
+      <DateField name="startDate" label="Start date" hint="Absence counts from this day." />
+
+      <SectionHeader title="Contact" />
+      <TextField
+        name="email"
+        label="E-mail"
+        kind="email"
+        autoComplete="off"
+        maxLength={254}
+        isOptional
+      />
+      <TextField
+        name="phone"
+        label="Phone"
+        kind="phone"
+        autoComplete="off"
+        maxLength={40}
+        isOptional
+      />
+    </FormScreen>
+  );
+}
