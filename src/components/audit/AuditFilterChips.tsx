@@ -16,6 +16,8 @@ import { formatIdentifier } from '@/lib/audit-text';
 import { describeDateRange } from '@/lib/date-range-presets';
 import type { DateRange } from '@/lib/site-time';
 
+import { getEntityIcon } from './audit-appearance';
+
 export interface AuditFilter {
   record?: { id: string; name: string };
   entityType?: string;

@@ -1,0 +1,139 @@
+import type { ApiCaller } from '../support/api-caller';
+import { test } from '../support/screenshot-fixtures';
+
+const LONG_NAME = 'Maria de los Ángeles Featherstonehaugh-Wolfeschlegelstein Jr';
+
+async function findId(caller: ApiCaller, path: string, search: string): Promise<string> {
+  const { items } = await caller.get(`${path}?search=${encodeURIComponent(search)}`);
+  return items[0].id;
+}
+
+test('people', async ({ page, phone, logins, captureScreen }) => {
+  await phone.signIn(logins.admin, '/people');
+  await page.getByText('Ade Bello').waitFor();
+  await captureScreen('people');
+
+  await page.getByRole('searchbox').fill('zzz');
+  await page.getByText('No matches').waitFor();
+  await captureScreen('people-no-matches');
+
+  await page.getByRole('searchbox').fill('');
+  await phone.goOffline();
+  await page.getByText('Ade Bello').waitFor();
+  await captureScreen('people-offline');
+});
+
+test('no people', async ({ page, phone, org, captureScreen }) => {
+  await org.getSite();
+  await phone.signIn(org.admin, '/people');
+  await page.getByText('No people yet').waitFor();
+  await captureScreen('people-empty');
+
+  await page.getByRole('button', { name: 'Add a person' }).click();
+  await page.getByLabel('Full name').waitFor();
+  await page.getByRole('button', { name: 'Add person' }).click();
+  await page.getByText('Enter their full name.').waitFor();
+  await captureScreen('person-editor-errors');
+});
+
+test('person', async ({ page, phone, logins, captureScreen }) => {
+  await phone.signIn(
+    logins.admin,
+    `/people/${await findId(logins.admin, '/people', 'Priya Nair')}`,
+  );
+  await page.getByText('Granted').first().waitFor();
+  await captureScreen('person-detail');
+
+  await page.getByRole('button', { name: 'Deactivate' }).click();
+  await page.getByText('Deactivate this person?').click();
+  await captureScreen('person-deactivate');
+
+  await page.getByRole('button', { name: 'Cancel' }).click();
+  await page.getByRole('button', { name: 'Edit person' }).click();
+  await page.getByLabel('Full name').waitFor();
+  await captureScreen('person-editor');
+});
+
+test('person for HR', async ({ page, phone, logins, captureScreen }) => {
+  await phone.signIn(logins.hr, `/people/${await findId(logins.hr, '/people', 'Mei Kato')}`);
+  await page.getByText('Granted').first().waitFor();
+  await captureScreen('person-detail-hr');
+});
+
+test('enrolment', async ({ page, phone, org, captureScreen }) => {
+  const person = await org.createPerson({ fullName: LONG_NAME });
+  await phone.signIn(org.admin, `/people/${person.id}`);
+  await page.getByText('No swipes').waitFor();
+  await captureScreen('person-detail-new');
+
+  await page.getByRole('button', { name: 'Add a credential' }).click();
+  await page.getByRole('heading', { name: 'Add a credential' }).click();
+  await captureScreen('credential-kinds');
+
+  await page.getByRole('dialog').getByText('Card', { exact: true }).click();
+  await page.getByRole('button', { name: 'Scan barcode' }).click();
+  await page.getByText('Point the camera').click();
+  await captureScreen('credential-scan');
+
+  await phone.scanBarcode('00482177');
+  await page.getByRole('button', { name: 'Add card' }).click();
+  await page.getByRole('button', { name: /^Add\b(?! a| card)/ }).click();
+  await page.getByRole('dialog').getByText('PIN', { exact: true }).click();
+  await page.getByRole('button', { name: 'Generate PIN' }).click();
+  await page.getByText('New PIN').click();
+  await captureScreen('credential-pin');
+});
+
+test('queued revocation', async ({ page, phone, org, captureScreen }) => {
+  await org.createDoor({ name: 'Face terminal', driver: 'zktecoAdms', readerId: 'CQZ7231260012' });
+  const person = await org.createPerson({ cardNumber: '00482177' });
+  await phone.signIn(org.admin, `/people/${person.id}`);
+  await page.getByRole('button', { name: 'Card 00482177' }).click();
+  await page.getByRole('button', { name: 'Revoke' }).click();
+  await page.getByText('Face terminal').click();
+  await captureScreen('credential-revoke');
+
+  await phone.goOffline();
+  await page.getByRole('button', { name: 'Revoke card' }).click();
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
+  await captureScreen('credential-revoke-queued');
+});
+
+test('access check', async ({ page, phone, logins, captureScreen }) => {
+  await phone.signIn(
+    logins.operator,
+    `/access-check?doorId=${await findId(logins.admin, '/doors', 'Second floor')}`,
+  );
+  await page.getByText('Second floor').waitFor();
+  await captureScreen('access-check-empty');
+
+  await page.getByRole('button', { name: 'Person', exact: true }).click();
+  await page.getByRole('radio', { name: 'Ade Bello' }).hover();
+  await captureScreen('person-picker');
+
+  await page.getByRole('radio', { name: 'Ade Bello' }).click();
+  await page.getByText('Yes, it opens').click();
+  await captureScreen('access-check-granted');
+
+  await page.getByRole('button', { name: 'Time', exact: true }).click();
+  await phone.pickDateTime('23:30');
+  await page.getByText('No, it stays locked').click();
+  await captureScreen('access-check-denied');
+});
+
+test('audit log', async ({ page, phone, org, captureScreen }) => {
+  const door = await org.createDoor();
+  const group = await org.createAccessGroup([door]);
+  const person = await org.createPerson({ cardNumber: '00482177' });
+  await org.createPerson({ fullName: LONG_NAME });
+  await org.admin.put(`/people/${person.id}`, { ...person, accessGroupId: group.id });
+  await org.admin.put(`/doors/${door.id}`, { ...door, antiPassback: 'hard', heldOpenSec: 45 });
+  await org.admin.post(`/people/${person.id}/deactivate`);
+  await phone.signIn(org.admin, '/audit-log');
+  await page.getByText('Door updated').waitFor();
+  await captureScreen('audit-log');
+
+  await page.getByText('Door updated').click();
+  await page.getByText('What changed').click();
+  await captureScreen('audit-entry');
+});
