@@ -301,19 +301,37 @@ paths:
             application/json:
               schema: {$ref: '#/components/schemas/AuditEntryList'}
         default: {$ref: '#/components/responses/ErrorResponse'}
-  /audit-filter-options:
+  /audit-entity-types:
     get:
-      operationId: getAuditFilterOptions
-      summary: The kinds of record in the log, and the first 50 users by name who have an entry.
+      operationId: listAuditEntityTypes
+      summary: The kinds of record that the log holds.
       x-access: [admin]
-      parameters:
-        - {name: actorSearch, in: query, schema: {type: string, maxLength: 200}, x-oapi-codegen-extra-tags: {validate: 'omitnil,max=200,text'}}
       responses:
         '200':
-          description: Values for the filters of `listAuditEntries`.
+          description: The values of `entityType`.
           content:
             application/json:
-              schema: {$ref: '#/components/schemas/AuditFilterOptions'}
+              schema: {$ref: '#/components/schemas/AuditEntityTypeList'}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /audit-actors:
+    get:
+      operationId: listAuditActors
+      summary: The users who have an entry in the log, in name order.
+      x-access: [admin]
+      parameters:
+        - name: search
+          in: query
+          description: Part of a name or e-mail address, in any letter case.
+          schema: {type: string, maxLength: 200}
+          x-oapi-codegen-extra-tags: {validate: 'omitnil,max=200,text'}
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page of users.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/AuditActorList'}
         default: {$ref: '#/components/responses/ErrorResponse'}
   /auth/login:
     post:
@@ -1629,12 +1647,17 @@ components:
       properties:
         items: {type: array, items: {$ref: '#/components/schemas/AuditEntry'}}
         nextCursor: {$ref: '#/components/schemas/NextCursor'}
-    AuditFilterOptions:
+    AuditEntityTypeList:
       type: object
-      required: [entityTypes, actors]
+      required: [items]
       properties:
-        entityTypes: {type: array, items: {type: string}}
-        actors: {type: array, items: {$ref: '#/components/schemas/AuditActor'}}
+        items: {type: array, items: {type: string}}
+    AuditActorList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/AuditActor'}}
+        nextCursor: {$ref: '#/components/schemas/NextCursor'}
     AuditActor:
       type: object
       required: [id, displayName, email]
