@@ -19,9 +19,11 @@ CREATE INDEX audit_entries_org_index ON audit_entries (org_id, at, id);
 CREATE INDEX audit_entries_entity_index ON audit_entries (entity_id, at, id);
 -- The included columns let a combination of filters be checked without reading the table.
 CREATE INDEX audit_entries_type_index ON audit_entries (org_id, entity_type, at, id)
-    INCLUDE (actor_user_id, site_id);
+    INCLUDE (site_id);
 CREATE INDEX audit_entries_actor_index ON audit_entries (org_id, actor_user_id, at, id)
-    INCLUDE (entity_type, site_id);
+    INCLUDE (site_id);
+CREATE INDEX audit_entries_actor_type_index ON audit_entries (org_id, actor_user_id, entity_type, at, id)
+    INCLUDE (site_id);
 CREATE INDEX audit_entries_site_index ON audit_entries (org_id, site_id, at, id)
     INCLUDE (entity_type, actor_user_id);
 

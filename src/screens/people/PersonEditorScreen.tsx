@@ -71,7 +71,7 @@ function PersonForm({ initialPerson, onSaved }: PersonFormProps) {
       />
       <ShiftField
         name="shiftId"
-        label="Shift"
+        fallbackName={person?.shiftName}
         hint={
           person
             ? 'A change applies from today.'
