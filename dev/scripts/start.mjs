@@ -7,8 +7,11 @@ import { createInterface } from 'node:readline';
 const { SERVER_PORT = '8080', EXPO_PORT = '8081', PREVIEW_PORT = '8082' } = process.env;
 const EXPO_CLI = createRequire(import.meta.url).resolve('expo/bin/cli');
 const SERVER_BINARY = 'bin/lintel-dev';
+const LOOPBACK_ADDRESS = '127.0.0.1';
 const VIRTUAL_INTERFACE_PATTERN = /^(br-|bridge|docker|tailscale|u?tun|vbox|veth|virbr|vmnet|wg)/i;
 
+const host = process.env.DEV_HOST ?? findLanAddress() ?? LOOPBACK_ADDRESS;
+const isLoopbackOnly = host === LOOPBACK_ADDRESS;
 const children = [];
 
 function findLanAddress() {
@@ -39,17 +42,18 @@ function buildServer() {
   if (build.status !== 0) process.exit(1);
 }
 
-function startExpo(host) {
+function startExpo() {
   const env = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
-  startChild(process.execPath, [EXPO_CLI, 'start', '--port', PREVIEW_PORT], {
+  startChild(process.execPath, [EXPO_CLI, 'start', '--port', PREVIEW_PORT, '--localhost'], {
     cwd: 'dev',
     stdio: ['ignore', 'ignore', 'inherit'],
-    env: { ...env, EXPO_PUBLIC_SERVER_URL: `http://localhost:${SERVER_PORT}` },
+    env: { ...env, EXPO_PUBLIC_SERVER_URL: `http://${LOOPBACK_ADDRESS}:${SERVER_PORT}` },
   });
   console.log(`Browser preview: http://localhost:${PREVIEW_PORT} (test logins: dev/README.md)`);
   console.log(`Phone, in Expo Go: exp://${host}:${EXPO_PORT}`);
+  const hostFlag = isLoopbackOnly ? '--localhost' : '--lan';
   // Expo draws its QR code only when it has the terminal.
-  startChild(process.execPath, [EXPO_CLI, 'start', '--port', EXPO_PORT], {
+  startChild(process.execPath, [EXPO_CLI, 'start', '--port', EXPO_PORT, hostFlag], {
     stdio: 'inherit',
     env: {
       ...env,
@@ -68,13 +72,12 @@ for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
   });
 }
 
-const host = process.env.DEV_HOST ?? findLanAddress() ?? '127.0.0.1';
 const server = startChild(
   `server/${SERVER_BINARY}`,
-  [`-listen=:${SERVER_PORT}`, ...process.argv.slice(2)],
+  [`-listen=${isLoopbackOnly ? host : ''}:${SERVER_PORT}`, ...process.argv.slice(2)],
   { stdio: ['ignore', 'pipe', 'inherit'], env: { PUBLIC_URL: `http://${host}:${SERVER_PORT}` } },
 );
 createInterface(server.stdout).on('line', (line) => {
   console.log(line);
-  if (line.startsWith('Lintel dev server is listening')) startExpo(host);
+  if (line.startsWith('Lintel dev server is listening')) startExpo();
 });

@@ -35,7 +35,7 @@ export function createFakeServices(device: FakeDevice): DeviceServices {
         return storeFile(name, type, '');
       },
       writeTextFile: async ({ name, type, text }) => storeFile(name, type, text),
-      deleteExports: async () => fileTexts.clear(),
+      deleteCachedFiles: async () => fileTexts.clear(),
       async shareFile({ uri, name, type }) {
         device.sharedFiles.push({ name, type, text: fileTexts.get(uri) ?? '' });
       },

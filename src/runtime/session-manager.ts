@@ -125,7 +125,7 @@ export class SessionManager {
     useSessionStore.setState({ status, token: null });
     await Promise.all([
       this.services.secureStorage.removeItem(TOKEN_STORAGE_KEY),
-      this.services.files.deleteExports(),
+      this.services.files.deleteCachedFiles(),
       this.persister.clear(),
     ]);
     this.queryClient.clear();

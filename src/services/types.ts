@@ -46,8 +46,8 @@ export interface FileService {
   /** Rejects with an `ApiError`, and leaves no file, unless the whole response arrives. */
   downloadFile(options: DownloadOptions): Promise<LocalFile>;
   writeTextFile(file: { name: string; type: string; text: string }): Promise<LocalFile>;
-  /** Deletes every downloaded or written file. */
-  deleteExports(): Promise<void>;
+  /** Deletes every downloaded or written file, and the photos cached on disk. */
+  deleteCachedFiles(): Promise<void>;
   shareFile(file: LocalFile): Promise<void>;
   shareText(text: string): Promise<void>;
 }

@@ -65,6 +65,11 @@ const { getState, setState } = useWriteQueueStore;
 const getKeyPrefix = (scope: string) => `write:v1:${scope}:`;
 const getStorageKey = (write: QueuedWrite) => getKeyPrefix(write.scope) + write.id;
 
+/** The queue keeps running: the server ignores a replay of an entry that was left behind. */
+function logStorageError(error: unknown): void {
+  console.warn('cannot update a stored write', error);
+}
+
 export async function loadWrites(scope: string): Promise<void> {
   const keys = await AsyncStorage.getAllKeys();
   const entries = await AsyncStorage.multiGet(
@@ -116,15 +121,16 @@ export async function updateWrite(id: string, changes: Partial<QueuedWrite>): Pr
   setState(({ writes }) => ({
     writes: writes.map((write) => (write.id === id ? updated : write)),
   }));
-  if (updated.isAccepted) return AsyncStorage.removeItem(getStorageKey(updated));
+  const key = getStorageKey(updated);
+  if (updated.isAccepted) return AsyncStorage.removeItem(key).catch(logStorageError);
   // After a restart no caller is waiting.
   const state = updated.state === 'sending' ? 'queued' : updated.state;
-  return AsyncStorage.setItem(getStorageKey(updated), JSON.stringify({ ...updated, state }));
+  return AsyncStorage.setItem(key, JSON.stringify({ ...updated, state })).catch(logStorageError);
 }
 
 export async function removeWrite(removed: QueuedWrite): Promise<void> {
   setState(({ writes }) => ({ writes: writes.filter((write) => write.id !== removed.id) }));
-  await AsyncStorage.removeItem(getStorageKey(removed));
+  await AsyncStorage.removeItem(getStorageKey(removed)).catch(logStorageError);
 }
 
 export function isWaiting(write: QueuedWrite): boolean {

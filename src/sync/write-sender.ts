@@ -37,6 +37,16 @@ function areRelated(first: Write, second: Write): boolean {
   );
 }
 
+/** Returns the earlier refusals of the same action, which its success makes obsolete. */
+function listRefusedAttempts({ entityId, request }: Write): QueuedWrite[] {
+  return getWrites().filter(
+    (other) =>
+      other.state === 'refused' &&
+      other.entityId === entityId &&
+      other.request.path === request.path,
+  );
+}
+
 /** Sends the queued writes one at a time, oldest first. */
 export class WriteSender {
   /** The callers of `submit` that still wait for the server's answer, by write ID. */
@@ -116,7 +126,7 @@ export class WriteSender {
       await this.rebaseLaterEdits(write, versionKey);
     }
     if (caller) {
-      await removeWrite(write);
+      await Promise.all([write, ...listRefusedAttempts(write)].map(removeWrite));
       this.refresher.refetchTopics(write.topics);
       caller.resolve({ status: 'sent', data });
       return;

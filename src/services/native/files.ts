@@ -1,5 +1,6 @@
 import * as DocumentPicker from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
 import * as Sharing from 'expo-sharing';
 import { Share } from 'react-native';
 
@@ -58,9 +59,10 @@ export const files: FileService = {
     return { uri: file.uri, name, type };
   },
 
-  async deleteExports() {
+  async deleteCachedFiles() {
     const directory = getExportDirectory();
     if (directory.exists) directory.delete();
+    await Image.clearDiskCache();
   },
 
   shareFile({ uri, name, type }) {

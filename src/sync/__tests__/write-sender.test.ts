@@ -190,6 +190,18 @@ describe('retries', () => {
     expect(api.requests).toHaveLength(1);
     expect(onBackgroundWriteFailure).toHaveBeenCalledWith(expect.anything(), 'Not allowed.');
   });
+
+  test('a refusal is cleared when the user repeats the action successfully', async () => {
+    const { api, sender, reconnect } = await startSender({ isOffline: true });
+    api.refuse('put', '/doors/{id}', { status: 409, message: 'Someone else changed it.' });
+    await sender.submit(buildEdit(3));
+    await reconnect();
+    api.respond('put', '/doors/{id}', {});
+
+    await sender.submit(buildEdit(4));
+
+    expect(listStates()).toEqual([]);
+  });
 });
 
 describe('record versions', () => {
