@@ -2343,7 +2343,12 @@ components:
           format: uuid
           description: The active user who is linked to this person. For admins.
         presence: {$ref: '#/components/schemas/PersonPresence'}
-        credentials: {type: array, items: {$ref: '#/components/schemas/PersonCredential'}}
+        credentials:
+          type: array
+          description: Newest first. Empty when the person has none, and absent for HR.
+          items: {$ref: '#/components/schemas/PersonCredential'}
+          x-omitempty: false
+          x-omitzero: true
         version: {$ref: '#/components/schemas/Version'}
         createdAt: {type: string, format: date-time}
     PersonPresence:

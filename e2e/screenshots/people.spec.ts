@@ -85,7 +85,12 @@ test('enrolment', async ({ page, phone, org, captureScreen }) => {
 });
 
 test('queued revocation', async ({ page, phone, org, captureScreen }) => {
-  await org.createDoor({ name: 'Face terminal', driver: 'zktecoAdms', readerId: 'CQZ7231260012' });
+  await org.createDoor({
+    name: 'Face terminal',
+    driver: 'zktecoAdms',
+    readerId: 'CQZ7231260012',
+    deviceAddress: '127.0.0.1',
+  });
   const person = await org.createPerson({ cardNumber: '00482177' });
   await phone.signIn(org.admin, `/people/${person.id}`);
   await page.getByRole('button', { name: 'Card 00482177' }).click();

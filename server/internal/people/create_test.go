@@ -25,6 +25,13 @@ func TestNewPersonIsActiveFromTheSiteDate(t *testing.T) {
 	require.Equal(t, "2027-03-01", created.StartDate.String())
 }
 
+func TestNewPersonHasAnEmptyListOfCredentials(t *testing.T) {
+	t.Parallel()
+	org := servertest.NewOrganisation(t)
+
+	require.Equal(t, &[]api.PersonCredential{}, createPerson(org, nil).Credentials)
+}
+
 func TestNewPersonKeepsTheClientID(t *testing.T) {
 	t.Parallel()
 	org := servertest.NewOrganisation(t)
