@@ -40,7 +40,7 @@ func newBatch(gateway identity.Gateway, inputs []api.GatewayEvent, now time.Time
 		peopleByID:       make(map[uuid.UUID]*person, len(inputs)),
 	}
 	for index := range inputs {
-		b.events[index] = newEvent(&inputs[index], now, hmacKey)
+		b.events[index] = newEvent(&inputs[index], gateway.SiteID, now, hmacKey)
 	}
 	return b
 }

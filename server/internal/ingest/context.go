@@ -57,7 +57,7 @@ type contextLookup struct {
 const eventContextQuery = `
 	SELECT event.*, person.active AS is_person_active, person.access_group_id,
 		presence.inside, presence.last_at, presence.is_anti_passback_reset,
-		(SELECT windows FROM access_groups WHERE id = person.access_group_id) AS windows_json,
+		(SELECT windows FROM access_groups WHERE org_id = person.org_id AND id = person.access_group_id) AS windows_json,
 		(SELECT true FROM access_group_doors
 			WHERE access_group_id = person.access_group_id AND door_id = event.door_id) AS is_door_in_group
 	FROM (
@@ -79,11 +79,11 @@ const eventContextQuery = `
 			ORDER BY (lookup.past_at BETWEEN issued_at AND revoked_at) IS TRUE DESC, status = 'revoked', issued_at DESC
 			LIMIT 1
 		) AS credential ON true
-		WHERE sites.id = @siteID
+		WHERE sites.org_id = @orgID AND sites.id = @siteID
 		ORDER BY credential.person_id
 	) AS event
 	LEFT JOIN LATERAL (
-		SELECT id, active, access_group_id FROM people WHERE id = event.person_id FOR NO KEY UPDATE
+		SELECT id, org_id, active, access_group_id FROM people WHERE id = event.person_id FOR NO KEY UPDATE
 	) AS person ON true
 	LEFT JOIN LATERAL (
 		SELECT inside, last_at, is_anti_passback_reset
@@ -100,9 +100,8 @@ func (s *Service) loadEventContexts(ctx context.Context, b *batch) error {
 		}
 	}
 	contexts := make([]eventContext, 0, len(lookups))
-	err := s.DB.WithContext(ctx).
-		Raw(eventContextQuery, map[string]any{"lookups": lookups, "siteID": b.gateway.SiteID}).Scan(&contexts).Error
-	if err != nil {
+	parameters := map[string]any{"lookups": lookups, "orgID": b.gateway.OrgID, "siteID": b.gateway.SiteID}
+	if err := s.DB.WithContext(ctx).Raw(eventContextQuery, parameters).Scan(&contexts).Error; err != nil {
 		return fmt.Errorf("load event contexts: %w", err)
 	}
 	for index := range contexts {

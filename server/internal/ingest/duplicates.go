@@ -111,11 +111,10 @@ func (s *Service) replaceServerDecisions(ctx context.Context, b *batch) error {
 		return nil
 	}
 	err := s.DB.WithContext(ctx).Exec(`
-		UPDATE door_events SET result = enforced.result, denial_reason = enforced.denial_reason,
-			warning = enforced.warning, decided_by = enforced.decided_by, is_punch = enforced.is_punch
-		FROM jsonb_to_recordset(?)
-			AS enforced (id uuid, result text, denial_reason text, warning text, decided_by text, is_punch boolean)
-		WHERE door_events.id = enforced.id`, replacedEvents).Error
+		WITH enforced AS (SELECT * FROM jsonb_populate_recordset(NULL::door_events, ?))
+		UPDATE door_events SET (result, denial_reason, warning, decided_by, is_punch) =
+			(SELECT result, denial_reason, warning, decided_by, is_punch FROM enforced WHERE id = door_events.id)
+		WHERE id = ANY(ARRAY(SELECT id FROM enforced))`, replacedEvents).Error
 	if err != nil {
 		return fmt.Errorf("replace server decisions: %w", err)
 	}

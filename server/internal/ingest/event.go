@@ -35,18 +35,20 @@ type event struct {
 	original *doorEvent
 }
 
-func newEvent(input *api.GatewayEvent, now time.Time, hmacKey string) *event {
+func newEvent(input *api.GatewayEvent, siteID uuid.UUID, now time.Time, hmacKey string) *event {
 	e := &event{input: input, doorEvent: doorEvent{
 		ID:            database.NewID(),
+		SiteID:        siteID,
 		SequenceEpoch: getOrZero(input.SequenceEpoch),
 		DeviceSeq:     input.DeviceSeq,
 		At:            getEarlier(getLater(input.At, minStoredTime), maxStoredTime).UTC().Truncate(time.Microsecond),
+		ReceivedAt:    now.UTC().Truncate(time.Microsecond),
 		Type:          input.Type,
 		ClockFlag:     rules.CheckEventClock(input.At, now),
 	}}
 	if e.ClockFlag != "" {
 		// Under an implausible time the event would appear in no list or report.
-		e.ReportedAt, e.At = e.At, now.UTC().Truncate(time.Microsecond)
+		e.ReportedAt, e.At = e.At, e.ReceivedAt
 	}
 	if e.isSwipe() {
 		e.CredentialKind = getOrZero(input.CredentialKind)

@@ -46,9 +46,9 @@ func (s *Service) loadLastPunches(ctx context.Context, siteID uuid.UUID, lookups
 	var punches []doorEvent
 	err := s.DB.WithContext(ctx).Raw(`
 		SELECT punch.* FROM jsonb_to_recordset(?) AS lookup (id uuid, until timestamptz), LATERAL (
-			SELECT person_id, door_id, at, direction FROM door_events
+			SELECT site_id, person_id, door_id, at, direction FROM door_events
 			WHERE person_id = lookup.id AND at <= lookup.until AND site_id = ? AND is_punch
-			ORDER BY at DESC, id DESC LIMIT 1
+			ORDER BY at DESC LIMIT 1
 		) AS punch`, lookups, siteID).Scan(&punches).Error
 	if err != nil {
 		return nil, fmt.Errorf("load last punches: %w", err)

@@ -13,10 +13,12 @@ import (
 
 type doorEvent struct {
 	ID              uuid.UUID           `json:"id"`
+	SiteID          uuid.UUID           `json:"site_id"`
 	DoorID          uuid.UUID           `json:"door_id"`
 	SequenceEpoch   int64               `json:"sequence_epoch"`
 	DeviceSeq       int64               `json:"device_seq"`
 	At              time.Time           `json:"at"`
+	ReceivedAt      time.Time           `json:"received_at"`
 	ReportedAt      time.Time           `json:"reported_at,omitzero"`
 	Type            api.DoorEventType   `json:"type"`
 	Direction       rules.Direction     `json:"direction,omitzero"`
@@ -35,11 +37,12 @@ type doorEvent struct {
 }
 
 type presenceState struct {
+	SiteID              uuid.UUID `json:"site_id"`
 	PersonID            uuid.UUID `json:"person_id"`
 	Inside              bool      `json:"inside"`
 	LastDoorID          uuid.UUID `json:"last_door_id"`
 	LastAt              time.Time `json:"last_at"`
-	IsAntiPassbackReset bool      `json:"-"`
+	IsAntiPassbackReset bool      `json:"is_anti_passback_reset"`
 }
 
 type doorState struct {

@@ -41,7 +41,9 @@ func (p *person) addPassage(punch *doorEvent, isUnlocking bool) {
 }
 
 func (e *doorEvent) toPresence() presenceState {
-	return presenceState{PersonID: e.PersonID, Inside: e.Direction == rules.DirectionIn, LastDoorID: e.DoorID, LastAt: e.At}
+	return presenceState{
+		SiteID: e.SiteID, PersonID: e.PersonID, Inside: e.Direction == rules.DirectionIn, LastDoorID: e.DoorID, LastAt: e.At,
+	}
 }
 
 // rebuildPresence derives the presence of personIDs from their last punches, after stored events changed.
@@ -65,35 +67,45 @@ func (s *Service) rebuildPresence(ctx context.Context, b *batch, personIDs []uui
 	if err != nil {
 		return err
 	}
-	rebuiltStates := make(database.JSONRows[presenceState], len(punches))
-	for index, punch := range punches {
-		rebuiltStates[index] = punch.toPresence()
-	}
-
-	var storedStates []presenceState
-	err = s.DB.WithContext(ctx).Raw(`
-		WITH rebuilt AS (
-			SELECT * FROM jsonb_to_recordset(@states) AS (person_id uuid, inside boolean, last_door_id uuid, last_at timestamptz)
-		), deleted AS (
-			DELETE FROM presence_states
-			WHERE site_id = @siteID AND person_id = ANY(@personIDs) AND person_id NOT IN (SELECT person_id FROM rebuilt)
-		)
-		INSERT INTO presence_states AS stored (site_id, person_id, inside, last_door_id, last_at)
-		SELECT @siteID, * FROM rebuilt
-		ON CONFLICT (site_id, person_id) DO UPDATE
-		SET inside = excluded.inside, last_door_id = excluded.last_door_id, last_at = excluded.last_at,
-			is_anti_passback_reset = stored.is_anti_passback_reset AND stored.last_at >= excluded.last_at
-		RETURNING person_id, inside, last_at, is_anti_passback_reset`,
-		map[string]any{"states": rebuiltStates, "siteID": b.gateway.SiteID, "personIDs": database.NewArray(lockedIDs)},
-	).Scan(&storedStates).Error
+	rebuiltStates, err := s.overwritePresence(ctx, punches)
 	if err != nil {
-		return fmt.Errorf("rebuild presence: %w", err)
+		return err
 	}
-	for _, state := range storedStates {
+	for _, state := range rebuiltStates {
 		b.peopleByID[state.PersonID] = newPerson(state)
+	}
+	for _, personID := range lockedIDs {
+		if b.peopleByID[personID].hasStoredRow {
+			continue
+		}
+		// The person's only punch at the site was withdrawn.
+		err := s.DB.WithContext(ctx).
+			Exec("DELETE FROM presence_states WHERE site_id = ? AND person_id = ?", b.gateway.SiteID, personID).Error
+		if err != nil {
+			return fmt.Errorf("delete presence person_id=%s: %w", personID, err)
+		}
 	}
 	s.publishSiteUpdate(ctx, b.gateway, api.LiveTopicPresence)
 	return nil
+}
+
+// overwritePresence keeps an operator's reset unless the punch is a new passage.
+func (s *Service) overwritePresence(ctx context.Context, punches []doorEvent) ([]presenceState, error) {
+	states := make(database.JSONRows[presenceState], len(punches))
+	for index, punch := range punches {
+		states[index] = punch.toPresence()
+	}
+	var storedStates []presenceState
+	err := s.DB.WithContext(ctx).Raw(`
+		INSERT INTO presence_states AS stored SELECT * FROM jsonb_populate_recordset(NULL::presence_states, ?)
+		ON CONFLICT (site_id, person_id) DO UPDATE
+		SET inside = excluded.inside, last_door_id = excluded.last_door_id, last_at = excluded.last_at,
+			is_anti_passback_reset = stored.is_anti_passback_reset AND stored.last_at >= excluded.last_at
+		RETURNING person_id, inside, last_at, is_anti_passback_reset`, states).Scan(&storedStates).Error
+	if err != nil {
+		return nil, fmt.Errorf("overwrite presence: %w", err)
+	}
+	return storedStates, nil
 }
 
 // ResetAntiPassback allows either direction on the next swipe of personID at a site, or of everyone

@@ -8,13 +8,7 @@ import (
 
 	"lintel/server/internal/attendance"
 	"lintel/server/internal/platform/database"
-	"lintel/server/internal/rules"
 )
-
-type derivedDirection struct {
-	ID        uuid.UUID       `json:"id"`
-	Direction rules.Direction `json:"direction"`
-}
 
 func (s *Service) recomputeAttendance(ctx context.Context, b *batch) error {
 	ranges := make([]attendance.PunchRange, len(b.changedPunches))
@@ -31,20 +25,18 @@ func (s *Service) recomputeAttendance(ctx context.Context, b *batch) error {
 // storeDerivedDirections makes presence and the event list agree with attendance, which derives the
 // direction of a punch at an alternating terminal from the order of the day's punches.
 func (s *Service) storeDerivedDirections(ctx context.Context, b *batch, isInByEventID map[uuid.UUID]bool) error {
-	directions := make(database.JSONRows[derivedDirection], 0, len(isInByEventID))
+	var entryIDs, eventIDs []uuid.UUID
 	for eventID, isIn := range isInByEventID {
-		derived := derivedDirection{ID: eventID, Direction: rules.DirectionOut}
+		eventIDs = append(eventIDs, eventID)
 		if isIn {
-			derived.Direction = rules.DirectionIn
+			entryIDs = append(entryIDs, eventID)
 		}
-		directions = append(directions, derived)
 	}
 	var changedPersonIDs []uuid.UUID
 	err := s.DB.WithContext(ctx).Raw(`
-		UPDATE door_events SET direction = derived.direction
-		FROM jsonb_to_recordset(?) AS derived (id uuid, direction text)
-		WHERE door_events.id = derived.id AND door_events.direction IS DISTINCT FROM derived.direction
-		RETURNING person_id`, directions).Scan(&changedPersonIDs).Error
+		UPDATE door_events SET direction = CASE direction WHEN 'in' THEN 'out' ELSE 'in' END
+		WHERE id = ANY(?) AND (direction = 'in') <> (id IN (SELECT unnest(?::uuid[])))
+		RETURNING person_id`, database.NewArray(eventIDs), database.NewArray(entryIDs)).Scan(&changedPersonIDs).Error
 	if err != nil {
 		return fmt.Errorf("store derived directions: %w", err)
 	}

@@ -12,27 +12,17 @@ import (
 	"lintel/server/internal/platform/identity"
 )
 
-// Events are inserted in key order, so that overlapping batches wait for each other without a deadlock.
+// A first presence is a plain insert, which fails when a simultaneous swipe got there first. Events are
+// inserted in key order, so that overlapping batches wait for each other without a deadlock.
 const storeEventsStatement = `
-	WITH inserted_presence AS (
-		INSERT INTO presence_states (site_id, person_id, inside, last_door_id, last_at)
-		SELECT @siteID, *
-		FROM jsonb_to_recordset(@newPresence) AS (person_id uuid, inside boolean, last_door_id uuid, last_at timestamptz)
-	), updated_presence AS (
-		UPDATE presence_states SET inside = changed.inside, last_door_id = changed.last_door_id,
-			last_at = changed.last_at, is_anti_passback_reset = false
-		FROM jsonb_to_recordset(@changedPresence)
-			AS changed (person_id uuid, inside boolean, last_door_id uuid, last_at timestamptz)
-		WHERE site_id = @siteID AND presence_states.person_id = changed.person_id
+	WITH first_presence AS (
+		INSERT INTO presence_states SELECT * FROM jsonb_populate_recordset(NULL::presence_states, ?)
+	), later_presence AS (
+		INSERT INTO presence_states SELECT * FROM jsonb_populate_recordset(NULL::presence_states, ?)
+		ON CONFLICT (site_id, person_id) DO UPDATE SET inside = excluded.inside,
+			last_door_id = excluded.last_door_id, last_at = excluded.last_at, is_anti_passback_reset = false
 	)
-	INSERT INTO door_events (site_id, received_at, id, door_id, sequence_epoch, device_seq, at, reported_at, type,
-		direction, credential_kind, credential_value, credential_id, person_id, result,
-		denial_reason, warning, decided_by, record_key, clock_flag, is_punch, is_alternating)
-	SELECT @siteID, @now, *
-	FROM jsonb_to_recordset(@events) AS (id uuid, door_id uuid, sequence_epoch bigint, device_seq bigint,
-		at timestamptz, reported_at timestamptz, type text,
-		direction text, credential_kind text, credential_value text, credential_id uuid, person_id uuid, result text,
-		denial_reason text, warning text, decided_by text, record_key text, clock_flag text, is_punch boolean, is_alternating boolean)
+	INSERT INTO door_events SELECT * FROM jsonb_populate_recordset(NULL::door_events, ?)
 	ORDER BY door_id, sequence_epoch, device_seq`
 
 func (s *Service) storeEventsAndPresence(ctx context.Context, b *batch) error {
@@ -51,9 +41,7 @@ func (s *Service) storeEventsAndPresence(ctx context.Context, b *batch) error {
 			newPresence = append(newPresence, holder.presence)
 		}
 	}
-	err := s.DB.WithContext(ctx).Exec(storeEventsStatement, map[string]any{
-		"siteID": b.gateway.SiteID, "now": b.now, "events": events, "newPresence": newPresence, "changedPresence": changedPresence,
-	}).Error
+	err := s.DB.WithContext(ctx).Exec(storeEventsStatement, newPresence, changedPresence, events).Error
 	if err != nil {
 		return fmt.Errorf("store events: %w", err)
 	}

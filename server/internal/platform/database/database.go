@@ -69,7 +69,7 @@ func Open(ctx context.Context, cfg config.Database) (*DB, error) {
 
 // openPool makes no connection until the first query.
 func openPool(connConfig *pgx.ConnConfig, maxConnections int) (pool, error) {
-	connections := stdlib.OpenDB(*connConfig)
+	connections := stdlib.OpenDB(*connConfig, stdlib.OptionAfterConnect(registerUUIDEncoder))
 	connections.SetMaxOpenConns(maxConnections)
 	connections.SetMaxIdleConns(maxConnections)
 	orm, err := gorm.Open(postgres.New(postgres.Config{Conn: connections}), &gorm.Config{
