@@ -2,6 +2,7 @@
 package main
 
 import (
+	"cmp"
 	"context"
 	"fmt"
 	"os"
@@ -40,6 +41,7 @@ var scenarios = []scenario{
 }
 
 func main() {
+	defaultServerURL := "http://127.0.0.1:" + cmp.Or(os.Getenv("SERVER_PORT"), "8080")
 	root := &cobra.Command{Use: "simulate", SilenceUsage: true, CompletionOptions: cobra.CompletionOptions{DisableDefaultCmd: true}}
 	for _, current := range scenarios {
 		var opts options
@@ -47,7 +49,7 @@ func main() {
 			Use: current.name, Short: current.description, Args: cobra.NoArgs,
 			RunE: func(command *cobra.Command, _ []string) error { return runScenario(command.Context(), current, opts) },
 		}
-		command.Flags().StringVar(&opts.serverURL, "server", "http://127.0.0.1:8080", "address of the dev server")
+		command.Flags().StringVar(&opts.serverURL, "server", defaultServerURL, "address of the dev server")
 		command.Flags().StringVar(&opts.doorName, "door", current.defaultDoor.Name, "name of a sample door")
 		command.Flags().StringVar(&opts.personName, "person", "Priya Nair", "name of the sample person who swipes")
 		command.Flags().StringVar(&opts.direction, "direction", "in", "direction of the swipe: in or out")

@@ -52,7 +52,7 @@ func (s *Service) lockDoors(ctx context.Context, siteID uuid.UUID, doorIDs []uui
 			UNION
 			SELECT partner.id, interlock_group, partner.held_open_sec
 			FROM requested JOIN doors AS partner USING (interlock_group)
-			WHERE partner.site_id = ? AND partner.deleted_at IS NULL
+			WHERE requested.interlock_group IS NOT NULL AND partner.site_id = ? AND partner.deleted_at IS NULL
 		)
 		SELECT door_id, sensor_state, sensor_changed_at, opened_at, held_check_at, reserved_at,
 			is_offline, last_heartbeat_at, interlock_group, held_open_sec
