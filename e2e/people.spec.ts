@@ -159,3 +159,15 @@ test("a person's history shows an edit's values before and after", async ({ page
 
   await expect(page.getByRole('dialog')).toContainText(/Employee code.*E-1.*E-9/);
 });
+
+test('"Select all matches" selects people beyond the first page', async ({ page, phone, org }) => {
+  await org.createPerson({ fullName: 'Mei Kato' });
+  await Promise.all(Array.from({ length: 51 }, () => org.createPerson({ fullName: 'Ade Bello' })));
+  await phone.signIn(org.admin, '/assign-shift');
+  await page.getByRole('button', { name: 'People', exact: true }).click();
+  await page.getByRole('searchbox').fill('bello');
+
+  await page.getByText('Select all matches').click();
+
+  await expect(page.getByText('51 selected')).toBeVisible();
+});

@@ -142,3 +142,10 @@ test('audit log', async ({ page, phone, org, captureScreen }) => {
   await page.getByText('What changed').click();
   await captureScreen('audit-entry');
 });
+
+test('selecting people', async ({ page, phone, logins, captureScreen }) => {
+  await phone.signIn(logins.admin, '/assign-shift');
+  await page.getByRole('button', { name: 'People', exact: true }).click();
+  await page.getByRole('checkbox', { name: 'Ade Bello' }).click();
+  await captureScreen('people-selector');
+});

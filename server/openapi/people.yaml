@@ -148,6 +148,7 @@ components:
         fullName: { type: string }
         email: { type: string }
         phone: { type: string, description: E.164. }
+        formattedPhone: { type: string }
         accessGroupId: { type: string, format: uuid }
         accessGroupName: { type: string }
         shiftId: { type: string, format: uuid, description: The shift on the site's current date. }

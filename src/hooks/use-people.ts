@@ -4,11 +4,15 @@ import { useApiQuery, usePagedQuery } from './use-api-query';
 import { useQueryWithQueuedRow } from './use-pending-writes';
 import { useOnlineWrite } from './use-write';
 
+// Following the `presence` topic would refetch every loaded page on each swipe at a busy site.
+const PRESENCE_REFETCH_INTERVAL_MS = 30_000;
+
 export function usePeople(filter: PeopleFilter) {
   const search = filter.search || undefined;
-  return usePagedQuery(['people', 'presence'], listPeople({ ...filter, search }), {
+  return usePagedQuery('people', listPeople({ ...filter, search }), {
     persistence: search ? 'never' : 'default',
     keepsPreviousData: true,
+    refetchIntervalMs: PRESENCE_REFETCH_INTERVAL_MS,
   });
 }
 

@@ -32,6 +32,7 @@ export function useSavePerson(person: Person | undefined) {
       data: {
         ...(person ?? { id, active: true, credentials: [], version: 1, createdAt }),
         ...details,
+        formattedPhone: details.phone,
         siteName: siteNames.get(details.siteId) ?? '',
         accessGroupName: accessGroups.find((group) => group.id === details.accessGroupId)?.name,
         shiftName: shifts.find((shift) => shift.id === details.shiftId)?.name,

@@ -28,7 +28,7 @@ func buildAuditSnapshot(state api.Person) auditSnapshot {
 		EmployeeCode: state.EmployeeCode,
 		Site:         state.SiteName,
 		Email:        state.Email,
-		Phone:        state.Phone,
+		Phone:        state.FormattedPhone,
 		AccessGroup:  state.AccessGroupName,
 		Shift:        state.ShiftName,
 		StartDate:    state.StartDate,

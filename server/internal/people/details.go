@@ -10,12 +10,12 @@ import (
 
 	"lintel/server/internal/api"
 	"lintel/server/internal/credentials"
+	"lintel/server/internal/events"
 	"lintel/server/internal/platform/apperror"
 	"lintel/server/internal/platform/database"
 	"lintel/server/internal/platform/identity"
+	"lintel/server/internal/platform/phone"
 )
-
-const onSiteDuration = 24 * time.Hour
 
 // personDetails is a person with what screens show beside them.
 type personDetails struct {
@@ -65,7 +65,7 @@ func (s *Service) loadPeople(ctx context.Context, user identity.User, personIDs 
 		"personIDs":   database.NewArray(personIDs),
 		"siteIDs":     database.NewArray(user.SiteIDs()),
 		"now":         s.Clock.Now(),
-		"onSiteSince": s.Clock.Now().Add(-onSiteDuration),
+		"onSiteSince": s.Clock.Now().Add(-events.PresenceLifetime),
 	}).Scan(&rows).Error
 	if err != nil {
 		return nil, fmt.Errorf("load people person_count=%d: %w", len(personIDs), err)
@@ -106,6 +106,9 @@ func (d personDetails) toAPI(user identity.User) api.Person {
 		Presence:     d.Presence,
 		Version:      d.Person.Version,
 		CreatedAt:    d.Person.CreatedAt.In(user.GetSiteLocation(d.Person.SiteID)),
+	}
+	if d.Person.Phone != nil {
+		result.FormattedPhone = new(phone.Format(*d.Person.Phone))
 	}
 	if d.Presence != nil {
 		result.Presence.LastAt = d.Presence.LastAt.In(user.GetSiteLocation(d.Presence.SiteID))

@@ -1,5 +1,5 @@
 import type { AuditEntry } from '@/api/schema.gen';
-import { Box, Button, Card, DetailList, Icon, Section, Sheet, Text } from '@/components/shared';
+import { Box, Card, DetailList, Icon, Section, Sheet, Text } from '@/components/shared';
 import {
   describeAuditAction,
   getActorName,
@@ -21,17 +21,7 @@ export function AuditEntrySheet({ entry, onClose, onShowRecord }: AuditEntryShee
   const changedFields = fields.filter(({ value }) => value === undefined);
 
   return (
-    <Sheet
-      isOpen
-      onClose={onClose}
-      title={describeAuditAction(entry)}
-      subtitle={entry.entityName}
-      footer={
-        onShowRecord && (
-          <Button label="All changes to this record" variant="secondary" onPress={onShowRecord} />
-        )
-      }
-    >
+    <Sheet isOpen onClose={onClose} title={describeAuditAction(entry)} subtitle={entry.entityName}>
       <DetailList
         items={[
           { label: 'By', value: getActorName(entry) },
@@ -40,6 +30,7 @@ export function AuditEntrySheet({ entry, onClose, onShowRecord }: AuditEntryShee
             value: `${formatDateWithYear(entry.at)}, ${formatTimeWithSeconds(entry.at)}`,
           },
           { label: 'Where', value: entry.siteName },
+          { label: 'History', value: onShowRecord && 'All its changes', onPress: onShowRecord },
         ]}
       />
       {changedFields.length > 0 && (

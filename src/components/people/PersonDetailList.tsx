@@ -42,7 +42,7 @@ export function PersonDetailList({ person }: { person: Person }) {
           },
           {
             label: 'Phone',
-            value: person.phone,
+            value: person.formattedPhone,
             onPress: () => system.openUrl(`tel:${person.phone}`),
           },
         ]}

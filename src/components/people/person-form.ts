@@ -21,7 +21,7 @@ export function buildFormValues(person: Partial<Person>) {
     shiftId: person.shiftId ?? null,
     startDate: person.startDate ?? '',
     email: person.email ?? '',
-    phone: person.phone ?? '',
+    phone: person.formattedPhone ?? '',
   };
 }
 

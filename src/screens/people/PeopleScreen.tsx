@@ -4,6 +4,7 @@ import type { PeopleFilter } from '@/api/people';
 import type { Person } from '@/api/schema.gen';
 import { PeopleFilterChips } from '@/components/people/PeopleFilterChips';
 import { PersonRow } from '@/components/people/PersonRow';
+import { useEmptyPeopleState } from '@/components/people/use-empty-people-state';
 import {
   IconButton,
   PagedList,
@@ -35,7 +36,7 @@ export function PeopleScreen({ navigation }: ScreenProps<'People'>) {
     matchesPeopleFilter(person, filter),
   );
 
-  const canAdd = canOpenRoute('PersonEditor');
+  const emptyState = useEmptyPeopleState();
   const totalCount = query.firstPage?.totalCount;
   const addPerson = () => navigation.navigate('PersonEditor');
   const openPerson = ({ id }: Person) => navigation.navigate('PersonDetail', { personId: id });
@@ -53,7 +54,9 @@ export function PeopleScreen({ navigation }: ScreenProps<'People'>) {
           onPress={() => navigation.navigate('Imports')}
         />
       )}
-      {canAdd && <IconButton icon="add" label="Add person" onPress={addPerson} />}
+      {canOpenRoute('PersonEditor') && (
+        <IconButton icon="add" label="Add person" onPress={addPerson} />
+      )}
     </>
   );
 
@@ -82,14 +85,7 @@ export function PeopleScreen({ navigation }: ScreenProps<'People'>) {
             onPress={openPerson}
           />
         )}
-        empty={{
-          illustration: 'people',
-          title: 'No people yet',
-          message: canAdd
-            ? 'Add the people who need a card, or whose time you track.'
-            : 'People appear here once an administrator adds them.',
-          action: canAdd ? { label: 'Add a person', onPress: addPerson } : undefined,
-        }}
+        empty={emptyState}
         isFiltered={isNarrowed(filter)}
         onClearFilters={clearFilters}
       />

@@ -37,6 +37,15 @@ func NormaliseOptional(text *string, countryCode string) (*string, error) {
 	return &number, nil
 }
 
+// Format groups the digits of a normalised number for display. Any other text is returned as it is.
+func Format(normalised string) string {
+	number, err := phonenumbers.Parse(normalised, "")
+	if err != nil {
+		return normalised
+	}
+	return phonenumbers.Format(number, phonenumbers.INTERNATIONAL)
+}
+
 func newRefusal(message string) error {
 	return apperror.NewFieldError("invalidPhone", "phone", message)
 }

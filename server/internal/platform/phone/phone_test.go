@@ -27,6 +27,10 @@ func TestNormaliseReturnsE164(t *testing.T) {
 	}
 }
 
+func TestFormatGroupsDigits(t *testing.T) {
+	require.Equal(t, "+1 312-555-0142", phone.Format("+13125550142"))
+}
+
 func TestNormaliseNamesWhatIsWrong(t *testing.T) {
 	testCases := []struct{ text, countryCode, expectedMessage string }{
 		{"312 555 0142", "", "country code"},
