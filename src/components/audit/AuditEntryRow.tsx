@@ -1,9 +1,9 @@
 import type { AuditEntry } from '@/api/schema.gen';
 import { IconBadge, ListRow } from '@/components/shared';
-import { describeAuditAction, getActorName } from '@/lib/audit-text';
 import { formatTime } from '@/lib/format-time';
 
 import { getAuditAppearance } from './audit-appearance';
+import { describeAuditAction, getActorName } from './audit-text';
 
 interface AuditEntryRowProps {
   entry: AuditEntry;

@@ -1,12 +1,13 @@
 import type { AuditEntry } from '@/api/schema.gen';
 import { Box, Card, DetailList, Icon, Section, Sheet, Text } from '@/components/shared';
+import { formatDateWithYear, formatTimeWithSeconds } from '@/lib/format-time';
+
 import {
   describeAuditAction,
   getActorName,
   listAuditFields,
   type AuditField,
-} from '@/lib/audit-text';
-import { formatDateWithYear, formatTimeWithSeconds } from '@/lib/format-time';
+} from './audit-text';
 
 interface AuditEntrySheetProps {
   entry: AuditEntry;

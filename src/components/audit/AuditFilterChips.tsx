@@ -12,11 +12,11 @@ import {
 import { useAuditActors, useAuditEntityTypes } from '@/hooks/use-audit';
 import { useSiteToday } from '@/hooks/use-selected-site';
 import { useUserSites } from '@/hooks/use-session';
-import { formatIdentifier } from '@/lib/audit-text';
 import { describeDateRange } from '@/lib/date-range-presets';
 import type { DateRange } from '@/lib/site-time';
 
 import { getEntityIcon } from './audit-appearance';
+import { formatIdentifier } from './audit-text';
 
 export interface AuditFilter {
   record?: { id: string; name: string };

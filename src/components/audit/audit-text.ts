@@ -1,9 +1,9 @@
 import { isValid, parseISO } from 'date-fns';
 
 import type { AuditEntry } from '@/api/schema.gen';
-
-import { formatDateWithYear, formatTime } from './format-time';
-import { ROLE_LABELS } from './roles';
+import { DRIVERS } from '@/components/devices/drivers';
+import { formatDateWithYear, formatTime } from '@/lib/format-time';
+import { ROLE_LABELS } from '@/lib/roles';
 
 /** One field of an audited record, in the user's words. */
 export interface AuditField {
@@ -26,25 +26,22 @@ const HIDDEN_KEY_PATTERN = /^(id|version)$|Ids$/;
 const ENUM_KEY_PATTERN =
   /(kind|status|state|role|edition|deployment|driver|mode|passback|direction|result|decision|channels?|half|match)$/i;
 
-const LABELS_BY_IDENTIFIER = new Map(
-  Object.entries({
+const LABELS_BY_IDENTIFIER = new Map<string, string>([
+  ...Object.entries(DRIVERS).map(([driver, { label }]) => [driver, label] as const),
+  ...Object.entries({
     ...ROLE_LABELS,
     antiPassback: 'Anti-passback',
     antiPassbackReset: 'Anti-passback reset',
-    api: 'HTTP API',
     blockEntry: 'Blocklist entry',
     clientServer: 'Client-server',
     email: 'E-mail',
     adminEmail: 'Admin e-mail',
-    hikvisionIsapi: 'Hikvision',
     pin: 'PIN',
     readerId: 'Reader ID',
     sms: 'SMS',
     timezone: 'Time zone',
-    uhppote: 'UHPPOTE',
-    zktecoAdms: 'ZKTeco or eSSL',
   }),
-);
+]);
 
 /** Turns a camel-case name into words: "accessGroup" becomes "Access group". */
 export function formatIdentifier(identifier: string): string {
