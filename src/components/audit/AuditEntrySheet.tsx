@@ -2,12 +2,7 @@ import type { AuditEntry } from '@/api/schema.gen';
 import { Box, Card, DetailList, Icon, Section, Sheet, Text } from '@/components/shared';
 import { formatDateWithYear, formatTimeWithSeconds } from '@/lib/format-time';
 
-import {
-  describeAuditAction,
-  getActorName,
-  listAuditFields,
-  type AuditField,
-} from './audit-text';
+import { describeAuditAction, getActorName, listAuditFields, type AuditField } from './audit-text';
 
 interface AuditEntrySheetProps {
   entry: AuditEntry;
