@@ -8,6 +8,7 @@ import { DiscardGuard } from './DiscardGuard';
 import { Form, renderFormChildren, type FormProps } from './Form';
 import { useHasUnsavedChanges } from './form-status';
 import { FormError } from './FormError';
+import { useLoadedRecordSync } from './loaded-record';
 import { SubmitButton } from './SubmitButton';
 
 interface FormScreenProps<Values extends FormikValues> extends FormProps<Values> {
@@ -39,13 +40,15 @@ export function FormScreen<Values extends FormikValues>({
           }
         >
           <Box gap="m">{renderFormChildren(children, form)}</Box>
-          <FormDiscardGuard />
+          <EditGuard initialValues={formProps.initialValues} />
         </ScrollScreen>
       )}
     </Form>
   );
 }
 
-function FormDiscardGuard() {
+/** Protects unsaved edits from navigation and from refetches. */
+function EditGuard({ initialValues }: { initialValues: FormikValues }) {
+  useLoadedRecordSync(initialValues);
   return <DiscardGuard isActive={useHasUnsavedChanges()} />;
 }

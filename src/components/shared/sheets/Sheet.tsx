@@ -6,7 +6,7 @@ import {
 import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
 import { useCallback, useContext, type ReactNode } from 'react';
 import { Easing } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { initialWindowMetrics, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { theme } from '@/theme/theme';
 
@@ -48,8 +48,9 @@ type PresentedSheetProps = Omit<SheetProps, 'isOpen'>;
 
 function PresentedSheet(props: PresentedSheetProps) {
   const { onClose, isFullHeight = false, canDragToClose = true } = props;
-  const { modalRef, requestClose } = useSheetPresentation(onClose);
-  const insets = useSafeAreaInsets();
+  const { modalRef, requestClose, isClosing } = useSheetPresentation(onClose);
+  // A screen below an app-wide strip has a top inset of 0, but the sheet covers the whole window.
+  const safeAreaTop = Math.max(useSafeAreaInsets().top, initialWindowMetrics?.insets.top ?? 0);
   const navigation = useContext(NavigationContext);
   const route = useContext(NavigationRouteContext);
 
@@ -64,7 +65,7 @@ function PresentedSheet(props: PresentedSheetProps) {
     <NavigationContext value={navigation}>
       <NavigationRouteContext value={route}>
         <IsInSheetContext value>
-          <SheetContent {...props} />
+          <SheetContent {...props} isClosing={isClosing} />
         </IsInSheetContext>
       </NavigationRouteContext>
     </NavigationContext>
@@ -75,7 +76,7 @@ function PresentedSheet(props: PresentedSheetProps) {
       ref={modalRef}
       onDismiss={requestClose}
       stackBehavior="push"
-      topInset={insets.top + theme.spacing.l}
+      topInset={safeAreaTop + theme.spacing.l}
       snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
       enableDynamicSizing={!isFullHeight}
       enableContentPanningGesture={!isFullHeight}
@@ -109,7 +110,8 @@ function SheetContent({
   isFullHeight,
   footer,
   children,
-}: PresentedSheetProps) {
+  isClosing,
+}: PresentedSheetProps & { isClosing: () => boolean }) {
   const insets = useSafeAreaInsets();
   const flex = isFullHeight ? 1 : undefined;
   // A full-height list without a footer scrolls under the home indicator and pads itself.
@@ -121,6 +123,8 @@ function SheetContent({
       aria-modal
       aria-label={title}
       onAccessibilityEscape={onClose}
+      // Swallows the second tap of a double tap, which arrives during the exit animation.
+      onStartShouldSetResponderCapture={isClosing}
       flex={flex}
       paddingHorizontal="m"
       style={{ paddingBottom }}

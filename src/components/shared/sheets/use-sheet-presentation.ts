@@ -42,5 +42,5 @@ export function useSheetPresentation(onClose: () => void) {
     return () => subscription.remove();
   }, [requestClose]);
 
-  return { modalRef, requestClose };
+  return { modalRef, requestClose, isClosing: () => modalRef.current === null };
 }
