@@ -1,4 +1,4 @@
-import { buildRequest, type QueryOf } from './request';
+import { buildRequest } from './request';
 import type {
   HolidayInput,
   Policy,
@@ -7,7 +7,7 @@ import type {
   ShiftUpdate,
 } from './schema.gen';
 
-export const listShifts = () => buildRequest('get', '/shifts', { query: { limit: 500 } });
+export const listShifts = () => buildRequest('get', '/shifts');
 
 export const getShift = (id: string) => buildRequest('get', '/shifts/{id}', { pathParams: { id } });
 
@@ -22,8 +22,7 @@ export const deleteShift = (id: string) =>
 export const assignShift = (body: ShiftAssignmentInput) =>
   buildRequest('post', '/shift-assignments', { body });
 
-export const listHolidays = (query: QueryOf<'/holidays'>) =>
-  buildRequest('get', '/holidays', { query });
+export const listHolidays = () => buildRequest('get', '/holidays');
 
 export const createHoliday = (body: HolidayInput) => buildRequest('post', '/holidays', { body });
 

@@ -1,3 +1,5 @@
+import { randomUUID } from 'expo-crypto';
+
 import type { Shift, ShiftAssignmentInput, ShiftUpdate } from '@/api/schema.gen';
 import {
   assignShift,
@@ -12,6 +14,7 @@ import { formatCount } from '@/lib/format-text';
 import { useApiQuery } from './use-api-query';
 import { useCompleteList } from './use-complete-list';
 import { useItemsWithQueuedRows, useQueryWithQueuedRow } from './use-pending-writes';
+import { useSiteToday } from './use-selected-site';
 import { useQueuedWrite } from './use-write';
 
 export type ShiftValues = Omit<ShiftUpdate, 'version' | 'effectiveFrom'>;
@@ -36,14 +39,19 @@ export const useCreateShift = () =>
     row: { type: 'Shift', data: { ...values, id, personCount: 0, periods: [values], version: 1 } },
   }));
 
-export const useUpdateShift = () =>
-  useQueuedWrite((shift: Shift, values: ShiftValues, effectiveFrom: string) => ({
-    request: updateShift(shift.id, { ...values, effectiveFrom, version: shift.version }),
+export function useUpdateShift() {
+  const today = useSiteToday();
+  return useQueuedWrite((shift: Shift, input: Required<ShiftUpdate>) => ({
+    request: updateShift(shift.id, input),
     topics: ['shifts', 'attendance', 'people'],
-    label: `Edit ${values.name}`,
+    label: `Edit ${input.name}`,
     entityId: shift.id,
-    row: { type: 'Shift', data: { ...shift, ...values } },
+    row: {
+      type: 'Shift',
+      data: input.effectiveFrom > today ? { ...shift, name: input.name } : { ...shift, ...input },
+    },
   }));
+}
 
 export const useDeleteShift = () =>
   useQueuedWrite((shift: Shift) => ({
@@ -59,4 +67,5 @@ export const useAssignShift = () =>
     request: assignShift(input),
     topics: ['shifts', 'attendance', 'people'],
     label: `Change the shift of ${formatCount(input.personIds.length, 'person', 'people')}`,
+    entityId: randomUUID(),
   }));

@@ -1,4 +1,4 @@
-import type { ShiftPeriod } from '@/api/schema.gen';
+import type { Shift, ShiftPeriod } from '@/api/schema.gen';
 import { joinParts } from '@/lib/format-text';
 import { formatWeekdays, WEEKDAYS } from '@/lib/weekdays';
 
@@ -14,4 +14,9 @@ export function describeShiftAllowances({ graceMin, overtimeAfterMin }: ShiftPer
     graceMin > 0 ? `${graceMin} min grace` : 'No grace',
     overtimeAfterMin > 0 ? `overtime after ${overtimeAfterMin} min` : 'overtime at once',
   );
+}
+
+/** Returns the date of the shift's first dated change after `date`. */
+export function findNextChangeDate({ periods }: Shift, date: string): string | undefined {
+  return periods.find(({ effectiveFrom }) => effectiveFrom && effectiveFrom > date)?.effectiveFrom;
 }

@@ -1,0 +1,42 @@
+import type { AttendanceDayDetail } from '@/api/schema.gen';
+import { Avatar, Box, Card, Tag, Text } from '@/components/shared';
+import { useSiteToday } from '@/hooks/use-selected-site';
+import { joinParts } from '@/lib/format-text';
+
+import { getDayAppearance, hasPunches } from './day-appearance';
+import { DayFigures } from './DayFigures';
+import { ShiftBar } from './ShiftBar';
+
+/** Whose day it is, with its status, shift and figures. */
+export function DaySummary({ detail: { day, shift, siteName } }: { detail: AttendanceDayDetail }) {
+  const appearance = getDayAppearance(day, useSiteToday());
+  return (
+    <Card gap="sm">
+      <Box flexDirection="row" alignItems="center" gap="sm">
+        <Avatar name={day.personName} tone={appearance.tone} />
+        <Box flex={1}>
+          <Text variant="subheading">{day.personName}</Text>
+          <Text variant="caption">{joinParts(day.employeeCode, siteName)}</Text>
+        </Box>
+      </Box>
+      <Box
+        flexDirection="row"
+        flexWrap="wrap"
+        alignItems="center"
+        justifyContent="space-between"
+        gap="s"
+      >
+        <Text variant="label" flexShrink={1}>
+          {shift ? joinParts(shift.name, `${day.shiftStart}–${day.shiftEnd}`) : 'No fixed hours'}
+        </Text>
+        <Tag {...appearance} />
+      </Box>
+      {hasPunches(day) && (
+        <>
+          <ShiftBar day={day} tone={appearance.tone} />
+          <DayFigures day={day} />
+        </>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,23 @@
+import type { AttendanceDay } from '@/api/schema.gen';
+import { Box } from '@/components/shared';
+import { useNow } from '@/hooks/use-now';
+import type { Tone } from '@/theme/theme';
+
+import { layOutShiftBar } from './shift-bar-layout';
+
+const BAR = { height: 6, borderRadius: 'pill' } as const;
+
+/** The time between a day's punches, drawn over its shift. */
+export function ShiftBar({ day, tone }: { day: AttendanceDay; tone: Tone }) {
+  const { shift, attended } = layOutShiftBar(day, useNow());
+  return (
+    <Box aria-hidden {...BAR} backgroundColor="control">
+      {shift && (
+        <Box {...BAR} {...shift} position="absolute" backgroundColor="muted" opacity={0.7} />
+      )}
+      {attended && (
+        <Box {...BAR} {...attended} position="absolute" minWidth={8} backgroundColor={tone} />
+      )}
+    </Box>
+  );
+}

@@ -1,0 +1,52 @@
+import { DaysToReview } from '@/components/attendance/DaysToReview';
+import { MonthCalendar } from '@/components/attendance/MonthCalendar';
+import { MonthTotals } from '@/components/attendance/MonthTotals';
+import {
+  Banner,
+  ListSkeleton,
+  QueryContent,
+  ScreenHeader,
+  ScrollScreen,
+} from '@/components/shared';
+import { usePersonMonth } from '@/hooks/use-attendance';
+import { usePerson } from '@/hooks/use-people';
+import { useSiteToday } from '@/hooks/use-selected-site';
+import { getMonthPart } from '@/lib/calendar';
+import type { ScreenProps } from '@/navigation/types';
+
+export function PersonMonthScreen({ route, navigation }: ScreenProps<'PersonMonth'>) {
+  const today = useSiteToday();
+  const { personId, month = getMonthPart(today) } = route.params;
+  const query = usePersonMonth(personId, month);
+  const personName = usePerson(personId).data?.fullName ?? query.items[0]?.personName;
+
+  return (
+    <ScrollScreen
+      header={<ScreenHeader title={personName ?? 'Attendance'} />}
+      onRefresh={query.refetch}
+    >
+      <MonthCalendar
+        month={month}
+        onMonthChange={(nextMonth) => navigation.setParams({ month: nextMonth })}
+        today={today}
+        days={query.items}
+        onSelectDate={(date) => navigation.navigate('AttendanceDay', { personId, date })}
+      />
+      <QueryContent query={query} skeleton={<ListSkeleton rowCount={2} />}>
+        {() =>
+          query.items.length === 0 ? (
+            <Banner
+              tone="neutral"
+              message="They were not working at your sites in this month. Choose another."
+            />
+          ) : (
+            <>
+              <DaysToReview days={query.items} />
+              <MonthTotals personId={personId} month={month} />
+            </>
+          )
+        }
+      </QueryContent>
+    </ScrollScreen>
+  );
+}
