@@ -63,6 +63,18 @@ func TestReassignmentKeepsLaterAssignment(t *testing.T) {
 	assert.Equal(t, "22:00", *w.getDetail(personID, "03-10").Day.ShiftStart)
 }
 
+func TestReassignmentKeepsLaterRemovalOfShift(t *testing.T) {
+	w := newWorkplace(t)
+	personID := w.createEmployee(w.createShift(dayShift))
+	removal := object{"personIds": []uuid.UUID{personID}, "effectiveFrom": "2027-03-10"}
+	w.Admin.Post("/shift-assignments", removal).RequireStatus(http.StatusOK)
+
+	w.assignShift(personID, w.createShift(nightShift), "03-03")
+
+	assert.NotNil(t, w.getDetail(personID, "03-09").Shift)
+	assert.Nil(t, w.getDetail(personID, "03-10").Shift)
+}
+
 func TestAddingHolidayRecomputesDay(t *testing.T) {
 	w, personID := createDayWorker(t, twoLateDays)
 

@@ -27,10 +27,12 @@ type Assignment struct {
 
 // assignee is a person as they are before an assignment, on the date from which it applies.
 type assignee struct {
-	ID        uuid.UUID
-	SiteID    uuid.UUID
-	FullName  string
-	FromDate  time.Time
+	ID       uuid.UUID
+	SiteID   uuid.UUID
+	FullName string
+	FromDate time.Time
+	// UntilDate is the date of the person's next dated change, if there is one.
+	UntilDate *time.Time
 	ShiftID   *uuid.UUID
 	ShiftName *string
 }
@@ -91,10 +93,8 @@ func (s *Service) AssignShiftAsUser(ctx context.Context, user identity.User, inp
 		if err != nil {
 			return err
 		}
-		changedIDs := make([]uuid.UUID, len(changedPeople))
 		changes := make([]audit.Change, len(changedPeople))
 		for index, person := range changedPeople {
-			changedIDs[index] = person.ID
 			changes[index] = audit.Change{
 				Action: "shiftAssigned", EntityType: "person", EntityID: person.ID, EntityName: person.FullName,
 				SiteID: &person.SiteID,
@@ -104,9 +104,9 @@ func (s *Service) AssignShiftAsUser(ctx context.Context, user identity.User, inp
 		}
 		// A person's record includes their shift, so an edit that started earlier must now conflict.
 		err = s.DB.WithContext(ctx).Exec(
-			"UPDATE people SET version = version + 1 WHERE id = ANY(?)", database.NewArray(changedIDs)).Error
+			"UPDATE people SET version = version + 1 WHERE id = ANY(?)", database.NewArray(listAssigneeIDs(changedPeople))).Error
 		if err != nil {
-			return fmt.Errorf("increment person versions person_count=%d: %w", len(changedIDs), err)
+			return fmt.Errorf("increment person versions person_count=%d: %w", len(changedPeople), err)
 		}
 		return s.audit.RecordChanges(ctx, user, changes...)
 	})
@@ -136,11 +136,14 @@ func (s *Service) getAssignableShiftName(ctx context.Context, orgID uuid.UUID, s
 func (s *Service) listAssignees(ctx context.Context, assignment Assignment) ([]assignee, error) {
 	var people []assignee
 	err := s.DB.WithContext(ctx).Raw(`
-		SELECT people.id, people.site_id, people.full_name, from_date, shifts.id AS shift_id, shifts.name AS shift_name
+		SELECT people.id, people.site_id, people.full_name, from_date, shifts.id AS shift_id, shifts.name AS shift_name,
+			coalesce(upper(dates), (
+				SELECT min(lower(later.dates)) FROM shift_assignments later
+				WHERE later.person_id = people.id AND lower(later.dates) > from_date)) AS until_date
 		FROM people
 		JOIN sites ON sites.id = people.site_id
 		CROSS JOIN coalesce(?::date, (?::timestamptz AT TIME ZONE sites.timezone)::date) AS from_date
-		LEFT JOIN shift_assignments ON person_id = people.id AND dates && daterange(from_date, from_date, '[]')
+		LEFT JOIN shift_assignments ON person_id = people.id AND dates @> from_date
 		LEFT JOIN shifts ON shifts.id = shift_id
 		WHERE people.org_id = ? AND people.id = ANY(?)
 		ORDER BY people.id FOR NO KEY UPDATE OF people`,
@@ -154,18 +157,15 @@ func (s *Service) listAssignees(ctx context.Context, assignment Assignment) ([]a
 // applyAssignment returns those of people who did not have the shift already.
 func (s *Service) applyAssignment(ctx context.Context, assignment Assignment, people []assignee) ([]assignee, error) {
 	var changedPeople []assignee
-	personIDsByDate := map[time.Time][]uuid.UUID{}
+	peopleByDate := map[time.Time][]assignee{}
 	for _, person := range people {
 		if getValueOrZero(person.ShiftID) != getValueOrZero(assignment.ShiftID) {
 			changedPeople = append(changedPeople, person)
-			personIDsByDate[person.FromDate] = append(personIDsByDate[person.FromDate], person.ID)
+			peopleByDate[person.FromDate] = append(peopleByDate[person.FromDate], person)
 		}
 	}
-	for fromDate, personIDs := range personIDsByDate {
-		if err := s.storeAssignments(ctx, personIDs, assignment.ShiftID, fromDate); err != nil {
-			return nil, err
-		}
-		if err := s.attendance.RecomputeFromDate(ctx, personIDs, fromDate); err != nil {
+	for fromDate, people := range peopleByDate {
+		if err := s.replaceAssignments(ctx, people, assignment.ShiftID, fromDate); err != nil {
 			return nil, err
 		}
 	}
@@ -173,18 +173,28 @@ func (s *Service) applyAssignment(ctx context.Context, assignment Assignment, pe
 	return changedPeople, nil
 }
 
-func (s *Service) storeAssignments(ctx context.Context, personIDs []uuid.UUID, shiftID *uuid.UUID, fromDate time.Time) error {
-	if err := s.endPeriodsAt(ctx, "shift_assignments", "person_id", personIDs, fromDate); err != nil || shiftID == nil {
+func (s *Service) replaceAssignments(ctx context.Context, people []assignee, shiftID *uuid.UUID, fromDate time.Time) error {
+	personIDs := listAssigneeIDs(people)
+	if err := s.endPeriodsAt(ctx, "shift_assignments", "person_id", personIDs, fromDate); err != nil {
 		return err
 	}
-	err := s.DB.WithContext(ctx).Exec(`
-		INSERT INTO shift_assignments (person_id, shift_id, dates)
-		SELECT person.id, @shiftID, daterange(@fromDate, (
-			SELECT min(lower(dates)) FROM shift_assignments WHERE person_id = person.id AND lower(dates) > @fromDate))
-		FROM unnest(CAST(@personIDs AS uuid[])) AS person (id)`,
-		map[string]any{"shiftID": *shiftID, "fromDate": fromDate, "personIDs": database.NewArray(personIDs)}).Error
-	if err != nil {
-		return fmt.Errorf("insert shift assignments shift_id=%s: %w", *shiftID, err)
+	if shiftID != nil {
+		err := s.DB.WithContext(ctx).Exec(`
+			INSERT INTO shift_assignments (person_id, shift_id, dates)
+			SELECT "ID", ?, daterange("FromDate", "UntilDate")
+			FROM json_to_recordset(?) AS assignee ("ID" uuid, "FromDate" date, "UntilDate" date)`,
+			*shiftID, database.JSONRows[assignee](people)).Error
+		if err != nil {
+			return fmt.Errorf("insert shift assignments shift_id=%s: %w", *shiftID, err)
+		}
 	}
-	return nil
+	return s.attendance.RecomputeFromDate(ctx, personIDs, fromDate)
+}
+
+func listAssigneeIDs(people []assignee) []uuid.UUID {
+	personIDs := make([]uuid.UUID, len(people))
+	for index, person := range people {
+		personIDs[index] = person.ID
+	}
+	return personIDs
 }
