@@ -1,0 +1,105 @@
+import { test } from '../support/screenshot-fixtures';
+
+const LONG_PERSON_NAME = 'Maria de los Ángeles Featherstonehaugh-Wolfeschlegelstein Jr';
+const LONG_SHIFT_NAME = 'Cold store and loading dock night cover, including weekends';
+
+test('attendance', async ({ page, phone, logins, captureScreen }) => {
+  await phone.signIn(logins.hr, '/attendance');
+  await page.getByRole('button', { name: /Present.*In \d/ }).first().waitFor();
+  await page.getByRole('button', { name: /Late: \d/ }).waitFor();
+  await captureScreen('attendance-today');
+
+  await page.getByRole('button', { name: 'Go to a date' }).click();
+  await page.getByRole('button', { name: 'Thu 14 Jan' }).waitFor();
+  await captureScreen('attendance-calendar');
+
+  await page.getByRole('button', { name: 'Thu 14 Jan' }).click();
+  await page.getByRole('button', { name: /Late: \d/ }).click();
+  const lateRow = page.getByRole('button', { name: /Present · late/ }).first();
+  await lateRow.waitFor();
+  await captureScreen('attendance-late');
+
+  await lateRow.click();
+  await page.getByText('How it adds up').waitFor();
+  await captureScreen('attendance-day');
+
+  await page.getByRole('button', { name: 'See the month' }).click();
+  await page.getByText('Approved overtime').waitFor();
+  await captureScreen('attendance-month');
+
+  await page.getByRole('button', { name: 'Wed 20 Jan' }).click();
+  await page.getByText('No punches').waitFor();
+  await captureScreen('attendance-day-no-punches');
+
+  await phone.goOffline();
+  await phone.open('/attendance');
+  await page.getByText(/last updated/i).waitFor();
+  await captureScreen('attendance-offline');
+});
+
+test('an incomplete night with long names', async ({ page, phone, org, captureScreen }) => {
+  const door = await org.createDoor({ name: 'Time clock', directionMode: 'alternate' });
+  const shift = await org.createShift({ name: LONG_SHIFT_NAME, start: '22:00', end: '06:00' });
+  await org.createPerson({ fullName: LONG_PERSON_NAME, shiftId: shift.id, cardNumber: '1001' });
+  const gateway = await org.createGateway();
+  for (const time of ['14T23:45', '14T23:46', '15T10:20', '15T10:50']) {
+    await gateway.swipeCard(door, '1001', { at: `2027-01-${time}:00-06:00`, result: 'granted' });
+  }
+  await phone.signIn(org.admin, '/attendance?date=2027-01-14');
+  await page.getByText(LONG_PERSON_NAME).waitFor();
+  await captureScreen('attendance-long-name');
+
+  await page.getByText(LONG_PERSON_NAME).click();
+  await page.getByText('No out punch').waitFor();
+  await captureScreen('attendance-day-incomplete');
+});
+
+test('shifts and policies', async ({ page, phone, logins, captureScreen }) => {
+  await phone.signIn(logins.admin, '/shifts');
+  const shiftRow = page.getByRole('button', { name: /Mon–Fri/ }).first();
+  await shiftRow.waitFor();
+  await captureScreen('shifts');
+
+  await shiftRow.click();
+  await page.getByText('Week-off days').waitFor();
+  await captureScreen('shift-editor');
+
+  await page.getByRole('button', { name: 'Delete shift' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: /^Delete/ }).click();
+  await page.getByText('Give them another shift first').waitFor();
+  await captureScreen('shift-in-use');
+
+  await phone.open('/shifts');
+  await page.getByRole('tab', { name: 'Holidays' }).click();
+  await page.getByText('Coming up').waitFor();
+  await captureScreen('holidays');
+
+  await page.getByRole('button', { name: 'New holiday' }).click();
+  await page.getByRole('button', { name: 'Add holiday' }).click();
+  await page.getByText('Choose a date.').waitFor();
+  await captureScreen('holiday-form');
+
+  await phone.open('/shifts');
+  await page.getByRole('tab', { name: 'Policy' }).click();
+  await page.getByText('Only by an operator').waitFor();
+  await captureScreen('policy');
+
+  await page.getByRole('button', { name: /Worked time/ }).click();
+  await page.getByText('Only the time inside counts.').waitFor();
+  await captureScreen('policy-worked-time');
+
+  await phone.open('/assign-shift');
+  await page.getByRole('button', { name: /^Applies from/ }).click();
+  await phone.pickDateTime('2027-01-11');
+  await captureScreen('assign-shift');
+});
+
+test('an empty organisation', async ({ page, phone, org, captureScreen }) => {
+  await phone.signIn(org.admin, '/attendance');
+  await page.getByText('Nobody on this day').waitFor();
+  await captureScreen('attendance-empty');
+
+  await phone.open('/shifts');
+  await page.getByText('No shifts yet').waitFor();
+  await captureScreen('shifts-empty');
+});
