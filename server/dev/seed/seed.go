@@ -45,6 +45,7 @@ func CreateCompanyOnce(ctx context.Context, deps platform.Dependencies) error {
 		c.createGateways,
 		c.createAccessGroups,
 		c.createShifts,
+		c.createHolidays,
 		c.createPeople,
 		c.createCards,
 		c.withdrawAccess,
