@@ -53,12 +53,18 @@ test('a swipe on the date strip shows the previous week', async ({ page, phone, 
   await createTeam(org);
   await phone.signIn(org.admin, '/attendance');
 
-  await page.getByRole('radio', { name: 'Tue 2 Mar' }).dragTo(page.getByRole('radio', { name: 'Sat 6 Mar' }), { steps: 8 });
+  await page
+    .getByRole('radio', { name: 'Tue 2 Mar' })
+    .dragTo(page.getByRole('radio', { name: 'Sat 6 Mar' }), { steps: 8 });
 
   await expect(page.getByRole('radio', { name: 'Mon 22 Feb' })).toBeChecked();
 });
 
-test("the calendar leads to a day, and the day to the person's month", async ({ page, phone, org }) => {
+test("the calendar leads to a day, and the day to the person's month", async ({
+  page,
+  phone,
+  org,
+}) => {
   const { postPunch } = await createTeam(org);
   await postPunch('1001', 'in', '02-25T09:02');
   await phone.signIn(org.admin, '/attendance');

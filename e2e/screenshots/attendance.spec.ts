@@ -5,7 +5,10 @@ const LONG_SHIFT_NAME = 'Cold store and loading dock night cover, including week
 
 test('attendance', async ({ page, phone, logins, captureScreen }) => {
   await phone.signIn(logins.hr, '/attendance');
-  await page.getByRole('button', { name: /Present.*In \d/ }).first().waitFor();
+  await page
+    .getByRole('button', { name: /Present.*In \d/ })
+    .first()
+    .waitFor();
   await page.getByRole('button', { name: /Late: \d/ }).waitFor();
   await captureScreen('attendance-today');
 
@@ -65,7 +68,10 @@ test('shifts and policies', async ({ page, phone, logins, captureScreen }) => {
   await captureScreen('shift-editor');
 
   await page.getByRole('button', { name: 'Delete shift' }).click();
-  await page.getByRole('dialog').getByRole('button', { name: /^Delete/ }).click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Delete/ })
+    .click();
   await page.getByText('Give them another shift first').waitFor();
   await captureScreen('shift-in-use');
 

@@ -1,0 +1,43 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import type { AttendanceDayDetail } from '@/api/schema.gen';
+import { FakeApi } from '@dev/fakeApi';
+import { buildAttendanceDay, buildDayDetail } from '@dev/testing/build-attendance';
+import { renderScreen } from '@dev/testing/render-screen';
+
+import { AttendanceDayScreen } from '../AttendanceDayScreen';
+
+const PARAMS = { personId: 'person-9', date: '2027-03-01' };
+
+function renderDay(overrides: Partial<AttendanceDayDetail>) {
+  const api = new FakeApi().respond(
+    'get',
+    '/people/{id}/attendance-days/{date}',
+    buildDayDetail(overrides),
+  );
+  return renderScreen(AttendanceDayScreen, { api, role: 'hr', params: PARAMS });
+}
+
+test('flags punches during leave', async () => {
+  await renderDay({
+    day: buildAttendanceDay({ hasPunchesDuringLeave: true }),
+    leaveTypeNames: ['Annual'],
+  });
+
+  expect(await screen.findByText('Punched during leave')).toBeOnTheScreen();
+});
+
+test('opens the correction form for a day that has started', async () => {
+  const { navigations } = await renderDay({ dayStart: '2020-01-01T01:00:00-06:00' });
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Correct a punch' }));
+
+  expect(navigations).toEqual([{ name: 'CorrectionForm', params: PARAMS }]);
+});
+
+test('offers no correction for a future day', async () => {
+  await renderDay({ dayStart: '2100-01-01T01:00:00-06:00' });
+
+  await screen.findByText('Priya Nair');
+  expect(screen.queryByRole('button', { name: 'Correct a punch' })).toBeNull();
+});
