@@ -76,8 +76,9 @@ func listDayPunches(person *personInputs, date time.Time) []api.AttendancePunch 
 		items = append(items, item)
 	}
 	// A corrected event is listed on the day that it belonged to before any correction.
-	for _, punch := range person.assignRecords(person.Events)[date] {
-		if event := person.Events[punch.SourceIndex]; person.isReplaced(event) {
+	events := person.listEvents()
+	for _, punch := range person.assignRecords(events)[date] {
+		if event := events[punch.SourceIndex]; person.isReplaced(event) {
 			item := toAttendancePunch(event, punch.Direction, location)
 			item.IgnoredReason = new(api.AttendancePunchIgnoredReasonCorrected)
 			items = append(items, item)

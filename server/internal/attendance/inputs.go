@@ -77,9 +77,11 @@ type personInputs struct {
 		dateRange
 		HalfDay string
 	}
-	Events      []punchRecord
-	Corrections []punchRecord
-	StoredDays  []storedDay
+	EventIDs        []uuid.UUID
+	EventUnixMicros []int64
+	EventDirections []rules.PunchDirection
+	Corrections     []punchRecord
+	StoredDays      []storedDay
 }
 
 func (s *Service) readInputs(ctx context.Context, intervals map[uuid.UUID]rules.Interval) ([]personInputs, error) {
@@ -134,9 +136,17 @@ func (p *personInputs) getSchedule(date time.Time) rules.DaySchedule {
 	return schedule
 }
 
+func (p *personInputs) listEvents() []punchRecord {
+	events := make([]punchRecord, len(p.EventIDs))
+	for index, eventID := range p.EventIDs {
+		events[index] = punchRecord{ID: eventID, At: time.UnixMicro(p.EventUnixMicros[index]), Direction: p.EventDirections[index]}
+	}
+	return events
+}
+
 // assignPunches returns the punches that count, and the records that their SourceIndex refers to.
 func (p *personInputs) assignPunches() (map[time.Time][]rules.AssignedPunch, []punchRecord) {
-	records := slices.DeleteFunc(slices.Concat(p.Events, p.Corrections), func(record punchRecord) bool {
+	records := slices.DeleteFunc(append(p.listEvents(), p.Corrections...), func(record punchRecord) bool {
 		return record.At.IsZero() || p.isReplaced(record)
 	})
 	return p.assignRecords(records), records

@@ -126,7 +126,7 @@ func getIncompleteAt(schedule DaySchedule, summary punchSummary) time.Time {
 	if duty, hasDuty := schedule.FindDutyInterval(); hasDuty {
 		return duty.End.Add(missingOutTimeout)
 	}
-	return schedule.getShiftInterval(schedule.Date).End.Add(missingOutTimeout)
+	return schedule.getShiftEnd().Add(missingOutTimeout)
 }
 
 func (d DaySchedule) countLeaveDays() float64 {

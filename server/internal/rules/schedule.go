@@ -79,7 +79,7 @@ func (d DaySchedule) FindDutyInterval() (Interval, bool) {
 	if d.Shift == nil || d.IsDayOff() || d.Leave == LeaveCoverageFullDay {
 		return Interval{}, false
 	}
-	duty := d.getShiftInterval(d.Date)
+	duty := Interval{Start: d.getShiftStart(), End: d.getShiftEnd()}
 	switch d.Leave {
 	case LeaveCoverageFirstHalf:
 		duty.Start = duty.getMidpoint()
@@ -89,15 +89,16 @@ func (d DaySchedule) FindDutyInterval() (Interval, bool) {
 	return duty, true
 }
 
-func (d DaySchedule) getShiftInterval(date time.Time) Interval {
+func (d DaySchedule) getShiftStart() time.Time {
+	return ResolveWallClock(d.Date, d.Shift.StartMinute, d.Location)
+}
+
+func (d DaySchedule) getShiftEnd() time.Time {
 	endMinute := d.Shift.EndMinute
 	if endMinute <= d.Shift.StartMinute {
 		endMinute += minutesPerDay
 	}
-	return Interval{
-		Start: ResolveWallClock(date, d.Shift.StartMinute, d.Location),
-		End:   ResolveWallClock(date, endMinute, d.Location),
-	}
+	return ResolveWallClock(d.Date, endMinute, d.Location)
 }
 
 // Calendar returns one person's schedule for a date.
@@ -125,13 +126,11 @@ func (c Calendar) getDayEnd(date time.Time) time.Time {
 	if schedule.Shift == nil {
 		return ResolveWallClock(nextDate, 0, schedule.Location)
 	}
-	offDuty := Interval{Start: schedule.getShiftInterval(date).End, End: schedule.getShiftInterval(nextDate).Start}
-	if next := c(nextDate); next.Shift != nil {
-		if nextStart := next.getShiftInterval(nextDate).Start; nextStart.Before(offDuty.End) {
-			offDuty.End = nextStart
-		}
+	nextStart := ResolveWallClock(nextDate, schedule.Shift.StartMinute, schedule.Location)
+	if next := c(nextDate); next.Shift != nil && next.getShiftStart().Before(nextStart) {
+		nextStart = next.getShiftStart()
 	}
-	return offDuty.getMidpoint()
+	return Interval{Start: schedule.getShiftEnd(), End: nextStart}.getMidpoint()
 }
 
 // ResolveWallClock returns the instant at which location's clocks show minuteOfDay on date. A time
