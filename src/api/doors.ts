@@ -16,5 +16,3 @@ export const deleteDoor = (id: string) =>
 
 export const countDoorStates = (siteId?: string) =>
   buildRequest('get', '/door-state-counts', { query: { siteId } });
-
-export const listInterlockGroups = () => buildRequest('get', '/interlock-groups');

@@ -3,6 +3,7 @@ import { createSite, deleteSite, getSite, listSites, updateSite } from '@/api/si
 
 import { useApiQuery, usePagedQuery } from './use-api-query';
 import { useItemsWithQueuedRows, useQueryWithQueuedRow, useQueuedRows } from './use-pending-writes';
+import { useSelectedSite } from './use-selected-site';
 import { useProfile, useUserSites } from './use-session';
 import { useQueuedWrite } from './use-write';
 
@@ -20,6 +21,12 @@ export function useSite(siteId: string) {
 export function useSiteNames(): Map<string, string> {
   const sites = [...useUserSites(), ...useQueuedRows('Site')];
   return new Map(sites.map((site) => [site.id, site.name]));
+}
+
+/** Returns the site that a new record starts with, which may itself be waiting to be sent. */
+export function useDefaultSiteId(): string | undefined {
+  const [firstSiteId] = useSiteNames().keys();
+  return useSelectedSite()?.id ?? firstSiteId;
 }
 
 /** Edits the site if `input` has a version, and creates it otherwise. */

@@ -44,6 +44,7 @@ export type { Action, Choice } from './types';
 export { useIsLargeText } from './use-is-large-text';
 
 export { DateField, DateInput } from './form/DateField';
+export { DeleteButton } from './form/DeleteButton';
 export { DiscardGuard } from './form/DiscardGuard';
 export { FieldFrame } from './form/FieldFrame';
 export { FieldRow } from './form/FieldRow';

@@ -1,3 +1,13 @@
+import { AccessGroupEditorScreen } from '@/screens/access-groups/AccessGroupEditorScreen';
+import { AccessGroupsScreen } from '@/screens/access-groups/AccessGroupsScreen';
+import { DoorEditorScreen } from '@/screens/doors/DoorEditorScreen';
+import { DoorsScreen } from '@/screens/doors/DoorsScreen';
+import { GatewayEditorScreen } from '@/screens/gateways/GatewayEditorScreen';
+import { GatewaysScreen } from '@/screens/gateways/GatewaysScreen';
+import { OrganisationScreen } from '@/screens/organisation/OrganisationScreen';
+import { SiteEditorScreen } from '@/screens/sites/SiteEditorScreen';
+import { SitesScreen } from '@/screens/sites/SitesScreen';
+
 import type { Feature } from '../types';
 
 export type PremisesParamList = {
@@ -13,5 +23,19 @@ export type PremisesParamList = {
 };
 
 export const premisesFeature: Feature<PremisesParamList> = {
-  routes: {},
+  routes: {
+    Organisation: { component: OrganisationScreen, roles: ['admin'], path: 'organisation' },
+    Sites: { component: SitesScreen, roles: ['admin'], path: 'sites' },
+    SiteEditor: { component: SiteEditorScreen, roles: ['admin'], path: 'site-editor' },
+    Doors: { component: DoorsScreen, roles: ['admin', 'operator'], path: 'doors' },
+    DoorEditor: { component: DoorEditorScreen, roles: ['admin'], path: 'door-editor' },
+    Gateways: { component: GatewaysScreen, roles: ['admin'], path: 'gateways' },
+    GatewayEditor: { component: GatewayEditorScreen, roles: ['admin'], path: 'gateway-editor' },
+    AccessGroups: { component: AccessGroupsScreen, roles: ['admin'], path: 'access-groups' },
+    AccessGroupEditor: {
+      component: AccessGroupEditorScreen,
+      roles: ['admin'],
+      path: 'access-group-editor',
+    },
+  },
 };

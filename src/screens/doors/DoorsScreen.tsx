@@ -1,0 +1,128 @@
+import { useState } from 'react';
+
+import type { Door, DoorState } from '@/api/schema.gen';
+import { DOOR_STATES } from '@/components/doors/door-states';
+import { DoorRow } from '@/components/doors/DoorRow';
+import {
+  FilterChips,
+  IconButton,
+  PagedList,
+  Screen,
+  ScreenHeader,
+  SearchField,
+  useSheet,
+  type EmptyStateProps,
+} from '@/components/shared';
+import { SiteSheet } from '@/components/site-selector/SiteSheet';
+import { useDebouncedValue } from '@/hooks/use-debounced-value';
+import { useDoors, useDoorStateCounts } from '@/hooks/use-doors';
+import { useItemsWithQueuedRows } from '@/hooks/use-pending-writes';
+import { useSelectedSite } from '@/hooks/use-selected-site';
+import { useUserSites } from '@/hooks/use-session';
+import { useSiteNames } from '@/hooks/use-sites';
+import { useCanOpenRoute } from '@/navigation/route-access';
+import type { ScreenProps } from '@/navigation/types';
+
+const STATES_BY_URGENCY: DoorState[] = ['forced', 'held', 'offline', 'open', 'closed'];
+
+export function DoorsScreen({ navigation }: ScreenProps<'Doors'>) {
+  const canOpenRoute = useCanOpenRoute();
+  const canEdit = canOpenRoute('DoorEditor');
+  const site = useSelectedSite();
+  const sites = useUserSites();
+  const hasSite = useSiteNames().size > 0;
+  const siteSheet = useSheet();
+
+  const [state, setState] = useState<DoorState>();
+  const [searchText, setSearchText] = useState('');
+  const search = useDebouncedValue(searchText.trim()) || undefined;
+  const isFiltered = Boolean(search || state);
+  const query = useDoors({ siteId: site?.id, search, state });
+  const counts = useDoorStateCounts(site?.id).data;
+  // A site that was added offline cannot be selected yet, so its doors show under any site.
+  const doors = useItemsWithQueuedRows(
+    'Door',
+    query.items,
+    ({ siteId }) => !isFiltered && (siteId === site?.id || sites.every(({ id }) => id !== siteId)),
+  );
+
+  const addDoor = () => navigation.navigate('DoorEditor');
+  const doorRoute = canOpenRoute('DoorDetail') ? 'DoorDetail' : 'DoorEditor';
+  const openDoor = (door: Door) => navigation.navigate(doorRoute, { doorId: door.id });
+
+  const getEmptyState = (): Omit<EmptyStateProps, 'illustration'> => {
+    if (!canEdit) {
+      return {
+        title: 'No doors yet',
+        message: 'Doors appear here once an administrator adds them.',
+      };
+    }
+    if (!hasSite) {
+      return {
+        title: 'Start with a site',
+        message: 'Every door belongs to a site.',
+        action: { label: 'Add a site', onPress: () => navigation.navigate('SiteEditor') },
+      };
+    }
+    return {
+      title: 'No doors yet',
+      message: 'Add each door that has a reader, and see its state here as it changes.',
+      action: { label: 'Add a door', onPress: addDoor },
+    };
+  };
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title="Doors"
+          subtitle={sites.length > 1 ? site?.name : undefined}
+          actions={
+            <>
+              {sites.length > 1 && (
+                <IconButton icon="business-outline" label="Change site" onPress={siteSheet.open} />
+              )}
+              {canEdit && hasSite && <IconButton icon="add" label="Add door" onPress={addDoor} />}
+            </>
+          }
+        />
+      }
+    >
+      {(doors.length > 0 || isFiltered || query.isPending || query.isPlaceholderData) && (
+        <>
+          <SearchField value={searchText} onChangeText={setSearchText} placeholder="Search doors" />
+          <FilterChips
+            label="Door state"
+            options={[
+              { value: undefined, label: 'All' },
+              ...STATES_BY_URGENCY.map((value) => ({
+                value,
+                label: DOOR_STATES[value].label,
+                count: counts?.[value],
+              })),
+            ]}
+            value={state}
+            onChange={setState}
+          />
+        </>
+      )}
+      <PagedList
+        query={query}
+        items={doors}
+        renderItem={(door) => (
+          <DoorRow
+            door={door}
+            onPress={canOpenRoute(doorRoute) ? () => openDoor(door) : undefined}
+          />
+        )}
+        empty={{ illustration: 'doors', ...getEmptyState() }}
+        isFiltered={isFiltered}
+        onClearFilters={() => {
+          setSearchText('');
+          setState(undefined);
+        }}
+      />
+      <SiteSheet {...siteSheet.props} />
+    </Screen>
+  );
+}
