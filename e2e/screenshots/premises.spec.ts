@@ -1,0 +1,160 @@
+import { createOrganisation } from '../support/organisation';
+import { test } from '../support/screenshot-fixtures';
+
+const LONG_SITE_NAME = 'Northumberland Advanced Manufacturing and Research Campus 02';
+const LONG_DOOR_NAME = 'North-east stairwell to the basement loading and storage bay';
+
+test('organisation', async ({ page, phone, logins, captureScreen }) => {
+  await phone.signIn(logins.admin, '/organisation');
+  await page.getByText('Active people').waitFor();
+  await captureScreen('organisation');
+
+  await page.getByRole('button', { name: 'Edit organisation' }).click();
+  await page.getByRole('heading', { name: 'Edit organisation' }).click();
+  await captureScreen('organisation-edit');
+});
+
+test('sites', async ({ page, phone, logins, captureScreen }) => {
+  await phone.signIn(logins.admin, '/sites');
+  const row = page.getByRole('button', { name: /Riverside HQ/ });
+  await row.waitFor();
+  await captureScreen('sites');
+
+  await row.click();
+  await page.getByLabel('Coordinates').waitFor();
+  await captureScreen('site-editor');
+
+  await page.getByRole('button', { name: /^Time zone/ }).click();
+  await page.getByRole('searchbox').fill('united states');
+  await captureScreen('site-editor-time-zones');
+
+  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
+  await page.getByRole('button', { name: 'Delete site' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Delete site' }).click();
+  await page.getByText("can't be deleted").waitFor();
+  await captureScreen('site-editor-in-use');
+});
+
+test('new site with errors', async ({ page, phone, org, captureScreen }) => {
+  await phone.configureDevice({ deniedPermissions: ['location'] });
+  await phone.signIn(org.admin, '/site-editor');
+  await page.getByLabel('Coordinates').fill('https://maps.app.goo.gl/AbCdEf123');
+  await page.getByRole('button', { name: 'Add site' }).click();
+  await page.getByRole('button', { name: 'Use my location' }).click();
+  await page.getByText('Location is off').click();
+  await captureScreen('site-editor-errors');
+});
+
+test('doors', async ({ page, phone, logins, captureScreen }) => {
+  await phone.signIn(logins.admin, '/doors');
+  await page.getByRole('button', { name: /Lab airlock A/ }).waitFor();
+  await captureScreen('doors');
+
+  await page.getByRole('searchbox').fill('vault');
+  await page.getByText('No matches').waitFor();
+  await captureScreen('doors-no-matches');
+});
+
+test('doors for an operator', async ({ page, phone, logins, captureScreen }) => {
+  await phone.signIn(logins.operator, '/doors');
+  await page.getByRole('button', { name: /Lab airlock A/ }).waitFor();
+  await captureScreen('doors-operator');
+});
+
+test('door editor', async ({ page, phone, logins, captureScreen }) => {
+  await phone.signIn(logins.admin, '/doors');
+  await page.getByRole('button', { name: /Lab airlock A/ }).waitFor();
+  await page.getByRole('button', { name: 'Add door' }).click();
+  await page.getByLabel('Name', { exact: true }).fill('Bicycle store');
+  await page.getByLabel('Reader ID').fill('bicycle-store');
+  await captureScreen('door-editor');
+
+  await page.getByRole('radio', { name: 'Hard' }).click();
+  await page.getByRole('button', { name: 'Interlock group' }).click();
+  await page.getByRole('heading', { name: 'Interlock group' }).click();
+  await captureScreen('door-editor-interlock');
+
+  await page.getByRole('radio', { name: /Lab airlock/ }).click();
+  await page.getByText('Opens only while').click();
+  await captureScreen('door-editor-rules');
+
+  await phone.goOffline();
+  await page.getByRole('button', { name: 'Add door' }).click();
+  await page.getByText('Will be sent when you reconnect', { exact: true }).click();
+  await captureScreen('doors-offline');
+});
+
+test('gateways', async ({ page, phone, org, captureScreen }) => {
+  const revokedGateway = await org.createGateway({ name: 'Old reception computer' });
+  await org.admin.post(`/gateways/${revokedGateway.id}/revoke`);
+  await phone.signIn(org.admin, '/gateways');
+  await page.getByRole('button', { name: 'Add gateway' }).click();
+  await page.getByLabel('Name', { exact: true }).fill('Server room computer');
+  await captureScreen('gateway-new');
+
+  await page.getByRole('button', { name: 'Add gateway' }).click();
+  await page.getByRole('heading', { name: 'Gateway key' }).click();
+  await captureScreen('gateway-key');
+
+  await page.getByRole('button', { name: 'Done' }).click();
+  await page.getByRole('button', { name: 'Yes, I have it' }).click();
+  const row = page.getByRole('button', { name: /Server room computer/ });
+  await row.waitFor();
+  await captureScreen('gateways');
+
+  await row.click();
+  await page.getByText('Last seen').waitFor();
+  await captureScreen('gateway');
+
+  await page.getByRole('button', { name: /Revoke/ }).click();
+  await page.getByText("This can't be undone").click();
+  await captureScreen('gateway-revoke');
+});
+
+test('access groups', async ({ page, phone, logins, captureScreen }) => {
+  await phone.signIn(logins.admin, '/access-groups');
+  const row = page.getByRole('button', { name: /doors/ }).first();
+  await row.waitFor();
+  await captureScreen('access-groups');
+
+  await row.click();
+  await page.getByRole('radio', { name: 'Office hours' }).click();
+  await captureScreen('access-group-editor');
+
+  await page.getByRole('button', { name: /^Doors/ }).click();
+  await page.getByRole('heading', { name: 'Doors' }).click();
+  await captureScreen('access-group-doors');
+
+  await page.getByRole('button', { name: 'Done' }).click();
+  await page.getByRole('radio', { name: 'Nights' }).click();
+  await page.getByRole('button', { name: /^Monday/ }).click();
+  await page.getByRole('button', { name: 'Add another period' }).click();
+  await captureScreen('access-group-day');
+});
+
+test('long names at the site limit', async ({ page, phone, server, captureScreen }) => {
+  const org = await createOrganisation(server, { edition: 'small', deployment: 'enterprise' });
+  const site = await org.getSite();
+  await org.admin.put(`/sites/${site.id}`, { ...site, name: LONG_SITE_NAME });
+  await org.createDoor({ name: LONG_DOOR_NAME, antiPassback: 'hard', interlockGroup: 'Bay' });
+  await phone.signIn(org.admin, '/sites');
+  await page.getByText('You have reached').waitFor();
+  await captureScreen('sites-limit');
+
+  await phone.open('/doors');
+  await page.getByText(LONG_DOOR_NAME).waitFor();
+  await captureScreen('doors-long-names');
+});
+
+for (const [path, title] of [
+  ['sites', 'No sites yet'],
+  ['doors', 'Start with a site'],
+  ['gateways', 'No gateways yet'],
+  ['access-groups', 'No access groups yet'],
+] as const) {
+  test(`no ${path}`, async ({ page, phone, org, captureScreen }) => {
+    await phone.signIn(org.admin, `/${path}`);
+    await page.getByText(title).waitFor();
+    await captureScreen(`${path}-empty`);
+  });
+}
