@@ -77,7 +77,7 @@ func TestAuditShowsDoorNamesAndHours(t *testing.T) {
 		Name: "Staff", DoorIDs: []uuid.UUID{doorID}, Windows: []api.AccessWindow{{Day: 1, From: "09:00", To: "17:00"}},
 	}).RequireStatus(http.StatusCreated)
 
-	require.Equal(t, 1, org.CountRows("audit_entries WHERE after = ?",
+	require.Equal(t, 1, org.CountRows("audit_entries WHERE after::jsonb = ?",
 		`{"name": "Staff", "doors": ["Door A (Depot)"], "hours": ["Mon 09:00–17:00"]}`))
 }
 

@@ -56,12 +56,14 @@ func (s *Service) GetAccessGroup(ctx context.Context, user identity.User, groupI
 // queryGroups reads only the doors and members at user's sites, since a group can span sites.
 func (s *Service) queryGroups(ctx context.Context, user identity.User) *gorm.DB {
 	siteIDs := database.NewArray(user.SiteIDs())
+	// NOT IN reads doors once, where a join would read them once per group.
 	return s.DB.WithContext(ctx).Table("access_groups").Select(`*,
-		(SELECT json_agg(door_id ORDER BY door_id) FROM access_group_doors JOIN doors ON doors.id = door_id
-			WHERE access_group_id = access_groups.id AND site_id = ANY(?)) AS door_ids,
+		(SELECT json_agg(door_id ORDER BY door_id) FROM access_group_doors
+			WHERE access_group_id = access_groups.id
+				AND door_id NOT IN (SELECT id FROM doors WHERE org_id = ? AND site_id <> ALL(?))) AS door_ids,
 		(SELECT count(*) FROM people
 			WHERE access_group_id = access_groups.id AND active AND site_id = ANY(?)) AS member_count`,
-		siteIDs, siteIDs).Where("org_id = ?", user.OrgID)
+		user.OrgID, siteIDs, siteIDs).Where("org_id = ?", user.OrgID)
 }
 
 func translateError(err error, groupID uuid.UUID) error {
