@@ -3,7 +3,7 @@ import { useFormikContext } from 'formik';
 import { Box, NumberField, Section, SegmentedField, SwitchField } from '@/components/shared';
 
 import { ANTI_PASSBACK_MODES } from './anti-passback';
-import type { DoorValues } from './door-form';
+import { supportsAntiPassback, supportsInterlock, type DoorValues } from './door-form';
 import { InterlockField } from './InterlockField';
 
 /** The door editor's fields for alarms, presence, anti-passback and interlock. */
@@ -17,7 +17,7 @@ export function DoorRuleFields({ doorId }: { doorId: string }) {
           label="Perimeter door"
           description="A way in or out of the site. Swipes here count for attendance and roll call."
         />
-        {values.isPerimeter && (
+        {supportsAntiPassback(values) && (
           <SegmentedField
             name="antiPassback"
             label="Anti-passback"
@@ -32,7 +32,9 @@ export function DoorRuleFields({ doorId }: { doorId: string }) {
           hint="From 5 to 600."
           maxLength={4}
         />
-        <InterlockField name="interlockGroup" doorId={doorId} siteId={values.siteId} />
+        {supportsInterlock(values) && (
+          <InterlockField name="interlockGroup" doorId={doorId} siteId={values.siteId} />
+        )}
       </Box>
     </Section>
   );

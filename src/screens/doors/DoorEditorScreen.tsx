@@ -3,10 +3,11 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 
 import type { Door } from '@/api/schema.gen';
+import { DoorDeviceFields } from '@/components/devices/DoorDeviceFields';
 import { doorSchema, toDoorInput, toDoorValues } from '@/components/doors/door-form';
 import { DoorRuleFields } from '@/components/doors/DoorRuleFields';
 import { showWriteToast } from '@/components/offline/write-toasts';
-import { DeleteButton, FormLoader, FormScreen, TextField } from '@/components/shared';
+import { Box, DeleteButton, FormLoader, FormScreen, Section, TextField } from '@/components/shared';
 import { SiteField } from '@/components/sites/SiteField';
 import { useDeleteDoor, useDoor, useSaveDoor } from '@/hooks/use-doors';
 import { useDefaultSiteId } from '@/hooks/use-sites';
@@ -49,13 +50,11 @@ function DoorForm({ door }: { door?: Door }) {
     >
       <TextField name="name" label="Name" placeholder="Main entrance" maxLength={120} />
       <SiteField name="siteId" />
-      <TextField
-        name="readerId"
-        kind="code"
-        label="Reader ID"
-        hint="The ID that this door's reader sends with each swipe."
-        maxLength={64}
-      />
+      <Section title="Reader">
+        <Box gap="m">
+          <DoorDeviceFields savedDoor={door} />
+        </Box>
+      </Section>
       <DoorRuleFields doorId={doorId} />
     </FormScreen>
   );
