@@ -57,3 +57,31 @@ test('no pending actions', async ({ page, phone, logins, captureScreen }) => {
   await page.getByText('Everything is sent').waitFor();
   await captureScreen('pending-actions-empty');
 });
+
+test('pending actions', async ({ page, phone, org, captureScreen }) => {
+  const gateway = await org.createGateway();
+  const door = await org.createDoor({
+    name: 'North loading dock, goods entrance beside the plant',
+  });
+  await gateway.postEvent(door, { type: 'tamper' });
+  await phone.signIn(org.admin, '/alarms');
+  await page.getByRole('button', { name: 'Reader tampered' }).click();
+  await page.getByRole('button', { name: 'Acknowledge', exact: true }).click();
+  await phone.goOffline();
+  await page.getByRole('dialog').getByRole('button', { name: 'Acknowledge' }).click();
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
+  await phone.open('/pending-actions');
+  await page.getByText('Waiting to be sent').waitFor();
+  await captureScreen('pending-actions-queued');
+
+  await page.route('**/ack', (route) => route.fulfill({ status: 503 }));
+  await phone.goOnline();
+  await page.getByRole('button', { name: 'Send again' }).waitFor({ timeout: 60_000 });
+  await phone.open('/pending-actions');
+  await page.getByRole('button', { name: 'Send again' }).waitFor();
+  await captureScreen('pending-actions-failed');
+
+  await phone.open('/more');
+  await page.getByText("1 action wasn't saved").waitFor();
+  await captureScreen('more-unsaved-action');
+});
