@@ -2,16 +2,37 @@ import { defineConfig } from '@playwright/test';
 
 import { findChromium } from './e2e/support/environment';
 
+const DISABLED_CHROMIUM_FEATURES = [
+  // Chromium would otherwise preload its own toolbar for every test's context.
+  'InitialWebUI',
+  'PreloadTopChromeWebUI',
+  'SpareRendererForSitePerProcess',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxFullPopup',
+  'WebUIOmniboxPopup',
+  // The flag replaces Playwright's own list, from which these are kept.
+  'AimEnabled',
+  'HttpsUpgrades',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+];
+
 export default defineConfig({
   globalSetup: './e2e/support/global-setup.ts',
   forbidOnly: Boolean(process.env.CI),
   fullyParallel: true,
-  workers: Number(process.env.E2E_WORKERS ?? 1),
+  workers: Number(process.env.E2E_WORKERS ?? (process.env.CI ? 2 : 1)),
   reporter: 'list',
   timeout: 90_000,
   expect: { timeout: 15_000 },
   use: {
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: {
+      executablePath: findChromium(),
+      args: [`--disable-features=${DISABLED_CHROMIUM_FEATURES.join(',')}`],
+    },
     viewport: { width: 390, height: 844 },
     hasTouch: true,
     colorScheme: 'dark',
