@@ -45,7 +45,7 @@ test('person', async ({ page, phone, logins, captureScreen }) => {
   await captureScreen('person-detail');
 
   await page.getByRole('button', { name: 'Deactivate' }).click();
-  await page.getByText('Deactivate this person?').click();
+  await page.getByText('Deactivate this person?').waitFor();
   await captureScreen('person-deactivate');
 
   await page.getByRole('button', { name: 'Cancel' }).click();
@@ -67,12 +67,15 @@ test('enrolment', async ({ page, phone, org, captureScreen }) => {
   await captureScreen('person-detail-new');
 
   await page.getByRole('button', { name: 'Add a credential' }).click();
-  await page.getByRole('heading', { name: 'Add a credential' }).click();
+  await page.getByRole('heading', { name: 'Add a credential' }).waitFor();
   await captureScreen('credential-kinds');
 
   await page.getByRole('dialog').getByText('Card', { exact: true }).click();
+  await page.getByLabel('Card number').waitFor();
+  await captureScreen('credential-card');
+
   await page.getByRole('button', { name: 'Scan barcode' }).click();
-  await page.getByText('Point the camera').click();
+  await page.getByText('Point the camera').waitFor();
   await captureScreen('credential-scan');
 
   await phone.scanBarcode('00482177');
@@ -80,7 +83,7 @@ test('enrolment', async ({ page, phone, org, captureScreen }) => {
   await page.getByRole('button', { name: /^Add\b(?! a| card)/ }).click();
   await page.getByRole('dialog').getByText('PIN', { exact: true }).click();
   await page.getByRole('button', { name: 'Generate PIN' }).click();
-  await page.getByText('New PIN').click();
+  await page.getByText('New PIN').waitFor();
   await captureScreen('credential-pin');
 });
 
@@ -95,12 +98,13 @@ test('queued revocation', async ({ page, phone, org, captureScreen }) => {
   await phone.signIn(org.admin, `/people/${person.id}`);
   await page.getByRole('button', { name: 'Card 00482177' }).click();
   await page.getByRole('button', { name: 'Revoke' }).click();
-  await page.getByText('Face terminal').click();
+  await page.getByText('Face terminal').waitFor();
   await captureScreen('credential-revoke');
 
   await phone.goOffline();
   await page.getByRole('button', { name: 'Revoke card' }).click();
   await page.getByRole('dialog').waitFor({ state: 'detached' });
+  await page.getByText('Revoke queued').scrollIntoViewIfNeeded();
   await captureScreen('credential-revoke-queued');
 });
 
@@ -113,7 +117,7 @@ test('access check', async ({ page, phone, logins, captureScreen }) => {
   await captureScreen('access-check-empty');
 
   await page.getByRole('button', { name: 'Person', exact: true }).click();
-  await page.getByRole('radio', { name: 'Ade Bello' }).hover();
+  await page.getByRole('radio', { name: 'Ade Bello' }).waitFor();
   await captureScreen('person-picker');
 
   await page.getByRole('radio', { name: 'Ade Bello' }).click();
@@ -139,7 +143,7 @@ test('audit log', async ({ page, phone, org, captureScreen }) => {
   await captureScreen('audit-log');
 
   await page.getByText('Door updated').click();
-  await page.getByText('What changed').click();
+  await page.getByText('What changed').waitFor();
   await captureScreen('audit-entry');
 });
 

@@ -45,7 +45,7 @@ export function CardNumberField({ name, maxLength }: { name: string; maxLength: 
         shouldSubmitOnReturn
         accessory={
           <IconButton
-            icon={isScanning ? 'close' : 'barcode-outline'}
+            icon={isScanning ? 'videocam-off-outline' : 'barcode-outline'}
             label={isScanning ? 'Stop scanning' : 'Scan barcode'}
             variant="plain"
             color="accent"

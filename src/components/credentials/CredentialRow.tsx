@@ -1,6 +1,6 @@
 import type { PersonCredential } from '@/api/schema.gen';
 import { getWriteTag } from '@/components/offline/WriteStatusTag';
-import { IconBadge, ListRow, Text } from '@/components/shared';
+import { Box, IconBadge, ListRow, Tag, Text } from '@/components/shared';
 import { usePendingWrite } from '@/hooks/use-pending-writes';
 import { formatCredential } from '@/lib/credential-labels';
 import { formatDateWithYear } from '@/lib/format-time';
@@ -16,6 +16,7 @@ export function CredentialRow({ credential, onPress }: CredentialRowProps) {
   const { kind, status, issuedAt, revokedAt } = credential;
   const write = usePendingWrite(credential.id);
   const statusTag = CREDENTIAL_STATUS_TAGS[status];
+  const isEnrolmentPending = write?.row !== undefined;
   return (
     <ListRow
       leading={<IconBadge icon={CREDENTIAL_ICONS[kind]} tone={statusTag.tone} />}
@@ -25,18 +26,17 @@ export function CredentialRow({ credential, onPress }: CredentialRowProps) {
           ? `Until ${formatDateWithYear(revokedAt)}`
           : `Issued ${formatDateWithYear(issuedAt)}`
       }
-      tag={write ? getWriteTag(write) : statusTag}
+      tag={isEnrolmentPending ? undefined : statusTag}
       hasChevron={Boolean(onPress)}
       onPress={onPress}
     >
       {write && (
-        <Text
-          variant="caption"
-          color={write.state === 'queued' ? 'accent' : 'danger'}
-          paddingHorizontal="xxs"
-        >
-          {write.state === 'refused' ? write.errorMessage : write.queuedWarning}
-        </Text>
+        <Box flexDirection="row" alignItems="center" gap="s" paddingHorizontal="xxs">
+          <Tag {...getWriteTag(write)} />
+          <Text variant="caption" color={write.state === 'queued' ? 'accent' : 'danger'} flex={1}>
+            {write.state === 'refused' ? write.errorMessage : write.queuedWarning}
+          </Text>
+        </Box>
       )}
     </ListRow>
   );
