@@ -1,10 +1,11 @@
 import type { AuditActor } from '@/api/schema.gen';
-import { OptionChip, toNameOptions } from '@/components/people/OptionChip';
 import {
   Avatar,
   ChipRow,
   DateRangeSheet,
   IconBadge,
+  OptionChip,
+  toNameOptions,
   PagedOptionSheet,
   PickerChip,
   useSheet,

@@ -1,10 +1,8 @@
 import type { PeopleFilter } from '@/api/people';
-import { ChipRow, FilterChip } from '@/components/shared';
+import { ChipRow, FilterChip, OptionChip, toNameOptions } from '@/components/shared';
 import { useAccessGroups } from '@/hooks/use-access-groups';
 import { useRole, useUserSites } from '@/hooks/use-session';
 import { useShifts } from '@/hooks/use-shifts';
-
-import { OptionChip, toNameOptions } from './OptionChip';
 
 const STATUS_OPTIONS = [
   { value: true, label: 'Active' },

@@ -20,6 +20,7 @@ export { Legend, type LegendItem } from './Legend';
 export { ListRow, type ListRowProps } from './ListRow';
 export { Logo } from './Logo';
 export { MenuGroup, MenuRow } from './Menu';
+export { OptionChip, toNameOptions } from './OptionChip';
 export { PermissionNotice } from './PermissionNotice';
 export { PressableBox } from './PressableBox';
 export { ProgressBar, StepProgress } from './Progress';

@@ -1,4 +1,7 @@
-import { OptionSheet, PickerChip, useSheet, type Option } from '@/components/shared';
+import { PickerChip } from './FilterChip';
+import type { Option } from './sheets/OptionRow';
+import { OptionSheet } from './sheets/OptionSheet';
+import { useSheet } from './sheets/use-sheet';
 
 interface OptionChipProps<Value> {
   label: string;
