@@ -7,8 +7,8 @@ import { DeviceLoginField } from './DeviceLoginField';
 import { DRIVERS } from './drivers';
 import { StandaloneNotice } from './StandaloneNotice';
 
-const DRIVER_OPTIONS: Option<string>[] = Object.entries(DRIVERS).map(([value, driver]) => ({
-  value,
+const DRIVER_OPTIONS: Option<Driver>[] = Object.entries(DRIVERS).map(([value, driver]) => ({
+  value: value as Driver,
   label: driver.label,
   description: driver.description,
   leading: <IconBadge icon={driver.icon} />,
@@ -36,13 +36,29 @@ interface DoorDeviceFieldsProps {
 
 /** The `driver`, `readerId`, `deviceAddress` and `directionMode` fields of the door form. */
 export function DoorDeviceFields({ savedDoor }: DoorDeviceFieldsProps) {
-  const { driver } = useFormikContext<{ driver: Driver }>().values;
+  const { values, setFieldValue } = useFormikContext<{ driver: Driver }>();
+  const { driver } = values;
   const { isStandalone, readerIdField, addressHint } = DRIVERS[driver];
   const isDriverSaved = savedDoor?.driver === driver;
 
+  const resetDirection = (nextDriver: Driver | null) => {
+    if (nextDriver === driver) return;
+    // Most people never press a ZKTeco terminal's in and out keys, so every punch would be an in.
+    void setFieldValue(
+      'directionMode',
+      nextDriver === 'zktecoAdms' ? 'alternate' : 'reported',
+      false,
+    );
+  };
+
   return (
     <>
-      <SelectField name="driver" label="Device type" options={DRIVER_OPTIONS} />
+      <SelectField
+        name="driver"
+        label="Device type"
+        options={DRIVER_OPTIONS}
+        onChange={resetDirection}
+      />
       {isStandalone && <StandaloneNotice />}
       {driver === 'uhppote' && !isDriverSaved && (
         <Banner
@@ -50,14 +66,14 @@ export function DoorDeviceFields({ savedDoor }: DoorDeviceFieldsProps) {
           message="Lintel takes over all of its doors. While the site’s gateway is off, no card opens them."
         />
       )}
-      <TextField name="readerId" kind="code" maxLength={100} {...readerIdField} />
+      <TextField name="readerId" kind="code" maxLength={64} {...readerIdField} />
       {addressHint && (
         <TextField
           name="deviceAddress"
           label="IP address"
           kind="code"
           keyboardType="numbers-and-punctuation"
-          maxLength={100}
+          maxLength={64}
           placeholder="192.168.1.20"
           hint={addressHint}
         />
