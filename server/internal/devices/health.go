@@ -26,6 +26,7 @@ const lastEventTimeSQL = `greatest(
 	(SELECT max(at) FROM door_events WHERE door_id = doors.id AND type = 'swipe'),
 	(SELECT max(at) FROM door_events WHERE door_id = doors.id AND type <> 'swipe'))`
 
+// OFFSET 0 keeps the planner from repeating the subquery for each use of last_event_at.
 const deviceHealthSQL = `
 	SELECT doors.id, doors.name, site_id, driver, username, fault, last_heartbeat_at, last_event_at,
 		clock_drift_sec, backlog_count, rejected_count, flagged_count, to_json(warnings) AS warnings,
@@ -38,7 +39,7 @@ const deviceHealthSQL = `
 	FROM doors
 	JOIN door_states ON door_states.door_id = doors.id
 	LEFT JOIN device_logins ON device_logins.door_id = doors.id,
-	LATERAL (SELECT ` + lastEventTimeSQL + ` AS last_event_at) AS last_event,
+	LATERAL (SELECT ` + lastEventTimeSQL + ` AS last_event_at OFFSET 0) AS last_event,
 	LATERAL (
 		SELECT count(*) AS flagged_count FROM door_events
 		WHERE door_id = doors.id AND clock_flag IS NOT NULL AND received_at >= ?
