@@ -73,7 +73,12 @@ function Figure({ label, value, hasWarning, width = '19%' }: FigureProps) {
   return (
     <Box width={isLargeText ? '50%' : width}>
       <Text variant="micro">{label}</Text>
-      <Text variant="labelStrong" color={hasWarning ? 'accent' : 'textPrimary'} isTabular>
+      <Text
+        variant="labelStrong"
+        color={hasWarning ? 'accent' : 'textPrimary'}
+        marginRight="xs"
+        isTabular
+      >
         {value || '–'}
       </Text>
     </Box>

@@ -28,7 +28,7 @@ export function TerminalsNotice({ personId, credentialKind }: TerminalsNoticePro
   return (
     <Banner
       icon="finger-print"
-      title={`Also remove them on ${names.length === 1 ? 'this terminal' : 'these terminals'}`}
+      title={`Also remove ${credentialKind ? 'it' : 'them'} from ${names.length === 1 ? 'this terminal' : 'these terminals'}`}
       message={[
         ...names,
         'Terminals decide by themselves, and accept anyone enrolled on them.',

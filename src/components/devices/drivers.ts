@@ -17,7 +17,7 @@ export const DRIVERS: Record<Driver, DriverDetails> = {
   uhppote: {
     label: 'UHPPOTE controller',
     shortLabel: 'UHPPOTE',
-    description: 'Card readers. Lintel decides every swipe.',
+    description: 'Card readers. Lintel decides.',
     icon: 'hardware-chip',
     isStandalone: false,
     readerIdField: {
@@ -43,8 +43,8 @@ export const DRIVERS: Record<Driver, DriverDetails> = {
   hikvisionIsapi: {
     label: 'Hikvision terminal',
     shortLabel: 'Hikvision',
-    description: 'Face, fingerprint or card. Decides by itself.',
-    icon: 'happy',
+    description: 'Face or fingerprint. Decides by itself.',
+    icon: 'scan-circle',
     isStandalone: true,
     readerIdField: {
       label: 'Reader ID',
@@ -56,7 +56,7 @@ export const DRIVERS: Record<Driver, DriverDetails> = {
   api: {
     label: 'Own integration',
     shortLabel: 'Own integration',
-    description: 'Other software that sends events to Lintel.',
+    description: 'Your software sends the events.',
     icon: 'code-slash',
     isStandalone: false,
     readerIdField: {
