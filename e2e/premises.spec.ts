@@ -1,6 +1,37 @@
 import { expect, test } from './support/fixtures';
 import { TestGateway } from './support/gateway';
 
+test('Acceptance 1: Empty org', async ({ page, phone, org }) => {
+  await phone.signIn(org.admin);
+  await expect(page.getByText('0 of 6 steps done')).toBeVisible();
+
+  await page.getByRole('button', { name: 'Add a site' }).click();
+  await page.getByLabel('Name', { exact: true }).fill('Riverside HQ');
+  await page.getByLabel('Coordinates').fill('41.88, -87.63');
+  await page.getByRole('button', { name: 'Add site' }).click();
+
+  await page.getByRole('button', { name: 'Add a door' }).click();
+  await page.getByLabel('Name', { exact: true }).fill('Main entrance');
+  await page.getByLabel('Reader ID').fill('main-entrance');
+  await page.getByRole('button', { name: 'Add door' }).click();
+  await expect(page.getByText('2 of 6 steps done')).toBeVisible();
+
+  await page.getByRole('button', { name: 'Add people' }).click();
+  await page.getByLabel('Full name').fill('Priya Nair');
+  await page.getByLabel('Employee code').fill('E-1001');
+  await page.getByRole('button', { name: 'Add person' }).click();
+  await page.getByRole('button', { name: 'Add a credential' }).click();
+  await page.getByRole('dialog').getByText('Card', { exact: true }).click();
+  await page.getByRole('dialog').getByLabel('Card number').fill('007731');
+  await page.getByRole('button', { name: 'Add card' }).click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await page.getByRole('tab', { name: 'People' }).click();
+  await page.getByRole('button', { name: 'Priya Nair' }).click();
+  await expect(page.getByRole('button', { name: 'Card 007731' })).toContainText('Active');
+});
+
 test('a site takes a searched time zone and a pasted map link', async ({ page, phone, org }) => {
   await phone.signIn(org.admin, '/sites');
   await page.getByRole('button', { name: 'Add a site' }).click();
@@ -44,6 +75,18 @@ test('a door that joins an interlock group shows its partner', async ({ page, ph
   expect(await org.admin.get(`/doors/${door.id}`)).toMatchObject({ interlockGroup: 'Lab' });
 });
 
+test('a door can start a new interlock group', async ({ page, phone, org }) => {
+  const door = await org.createDoor();
+  await phone.signIn(org.admin, `/door-editor?doorId=${door.id}`);
+
+  await page.getByRole('button', { name: 'Interlock group' }).click();
+  await page.getByRole('button', { name: 'New group' }).click();
+  await page.getByLabel('Group name').fill('Vault');
+  await page.getByRole('button', { name: 'Use this group' }).click();
+
+  await expect(page.getByRole('button', { name: 'Interlock group: Vault' })).toBeVisible();
+});
+
 test('the second of two edits of one door gets a conflict message', async ({
   page,
   phone,
@@ -81,14 +124,27 @@ test('deleting a door in use names its access group', async ({ page, phone, org 
 });
 
 test('a deleted door leaves the list', async ({ page, phone, org }) => {
-  await org.createDoor();
-  await phone.signIn(org.admin, '/doors');
-  await page.getByRole('button', { name: /Main entrance/ }).click();
+  const door = await org.createDoor();
+  await phone.signIn(org.admin, `/door-editor?doorId=${door.id}`);
 
   await page.getByRole('button', { name: 'Delete door' }).click();
   await page.getByRole('dialog').getByRole('button', { name: 'Delete door' }).click();
 
+  await page.getByRole('tab', { name: 'Doors' }).click();
   await expect(page.getByText('No doors yet')).toBeVisible();
+});
+
+test('doors can be searched offline', async ({ page, phone, org }) => {
+  await org.createDoor();
+  await org.createDoor({ name: 'Café' });
+  await phone.signIn(org.admin, '/doors');
+  await page.getByText('Main entrance').waitFor();
+  await phone.goOffline();
+
+  await page.getByRole('searchbox').fill('cafe');
+
+  await expect(page.getByText('Main entrance')).toBeHidden();
+  await expect(page.getByText('Café')).toBeVisible();
 });
 
 test('a site and its door that are added offline are sent in order', async ({
@@ -133,6 +189,19 @@ test('the key that a new gateway shows is accepted for events', async ({
   const [{ id }] = (await org.admin.get('/gateways')).items;
   const outcome = await new TestGateway(server, id, gatewayKey).swipeCard(door, '1001');
   expect(outcome).toMatchObject({ result: 'unknownCredential' });
+});
+
+test('rotation shows a new key and stops the previous one', async ({ page, phone, org }) => {
+  const door = await org.createDoor();
+  const gateway = await org.createGateway();
+  await phone.signIn(org.admin, `/gateway-editor?gatewayId=${gateway.id}`);
+
+  await page.getByRole('button', { name: 'Rotate key' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Rotate key' }).click();
+
+  await expect(page.getByText('Rotate the key?')).toBeHidden();
+  await expect(page.getByTestId('gateway-key')).toBeInViewport();
+  await expect(gateway.swipeCard(door, '1001')).rejects.toThrow('401');
 });
 
 test("a day's overnight hours are copied to another day", async ({ page, phone, org }) => {

@@ -4,6 +4,16 @@ import { test } from '../support/screenshot-fixtures';
 const LONG_SITE_NAME = 'Northumberland Advanced Manufacturing and Research Campus 02';
 const LONG_DOOR_NAME = 'North-east stairwell to the basement loading and storage bay';
 
+test('set-up checklist', async ({ page, phone, org, captureScreen }) => {
+  await phone.signIn(org.admin);
+  await page.getByText('0 of 6 steps done').waitFor();
+  await captureScreen('home-setup');
+
+  await org.createDoor();
+  await page.getByText('2 of 6 steps done').waitFor();
+  await captureScreen('home-setup-progress');
+});
+
 test('organisation', async ({ page, phone, logins, captureScreen }) => {
   await phone.signIn(logins.admin, '/organisation');
   await page.getByText('Active people').waitFor();
@@ -57,7 +67,7 @@ test('doors', async ({ page, phone, logins, captureScreen }) => {
 
 test('doors for an operator', async ({ page, phone, logins, captureScreen }) => {
   await phone.signIn(logins.operator, '/doors');
-  await page.getByRole('button', { name: /Lab airlock A/ }).waitFor();
+  await page.getByText('Interlocked').first().waitFor();
   await captureScreen('doors-operator');
 });
 
@@ -80,7 +90,9 @@ test('door editor', async ({ page, phone, logins, captureScreen }) => {
 
   await phone.goOffline();
   await page.getByRole('button', { name: 'Add door' }).click();
-  await page.getByText('Will be sent when you reconnect', { exact: true }).click();
+  await page.getByRole('button', { name: /Bicycle store/ }).waitFor();
+  await phone.open('/doors');
+  await page.getByText('Queued').waitFor();
   await captureScreen('doors-offline');
 });
 

@@ -8,10 +8,13 @@ import {
 } from '@/api/doors';
 import type { ApiRequest, Page, QueryOf } from '@/api/request';
 import type { Door, DoorInput, DoorName } from '@/api/schema.gen';
+import { matchesSearch } from '@/lib/matches-search';
 
 import { useApiQuery, usePagedQuery } from './use-api-query';
 import { useCompleteList } from './use-complete-list';
+import { useIsOnline } from './use-connection';
 import { useItemsWithQueuedRows, useQueryWithQueuedRow } from './use-pending-writes';
+import { useUserSites } from './use-session';
 import { useSiteNames } from './use-sites';
 import { useQueuedWrite } from './use-write';
 
@@ -20,12 +23,32 @@ export type CompleteDoorInput = DoorInput & Pick<Door, 'isPerimeter' | 'driver' 
 /** The server lists whole doors to admins and operators, and only their names to HR. */
 const listWholeDoors = (query?: QueryOf<'/doors'>) => listDoors(query) as ApiRequest<Page<Door>>;
 
-/** Pages through doors with their live state. For admins and operators. */
-export const useDoors = (filter: QueryOf<'/doors'>) =>
-  usePagedQuery('doors', listWholeDoors(filter), {
-    persistence: filter.search ? 'never' : 'default',
-    keepsPreviousData: true,
-  });
+/**
+ * Pages through a site's doors with their live state, for admins and operators. Offline, it filters
+ * the cached list instead of asking the server to.
+ */
+export function useDoors({ siteId, search, state }: QueryOf<'/doors'>) {
+  const isOnline = useIsOnline();
+  const sites = useUserSites();
+  const query = usePagedQuery(
+    'doors',
+    listWholeDoors(isOnline ? { siteId, search, state } : { siteId }),
+    { persistence: isOnline && search ? 'never' : 'default', keepsPreviousData: true },
+  );
+
+  const matchesFilter = (door: Door) =>
+    (!state || door.state === state) &&
+    matchesSearch(`${door.name} ${door.readerId}`, search ?? '');
+  // A site that was added offline cannot be selected yet, so its doors show under any site.
+  const matchesSite = (door: Door) =>
+    door.siteId === siteId || sites.every((site) => site.id !== door.siteId);
+  const items = useItemsWithQueuedRows(
+    'Door',
+    query.items,
+    (door) => matchesSite(door) && matchesFilter(door),
+  );
+  return { ...query, items: isOnline ? items : items.filter(matchesFilter) };
+}
 
 /** Returns every door, for admins and operators. A change of door state does not refetch it. */
 export function useAllDoors() {

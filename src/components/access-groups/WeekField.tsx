@@ -26,7 +26,7 @@ import { DayHoursSheet } from './DayHoursSheet';
 import { DayTrack } from './DayTrack';
 
 const ALL_DAYS = [0, 1, 2, 3, 4, 5, 6];
-const AXIS_LABELS = ['00', '06', '12', '18', '24'];
+const AXIS_LABELS = ['00:00', '12:00', '24:00'];
 
 export const OFFICE_HOURS = replaceDayRanges([], [1, 2, 3, 4, 5], [{ from: '08:00', to: '18:00' }]);
 
@@ -58,6 +58,13 @@ export function WeekField({ name }: { name: string }) {
         ))}
       </ChipRow>
       <Card paddingVertical="s">
+        <Box aria-hidden flexDirection="row" justifyContent="space-between" paddingVertical="xs">
+          {AXIS_LABELS.map((label) => (
+            <Text key={label} variant="micro" isTabular>
+              {label}
+            </Text>
+          ))}
+        </Box>
         {WEEKDAYS.map((weekday) => {
           const hours = formatDayHours(windows, weekday.value);
           const hasOwnHours = windows.some((window) => window.day === weekday.value);
@@ -88,13 +95,6 @@ export function WeekField({ name }: { name: string }) {
             </PressableBox>
           );
         })}
-        <Box aria-hidden flexDirection="row" justifyContent="space-between" paddingVertical="xs">
-          {AXIS_LABELS.map((label) => (
-            <Text key={label} variant="micro" isTabular>
-              {label}
-            </Text>
-          ))}
-        </Box>
       </Card>
       <Text variant="caption" color="textPlaceholder" marginHorizontal="xxs">
         Tap a day to change its hours or copy them. Times are local to each door, and apply to

@@ -65,7 +65,7 @@ export function GatewayKeySheet({ gatewayKey, onClose }: GatewayKeySheetProps) {
             selectable
             isTabular
             variant="labelStrong"
-            letterSpacing={0.6}
+
             textAlign="center"
           >
             {gatewayKey}

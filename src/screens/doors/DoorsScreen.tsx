@@ -39,12 +39,6 @@ export function DoorsScreen({ navigation }: ScreenProps<'Doors'>) {
   const isFiltered = Boolean(search || state);
   const query = useDoors({ siteId: site?.id, search, state });
   const counts = useDoorStateCounts(site?.id).data;
-  // A site that was added offline cannot be selected yet, so its doors show under any site.
-  const doors = useItemsWithQueuedRows(
-    'Door',
-    query.items,
-    ({ siteId }) => !isFiltered && (siteId === site?.id || sites.every(({ id }) => id !== siteId)),
-  );
 
   const addDoor = () => navigation.navigate('DoorEditor');
   const doorRoute = canOpenRoute('DoorDetail') ? 'DoorDetail' : 'DoorEditor';
@@ -88,7 +82,7 @@ export function DoorsScreen({ navigation }: ScreenProps<'Doors'>) {
         />
       }
     >
-      {(doors.length > 0 || isFiltered || query.isPending || query.isPlaceholderData) && (
+      {(query.items.length > 0 || isFiltered || query.isPending || query.isPlaceholderData) && (
         <>
           <SearchField value={searchText} onChangeText={setSearchText} placeholder="Search doors" />
           <FilterChips
@@ -108,7 +102,7 @@ export function DoorsScreen({ navigation }: ScreenProps<'Doors'>) {
       )}
       <PagedList
         query={query}
-        items={doors}
+        items={query.items}
         renderItem={(door) => (
           <DoorRow
             door={door}
