@@ -112,7 +112,8 @@ test('a new shift, once assigned, decides who is late today', async ({ page, pho
   await page.getByRole('button', { name: /^People/ }).click();
   await page.getByRole('checkbox', { name: /Priya Nair/ }).click();
   await page.getByRole('button', { name: 'Done' }).click();
-  await page.getByRole('button', { name: /^Shift(:|$)/ }).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await page.getByRole('button', { name: 'Shift', exact: true }).click();
   await page.getByRole('dialog').getByText('Early').click();
   await page.getByRole('button', { name: 'Save assignment' }).click();
   await expect(page.getByText('Shift assigned to 1 person')).toBeVisible();

@@ -57,7 +57,7 @@ test('an incomplete night with long names', async ({ page, phone, org, captureSc
   await captureScreen('attendance-day-incomplete');
 });
 
-test('shifts and policies', async ({ page, phone, logins, captureScreen }) => {
+test('shifts', async ({ page, phone, logins, captureScreen }) => {
   await phone.signIn(logins.admin, '/shifts');
   const shiftRow = page.getByRole('button', { name: /Mon–Fri/ }).first();
   await shiftRow.waitFor();
@@ -74,8 +74,10 @@ test('shifts and policies', async ({ page, phone, logins, captureScreen }) => {
     .click();
   await page.getByText('Give them another shift first').waitFor();
   await captureScreen('shift-in-use');
+});
 
-  await phone.open('/shifts');
+test('holidays', async ({ page, phone, logins, captureScreen }) => {
+  await phone.signIn(logins.admin, '/shifts');
   await page.getByRole('tab', { name: 'Holidays' }).click();
   await page.getByText('Coming up').waitFor();
   await captureScreen('holidays');
@@ -84,8 +86,10 @@ test('shifts and policies', async ({ page, phone, logins, captureScreen }) => {
   await page.getByRole('button', { name: 'Add holiday' }).click();
   await page.getByText('Choose a date.').waitFor();
   await captureScreen('holiday-form');
+});
 
-  await phone.open('/shifts');
+test('policy', async ({ page, phone, logins, captureScreen }) => {
+  await phone.signIn(logins.admin, '/shifts');
   await page.getByRole('tab', { name: 'Policy' }).click();
   await page.getByText('Only by an operator').waitFor();
   await captureScreen('policy');
@@ -94,10 +98,30 @@ test('shifts and policies', async ({ page, phone, logins, captureScreen }) => {
   await page.getByText('Only the time inside counts.').waitFor();
   await captureScreen('policy-worked-time');
 
-  await phone.open('/assign-shift');
+  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
+  await page.getByRole('button', { name: /Anti-passback reset/ }).click();
+  await page.getByRole('switch', { name: /Reset after a set time/ }).click();
+  await captureScreen('policy-anti-passback');
+});
+
+test('assigning a shift', async ({ page, phone, logins, captureScreen }) => {
+  await phone.signIn(logins.hr, '/assign-shift');
   await page.getByRole('button', { name: /^Applies from/ }).click();
   await phone.pickDateTime('2027-01-11');
   await captureScreen('assign-shift');
+});
+
+test('a shift with a scheduled change', async ({ page, phone, org, captureScreen }) => {
+  await org.createShift();
+  await phone.signIn(org.admin, '/shifts');
+  await page.getByRole('button', { name: /Day shift/ }).click();
+  await page.getByRole('textbox', { name: 'Grace' }).fill('5');
+  await page.getByRole('button', { name: /^Applies from/ }).click();
+  await phone.pickDateTime('2027-02-01');
+  await page.getByRole('button', { name: 'Save changes' }).click();
+  await page.getByText('Changes 1 Feb').click();
+  await page.getByText('10 min grace').scrollIntoViewIfNeeded();
+  await captureScreen('shift-history');
 });
 
 test('an empty organisation', async ({ page, phone, org, captureScreen }) => {

@@ -1,22 +1,32 @@
 import type { AttendanceDay } from '@/api/schema.gen';
-import { Box, Text, useIsLargeText } from '@/components/shared';
+import { Box, Text } from '@/components/shared';
+import { useScaledWindowWidth } from '@/components/shared/use-is-large-text';
 import { formatDuration, formatTime } from '@/lib/format-time';
+
+// Widths in points at the normal text size.
+const CHARACTER_WIDTH = 7.5;
+const MIN_VALUE_WIDTH = 28;
+const MARGINS_AND_GAPS_WIDTH = 104;
 
 function formatMinutes(minutes: number): string | undefined {
   return minutes > 0 ? formatDuration(minutes) : undefined;
 }
 
-/** A day's times and minutes in columns that line up from row to row. */
+/** A day's times and minutes in six columns, or in two lines of three where they would not fit. */
 export function DayFigures({ day }: { day: AttendanceDay }) {
-  const isLargeText = useIsLargeText();
   const figures = [
     { label: 'In', value: day.firstIn && formatTime(day.firstIn), minWidth: '17%' },
     { label: 'Out', value: day.lastOut && formatTime(day.lastOut), minWidth: '17%' },
     { label: 'Worked', value: formatMinutes(day.workedMin), minWidth: '21%' },
-    { label: 'Late', value: formatMinutes(day.lateMin), minWidth: '13%' },
-    { label: 'Early', value: formatMinutes(day.earlyMin), minWidth: '13%' },
+    { label: 'Late', value: formatMinutes(day.lateMin), minWidth: '15%' },
+    { label: 'Early', value: formatMinutes(day.earlyMin), minWidth: '14%' },
     { label: 'OT', value: formatMinutes(day.overtimeMin), minWidth: '8%' },
   ] as const;
+  const requiredWidth = figures.reduce(
+    (width, { value = '' }) => width + Math.max(MIN_VALUE_WIDTH, value.length * CHARACTER_WIDTH),
+    MARGINS_AND_GAPS_WIDTH,
+  );
+  const fitsOneLine = requiredWidth <= useScaledWindowWidth();
 
   return (
     <Box flexDirection="row" flexWrap="wrap" rowGap="s">
@@ -24,7 +34,7 @@ export function DayFigures({ day }: { day: AttendanceDay }) {
         <Box
           key={label}
           gap="xxs"
-          minWidth={isLargeText ? '33%' : minWidth}
+          minWidth={fitsOneLine ? minWidth : '33%'}
           paddingRight={index < figures.length - 1 ? 's' : 'none'}
         >
           <Text variant="micro">{label}</Text>

@@ -27,7 +27,7 @@ export function DaySummary({ detail: { day, shift, siteName } }: { detail: Atten
         gap="s"
       >
         <Text variant="label" flexShrink={1}>
-          {shift ? joinParts(shift.name, `${day.shiftStart}–${day.shiftEnd}`) : 'No fixed hours'}
+          {shift ? joinParts(`${day.shiftStart}–${day.shiftEnd}`, shift.name) : 'No fixed hours'}
         </Text>
         <Tag {...appearance} />
       </Box>

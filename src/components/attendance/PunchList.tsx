@@ -1,5 +1,5 @@
 import type { AttendanceDayDetail, AttendancePunch } from '@/api/schema.gen';
-import { Section, Timeline, type TimelineItem } from '@/components/shared';
+import { Section, Text, Timeline, type TimelineItem } from '@/components/shared';
 import { joinParts } from '@/lib/format-text';
 
 import { formatPunchTime } from './explain-figures';
@@ -13,7 +13,6 @@ function toTimelineItem(punch: AttendancePunch, date: string): TimelineItem {
     title: `${DIRECTION_LABELS[punch.direction]} ${formatPunchTime(punch.at, date)}`,
     description: joinParts(
       punch.doorName,
-      punch.isDirectionDerived && !punch.ignoredReason && 'In or out by order of punches',
       punch.correctionReason && `“${punch.correctionReason}”`,
       punch.approvedByName && `Approved by ${punch.approvedByName}`,
     ),
@@ -30,6 +29,11 @@ export function PunchList({ detail: { day, punches } }: { detail: AttendanceDayD
   return (
     <Section title="Punches">
       <Timeline items={punches.map((punch) => toTimelineItem(punch, day.date))} />
+      {punches.some((punch) => punch.isDirectionDerived) && (
+        <Text variant="caption" marginHorizontal="xxs">
+          At a terminal with no direction, the punches of a day go in, out, in.
+        </Text>
+      )}
     </Section>
   );
 }

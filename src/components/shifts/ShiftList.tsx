@@ -28,9 +28,9 @@ function ShiftRow({ shift }: { shift: Shift }) {
         )
       }
       title={shift.name}
-      subtitle={describeShiftHours(shift)}
+      subtitle={`${describeShiftHours(shift)}\n${formatCount(shift.personCount, 'person', 'people')}`}
       tag={writeTag ?? changeTag}
-      meta={formatCount(shift.personCount, 'person', 'people')}
+      hasChevron
       onPress={() => navigation.navigate('ShiftEditor', { shiftId: shift.id })}
     />
   );

@@ -17,6 +17,7 @@ import { useAttendanceDays, useAttendanceTotals } from '@/hooks/use-attendance';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import { useSelectedSite, useSiteToday } from '@/hooks/use-selected-site';
 import { formatMonth } from '@/lib/format-time';
+import { useCanOpenRoute } from '@/navigation/route-access';
 import type { ScreenProps } from '@/navigation/types';
 
 export function AttendanceScreen({ route, navigation }: ScreenProps<'Attendance'>) {
@@ -33,6 +34,7 @@ export function AttendanceScreen({ route, navigation }: ScreenProps<'Attendance'
   );
   const totals = useAttendanceTotals(selection);
   const calendarSheet = useSheet();
+  const canOpenRoute = useCanOpenRoute();
 
   // Today is stored as no date, so that a tab left open overnight moves on to the new day.
   const selectDate = (nextDate: string) =>
@@ -78,8 +80,10 @@ export function AttendanceScreen({ route, navigation }: ScreenProps<'Attendance'
         empty={{
           illustration: 'calendar',
           title: 'Nobody on this day',
-          message:
-            'People appear here from their start date, and their punches as they badge in and out.',
+          message: 'People appear here from their start date.',
+          action: canOpenRoute('PersonEditor')
+            ? { label: 'Add a person', onPress: () => navigation.navigate('PersonEditor') }
+            : undefined,
         }}
         isFiltered={isSearching ? Boolean(search) : status !== 'all'}
         onClearFilters={() => (isSearching ? setSearchText('') : selectStatus('all'))}
