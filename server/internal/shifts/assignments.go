@@ -188,7 +188,7 @@ func (s *Service) replaceAssignments(ctx context.Context, people []assignee, shi
 			return fmt.Errorf("insert shift assignments shift_id=%s: %w", *shiftID, err)
 		}
 	}
-	return s.attendance.RecomputeFromDate(ctx, personIDs, fromDate)
+	return s.recomputeFromDate(ctx, personIDs, fromDate)
 }
 
 func listAssigneeIDs(people []assignee) []uuid.UUID {

@@ -117,7 +117,7 @@ func (s *Service) changeValues(ctx context.Context, shiftID uuid.UUID, fromDate 
 	if err != nil {
 		return previousValues, fmt.Errorf("list people shift_id=%s: %w", shiftID, err)
 	}
-	return previousValues, s.attendance.RecomputeFromDate(ctx, personIDs, fromDate)
+	return previousValues, s.recomputeFromDate(ctx, personIDs, fromDate)
 }
 
 // insertVersion adds a version that lasts until the shift's next one.

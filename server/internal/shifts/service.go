@@ -2,6 +2,8 @@ package shifts
 
 import (
 	"context"
+	"fmt"
+	"time"
 
 	"github.com/google/uuid"
 
@@ -10,7 +12,11 @@ import (
 	"lintel/server/internal/audit"
 	"lintel/server/internal/live"
 	"lintel/server/internal/platform"
+	"lintel/server/internal/platform/apperror"
 )
+
+// maxBackdatedPersonDays is a month for 5,000 people. Their swipes wait while the days are recomputed.
+const maxBackdatedPersonDays = 160_000
 
 // Service manages shifts, their assignments, holidays and the organisation's policy.
 type Service struct {
@@ -36,4 +42,14 @@ func (s *Service) runScheduleChange(ctx context.Context, orgID uuid.UUID, applyC
 			live.Update{OrgID: orgID, Topic: api.LiveTopicAttendance})
 		return applyChange(ctx)
 	})
+}
+
+func (s *Service) recomputeFromDate(ctx context.Context, personIDs []uuid.UUID, fromDate time.Time) error {
+	pastDayCount := int(s.Clock.Since(fromDate) / (24 * time.Hour))
+	// The lower bound allows a change from today in any time zone, whatever the number of people.
+	if maxDayCount := max(2, maxBackdatedPersonDays/max(1, len(personIDs))); pastDayCount > maxDayCount {
+		return apperror.NewFieldError("invalidInput", "effectiveFrom",
+			fmt.Sprintf("A change for this many people can go back at most %d days.", maxDayCount))
+	}
+	return s.attendance.RecomputeFromDate(ctx, personIDs, fromDate)
 }

@@ -176,3 +176,19 @@ func TestAssignmentWithPersonOutsideScopeChangesNobody(t *testing.T) {
 
 	assert.Zero(t, org.CountRows("shift_assignments"))
 }
+
+func TestBackdatingTooManyDaysIsRefused(t *testing.T) {
+	org := newOrganisation(t)
+	shift := createShift(org, "Day")
+	org.ExecuteSQL(`
+		WITH created AS (
+			INSERT INTO people (id, org_id, site_id, employee_code, full_name, search_key, active, start_date, created_at)
+			SELECT gen_random_uuid(), ?, ?, code, code, code, true, '2026-01-01', '2026-01-01'
+			FROM generate_series(1, 1000) code RETURNING id)
+		INSERT INTO shift_assignments SELECT id, '(,)', ? FROM created`, org.ID, org.SiteID, shift.ID)
+
+	response := org.Admin.Put(getShiftPath(shift), buildShiftInput(object{"start": "08:00", "effectiveFrom": "2026-04-01", "version": 1}))
+
+	assert.Equal(t, "A change for this many people can go back at most 160 days.", response.RequireFieldError("effectiveFrom"))
+	assert.Equal(t, "09:00", listShifts(org.Admin)[0].Start)
+}
