@@ -46,7 +46,7 @@ func (p *Person) newRandom(date time.Time, topic int) *rand.Rand {
 
 func (p *Person) isAttending(date time.Time) bool {
 	weekStart := date.AddDate(0, 0, -int(date.Weekday()))
-	return slices.Contains(p.Shift.WorkDays, date.Weekday()) &&
+	return slices.Contains(p.Shift.WorkDays, date.Weekday()) && !p.isOffForHoliday(date) &&
 		p.newRandom(date, topicSickDay).Float64() > 0.025 &&
 		p.newRandom(weekStart, topicVacation).Float64() > 0.03
 }
