@@ -31,11 +31,11 @@ func (e *doorEvent) getRecordKey() eventKey {
 
 // markDuplicates divides the valid events into duplicates and b.newEvents.
 func (s *Service) markDuplicates(ctx context.Context, b *batch) error {
-	eventsByKey := make(map[eventKey]*doorEvent, len(b.events))
+	eventsBySequence, eventsByRecord := make(map[eventKey]*doorEvent, len(b.events)), map[eventKey]*doorEvent{}
 	addEvent := func(e *doorEvent) {
-		eventsByKey[e.getSequenceKey()] = e
+		eventsBySequence[e.getSequenceKey()] = e
 		if e.RecordKey != "" {
-			eventsByKey[e.getRecordKey()] = e
+			eventsByRecord[e.getRecordKey()] = e
 		}
 	}
 	if b.shouldLoadStoredEvents {
@@ -51,7 +51,8 @@ func (s *Service) markDuplicates(ctx context.Context, b *batch) error {
 		if e.err != nil {
 			continue
 		}
-		if e.original = cmp.Or(eventsByKey[e.getSequenceKey()], eventsByKey[e.getRecordKey()]); e.original == nil {
+		e.original = cmp.Or(eventsBySequence[e.getSequenceKey()], eventsByRecord[e.getRecordKey()])
+		if e.original == nil {
 			addEvent(&e.doorEvent)
 			b.newEvents = append(b.newEvents, e)
 		}

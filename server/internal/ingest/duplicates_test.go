@@ -47,6 +47,14 @@ func TestRepeatWithinOneBatchIsADuplicate(t *testing.T) {
 	assert.Equal(t, api.GatewayEventResult{DeviceSeq: 1, IsDuplicate: true, Result: new(api.AccessResultGranted)}, results[1])
 }
 
+func TestCounterThatStartsAtZeroLosesNoEvent(t *testing.T) {
+	site := createSite(t)
+
+	site.postEvents(site.buildSwipe("in", "09:00:00", object{"deviceSeq": 0}), site.buildEvent("fire", "10:00:00"))
+
+	assert.Equal(t, 2, site.CountRows("door_events"))
+}
+
 func TestSameSequenceInAnotherEpochOrDoorIsNew(t *testing.T) {
 	site := createSite(t)
 	site.createDoor("R2")
