@@ -838,6 +838,110 @@ paths:
             application/json:
               schema: {$ref: '#/components/schemas/HeartbeatResult'}
         default: {$ref: '#/components/responses/ErrorResponse'}
+  /me/device:
+    put:
+      operationId: registerDevice
+      summary: Stores the phone's push token on the caller's session, and takes it from any other session.
+      x-access: [admin, operator, hr, host]
+      x-skip-idempotency: true
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/PushDeviceInput'}
+      responses:
+        '204': {description: The phone gets push notifications until the session ends.}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+    delete:
+      operationId: unregisterDevice
+      summary: Removes the push token of the caller's session.
+      x-access: [admin, operator, hr, host]
+      responses:
+        '204': {description: The session has no push token.}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /me/notification-settings:
+    get:
+      operationId: getNotificationSettings
+      summary: The caller's chosen channels, and the channels that this server has.
+      x-access: [admin, operator, hr, host]
+      responses:
+        '200':
+          description: The caller's settings.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/NotificationSettings'}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+    put:
+      operationId: updateNotificationSettings
+      summary: Turns channels on or off. A channel that is left out stays as it is.
+      x-access: [admin, operator, hr, host]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/NotificationSettingsInput'}
+      responses:
+        '200':
+          description: The new settings.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/NotificationSettings'}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /me/notifications:
+    get:
+      operationId: listNotifications
+      summary: The caller's unexpired pop-ups that no phone has shown, newest first, at most 100.
+      x-access: [admin, operator, hr, host]
+      responses:
+        '200':
+          description: The pop-ups to show.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/NotificationList'}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /me/notifications/mark-shown:
+    post:
+      operationId: markNotificationsShown
+      summary: Records that the caller's phone showed these pop-ups.
+      x-access: [admin, operator, hr, host]
+      x-skip-idempotency: true
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/ShownNotificationsInput'}
+      responses:
+        '204': {description: The pop-ups are no longer listed.}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /failed-deliveries:
+    get:
+      operationId: listFailedDeliveries
+      summary: Unsent messages that have had a failed attempt, newest first.
+      x-access: [admin]
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: A page of deliveries.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/FailedDeliveryList'}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /failed-deliveries/{id}/retry:
+    post:
+      operationId: retryDelivery
+      summary: Starts the attempts of a failed delivery again, unless its message has expired.
+      x-access: [admin]
+      parameters:
+        - $ref: '#/components/parameters/PathId'
+      responses:
+        '200':
+          description: The delivery, which is now retrying.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/FailedDelivery'}
+        default: {$ref: '#/components/responses/ErrorResponse'}
   /organisation:
     get:
       operationId: getOrganisation
@@ -1227,6 +1331,223 @@ paths:
       responses:
         '204': {description: The site is deleted. Its history stays.}
         default: {$ref: '#/components/responses/ErrorResponse'}
+  /users:
+    get:
+      operationId: listUsers
+      summary: Users by name. The search covers names and e-mail addresses.
+      x-access: [admin]
+      parameters:
+        - $ref: '#/components/parameters/SearchFilter'
+        - {name: role, in: query, schema: {$ref: '#/components/schemas/Role'}, x-oapi-codegen-extra-tags: {validate: 'omitnil,oneof=admin operator hr host'}}
+        - {name: status, in: query, schema: {$ref: '#/components/schemas/UserStatus'}, x-oapi-codegen-extra-tags: {validate: 'omitnil,oneof=active invited deactivated'}}
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: A page of users.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/UserList'}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+    post:
+      operationId: createUser
+      summary: Adds a user. Without a password, an invitation is issued.
+      x-access: [admin]
+      x-skip-idempotency: true
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/UserInput'}
+      responses:
+        '201':
+          description: The new user.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/User'}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /users/{id}:
+    get:
+      operationId: getUser
+      summary: One user.
+      x-access: [admin]
+      parameters:
+        - $ref: '#/components/parameters/PathId'
+      responses:
+        '200':
+          description: The user.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/User'}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+    put:
+      operationId: updateUser
+      summary: Edits a user, with effect from their next request. The last admin keeps the role.
+      x-access: [admin]
+      parameters:
+        - $ref: '#/components/parameters/PathId'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/UserUpdate'}
+      responses:
+        '200':
+          description: The edited user.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/User'}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /users/{id}/deactivate:
+    post:
+      operationId: deactivateUser
+      summary: Ends a user's sessions and password links. The last admin is refused.
+      x-access: [admin]
+      parameters:
+        - $ref: '#/components/parameters/PathId'
+      responses:
+        '200':
+          description: The deactivated user.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/User'}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /users/{id}/reactivate:
+    post:
+      operationId: reactivateUser
+      summary: Lets a user sign in again, unless their linked person is deactivated.
+      x-access: [admin]
+      parameters:
+        - $ref: '#/components/parameters/PathId'
+      responses:
+        '200':
+          description: The reactivated user.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/User'}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /users/{id}/password-link:
+    post:
+      operationId: issuePasswordLink
+      summary: Issues a new invitation, or a reset link for a user who has a password. Earlier links end.
+      x-access: [admin]
+      x-skip-idempotency: true
+      parameters:
+        - $ref: '#/components/parameters/PathId'
+      responses:
+        '200':
+          description: The link.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/PasswordLink'}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /host-candidates:
+    get:
+      operationId: listHostCandidates
+      summary: Active people, by name, who have no user and an e-mail address that nobody else has.
+      x-access: [admin]
+      parameters:
+        - $ref: '#/components/parameters/SiteFilter'
+        - $ref: '#/components/parameters/SearchFilter'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: A page of people.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/HostCandidateList'}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /host-invitations:
+    post:
+      operationId: inviteHosts
+      summary: Adds a host for each of at most 5,000 candidates, and e-mails the invitations.
+      x-access: [admin]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/HostInvitationInput'}
+      responses:
+        '200':
+          description: How many people were invited.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/HostInvitationResult'}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /auth/forgot-password:
+    post:
+      operationId: requestPasswordReset
+      summary: E-mails a reset link. The answer is the same whether or not the account exists.
+      x-access: [public]
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/PasswordResetInput'}
+      responses:
+        '204': {description: The request was taken.}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /auth/check-password-token:
+    post:
+      operationId: checkPasswordToken
+      summary: Names the account of an invitation or reset token, without using the token.
+      x-access: [public]
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/PasswordTokenInput'}
+      responses:
+        '200':
+          description: The token's account.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/PasswordTokenAccount'}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /auth/set-password:
+    post:
+      operationId: setPassword
+      summary: Uses an invitation or reset token, and ends the account's sessions and other tokens.
+      x-access: [public]
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/SetPasswordInput'}
+      responses:
+        '204': {description: The account has the new password.}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /me/password:
+    put:
+      operationId: changePassword
+      summary: Changes the caller's password and ends their other sessions.
+      x-access: [admin, operator, hr, host]
+      x-skip-idempotency: true
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/ChangePasswordInput'}
+      responses:
+        '204': {description: The caller has the new password.}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /me/phone:
+    put:
+      operationId: updateOwnPhone
+      summary: Sets the number at which the caller gets SMS. A blank number removes it.
+      x-access: [admin, operator, hr, host]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/OwnPhoneInput'}
+      responses:
+        '204': {description: The number is stored.}
+        default: {$ref: '#/components/responses/ErrorResponse'}
 components:
   securitySchemes:
     bearerToken:
@@ -1309,7 +1630,7 @@ components:
       maximum: 2000000000
       description: Grows by 1 with each edit. An edit that carries an older value gets 409.
       x-oapi-codegen-extra-tags: {validate: 'omitnil,min=1,max=2000000000'}
-    Role: {type: string, enum: [admin, operator, hr, host]}
+    Role: {type: string, enum: [admin, operator, hr, host], x-oapi-codegen-extra-tags: {validate: 'omitnil,oneof=admin operator hr host'}}
     Edition: {type: string, enum: [small, medium, large]}
     Deployment: {type: string, enum: [clientServer, enterprise]}
     Direction: {type: string, enum: [in, out], x-oapi-codegen-extra-tags: {validate: 'omitnil,oneof=in out'}}
@@ -2276,6 +2597,90 @@ components:
         - blocklist
         - notifications
         - rollCalls
+    NotificationChannel: {type: string, enum: [push, email, sms]}
+    PushPlatform: {type: string, enum: [ios, android], x-oapi-codegen-extra-tags: {validate: 'omitnil,oneof=ios android'}}
+    PushDeviceInput:
+      type: object
+      required: [pushToken, platform, deviceId]
+      properties:
+        pushToken: {type: string, minLength: 1, maxLength: 512, description: The APNs or FCM token., x-oapi-codegen-extra-tags: {validate: 'omitnil,max=512,text,not_blank,min=1'}}
+        platform: {$ref: '#/components/schemas/PushPlatform'}
+        deviceId: {type: string, minLength: 1, maxLength: 100, x-oapi-codegen-extra-tags: {validate: 'omitnil,max=100,text,not_blank,min=1'}}
+    NotificationSettingsInput:
+      type: object
+      properties:
+        push: {type: boolean}
+        email: {type: boolean}
+        sms: {type: boolean}
+    NotificationSettings:
+      type: object
+      required: [push, email, sms, pushPlatforms, canSendEmail, canSendSms]
+      properties:
+        push: {type: boolean}
+        email: {type: boolean}
+        sms: {type: boolean}
+        phone: {type: string, description: "Where SMS goes: the user's number, or else their person's."}
+        pushPlatforms:
+          type: array
+          description: The platforms to which this server can push.
+          items: {$ref: '#/components/schemas/PushPlatform'}
+        canSendEmail: {type: boolean}
+        canSendSms: {type: boolean}
+    InAppNotification:
+      type: object
+      required: [id, kind, title, body, path, createdAt]
+      properties:
+        id: {type: string, format: uuid}
+        kind: {type: string}
+        title: {type: string}
+        body: {type: string}
+        path: {type: string, description: 'The screen that it opens, such as `alarms/{id}`.'}
+        createdAt: {type: string, format: date-time}
+    NotificationList:
+      type: object
+      required: [items]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/InAppNotification'}}
+    ShownNotificationsInput:
+      type: object
+      required: [ids]
+      properties:
+        ids: {type: array, maxItems: 100, items: {type: string, format: uuid}, x-oapi-codegen-extra-tags: {validate: 'omitnil,max=100,dive'}}
+    DeliveryState:
+      type: string
+      description: '`sent` means that the provider accepted the message, or that the pop-up was shown.'
+      enum: [none, pending, sent, failed]
+    DeliveryStates:
+      type: object
+      required: [inApp, push, email, sms]
+      properties:
+        inApp: {$ref: '#/components/schemas/DeliveryState'}
+        push: {$ref: '#/components/schemas/DeliveryState'}
+        email: {$ref: '#/components/schemas/DeliveryState'}
+        sms: {$ref: '#/components/schemas/DeliveryState'}
+    FailedDeliveryStatus:
+      type: string
+      description: Only a `failed` delivery can be retried by hand.
+      enum: [retrying, failed, expired]
+    FailedDelivery:
+      type: object
+      required: [id, channel, recipientName, title, status, attemptCount, error, failedAt]
+      properties:
+        id: {type: string, format: uuid}
+        channel: {$ref: '#/components/schemas/NotificationChannel'}
+        recipientName: {type: string}
+        address: {type: string, description: The e-mail address or phone number.}
+        title: {type: string}
+        status: {$ref: '#/components/schemas/FailedDeliveryStatus'}
+        attemptCount: {type: integer}
+        error: {type: string}
+        failedAt: {type: string, format: date-time}
+    FailedDeliveryList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/FailedDelivery'}}
+        nextCursor: {$ref: '#/components/schemas/NextCursor'}
     OrganisationUpdate:
       type: object
       required: [name, timezone, version]
@@ -2579,3 +2984,136 @@ components:
       properties:
         items: {type: array, items: {$ref: '#/components/schemas/Site'}}
         nextCursor: {$ref: '#/components/schemas/NextCursor'}
+    UserSiteIds:
+      type: array
+      description: An admin has every site, whatever this holds. If empty, the linked person's site is used.
+      maxItems: 1000
+      uniqueItems: true
+      items: {type: string, format: uuid}
+      x-oapi-codegen-extra-tags: {validate: 'omitnil,max=1000,unique,dive'}
+    UserInput:
+      type: object
+      required: [email, role]
+      properties:
+        id: {type: string, format: uuid}
+        email: {type: string, format: email, x-oapi-codegen-extra-tags: {validate: 'omitnil,max=254,text,email'}}
+        role: {$ref: '#/components/schemas/Role'}
+        siteIds: {$ref: '#/components/schemas/UserSiteIds'}
+        personId: {type: string, format: uuid}
+        displayName:
+          type: string
+          maxLength: 200
+          description: Defaults to the person's name, or else the e-mail address before the @.
+          x-oapi-codegen-extra-tags: {validate: 'omitnil,max=200,text'}
+        phone: {type: string, maxLength: 40, x-oapi-codegen-extra-tags: {validate: 'omitnil,max=40,text'}}
+        password: {type: string, maxLength: 200, x-oapi-codegen-extra-tags: {validate: 'omitnil,max=200,text'}}
+    UserUpdate:
+      type: object
+      required: [email, role, siteIds, displayName, version]
+      properties:
+        email: {type: string, format: email, x-oapi-codegen-extra-tags: {validate: 'omitnil,max=254,text,email'}}
+        role: {$ref: '#/components/schemas/Role'}
+        siteIds: {$ref: '#/components/schemas/UserSiteIds'}
+        personId: {type: string, format: uuid}
+        displayName: {type: string, minLength: 1, maxLength: 200, x-oapi-codegen-extra-tags: {validate: 'omitnil,max=200,text,not_blank,min=1'}}
+        phone: {type: string, maxLength: 40, x-oapi-codegen-extra-tags: {validate: 'omitnil,max=40,text'}}
+        version: {$ref: '#/components/schemas/Version'}
+    UserStatus: {type: string, enum: [active, invited, deactivated]}
+    User:
+      type: object
+      required: [id, orgId, email, displayName, role, siteIds, status, version]
+      properties:
+        id: {type: string, format: uuid}
+        orgId: {type: string, format: uuid}
+        email: {type: string}
+        displayName: {type: string}
+        role: {$ref: '#/components/schemas/Role'}
+        siteIds: {$ref: '#/components/schemas/UserSiteIds'}
+        personId: {type: string, format: uuid}
+        personName: {type: string}
+        phone: {type: string}
+        status: {$ref: '#/components/schemas/UserStatus'}
+        invitationExpiresAt:
+          type: string
+          format: date-time
+          description: Set while an invited user has a link that works.
+        invitation: {$ref: '#/components/schemas/PasswordLink'}
+        version: {$ref: '#/components/schemas/Version'}
+    UserList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/User'}}
+        nextCursor: {$ref: '#/components/schemas/NextCursor'}
+    PasswordLink:
+      type: object
+      description: Sent once, in the response that issues it. The server keeps only its token's hash.
+      required: [url, expiresAt, isEmailQueued]
+      properties:
+        url: {type: string}
+        expiresAt: {type: string, format: date-time}
+        isEmailQueued: {type: boolean, description: False when the server has no SMTP settings.}
+    HostCandidate:
+      type: object
+      required: [id, fullName, email]
+      properties:
+        id: {type: string, format: uuid}
+        fullName: {type: string}
+        email: {type: string}
+    HostCandidateList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/HostCandidate'}}
+        totalCount: {type: integer, description: Set on the first page of a list without a search.}
+        nextCursor: {$ref: '#/components/schemas/NextCursor'}
+    HostInvitationInput:
+      type: object
+      description: Has either `personIds` or `includesEveryone`.
+      properties:
+        personIds: {type: array, minItems: 1, maxItems: 5000, uniqueItems: true, items: {type: string, format: uuid}, x-oapi-codegen-extra-tags: {validate: 'omitnil,max=5000,min=1,unique,dive'}}
+        includesEveryone: {type: boolean}
+        siteId: {type: string, format: uuid, description: Limits the candidates to one site.}
+    HostInvitationResult:
+      type: object
+      required: [invitedCount, skippedCount]
+      properties:
+        invitedCount: {type: integer}
+        skippedCount:
+          type: integer
+          description: How many of `personIds` are not candidates.
+    PasswordResetInput:
+      type: object
+      required: [email]
+      properties:
+        email: {type: string, format: email, x-oapi-codegen-extra-tags: {validate: 'omitnil,max=254,text,email'}}
+    PasswordTokenInput:
+      type: object
+      required: [token]
+      properties:
+        token: {type: string, maxLength: 200, x-oapi-codegen-extra-tags: {validate: 'omitnil,max=200,text'}}
+    PasswordTokenAccount:
+      type: object
+      required: [email, displayName, organisationName, isInvitation]
+      properties:
+        email: {type: string}
+        displayName: {type: string}
+        organisationName: {type: string}
+        isInvitation: {type: boolean}
+    SetPasswordInput:
+      type: object
+      required: [token, password]
+      properties:
+        token: {type: string, maxLength: 200, x-oapi-codegen-extra-tags: {validate: 'omitnil,max=200,text'}}
+        password: {type: string, maxLength: 200, x-oapi-codegen-extra-tags: {validate: 'omitnil,max=200,text'}}
+    ChangePasswordInput:
+      type: object
+      required: [currentPassword, newPassword]
+      properties:
+        currentPassword: {type: string, minLength: 1, maxLength: 200, x-oapi-codegen-extra-tags: {validate: 'omitnil,max=200,text,not_blank,min=1'}}
+        newPassword: {type: string, maxLength: 200, x-oapi-codegen-extra-tags: {validate: 'omitnil,max=200,text'}}
+    OwnPhoneInput:
+      type: object
+      required: [phone]
+      properties:
+        phone: {type: string, maxLength: 40, x-oapi-codegen-extra-tags: {validate: 'omitnil,max=40,text'}}

@@ -6,6 +6,7 @@ import (
 
 	"github.com/gofiber/fiber/v2"
 
+	"lintel/server/dev/fakesenders"
 	"lintel/server/dev/seed"
 	"lintel/server/internal/organisations"
 	"lintel/server/internal/platform"
@@ -15,9 +16,10 @@ import (
 
 // controls are the routes under /dev that end-to-end tests use.
 type controls struct {
-	deps   platform.Dependencies
-	server *server.Server
-	clock  *settableClock
+	deps     platform.Dependencies
+	server   *server.Server
+	clock    *settableClock
+	recorder *fakesenders.Recorder
 }
 
 func (c controls) registerRoutes() {
@@ -25,6 +27,7 @@ func (c controls) registerRoutes() {
 	routes.Put("/clock", c.setClock)
 	routes.Post("/jobs", c.runJobs)
 	routes.Post("/organisations", c.createOrganisation)
+	routes.Get("/messages", c.listMessages)
 }
 
 func requireLoopback(request *fiber.Ctx) error {
@@ -51,6 +54,12 @@ func (c controls) runJobs(request *fiber.Ctx) error {
 		return err
 	}
 	return request.SendStatus(fiber.StatusNoContent)
+}
+
+func (c controls) listMessages(request *fiber.Ctx) error {
+	return request.JSON(fiber.Map{
+		"emails": c.recorder.ListEmails(), "sms": c.recorder.ListSMS(), "pushes": c.recorder.ListPushes(),
+	})
 }
 
 // createOrganisation creates an empty organisation. The JSON body overrides the defaults.

@@ -20,11 +20,13 @@ import (
 	"golang.org/x/crypto/bcrypt"
 
 	"lintel/server/dev/devdb"
+	"lintel/server/dev/fakesenders"
 	"lintel/server/dev/seed"
 	"lintel/server/dev/simulator"
 	"lintel/server/internal/platform"
 	"lintel/server/internal/platform/config"
 	"lintel/server/internal/platform/database"
+	"lintel/server/internal/platform/messaging"
 	"lintel/server/internal/server"
 	"lintel/server/migrations"
 )
@@ -96,9 +98,15 @@ func runServer(ctx context.Context, opts options, databaseURL string) error {
 	clock.SetTime(opts.startTime)
 	logger := slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: cfg.LogLevel}))
 	deps := platform.NewDependencies(cfg, db, clock, logger)
+	configuredSenders, err := messaging.NewSenders(cfg, clock)
+	if err != nil {
+		return err
+	}
+	recorder := fakesenders.NewRecorder(os.Stdout)
+	deps.Senders = recorder.FillSenders(configuredSenders)
 	// The browser preview has another origin than the server.
 	instance := server.New(deps, cors.New(cors.Config{ExposeHeaders: "*", MaxAge: 600}))
-	controls{deps: deps, server: instance, clock: clock}.registerRoutes()
+	controls{deps: deps, server: instance, clock: clock, recorder: recorder}.registerRoutes()
 
 	if opts.shouldSeed {
 		if err := seed.CreateCompanyOnce(ctx, deps); err != nil {

@@ -41,6 +41,9 @@ CREATE TABLE users (
     -- Lower case, and unique across organisations because sign-in names no organisation.
     email text NOT NULL UNIQUE,
     display_name text NOT NULL,
+    -- auth.BuildSearchKey of display_name and email. Also the sort key of lists.
+    search_key text COLLATE "C" NOT NULL DEFAULT '',
+    phone text,
     -- NULL until the invitation is accepted.
     password_hash text,
     role text NOT NULL CHECK (role IN ('admin', 'operator', 'hr', 'host')),
@@ -49,6 +52,7 @@ CREATE TABLE users (
     created_at timestamptz NOT NULL
 );
 CREATE INDEX users_org_role_index ON users (org_id, role);
+CREATE INDEX users_org_order_index ON users (org_id, search_key, id);
 
 CREATE TABLE user_sites (
     user_id uuid REFERENCES users,
@@ -63,6 +67,14 @@ CREATE TABLE sessions (
     expires_at timestamptz NOT NULL
 );
 CREATE INDEX sessions_user_index ON sessions (user_id);
+
+-- Invitation and reset tokens.
+CREATE TABLE password_tokens (
+    token_hash bytea PRIMARY KEY,
+    user_id uuid NOT NULL REFERENCES users,
+    expires_at timestamptz NOT NULL
+);
+CREATE INDEX password_tokens_user_index ON password_tokens (user_id);
 
 CREATE TABLE rate_limit_counters (
     key_hash bytea PRIMARY KEY,

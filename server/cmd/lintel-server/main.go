@@ -43,6 +43,7 @@ func newRootCommand() *cobra.Command {
 		newCreateOrganisationCommand(),
 		newListOrganisationsCommand(),
 		newChangeEditionCommand(),
+		newResetAdminPasswordCommand(),
 	)
 	return command
 }

@@ -14,6 +14,7 @@ import (
 	"lintel/server/internal/platform"
 	"lintel/server/internal/platform/config"
 	"lintel/server/internal/platform/database"
+	"lintel/server/internal/platform/messaging"
 	"lintel/server/internal/server"
 	"lintel/server/migrations"
 )
@@ -42,6 +43,9 @@ func runServer(ctx context.Context) error {
 		return err
 	}
 	deps := platform.NewDependencies(cfg, db, clockwork.NewRealClock(), logger)
+	if deps.Senders, err = messaging.NewSenders(cfg, deps.Clock); err != nil {
+		return err
+	}
 
 	listener, err := net.Listen("tcp", cfg.ListenAddress)
 	if err != nil {

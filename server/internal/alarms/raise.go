@@ -30,29 +30,36 @@ type Trigger struct {
 // that repeats a door's OnsetAt, an open fire or tamper alarm of its door, or an unresolved alarm
 // of its visitor, so concurrent callers raise one alarm between them.
 func (s *Service) RaiseAlarms(ctx context.Context, triggers ...Trigger) error {
+	raisedByGroup := map[notificationGroup][]Alarm{}
 	for _, trigger := range triggers {
-		if err := s.raiseAlarm(ctx, trigger); err != nil {
-			return fmt.Errorf("raise alarm type=%s site_id=%s: %w", trigger.Type, trigger.SiteID, err)
+		alarm := trigger.buildAlarm()
+		result := s.DB.WithContext(ctx).Clauses(clause.OnConflict{DoNothing: true}).Create(&alarm)
+		if result.Error != nil {
+			return fmt.Errorf("raise alarm type=%s site_id=%s: %w", trigger.Type, trigger.SiteID, result.Error)
+		}
+		if result.RowsAffected > 0 {
+			group := s.getNotificationGroup(trigger)
+			raisedByGroup[group] = append(raisedByGroup[group], alarm)
+		}
+	}
+	for group, raised := range raisedByGroup {
+		s.Hub.Publish(ctx, live.Update{OrgID: group.orgID, SiteID: group.siteID, Topic: api.LiveTopicAlarms})
+		if err := s.notifySecurity(ctx, group, raised); err != nil {
+			return err
 		}
 	}
 	return nil
 }
 
-func (s *Service) raiseAlarm(ctx context.Context, trigger Trigger) error {
-	alarm := Alarm{
+func (t Trigger) buildAlarm() Alarm {
+	return Alarm{
 		ID:        database.NewID(),
-		SiteID:    trigger.SiteID,
-		DoorID:    trigger.DoorID,
-		VisitorID: trigger.VisitorID,
-		Type:      trigger.Type,
+		SiteID:    t.SiteID,
+		DoorID:    t.DoorID,
+		VisitorID: t.VisitorID,
+		Type:      t.Type,
 		State:     api.AlarmStateOpen,
-		OnsetAt:   trigger.OnsetAt,
-		RaisedAt:  trigger.RaisedAt,
+		OnsetAt:   t.OnsetAt,
+		RaisedAt:  t.RaisedAt,
 	}
-	result := s.DB.WithContext(ctx).Clauses(clause.OnConflict{DoNothing: true}).Create(&alarm)
-	if result.Error != nil || result.RowsAffected == 0 {
-		return result.Error
-	}
-	s.Hub.Publish(ctx, live.Update{OrgID: trigger.OrgID, SiteID: alarm.SiteID, Topic: api.LiveTopicAlarms})
-	return nil
 }

@@ -12,6 +12,7 @@ import (
 	"lintel/server/internal/platform/database"
 	"lintel/server/internal/platform/identity"
 	"lintel/server/internal/platform/secret"
+	"lintel/server/internal/platform/textnorm"
 	"lintel/server/internal/ratelimit"
 )
 
@@ -37,6 +38,11 @@ func NewService(deps platform.Dependencies) *Service {
 // NormaliseEmail returns the form in which a user's e-mail address is stored.
 func NormaliseEmail(email string) string {
 	return strings.ToLower(strings.TrimSpace(email))
+}
+
+// BuildSearchKey returns the text by which a user is searched and sorted.
+func BuildSearchKey(displayName, email string) string {
+	return textnorm.Fold(displayName + " " + email)
 }
 
 // SignIn checks a password and returns the token of a new session.

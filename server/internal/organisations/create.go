@@ -51,6 +51,7 @@ func (s *Service) CreateOrganisation(ctx context.Context, input CreateInput) (or
 		}
 		err = s.DB.WithContext(ctx).Table("users").Create(map[string]any{
 			"id": adminID, "org_id": orgID, "email": input.AdminEmail, "display_name": input.AdminName,
+			"search_key":    auth.BuildSearchKey(input.AdminName, input.AdminEmail),
 			"password_hash": passwordHash, "role": api.RoleAdmin, "active": true, "created_at": s.Clock.Now(),
 		}).Error
 		if database.GetViolatedConstraint(err) == "users_email_key" {

@@ -9,6 +9,7 @@ import (
 	"lintel/server/internal/live"
 	"lintel/server/internal/platform/config"
 	"lintel/server/internal/platform/database"
+	"lintel/server/internal/platform/messaging"
 )
 
 // Dependencies is what an entry point hands to each feature.
@@ -18,6 +19,8 @@ type Dependencies struct {
 	Clock  clockwork.Clock
 	Hub    *live.Hub
 	Logger *slog.Logger
+	// Senders is empty unless the entry point sets it.
+	Senders messaging.Senders
 }
 
 // NewDependencies combines its parameters with a live update hub on db.

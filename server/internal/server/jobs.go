@@ -7,9 +7,11 @@ import (
 	"lintel/server/internal/home"
 	"lintel/server/internal/idempotency"
 	"lintel/server/internal/ingest"
+	"lintel/server/internal/notifications"
 	"lintel/server/internal/platform"
 	"lintel/server/internal/platform/jobs"
 	"lintel/server/internal/ratelimit"
+	"lintel/server/internal/users"
 )
 
 func listJobs(deps platform.Dependencies) []jobs.Job {
@@ -17,6 +19,8 @@ func listJobs(deps platform.Dependencies) []jobs.Job {
 		{Name: "raiseHeldAlarms", Interval: 500 * time.Millisecond, Run: ingest.NewService(deps).RaiseHeldAlarms},
 		{Name: "raiseOfflineAlarms", Interval: 2 * time.Second, Run: ingest.NewService(deps).NewOfflineCheck()},
 		{Name: "deleteExpiredSessions", Interval: time.Hour, Run: auth.NewService(deps).DeleteExpiredSessions},
+		{Name: "deleteExpiredPasswordTokens", Interval: time.Hour, Run: users.NewService(deps).DeleteExpiredTokens},
+		{Name: "deleteOldNotifications", Interval: time.Hour, Run: notifications.NewService(deps).DeleteOldNotifications},
 		{Name: "deleteExpiredRateLimits", Interval: time.Hour, Run: ratelimit.NewService(deps).DeleteExpiredCounters},
 		{Name: "deleteExpiredIdempotencyKeys", Interval: time.Hour, Run: idempotency.NewService(deps).DeleteExpiredKeys},
 		{Name: "refreshOccupancySamples", Interval: home.SampleRefreshInterval, Run: home.NewService(deps).RefreshOccupancySamples},

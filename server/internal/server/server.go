@@ -13,8 +13,10 @@ import (
 	"golang.org/x/sync/errgroup"
 
 	"lintel/server/internal/api"
+	"lintel/server/internal/applink"
 	"lintel/server/internal/auth"
 	"lintel/server/internal/live"
+	"lintel/server/internal/notifications"
 	"lintel/server/internal/platform"
 	"lintel/server/internal/platform/jobs"
 	"lintel/server/internal/platform/validation"
@@ -60,6 +62,7 @@ func New(deps platform.Dependencies, middlewares ...fiber.Handler) *Server {
 	}
 
 	app.Get("/live", live.NewSocketHandler(deps.Hub, auth.NewService(deps).AuthenticateUser))
+	app.Get(applink.Route, applink.NewPageHandler(deps.Config.PublicURL))
 	api.RegisterHandlers(newGuardedRouter(app, deps),
 		api.NewStrictHandler(newHandlers(deps), []api.StrictMiddlewareFunc{validateRequest}))
 
@@ -72,6 +75,10 @@ func (s *Server) Run(ctx context.Context, listener net.Listener) error {
 	group.Go(func() error { return s.App.Listener(listener) })
 	group.Go(func() error { return jobs.RunScheduler(ctx, s.deps.Logger, s.jobs) })
 	group.Go(func() error {
+		notifications.NewService(s.deps).RunDispatcher(ctx)
+		return nil
+	})
+	group.Go(func() error {
 		s.deps.Hub.Run(ctx)
 		// Shutdown closes only a listener that is already being served.
 		defer listener.Close()
@@ -80,12 +87,12 @@ func (s *Server) Run(ctx context.Context, listener net.Listener) error {
 	return group.Wait()
 }
 
-// RunJobsOnce runs each periodic job now, without the scheduler.
+// RunJobsOnce runs each periodic job now, without the scheduler, and then sends what is due.
 func (s *Server) RunJobsOnce(ctx context.Context) error {
 	for _, job := range s.jobs {
 		if err := job.Run(ctx); err != nil {
 			return fmt.Errorf("run job=%s: %w", job.Name, err)
 		}
 	}
-	return nil
+	return notifications.NewService(s.deps).SendDueDeliveries(ctx)
 }

@@ -82,6 +82,7 @@ func (o *Organisation) CreateUser(role api.Role, overrides ...Object) Client {
 		"org_id": o.ID, "email": buildName(string(role)) + "@example.com", "display_name": buildName("User "),
 		"password_hash": passwordHash, "role": role, "active": true, "created_at": o.Clock.Now(),
 	}, overrides)
+	row["search_key"] = auth.BuildSearchKey(row["display_name"].(string), row["email"].(string))
 	userID := o.InsertRow("users", row)
 	o.ExecuteSQL("INSERT INTO user_sites (user_id, site_id) VALUES (?, ?)", userID, o.SiteID)
 	token, err := authService.CreateSession(o.t.Context(), userID)

@@ -3,6 +3,7 @@ package servertest
 
 import (
 	"context"
+	"io"
 	"log/slog"
 	"net"
 	"testing"
@@ -12,6 +13,7 @@ import (
 	"github.com/stretchr/testify/require"
 	"golang.org/x/crypto/bcrypt"
 
+	"lintel/server/dev/fakesenders"
 	"lintel/server/internal/platform"
 	"lintel/server/internal/platform/config"
 	"lintel/server/internal/platform/database"
@@ -27,6 +29,8 @@ type Server struct {
 	*server.Server
 	Deps  platform.Dependencies
 	Clock *clockwork.FakeClock
+	// Sent holds the e-mails, text messages and pushes that have gone out.
+	Sent *fakesenders.Recorder
 
 	t testing.TB
 }
@@ -54,10 +58,12 @@ func NewServer(t testing.TB, options ...Option) *Server {
 	clock := clockwork.NewFakeClockAt(ParseSiteTime(t, "2027-03-01 10:00:00"))
 	logger := slog.New(slog.NewTextHandler(t.Output(), &slog.HandlerOptions{Level: slog.LevelWarn}))
 	deps := platform.NewDependencies(cfg, db, clock, logger)
+	recorder := fakesenders.NewRecorder(io.Discard)
+	deps.Senders = recorder.FillSenders(deps.Senders)
 	for _, applyOption := range options {
 		applyOption(&deps)
 	}
-	return &Server{Server: server.New(deps), Deps: deps, Clock: clock, t: t}
+	return &Server{Server: server.New(deps), Deps: deps, Clock: clock, Sent: recorder, t: t}
 }
 
 // ParseSiteTime parses a wall-clock time such as "2027-03-01 09:25:00" in Timezone.
@@ -76,7 +82,7 @@ func (s *Server) SetTime(wallClock string) {
 	s.Clock.Advance(s.Clock.Until(ParseSiteTime(s.t, wallClock)))
 }
 
-// RunJobs runs each periodic job once.
+// RunJobs runs each periodic job once, and sends the notifications that are due.
 func (s *Server) RunJobs() {
 	s.t.Helper()
 	require.NoError(s.t, s.RunJobsOnce(s.t.Context()))

@@ -27,6 +27,10 @@ type Database struct {
 // Config holds the settings of a serving instance.
 type Config struct {
 	Database          Database
+	SMTP              SMTP
+	SMS               SMS
+	APNs              APNs
+	FCM               FCM
 	ListenAddress     string     `env:"LISTEN_ADDRESS" envDefault:"127.0.0.1:8080"`
 	PublicURL         string     `env:"PUBLIC_URL,notEmpty"`
 	JWTSecret         string     `env:"JWT_SECRET,notEmpty"`

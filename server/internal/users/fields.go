@@ -1,0 +1,98 @@
+package users
+
+import (
+	"cmp"
+	"context"
+	"errors"
+	"fmt"
+	"strings"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"lintel/server/internal/api"
+	"lintel/server/internal/auth"
+	"lintel/server/internal/platform/apperror"
+	"lintel/server/internal/platform/database"
+	"lintel/server/internal/platform/identity"
+	"lintel/server/internal/platform/phone"
+	"lintel/server/internal/sites"
+)
+
+type linkedPerson struct {
+	SiteID   uuid.UUID
+	FullName string
+	Active   bool
+}
+
+// applyFields checks the editable fields and returns row with them. The organisation must be locked.
+func (s *Service) applyFields(ctx context.Context, admin identity.User, row user, fields api.UserUpdate) (userDetails, error) {
+	details := userDetails{SiteIDs: fields.SiteIDs}
+	row.Email = auth.NormaliseEmail(fields.Email)
+	defaultName, _, _ := strings.Cut(row.Email, "@")
+	if fields.PersonID != nil {
+		person, err := s.getLinkedPerson(ctx, admin.OrgID, *fields.PersonID)
+		if err != nil {
+			return userDetails{}, err
+		}
+		if row.Active && !person.Active {
+			return userDetails{}, apperror.NewFieldError("personInactive", "personId", person.FullName+" is deactivated. Choose someone else.")
+		}
+		if len(details.SiteIDs) == 0 && person.Active {
+			details.SiteIDs = []uuid.UUID{person.SiteID}
+		}
+		details.PersonName, defaultName = &person.FullName, person.FullName
+	}
+	row.Role, row.PersonID = fields.Role, fields.PersonID
+	phoneNumber, err := s.normalisePhone(ctx, row, details.SiteIDs, fields.Phone)
+	if err != nil {
+		return userDetails{}, err
+	}
+	row.Phone = phoneNumber
+	row.DisplayName = cmp.Or(strings.TrimSpace(fields.DisplayName), defaultName)
+	row.SearchKey = auth.BuildSearchKey(row.DisplayName, row.Email)
+	details.User = row
+	return details, nil
+}
+
+func (s *Service) getLinkedPerson(ctx context.Context, orgID, personID uuid.UUID) (linkedPerson, error) {
+	var person linkedPerson
+	err := s.DB.WithContext(ctx).Table("people").Take(&person, "id = ? AND org_id = ?", personID, orgID).Error
+	if errors.Is(err, gorm.ErrRecordNotFound) {
+		return person, apperror.NewNotFound("person")
+	}
+	if err != nil {
+		return person, fmt.Errorf("read person id=%s: %w", personID, err)
+	}
+	return person, nil
+}
+
+// normalisePhone reads a local number in the country of the user's sites. If those are in several
+// countries, the number needs its country code.
+func (s *Service) normalisePhone(ctx context.Context, row user, siteIDs []uuid.UUID, text *string) (*string, error) {
+	query := s.DB.WithContext(ctx).Table("sites").Where("org_id = ? AND deleted_at IS NULL AND country_code IS NOT NULL", row.OrgID)
+	if row.Role != api.RoleAdmin {
+		query = query.Where("id = ANY(?)", database.NewArray(siteIDs))
+	}
+	var countryCodes []string
+	if err := query.Distinct().Pluck("country_code", &countryCodes).Error; err != nil {
+		return nil, fmt.Errorf("list site countries org_id=%s: %w", row.OrgID, err)
+	}
+	if len(countryCodes) != 1 {
+		return phone.NormaliseOptional(text, "")
+	}
+	return phone.NormaliseOptional(text, countryCodes[0])
+}
+
+func (s *Service) replaceSites(ctx context.Context, details userDetails) error {
+	for _, siteID := range details.SiteIDs {
+		if err := sites.NewService(s.Dependencies).RetainSite(ctx, details.User.OrgID, siteID); err != nil {
+			return err
+		}
+	}
+	err := s.DB.WithContext(ctx).Exec(`
+		WITH removed AS (DELETE FROM user_sites WHERE user_id = @userID AND site_id <> ALL(@siteIDs))
+		INSERT INTO user_sites SELECT @userID, unnest(CAST(@siteIDs AS uuid[])) ON CONFLICT DO NOTHING`,
+		map[string]any{"userID": details.User.ID, "siteIDs": database.NewArray(details.SiteIDs)}).Error
+	return translateError(err, details.User.ID)
+}
