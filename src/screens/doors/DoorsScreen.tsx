@@ -16,7 +16,6 @@ import {
 import { SiteSheet } from '@/components/site-selector/SiteSheet';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import { useDoors, useDoorStateCounts } from '@/hooks/use-doors';
-import { useItemsWithQueuedRows } from '@/hooks/use-pending-writes';
 import { useSelectedSite } from '@/hooks/use-selected-site';
 import { useUserSites } from '@/hooks/use-session';
 import { useSiteNames } from '@/hooks/use-sites';
