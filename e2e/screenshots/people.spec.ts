@@ -1,5 +1,5 @@
 import type { ApiCaller } from '../support/api-caller';
-import { test } from '../support/screenshot-fixtures';
+import { expect, test } from '../support/screenshot-fixtures';
 
 const LONG_NAME = 'Maria de los Ángeles Featherstonehaugh-Wolfeschlegelstein Jr';
 
@@ -150,6 +150,7 @@ test('audit log', async ({ page, phone, org, captureScreen }) => {
 test('selecting people', async ({ page, phone, logins, captureScreen }) => {
   await phone.signIn(logins.admin, '/assign-shift');
   await page.getByRole('button', { name: 'People', exact: true }).click();
+  await expect(page.getByRole('button', { name: 'Done' })).toBeInViewport({ ratio: 1 });
   await page.getByRole('checkbox', { name: 'Ade Bello' }).click();
   await captureScreen('people-selector');
 });
