@@ -6,8 +6,10 @@ test('Acceptance 5: Door held', async ({ page, phone, org }) => {
   await phone.signIn(org.admin, '/alarms');
   await expect(page.getByText('All quiet')).toBeVisible();
 
-  await phone.setTime('2027-03-01T10:05:00-06:00');
-  await gateway.postEvent(door, { type: 'doorOpened', at: '2027-03-01T10:05:00-06:00' });
+  const openedAt = '2027-03-01T10:05:00-06:00';
+  await phone.setTime(openedAt);
+  await gateway.postEvent(door, { type: 'exitRequest', at: openedAt });
+  await gateway.postEvent(door, { type: 'doorOpened', at: openedAt });
   await phone.setTime('2027-03-01T10:05:31-06:00');
 
   await page.getByRole('button', { name: /Door held open.*Main entrance.*Open/ }).click();

@@ -80,6 +80,25 @@ test('each filter narrows the door events', async ({ page, phone, org }) => {
   await expect(page.getByText('No matches')).toBeVisible();
 });
 
+test('an unknown card is assigned from its event, and then opens the door', async ({
+  page,
+  phone,
+  org,
+}) => {
+  const door = await org.createDoor();
+  await org.createPerson({ accessGroupId: (await org.createAccessGroup([door])).id });
+  const gateway = await org.createGateway();
+  await gateway.swipeCard(door, '9999');
+  await phone.signIn(org.admin, '/door-events');
+
+  await page.getByRole('button', { name: 'Unknown card' }).click();
+  await page.getByRole('button', { name: 'Assign to a person' }).click();
+  await page.getByRole('radio', { name: 'Priya Nair' }).click();
+
+  await expect(page.getByText('Card assigned to Priya Nair')).toBeVisible();
+  expect(await gateway.swipeCard(door, '9999')).toMatchObject({ result: 'granted' });
+});
+
 test('a late swipe reaches Home live, and its figures open their lists', async ({
   page,
   phone,

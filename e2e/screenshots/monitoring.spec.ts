@@ -80,7 +80,9 @@ test('people on site and late arrivals', async ({ page, phone, logins, captureSc
 });
 
 test('a site with no activity', async ({ page, phone, org, captureScreen }) => {
+  await org.getSite();
   await phone.signIn(org.admin);
+  await page.getByText('Hide checklist').click();
   await page.getByText('No swipes').waitFor();
   await captureScreen('home-empty');
 
@@ -100,6 +102,13 @@ test('home while loading', async ({ page, phone, logins, captureScreen }) => {
   await captureScreen('home-loading');
 });
 
+test('alarms that fail to load', async ({ page, phone, logins, captureScreen }) => {
+  await page.route(/\/alarms\?/, (route) => route.abort());
+  await phone.signIn(logins.operator, '/alarms');
+  await page.getByRole('button', { name: 'Retry' }).waitFor();
+  await captureScreen('alarms-error');
+});
+
 test('a fire, with long names', async ({ page, phone, org, captureScreen }) => {
   const door = await org.createDoor({ name: LONG_DOOR_NAME });
   const group = await org.createAccessGroup([door]);
@@ -112,7 +121,7 @@ test('a fire, with long names', async ({ page, phone, org, captureScreen }) => {
   await gateway.swipeCard(door, '1001');
   await gateway.swipeCard(door, '9999');
   await gateway.postEvent(door, { type: 'fire' });
-  await phone.signIn(org.admin);
+  await phone.signIn(org.admin, '/door-events');
   await page.getByText('person inside').waitFor();
   await captureScreen('fire');
 
@@ -120,4 +129,8 @@ test('a fire, with long names', async ({ page, phone, org, captureScreen }) => {
   await page.getByRole('button', { name: 'Acknowledge', exact: true }).click();
   await page.getByText('Not sent yet').waitFor();
   await captureScreen('fire-not-sent');
+
+  await page.getByRole('button', { name: 'Unknown card' }).click();
+  await page.getByText('Card 9999').waitFor();
+  await captureScreen('door-event-unknown-card');
 });

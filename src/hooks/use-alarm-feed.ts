@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 
@@ -39,7 +40,7 @@ function useFeedOptions() {
 
 /** Every unresolved alarm at all of the user's sites, and those resolved since the last poll. */
 export function useAlarmFeed() {
-  return useQuery<AlarmList, ApiError>(useFeedOptions());
+  return useQuery<AlarmList, ApiError>({ ...useFeedOptions(), subscribed: useIsFocused() });
 }
 
 /** Polls the feed while the app is in the foreground, and returns its alarms. Mount it once. */

@@ -33,7 +33,7 @@ export const DENIAL_REASONS: Record<DenialReason, { label: string; explanation: 
     explanation: 'This person needs an access group before any door opens for them.',
   },
   doorNotInGroup: {
-    label: 'Door not in access group',
+    label: 'Door not in group',
     explanation: "This person's access group doesn't include this door.",
   },
   outsideHours: {

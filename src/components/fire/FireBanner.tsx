@@ -12,7 +12,8 @@ import { FireBackground, FireBeacon } from './FireArtwork';
 import { FireHeadcount } from './FireHeadcount';
 import { useFireAlert } from './use-fire-alert';
 
-const BEACON_HEIGHT_RATIO = 0.26;
+/** Below this height a smaller beacon keeps the headcount above the buttons. */
+const TALL_SCREEN_HEIGHT = 780;
 
 interface FireBannerProps {
   alarm: Alarm;
@@ -39,7 +40,7 @@ export function FireBanner({ alarm, otherFireCount }: FireBannerProps) {
       <Box flex={1} style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}>
         <ScrollView alwaysBounceVertical={false}>
           <Box alignItems="center" gap="m" paddingHorizontal="m" paddingTop="l">
-            <FireBeacon size={Math.round(height * BEACON_HEIGHT_RATIO)} />
+            <FireBeacon size={height >= TALL_SCREEN_HEIGHT ? 220 : 132} />
             <Box alignSelf="stretch" gap="xs" paddingBottom="sm">
               <Text role="heading" variant="display" textAlign="center" maxFontSizeMultiplier={1.2}>
                 Fire alarm
