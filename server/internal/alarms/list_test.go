@@ -90,6 +90,13 @@ func TestPollAlarms(t *testing.T) {
 		assert.Equal(t, expectedIDs, collectAlarmIDs(org.Admin, sinceNow+"&limit=1"))
 	})
 
+	t.Run("accepts an empty value for the first poll", func(t *testing.T) {
+		org := server.CreateOrganisation()
+		expectedIDs := []uuid.UUID{createAlarm(org), createResolvedAlarm(org)}
+
+		assert.Equal(t, expectedIDs, getAlarmIDs(listAlarms(org.Admin, "since=")))
+	})
+
 	t.Run("refuses a date filter", func(t *testing.T) {
 		server.CreateOrganisation().Admin.Get("/alarms?from=2027-03-01&" + sinceNow).RequireFieldError("since")
 	})
