@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
 import type { Alarm } from '@/api/schema.gen';
 import { AlarmMonitor } from '@/components/alarms/AlarmMonitor';
@@ -21,7 +21,11 @@ function buildApi(...alarms: Alarm[]) {
 }
 
 async function pressButton(name: string) {
-  fireEvent.press((await screen.findAllByRole('button', { name })).at(-1)!);
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+async function pressSheetButton(sheetTitle: string, name: string) {
+  fireEvent.press(within(await screen.findByLabelText(sheetTitle)).getByRole('button', { name }));
 }
 
 describe('Alarms', () => {
@@ -57,8 +61,7 @@ describe('Alarm detail', () => {
     await renderScreen(AlarmDetailScreen, { api, params });
 
     await pressButton('Acknowledge');
-    await screen.findByText('Acknowledge alarm');
-    await pressButton('Acknowledge');
+    await pressSheetButton('Acknowledge alarm', 'Acknowledge');
 
     expect(await screen.findByText('Sam Reyes acknowledged it first')).toBeOnTheScreen();
   });
@@ -70,7 +73,7 @@ describe('Alarm detail', () => {
     await pressButton('Resolve');
     await goOffline();
     fireEvent.changeText(await screen.findByLabelText('Note'), 'Latch repaired');
-    await pressButton('Resolve');
+    await pressSheetButton('Resolve alarm', 'Resolve');
     await screen.findByText('Resolve queued');
 
     await goOnline();
