@@ -142,7 +142,8 @@ paths:
             unresolved alarm, and `limit` (default 500) applies only to the alarms resolved since
             then, with a minute's overlap. It cannot be combined with `from` or `to`.
           schema: {type: string, format: date-time}
-          x-oapi-codegen-extra-tags: {validate: 'omitnil,calendar_year'}
+          # No year range: a first poll may send an empty value, which is the zero time.
+          x-oapi-codegen-extra-tags: {validate: omitnil}
         - {name: state, in: query, schema: {$ref: '#/components/schemas/AlarmState'}, x-oapi-codegen-extra-tags: {validate: 'omitnil,oneof=open acknowledged resolved'}}
         - {name: type, in: query, schema: {$ref: '#/components/schemas/AlarmType'}, x-oapi-codegen-extra-tags: {validate: 'omitnil,oneof=fire doorHeld doorForced tamper deviceOffline blocklistHit'}}
         - $ref: '#/components/parameters/DoorFilter'
