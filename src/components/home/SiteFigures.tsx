@@ -67,7 +67,7 @@ function FigureTiles({ summary }: { summary: HomeSummary }) {
 
 function FiguresSkeleton() {
   const tile = (
-    <Card gap="sm" padding="sm">
+    <Card flexGrow={1} gap="sm" padding="sm">
       <Skeleton width={32} height={20} />
       <Skeleton width="80%" />
     </Card>
