@@ -1,0 +1,34 @@
+package attendance
+
+import (
+	"context"
+	"time"
+
+	"github.com/google/uuid"
+
+	"lintel/server/internal/rules"
+)
+
+// PunchHistory is one person's schedule and counted punches around a date.
+type PunchHistory struct {
+	Calendar rules.Calendar
+	Punches  []rules.Punch
+	// SourceIDs holds the ID of each punch's door event or correction, at its SourceIndex.
+	SourceIDs []uuid.UUID
+}
+
+// ReadPunchHistory returns all that the rules need to compute an existing person's day on date.
+func (s *Service) ReadPunchHistory(ctx context.Context, personID uuid.UUID, date time.Time) (PunchHistory, error) {
+	const margin = 3 * inputMargin
+	people, err := s.readInputs(ctx, map[uuid.UUID]rules.Interval{personID: {Start: date.Add(-margin), End: date.Add(margin)}})
+	if err != nil {
+		return PunchHistory{}, err
+	}
+	history := PunchHistory{Calendar: people[0].getSchedule}
+	_, records := people[0].assignPunches()
+	for index, record := range records {
+		history.Punches = append(history.Punches, rules.Punch{SourceIndex: index, At: record.At, Direction: record.Direction})
+		history.SourceIDs = append(history.SourceIDs, record.ID)
+	}
+	return history, nil
+}
