@@ -45,7 +45,7 @@ type overtime struct {
 	ID            uuid.UUID
 	Person        review.Person `gorm:"embedded;embeddedPrefix:person_"`
 	Date          time.Time
-	SiteID        uuid.UUID
+	DaySiteID     uuid.UUID `gorm:"column:site_id"`
 	WorkedMin     int
 	OvertimeMin   int
 	State         api.ApprovalState

@@ -5,9 +5,11 @@ import (
 	"lintel/server/internal/accessgroups"
 	"lintel/server/internal/alarms"
 	"lintel/server/internal/api"
+	"lintel/server/internal/approvals"
 	"lintel/server/internal/attendance"
 	"lintel/server/internal/audit"
 	"lintel/server/internal/auth"
+	"lintel/server/internal/corrections"
 	"lintel/server/internal/credentials"
 	"lintel/server/internal/devices"
 	"lintel/server/internal/doors"
@@ -15,6 +17,7 @@ import (
 	"lintel/server/internal/gateways"
 	"lintel/server/internal/home"
 	"lintel/server/internal/ingest"
+	"lintel/server/internal/leave"
 	"lintel/server/internal/notifications"
 	"lintel/server/internal/organisations"
 	"lintel/server/internal/people"
@@ -29,9 +32,11 @@ type (
 	accesscheckHandler   = accesscheck.Handler
 	accessgroupsHandler  = accessgroups.Handler
 	alarmsHandler        = alarms.Handler
+	approvalsHandler     = approvals.Handler
 	attendanceHandler    = attendance.Handler
 	auditHandler         = audit.Handler
 	authHandler          = auth.Handler
+	correctionsHandler   = corrections.Handler
 	credentialsHandler   = credentials.Handler
 	devicesHandler       = devices.Handler
 	doorsHandler         = doors.Handler
@@ -39,6 +44,7 @@ type (
 	gatewaysHandler      = gateways.Handler
 	homeHandler          = home.Handler
 	ingestHandler        = ingest.Handler
+	leaveHandler         = leave.Handler
 	notificationsHandler = notifications.Handler
 	organisationsHandler = organisations.Handler
 	peopleHandler        = people.Handler
@@ -53,9 +59,11 @@ type handlers struct {
 	*accesscheckHandler
 	*accessgroupsHandler
 	*alarmsHandler
+	*approvalsHandler
 	*attendanceHandler
 	*auditHandler
 	*authHandler
+	*correctionsHandler
 	*credentialsHandler
 	*devicesHandler
 	*doorsHandler
@@ -63,6 +71,7 @@ type handlers struct {
 	*gatewaysHandler
 	*homeHandler
 	*ingestHandler
+	*leaveHandler
 	*notificationsHandler
 	*organisationsHandler
 	*peopleHandler
@@ -77,9 +86,11 @@ func newHandlers(deps platform.Dependencies) api.StrictServerInterface {
 		accesscheck.NewHandler(deps),
 		accessgroups.NewHandler(deps),
 		alarms.NewHandler(deps),
+		approvals.NewHandler(deps),
 		attendance.NewHandler(deps),
 		audit.NewHandler(deps),
 		auth.NewHandler(deps),
+		corrections.NewHandler(deps),
 		credentials.NewHandler(deps),
 		devices.NewHandler(deps),
 		doors.NewHandler(deps),
@@ -87,6 +98,7 @@ func newHandlers(deps platform.Dependencies) api.StrictServerInterface {
 		gateways.NewHandler(deps),
 		home.NewHandler(deps),
 		ingest.NewHandler(deps),
+		leave.NewHandler(deps),
 		notifications.NewHandler(deps),
 		organisations.NewHandler(deps),
 		people.NewHandler(deps),

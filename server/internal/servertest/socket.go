@@ -40,3 +40,14 @@ func (s Socket) WaitForTopic(topic api.LiveTopic) error {
 		}
 	}
 }
+
+// ReadTopicsUntil returns every topic that arrives up to and including a message that names lastTopic.
+func (s Socket) ReadTopicsUntil(t testing.TB, lastTopic api.LiveTopic) (topics []api.LiveTopic) {
+	t.Helper()
+	for !slices.Contains(topics, lastTopic) {
+		var message api.LiveMessage
+		require.NoError(t, s.connection.ReadJSON(&message))
+		topics = append(topics, message.Topics...)
+	}
+	return topics
+}
