@@ -210,6 +210,70 @@ paths:
             application/json:
               schema: {$ref: '#/components/schemas/Alarm'}
         default: {$ref: '#/components/responses/ErrorResponse'}
+  /approval-counts:
+    get:
+      operationId: getApprovalCounts
+      summary: How many items at all the caller's sites wait for the caller's decision.
+      x-access: [admin, hr]
+      responses:
+        '200':
+          description: The counts.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/ApprovalCounts'}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /approval-decisions:
+    post:
+      operationId: decideApprovals
+      summary: Approves or rejects items of one kind, either all of them or none.
+      description: |
+        The caller's own item is 403. An item that was cancelled, decided the other way or changed
+        is 409. An item that already has this decision keeps it.
+      x-access: [admin, hr]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/ApprovalDecisionInput'}
+      responses:
+        '204':
+          description: Every item has the decision.
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /overtime-approvals:
+    get:
+      operationId: listOvertimeApprovals
+      x-access: [admin, hr]
+      parameters:
+        - name: view
+          in: query
+          description: Defaults to `pending`.
+          schema: {$ref: '#/components/schemas/ApprovalView'}
+          x-oapi-codegen-extra-tags: {validate: 'omitnil,oneof=pending decided'}
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: A page of days with overtime, or of past decisions.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/OvertimeApprovalList'}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /overtime-approvals/{id}/cancel:
+    post:
+      operationId: cancelOvertimeDecision
+      summary: Cancels a decision, with a note, so that the overtime is pending again.
+      x-access: [admin, hr]
+      parameters:
+        - $ref: '#/components/parameters/PathId'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/CancellationInput'}
+      responses:
+        '204':
+          description: The decision no longer applies.
+        default: {$ref: '#/components/responses/ErrorResponse'}
   /attendance-days:
     get:
       operationId: listAttendanceDays
@@ -372,6 +436,93 @@ paths:
           content:
             application/json:
               schema: {$ref: '#/components/schemas/Profile'}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /punch-corrections:
+    get:
+      operationId: listPunchCorrections
+      summary: Corrections, newest first unless `view` says otherwise. A host gets only their own.
+      x-access: [admin, hr, host]
+      parameters:
+        - {name: personId, in: query, schema: {type: string, format: uuid}}
+        - {name: view, in: query, schema: {$ref: '#/components/schemas/ApprovalView'}, x-oapi-codegen-extra-tags: {validate: 'omitnil,oneof=pending decided'}}
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: A page of corrections.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/PunchCorrectionList'}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+    post:
+      operationId: createPunchCorrection
+      summary: Adds a punch, removes one, or does both. Door events stay as they are.
+      description: One that an admin or HR enters for someone else is approved at once.
+      x-access: [admin, hr, host]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/PunchCorrectionInput'}
+      responses:
+        '201':
+          description: The new correction.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/PunchCorrection'}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /punch-correction-preview:
+    get:
+      operationId: previewPunchCorrection
+      summary: The day's figures with and without a correction. Stores nothing.
+      x-access: [admin, hr, host]
+      parameters:
+        - $ref: '#/components/parameters/OwnPersonDefault'
+        - {name: date, in: query, required: true, schema: {type: string, format: date}, x-oapi-codegen-extra-tags: {validate: 'omitnil,calendar_year'}}
+        - {name: time, in: query, schema: {type: string, format: time-of-day}, x-oapi-codegen-extra-tags: {validate: 'omitnil,time_of_day'}}
+        - {name: direction, in: query, schema: {$ref: '#/components/schemas/Direction'}, x-oapi-codegen-extra-tags: {validate: 'omitnil,oneof=in out'}}
+        - {name: replacedPunchId, in: query, schema: {type: string, format: uuid}}
+      responses:
+        '200':
+          description: The effect.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/CorrectionEffect'}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /punch-corrections/{id}/effect:
+    get:
+      operationId: getCorrectionEffect
+      summary: What approving a pending correction would do to its day.
+      x-access: [admin, hr]
+      parameters:
+        - $ref: '#/components/parameters/PathId'
+      responses:
+        '200':
+          description: The effect.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/CorrectionEffect'}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /punch-corrections/{id}/cancel:
+    post:
+      operationId: cancelPunchCorrection
+      description: |
+        People cancel their own correction while it is pending. An admin or HR cancels someone
+        else's approved correction, with a note, which restores the day.
+      x-access: [admin, hr, host]
+      parameters:
+        - $ref: '#/components/parameters/PathId'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/CancellationInput'}
+      responses:
+        '200':
+          description: The cancelled correction.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/PunchCorrection'}
         default: {$ref: '#/components/responses/ErrorResponse'}
   /people/{id}/credentials:
     post:
@@ -838,6 +989,168 @@ paths:
           content:
             application/json:
               schema: {$ref: '#/components/schemas/HeartbeatResult'}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /leave-types:
+    get:
+      operationId: listLeaveTypes
+      summary: The organisation's leave types by name. There are at most 50, so one page has them all.
+      x-access: [admin, hr, host]
+      responses:
+        '200':
+          description: The leave types.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/LeaveTypeList'}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+    post:
+      operationId: createLeaveType
+      x-access: [admin]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/LeaveTypeInput'}
+      responses:
+        '201':
+          description: The new leave type.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/LeaveType'}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /leave-types/{id}:
+    put:
+      operationId: updateLeaveType
+      x-access: [admin]
+      parameters:
+        - $ref: '#/components/parameters/PathId'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/LeaveTypeInput'}
+      responses:
+        '200':
+          description: The changed leave type.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/LeaveType'}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+    delete:
+      operationId: deleteLeaveType
+      summary: Refused with 409 while a request of this type is pending, or approved and not over.
+      x-access: [admin]
+      parameters:
+        - $ref: '#/components/parameters/PathId'
+      responses:
+        '204':
+          description: Deleted. Past leave keeps the name.
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /leave-balances:
+    get:
+      operationId: listLeaveBalances
+      summary: One person's balance of each leave type in one calendar year.
+      x-access: [admin, hr, host]
+      parameters:
+        - $ref: '#/components/parameters/OwnPersonDefault'
+        - name: year
+          in: query
+          description: Defaults to the current year at the person's site.
+          schema: {type: integer, minimum: 1900, maximum: 2200}
+          x-oapi-codegen-extra-tags: {validate: 'omitnil,min=1900,max=2200'}
+      responses:
+        '200':
+          description: The balances, by the leave type's name.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/LeaveBalanceList'}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /leave-preview:
+    get:
+      operationId: previewLeave
+      summary: Counts a request's days and says whether it would be refused. Stores nothing.
+      x-access: [admin, hr, host]
+      parameters:
+        - $ref: '#/components/parameters/OwnPersonDefault'
+        - {name: leaveTypeId, in: query, required: true, schema: {type: string, format: uuid}}
+        - {name: from, in: query, required: true, schema: {type: string, format: date}, x-oapi-codegen-extra-tags: {validate: 'omitnil,calendar_year'}}
+        - {name: to, in: query, required: true, schema: {type: string, format: date}, x-oapi-codegen-extra-tags: {validate: 'omitnil,calendar_year'}}
+        - {name: halfDay, in: query, schema: {$ref: '#/components/schemas/HalfDay'}, x-oapi-codegen-extra-tags: {validate: 'omitnil,oneof=firstHalf secondHalf'}}
+      responses:
+        '200':
+          description: The preview.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/LeavePreview'}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /leave-requests:
+    get:
+      operationId: listLeaveRequests
+      summary: Requests, newest first unless `view` says otherwise. A host gets only their own.
+      x-access: [admin, hr, host]
+      parameters:
+        - {name: personId, in: query, schema: {type: string, format: uuid}}
+        - {name: view, in: query, schema: {$ref: '#/components/schemas/ApprovalView'}, x-oapi-codegen-extra-tags: {validate: 'omitnil,oneof=pending decided'}}
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: A page of requests.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/LeaveRequestList'}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+    post:
+      operationId: createLeaveRequest
+      summary: Asks for leave. Leave that an admin or HR records for someone else is approved at once.
+      description: Refused with 422 `quotaExceeded`, `leaveOverlap` or `noWorkingDays`.
+      x-access: [admin, hr, host]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/LeaveRequestInput'}
+      responses:
+        '201':
+          description: The new request.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/LeaveRequest'}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /leave-requests/{id}/context:
+    get:
+      operationId: getLeaveContext
+      summary: What an approver weighs, the person's balance and who else at their site is away.
+      x-access: [admin, hr]
+      parameters:
+        - $ref: '#/components/parameters/PathId'
+      responses:
+        '200':
+          description: The context.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/LeaveContext'}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /leave-requests/{id}/cancel:
+    post:
+      operationId: cancelLeaveRequest
+      summary: Returns the days to the quota.
+      description: |
+        People cancel their own request while it is pending, or approved and not yet started. An
+        admin or HR cancels someone else's approved leave at any time, with a note.
+      x-access: [admin, hr, host]
+      parameters:
+        - $ref: '#/components/parameters/PathId'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/CancellationInput'}
+      responses:
+        '200':
+          description: The cancelled request.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/LeaveRequest'}
         default: {$ref: '#/components/responses/ErrorResponse'}
   /me/device:
     put:
@@ -1575,6 +1888,11 @@ components:
       description: The `nextCursor` of the previous page.
       schema: {type: string, maxLength: 4000}
       x-oapi-codegen-extra-tags: {validate: 'omitnil,max=4000,text'}
+    OwnPersonDefault:
+      name: personId
+      in: query
+      description: Defaults to the caller's own person, the only one that a host may name.
+      schema: {type: string, format: uuid}
     DoorFilter: {name: doorId, in: query, schema: {type: string, format: uuid}}
     FirstSiteDate:
       name: from
@@ -1789,6 +2107,76 @@ components:
       required: [note]
       properties:
         note: {type: string, minLength: 1, maxLength: 1000, x-oapi-codegen-extra-tags: {validate: 'omitnil,max=1000,text,not_blank,min=1'}}
+    ApprovalKind: {type: string, enum: [leave, overtime, correction], x-oapi-codegen-extra-tags: {validate: 'omitnil,oneof=leave overtime correction'}}
+    ApprovalState: {type: string, enum: [pending, approved, rejected, cancelled]}
+    ApprovalOutcome: {type: string, enum: [approved, rejected], x-oapi-codegen-extra-tags: {validate: 'omitnil,oneof=approved rejected'}}
+    ApprovalView:
+      type: string
+      description: |
+        `pending` is what waits for the caller's decision, oldest first, and so leaves out their
+        own. `decided` is past decisions and cancellations, latest first.
+      enum: [pending, decided]
+    ApprovalCounts:
+      type: object
+      description: Each count stops at 1,000.
+      required: [leave, overtime, correction]
+      properties:
+        leave: {type: integer}
+        overtime: {type: integer}
+        correction: {type: integer}
+    ApprovalDecision:
+      type: object
+      description: The latest approval, rejection or cancellation.
+      required: [userName, at]
+      properties:
+        userName: {type: string}
+        at: {type: string, format: date-time}
+        note: {type: string}
+    ApprovalDecisionInput:
+      type: object
+      required: [kind, ids, outcome]
+      properties:
+        kind: {$ref: '#/components/schemas/ApprovalKind'}
+        ids:
+          type: array
+          minItems: 1
+          maxItems: 200
+          uniqueItems: true
+          items: {type: string, maxLength: 60}
+          x-oapi-codegen-extra-tags: {validate: 'omitnil,max=200,min=1,unique,dive,max=60,text'}
+        outcome: {$ref: '#/components/schemas/ApprovalOutcome'}
+        note: {type: string, maxLength: 500, x-oapi-codegen-extra-tags: {validate: 'omitnil,max=500,text'}}
+    CancellationInput:
+      type: object
+      properties:
+        note: {type: string, maxLength: 500, description: Required for someone else's item., x-oapi-codegen-extra-tags: {validate: 'omitnil,max=500,text'}}
+    OvertimeApproval:
+      type: object
+      required: [id, personId, personName, siteName, date, workedMin, overtimeMin, state, canCancel]
+      properties:
+        id:
+          type: string
+          description: |
+            While pending, it stands for the person, the day and the minutes, so a decision never
+            applies to minutes that the approver did not see.
+        personId: {type: string, format: uuid}
+        personName: {type: string}
+        siteName: {type: string}
+        date: {type: string, format: date}
+        workedMin: {type: integer}
+        overtimeMin: {type: integer}
+        state: {$ref: '#/components/schemas/ApprovalState'}
+        decision: {$ref: '#/components/schemas/ApprovalDecision'}
+        isSuperseded:
+          type: boolean
+          description: The decision was cancelled, or the day's minutes have changed since.
+        canCancel: {type: boolean, description: Whether the caller may cancel the decision.}
+    OvertimeApprovalList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/OvertimeApproval'}}
+        nextCursor: {$ref: '#/components/schemas/NextCursor'}
     AttendanceStatus: {type: string, enum: [present, absent, leave, weekOff, holiday, incomplete]}
     AttendanceFilter:
       type: string
@@ -2042,6 +2430,69 @@ components:
         countryCode: {type: string}
         currentDate: {type: string, format: date}
         utcOffsetMin: {type: integer}
+    PunchCorrectionInput:
+      type: object
+      required: [date, reason]
+      properties:
+        id: {type: string, format: uuid}
+        personId: {type: string, format: uuid, description: Defaults to the caller's own person.}
+        date: {type: string, format: date, description: The attendance day., x-oapi-codegen-extra-tags: {validate: 'omitnil,calendar_year'}}
+        time:
+          type: string
+          format: time-of-day
+          description: |
+            The new punch in site time, with `direction`. It is placed on the calendar date that
+            makes it part of the attendance day, so a night shift's out falls on the next morning.
+          x-oapi-codegen-extra-tags: {validate: 'omitnil,time_of_day'}
+        direction: {$ref: '#/components/schemas/Direction'}
+        replacedPunchId: {type: string, format: uuid, description: The punch that stops counting.}
+        reason: {type: string, minLength: 1, maxLength: 500, x-oapi-codegen-extra-tags: {validate: 'omitnil,max=500,text,not_blank,min=1'}}
+    CorrectedPunch:
+      type: object
+      required: [at, direction]
+      properties:
+        at: {type: string, format: date-time}
+        direction: {$ref: '#/components/schemas/Direction'}
+    PunchCorrection:
+      type: object
+      required: [id, personId, personName, siteName, date, reason, state, createdAt, canCancel]
+      properties:
+        id: {type: string, format: uuid}
+        personId: {type: string, format: uuid}
+        personName: {type: string}
+        siteName: {type: string}
+        date: {type: string, format: date}
+        addedPunch: {$ref: '#/components/schemas/CorrectedPunch'}
+        replacedPunch: {$ref: '#/components/schemas/CorrectedPunch'}
+        reason: {type: string}
+        state: {$ref: '#/components/schemas/ApprovalState'}
+        createdAt: {type: string, format: date-time}
+        decision: {$ref: '#/components/schemas/ApprovalDecision'}
+        canCancel: {type: boolean, description: Whether the caller may cancel it.}
+    PunchCorrectionList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/PunchCorrection'}}
+        nextCursor: {$ref: '#/components/schemas/NextCursor'}
+    CorrectionFigures:
+      type: object
+      required: [workedMin, lateMin, earlyMin, overtimeMin]
+      properties:
+        firstIn: {type: string, format: date-time}
+        lastOut: {type: string, format: date-time}
+        workedMin: {type: integer}
+        lateMin: {type: integer}
+        earlyMin: {type: integer}
+        overtimeMin: {type: integer}
+    CorrectionEffect:
+      type: object
+      description: It has either `after` or `refusal`.
+      required: [before]
+      properties:
+        before: {$ref: '#/components/schemas/CorrectionFigures'}
+        after: {$ref: '#/components/schemas/CorrectionFigures'}
+        refusal: {type: string, description: Why the correction would be refused.}
     CredentialStatus: {type: string, enum: [active, suspended, revoked]}
     CredentialInput:
       type: object
@@ -2564,6 +3015,141 @@ components:
         readerId: {type: string}
         sequenceEpoch: {type: integer, format: int64}
         lastDeviceSeq: {type: integer, format: int64}
+    HalfDay: {type: string, enum: [firstHalf, secondHalf], x-oapi-codegen-extra-tags: {validate: 'omitnil,oneof=firstHalf secondHalf'}}
+    LeaveType:
+      type: object
+      required: [id, name, yearlyQuota, version]
+      properties:
+        id: {type: string, format: uuid}
+        name: {type: string}
+        yearlyQuota: {type: number}
+        version: {$ref: '#/components/schemas/Version'}
+    LeaveTypeInput:
+      type: object
+      required: [name, yearlyQuota]
+      properties:
+        id: {type: string, format: uuid}
+        name: {type: string, minLength: 1, maxLength: 60, x-oapi-codegen-extra-tags: {validate: 'omitnil,max=60,text,not_blank,min=1'}}
+        yearlyQuota:
+          type: number
+          minimum: 0
+          maximum: 366
+          description: Whole or half days for each person and calendar year.
+          x-oapi-codegen-extra-tags: {validate: 'omitnil,min=0,max=366'}
+        version: {$ref: '#/components/schemas/Version'}
+    LeaveTypeList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/LeaveType'}}
+        nextCursor: {$ref: '#/components/schemas/NextCursor'}
+    LeaveBalance:
+      type: object
+      required: [leaveTypeId, leaveTypeName, year, yearlyQuota, approvedDays, pendingDays, remainingDays]
+      properties:
+        leaveTypeId: {type: string, format: uuid}
+        leaveTypeName: {type: string}
+        year: {type: integer}
+        yearlyQuota: {type: number}
+        approvedDays: {type: number}
+        pendingDays: {type: number}
+        remainingDays:
+          type: number
+          description: Negative when a lower quota or a removed day off leaves the person over.
+    LeaveBalanceList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/LeaveBalance'}}
+        nextCursor: {$ref: '#/components/schemas/NextCursor'}
+    LeaveYear:
+      type: object
+      description: The part of a request that falls in one calendar year.
+      required: [days, balance]
+      properties:
+        days: {type: number}
+        balance: {$ref: '#/components/schemas/LeaveBalance'}
+    LeavePreview:
+      type: object
+      required: [days, years]
+      properties:
+        days: {type: number}
+        years:
+          type: array
+          description: The balances are those before the request.
+          items: {$ref: '#/components/schemas/LeaveYear'}
+        refusal: {type: string, description: Why the request would be refused.}
+    LeaveRequestInput:
+      type: object
+      required: [leaveTypeId, from, to, reason]
+      properties:
+        id: {type: string, format: uuid}
+        personId: {type: string, format: uuid, description: Defaults to the caller's own person.}
+        leaveTypeId: {type: string, format: uuid}
+        from: {type: string, format: date, x-oapi-codegen-extra-tags: {validate: 'omitnil,calendar_year'}}
+        to: {type: string, format: date, x-oapi-codegen-extra-tags: {validate: 'omitnil,calendar_year'}}
+        halfDay: {$ref: '#/components/schemas/HalfDay'}
+        reason: {type: string, maxLength: 500, x-oapi-codegen-extra-tags: {validate: 'omitnil,max=500,text'}}
+    LeaveRequest:
+      type: object
+      required:
+        - id
+        - personId
+        - personName
+        - siteName
+        - leaveTypeId
+        - leaveTypeName
+        - from
+        - to
+        - days
+        - reason
+        - state
+        - createdAt
+        - canCancel
+      properties:
+        id: {type: string, format: uuid}
+        personId: {type: string, format: uuid}
+        personName: {type: string}
+        siteName: {type: string}
+        leaveTypeId: {type: string, format: uuid}
+        leaveTypeName: {type: string}
+        from: {type: string, format: date}
+        to: {type: string, format: date}
+        halfDay: {$ref: '#/components/schemas/HalfDay'}
+        days: {type: number, description: Counted from the current shifts and holidays.}
+        reason: {type: string}
+        state: {$ref: '#/components/schemas/ApprovalState'}
+        createdAt: {type: string, format: date-time}
+        decision: {$ref: '#/components/schemas/ApprovalDecision'}
+        canCancel: {type: boolean, description: Whether the caller may cancel it.}
+    LeaveRequestList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/LeaveRequest'}}
+        nextCursor: {$ref: '#/components/schemas/NextCursor'}
+    LeaveContext:
+      type: object
+      required: [years, othersAway, othersAwayCount]
+      properties:
+        years:
+          type: array
+          description: The balances include the request while it is pending or approved.
+          items: {$ref: '#/components/schemas/LeaveYear'}
+        othersAway:
+          type: array
+          description: The first 5 people.
+          items: {$ref: '#/components/schemas/ColleagueLeave'}
+        othersAwayCount: {type: integer}
+    ColleagueLeave:
+      type: object
+      required: [personId, personName, from, to, isPending]
+      properties:
+        personId: {type: string, format: uuid}
+        personName: {type: string}
+        from: {type: string, format: date}
+        to: {type: string, format: date}
+        isPending: {type: boolean}
     LiveMessage:
       type: object
       description: |
