@@ -1,0 +1,87 @@
+import { useState } from 'react';
+import { object, string } from 'yup';
+
+import {
+  Banner,
+  Button,
+  Form,
+  FormError,
+  Hero,
+  ScreenHeader,
+  ScrollScreen,
+  SubmitButton,
+  TextField,
+  useSheet,
+} from '@/components/shared';
+import { ServerSheet } from '@/components/sign-in/ServerSheet';
+import { useRequestPasswordReset } from '@/hooks/use-passwords';
+import { useServerUrl } from '@/hooks/use-session';
+import type { ScreenProps } from '@/navigation/types';
+
+const forgotPasswordSchema = object({
+  email: string()
+    .trim()
+    .required('Enter your work e-mail.')
+    .email('Enter an address such as sam@example.com.'),
+});
+
+export function ForgotPasswordScreen({ route, navigation }: ScreenProps<'ForgotPassword'>) {
+  const serverUrl = useServerUrl();
+  const serverSheet = useSheet();
+  const requestReset = useRequestPasswordReset();
+  const [requestedEmail, setRequestedEmail] = useState<string>();
+  const header = <ScreenHeader title="Forgot password" />;
+
+  if (requestedEmail) {
+    return (
+      <ScrollScreen header={header} footer={<Button label="Done" onPress={navigation.goBack} />}>
+        <Hero
+          icon="mail"
+          tone="success"
+          title="Check your e-mail"
+          subtitle={`If ${requestedEmail} has an account, a link is on its way. Open it on this phone within an hour.`}
+        />
+        <Banner
+          tone="neutral"
+          title="Nothing arrives?"
+          message="Look in your spam folder, or ask your administrator for a reset link."
+          action={{ label: 'Try again', onPress: () => setRequestedEmail(undefined) }}
+        />
+      </ScrollScreen>
+    );
+  }
+
+  const footer = serverUrl ? (
+    <SubmitButton label="Send link" />
+  ) : (
+    <Button label="Choose your server" onPress={serverSheet.open} />
+  );
+
+  return (
+    <Form
+      initialValues={{ email: route.params?.email ?? '' }}
+      validationSchema={forgotPasswordSchema}
+      onSubmit={async ({ email }) => {
+        await requestReset.submit(email.trim());
+        setRequestedEmail(email.trim());
+      }}
+    >
+      <ScrollScreen header={header} footer={footer}>
+        <Hero
+          icon="key"
+          title="Reset your password"
+          subtitle="We'll e-mail you a link to choose a new one."
+        />
+        <TextField
+          name="email"
+          label="Work e-mail"
+          kind="email"
+          autoComplete="username"
+          shouldSubmitOnReturn
+        />
+        <FormError />
+        <ServerSheet {...serverSheet.props} />
+      </ScrollScreen>
+    </Form>
+  );
+}

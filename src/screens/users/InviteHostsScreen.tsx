@@ -1,0 +1,102 @@
+import { useState } from 'react';
+
+import {
+  Avatar,
+  Banner,
+  FilterChips,
+  MenuGroup,
+  OptionRow,
+  PagedList,
+  Screen,
+  ScreenHeader,
+  SearchField,
+  SwitchRow,
+} from '@/components/shared';
+import { HostInvitationButton } from '@/components/users/HostInvitationButton';
+import { useDebouncedValue } from '@/hooks/use-debounced-value';
+import { useNotificationSettings } from '@/hooks/use-notifications';
+import { useUserSites } from '@/hooks/use-session';
+import { useHostCandidates } from '@/hooks/use-users';
+import { formatCount } from '@/lib/format-text';
+import { toggleValue } from '@/lib/toggle-value';
+import type { ScreenProps } from '@/navigation/types';
+
+const ALL_SITES = { value: '', label: 'All sites' };
+
+export function InviteHostsScreen({ navigation }: ScreenProps<'InviteHosts'>) {
+  const siteOptions = useUserSites().map(({ id, name }) => ({ value: id, label: name }));
+  const lacksEmail = useNotificationSettings().data?.canSendEmail === false;
+  const [siteChoice, setSiteChoice] = useState(ALL_SITES.value);
+  const [searchText, setSearchText] = useState('');
+  const [personIds, setPersonIds] = useState<string[]>([]);
+  const [includesEveryone, setIncludesEveryone] = useState(false);
+  const siteId = siteChoice || undefined;
+  const search = useDebouncedValue(searchText.trim());
+  const query = useHostCandidates({ siteId, search });
+  const totalCount = useHostCandidates({ siteId, search: '' }).firstPage?.totalCount ?? 0;
+
+  const everyoneSwitch = (
+    <MenuGroup>
+      <SwitchRow
+        label="Invite everyone"
+        description={`${formatCount(totalCount, 'person has', 'people have')} their own e-mail address and no sign-in yet.`}
+        value={includesEveryone}
+        onChange={setIncludesEveryone}
+      />
+    </MenuGroup>
+  );
+  const inviteButton = (
+    <HostInvitationButton
+      selection={includesEveryone ? { includesEveryone, siteId } : { personIds }}
+      personCount={includesEveryone ? totalCount : personIds.length}
+      isDisabled={lacksEmail}
+      onInvited={navigation.goBack}
+    />
+  );
+
+  return (
+    <Screen header={<ScreenHeader title="Invite hosts" />} footer={inviteButton}>
+      {lacksEmail && (
+        <Banner
+          title="Your server can't send e-mail"
+          message="Add users one at a time and share their links instead."
+        />
+      )}
+      <SearchField
+        value={searchText}
+        onChangeText={setSearchText}
+        placeholder="Name or employee code"
+      />
+      {siteOptions.length > 1 && (
+        <FilterChips
+          options={[ALL_SITES, ...siteOptions]}
+          value={siteChoice}
+          onChange={setSiteChoice}
+        />
+      )}
+      <PagedList
+        query={query}
+        header={totalCount > 0 ? everyoneSwitch : undefined}
+        renderItem={({ id, fullName, email }) => (
+          <OptionRow
+            role="checkbox"
+            leading={<Avatar name={fullName} size={40} />}
+            label={fullName}
+            description={email}
+            isSelected={includesEveryone || personIds.includes(id)}
+            isDisabled={includesEveryone}
+            onPress={() => setPersonIds((current) => toggleValue(current, id))}
+          />
+        )}
+        empty={{
+          illustration: 'people',
+          title: 'Nobody to invite',
+          message: 'People appear here when they have their own e-mail address and no sign-in yet.',
+          action: { label: 'Open People', onPress: () => navigation.navigate('People') },
+        }}
+        isFiltered={search !== ''}
+        onClearFilters={() => setSearchText('')}
+      />
+    </Screen>
+  );
+}
