@@ -16,7 +16,11 @@ Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentl
 // Hides inactive tabs, as a phone does.
 enableScreens();
 
-window.fakeDevice = new FakeDevice(window.previewSettings?.device);
+window.fakeDevice = new FakeDevice({
+  // A token belongs to one session, so two previews must not share one.
+  pushToken: { platform: 'android', token: `preview-${Math.random()}` },
+  ...window.previewSettings?.device,
+});
 
 const appProps = {
   api: createHttpClient(useSessionStore.getState),

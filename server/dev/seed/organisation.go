@@ -37,8 +37,8 @@ func (c *company) createSites(ctx context.Context) error {
 func (c *company) createLogins(ctx context.Context) error {
 	err := c.DB.WithContext(ctx).Exec(`
 		WITH created AS (
-			INSERT INTO users (id, org_id, email, display_name, password_hash, role, active, created_at)
-			SELECT gen_random_uuid(), org_id, login.role || ?, login.name, password_hash, login.role, true, created_at
+			INSERT INTO users (id, org_id, email, display_name, search_key, password_hash, role, active, created_at)
+			SELECT gen_random_uuid(), org_id, login.role || ?, login.name, lower(login.name), password_hash, login.role, true, created_at
 			FROM users, (VALUES ('operator', 'Sam Reyes'), ('hr', 'Hannah Okafor'), ('host', 'Priya Nair')) AS login (role, name)
 			RETURNING id)
 		INSERT INTO user_sites SELECT created.id, sites.id FROM created, sites`, "@example.com").Error

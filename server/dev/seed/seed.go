@@ -50,6 +50,7 @@ func CreateCompanyOnce(ctx context.Context, deps platform.Dependencies) error {
 		c.createCards,
 		c.withdrawAccess,
 		c.linkLoginsToPeople,
+		c.createOtherUsers,
 		c.createHistory,
 		c.createAlarms,
 	}

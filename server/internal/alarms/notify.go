@@ -20,6 +20,13 @@ const (
 	lateNotificationInterval = 30 * time.Minute
 )
 
+// The kinds of notification, which the app presents differently.
+const (
+	raisedKind     = "alarmRaised"
+	fireRaisedKind = "fireAlarmRaised"
+	lateRaisedKind = "lateAlarmsRaised"
+)
+
 // notificationGroup is the key of the new alarms that share one notification.
 type notificationGroup struct {
 	orgID     uuid.UUID
@@ -58,18 +65,18 @@ func (s *Service) notifySecurity(ctx context.Context, group notificationGroup, r
 		return err
 	}
 	message := notifications.Notification{
-		OrgID: group.orgID, Kind: "alarmRaised", ReferenceID: first.ID, Priority: notifications.PriorityAlarm,
+		OrgID: group.orgID, Kind: raisedKind, ReferenceID: group.siteID, Priority: notifications.PriorityAlarm,
 		Audience: notifications.Audience{Roles: []api.Role{api.RoleAdmin, api.RoleOperator}, SiteID: group.siteID},
 		Title:    TitlesByType[group.alarmType], Body: body, Path: "alarms",
 	}
 	if len(raised) == 1 {
-		message.Path += "/" + first.ID.String()
+		message.ReferenceID, message.Path = first.ID, "alarms/"+first.ID.String()
 	}
 	switch {
 	case group.alarmType == api.AlarmTypeFire:
-		message.Priority = notifications.PriorityFire
+		message.Kind, message.Priority = fireRaisedKind, notifications.PriorityFire
 	case group.isLate:
-		message.Kind, message.ReferenceID, message.MinInterval = "lateAlarmsRaised", group.siteID, lateNotificationInterval
+		message.Kind, message.ReferenceID, message.MinInterval = lateRaisedKind, group.siteID, lateNotificationInterval
 		message.Title, message.Path = "Earlier alarms have come in", "alarms"
 		message.Body = names.SiteName + " had alarms while a reader or its gateway was offline."
 	}

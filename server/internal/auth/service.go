@@ -24,6 +24,8 @@ const (
 	maxFailuresPerIP           = 200
 )
 
+var errBadCredentials = apperror.New(apperror.KindUnauthenticated, "badCredentials", "That e-mail and password don't match.")
+
 // Service signs users in and authenticates users and gateways.
 type Service struct {
 	platform.Dependencies
@@ -69,12 +71,30 @@ func (s *Service) SignIn(ctx context.Context, email, password string) (string, e
 		return "", err
 	}
 	if !s.VerifyPassword(account.PasswordHash, password) {
-		return "", apperror.New(apperror.KindUnauthenticated, "badCredentials", "That e-mail and password don't match.")
+		return "", errBadCredentials
 	}
 	if err := s.rateLimits.RefundAttempt(ctx, limits...); err != nil {
 		return "", err
 	}
-	return s.CreateSession(ctx, account.ID)
+	return s.createSessionIfUnchanged(ctx, account.ID, account.PasswordHash)
+}
+
+// createSessionIfUnchanged keeps a sign-in from outliving a password change or deactivation that
+// committed while the password was being verified.
+func (s *Service) createSessionIfUnchanged(ctx context.Context, userID uuid.UUID, passwordHash string) (string, error) {
+	var token string
+	err := s.DB.RunInTransaction(ctx, func(ctx context.Context) (err error) {
+		lock := s.DB.WithContext(ctx).Exec("SELECT FROM users WHERE id = ? AND password_hash = ? AND active FOR SHARE", userID, passwordHash)
+		if lock.Error != nil {
+			return fmt.Errorf("lock user_id=%s: %w", userID, lock.Error)
+		}
+		if lock.RowsAffected == 0 {
+			return errBadCredentials
+		}
+		token, err = s.CreateSession(ctx, userID)
+		return err
+	})
+	return token, err
 }
 
 // AuthenticateGateway returns the gateway that holds gatewayKey.

@@ -2,10 +2,7 @@ package devices
 
 import (
 	"context"
-	"crypto/aes"
 	"crypto/cipher"
-	"crypto/hkdf"
-	"crypto/sha256"
 	"errors"
 	"fmt"
 	"maps"
@@ -21,6 +18,7 @@ import (
 	"lintel/server/internal/platform/apperror"
 	"lintel/server/internal/platform/database"
 	"lintel/server/internal/platform/identity"
+	"lintel/server/internal/platform/secret"
 )
 
 type deviceLogin struct {
@@ -98,14 +96,5 @@ func (s *Service) addDeviceLogins(ctx context.Context, doors []api.SnapshotDoor)
 }
 
 func (s *Service) newPasswordCipher() (cipher.AEAD, error) {
-	const keyLength = 32
-	key, err := hkdf.Key(sha256.New, []byte(s.Config.CredentialHMACKey), nil, "device passwords", keyLength)
-	if err != nil {
-		return nil, fmt.Errorf("derive device password key: %w", err)
-	}
-	block, err := aes.NewCipher(key)
-	if err != nil {
-		return nil, err
-	}
-	return cipher.NewGCMWithRandomNonce(block)
+	return secret.NewCipher(s.Config.CredentialHMACKey, "device passwords")
 }

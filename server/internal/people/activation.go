@@ -13,6 +13,7 @@ import (
 	"lintel/server/internal/platform/identity"
 	"lintel/server/internal/platform/sitetime"
 	"lintel/server/internal/sites"
+	"lintel/server/internal/users"
 )
 
 // SetActive deactivates or reactivates a person, and changes nothing when they are in that state.
@@ -36,6 +37,11 @@ func (s *Service) SetActive(ctx context.Context, admin identity.User, personID u
 		}
 		if err := applyChange(ctx, admin.OrgID, before, today); err != nil {
 			return err
+		}
+		if !isActive {
+			if err := users.NewService(s.Dependencies).DeactivateLinkedUser(ctx, admin, personID); err != nil {
+				return err
+			}
 		}
 		s.publishChange(ctx, admin.OrgID)
 		return s.recordChange(ctx, admin, action, &before, after)

@@ -12,6 +12,7 @@ import (
 	"lintel/server/internal/platform/apperror"
 	"lintel/server/internal/platform/identity"
 	"lintel/server/internal/shifts"
+	"lintel/server/internal/users"
 )
 
 // CreatePerson adds one person.
@@ -96,6 +97,9 @@ func (s *Service) updateDetails(ctx context.Context, admin identity.User, before
 	}
 	if row.SiteID == before.SiteID {
 		return writeRow()
+	}
+	if err := users.NewService(s.Dependencies).AddSiteToLinkedHost(ctx, admin, before.ID, row.SiteID); err != nil {
+		return err
 	}
 	// Earlier attendance days keep the previous site's time zone and holidays.
 	scope := attendance.Scope{OrgID: admin.OrgID, PersonID: &before.ID}

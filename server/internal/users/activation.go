@@ -38,20 +38,6 @@ func (s *Service) SetActive(ctx context.Context, admin identity.User, userID uui
 	return s.GetUser(ctx, admin, userID)
 }
 
-// DeactivateLinkedUser deactivates the user, if any, of a person who is being deactivated. The
-// caller holds the organisation's lock.
-func (s *Service) DeactivateLinkedUser(ctx context.Context, admin identity.User, personID uuid.UUID) error {
-	var userIDs []uuid.UUID
-	if err := s.DB.WithContext(ctx).Model(&user{}).Where("person_id = ?", personID).Pluck("id", &userIDs).Error; err != nil {
-		return fmt.Errorf("find user person_id=%s: %w", personID, err)
-	}
-	if len(userIDs) == 0 {
-		return nil
-	}
-	_, err := s.SetActive(ctx, admin, userIDs[0], false)
-	return err
-}
-
 func (s *Service) withdrawAccess(ctx context.Context, row user) error {
 	if err := s.requireOtherAdmin(ctx, row); err != nil {
 		return err

@@ -67,7 +67,7 @@ export function PersonAdminMenu({ person }: { person: Person }) {
         {userId && (
           <Banner
             tone="info"
-            message="They can still sign in to Lintel until you deactivate them under Sign-in and role."
+            message="Their sign-in to Lintel ends too. You can restore it later in Users and roles."
           />
         )}
       </ConfirmSheet>

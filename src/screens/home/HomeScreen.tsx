@@ -7,6 +7,7 @@ import { OwnPunches, SiteActivity } from '@/components/home/HomeActivity';
 import { HomeQuickActions } from '@/components/home/HomeQuickActions';
 import { NoSiteState } from '@/components/home/NoSiteState';
 import { SiteFigures } from '@/components/home/SiteFigures';
+import { NotificationsDeniedBanner } from '@/components/notifications/NotificationsDeniedBanner';
 import { SetupChecklist } from '@/components/organisation/SetupChecklist';
 import { IconButton, ScreenHeader, ScrollScreen } from '@/components/shared';
 import { SiteSelector } from '@/components/site-selector/SiteSelector';
@@ -37,6 +38,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
       header={<ScreenHeader title="Home" leading={<SiteSelector />} actions={searchButton} />}
       onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
     >
+      <NotificationsDeniedBanner />
       <SetupChecklist />
       {site &&
         SECTIONS_BY_ROLE[role].map((HomeSection, index) => (
