@@ -52,7 +52,7 @@ func (s *Service) ListDoorEvents(ctx context.Context, user identity.User, params
 		return sortKey{At: event.At, ID: event.ID}
 	})
 	for index, event := range events {
-		events[index] = presentEvent(event, user)
+		events[index] = PresentEvent(event, user)
 	}
 	return api.DoorEventList{Items: events, NextCursor: nextCursor}, err
 }
@@ -123,8 +123,8 @@ func (s *Service) findNewestEvents(ctx context.Context, candidates *gorm.DB, ran
 	return events, err
 }
 
-// presentEvent converts event to its site's time and removes what user may not learn.
-func presentEvent(event api.DoorEvent, user identity.User) api.DoorEvent {
+// PresentEvent converts event to its site's time and removes what user may not learn.
+func PresentEvent(event api.DoorEvent, user identity.User) api.DoorEvent {
 	site, _ := user.FindSite(event.SiteID)
 	event.SiteName, event.At = site.Name, event.At.In(site.Location)
 	if !user.HasRole(api.RoleAdmin) {
