@@ -1,0 +1,73 @@
+import { useFormikContext } from 'formik';
+
+import type { AttendanceDayDetail } from '@/api/schema.gen';
+import { DayFigures } from '@/components/attendance/DayFigures';
+import { formatPunchTime } from '@/components/attendance/explain-figures';
+import { Card, SegmentedField, SelectField, TextField, TimeField, useFormField } from '@/components/shared';
+
+import { toPunchChange, type CorrectionFormValues } from './correction-form';
+import { DraftCorrectionEffect } from './CorrectionEffectCard';
+
+const DIRECTION_LABELS = { in: 'In', out: 'Out' };
+const DIRECTION_OPTIONS = Object.entries(DIRECTION_LABELS).map(([value, label]) => ({ value, label }));
+const ACTION_OPTIONS = [
+  { value: 'add', label: 'Missing' },
+  { value: 'change', label: 'Wrong' },
+  { value: 'remove', label: 'Extra' },
+];
+const ACTION_HINTS = {
+  add: 'Adds a punch that was never recorded.',
+  change: "Replaces a punch's time or direction.",
+  remove: 'Stops a punch from counting.',
+};
+
+export function CorrectionFields({ detail: { day, duty, punches } }: { detail: AttendanceDayDetail }) {
+  const { values, setValues } = useFormikContext<CorrectionFormValues>();
+  const timeError = useFormField('time').error;
+  const countedPunches = punches.filter((punch) => !punch.ignoredReason);
+  const change = toPunchChange(values);
+  const isComplete = !Object.values(change).includes('');
+  const formatAt = (at: string) => formatPunchTime(at, day.date);
+
+  const selectPunch = (punchId: string | null) => {
+    const punch = countedPunches.find(({ id }) => id === punchId);
+    if (punch) void setValues({ ...values, replacedPunchId: punch.id, direction: punch.direction });
+  };
+
+  return (
+    <>
+      {countedPunches.length > 0 && (
+        <>
+          <Card paddingVertical="sm">
+            <DayFigures day={day} />
+          </Card>
+          <SegmentedField name="action" label="A punch is" hint={ACTION_HINTS[values.action]} options={ACTION_OPTIONS} />
+        </>
+      )}
+      {values.action !== 'add' && (
+        <SelectField
+          name="replacedPunchId"
+          label="Punch"
+          options={countedPunches.map((punch) => ({
+            value: punch.id,
+            label: `${DIRECTION_LABELS[punch.direction]} ${formatAt(punch.at)}`,
+            description: punch.doorName ?? 'From a correction',
+          }))}
+          onChange={selectPunch}
+        />
+      )}
+      {values.action !== 'remove' && (
+        <>
+          <SegmentedField name="direction" label="Direction" options={DIRECTION_OPTIONS} />
+          <TimeField
+            name="time"
+            label="Time"
+            hint={duty && `The shift was ${formatAt(duty.start)} to ${formatAt(duty.end)}.`}
+          />
+        </>
+      )}
+      {isComplete && !timeError && <DraftCorrectionEffect personId={day.personId} date={day.date} {...change} />}
+      <TextField name="reason" label="Reason" placeholder="What happened?" multiline maxLength={500} />
+    </>
+  );
+}

@@ -1,0 +1,54 @@
+import { object, string } from 'yup';
+
+import type { AttendanceDayDetail, Direction, PunchCorrection } from '@/api/schema.gen';
+import { isOutPunchMissing } from '@/components/attendance/explain-figures';
+
+export interface CorrectionFormValues {
+  action: 'add' | 'change' | 'remove';
+  replacedPunchId: string;
+  direction: Direction;
+  time: string;
+  reason: string;
+}
+
+export const correctionFormSchema = object({
+  replacedPunchId: string().when('action', ([action], schema) =>
+    action === 'add' ? schema : schema.required('Choose the punch that is wrong.'),
+  ),
+  time: string().when('action', ([action], schema) =>
+    action === 'remove' ? schema : schema.required('Choose the time of the punch.'),
+  ),
+  reason: string().trim().required('Say what happened.'),
+});
+
+export function buildInitialValues(detail: AttendanceDayDetail): CorrectionFormValues {
+  const direction = isOutPunchMissing(detail) ? 'out' : 'in';
+  return { action: 'add', replacedPunchId: '', direction, time: '', reason: '' };
+}
+
+/** Returns the fields that the chosen action uses. One that is still to be chosen is ''. */
+export function toPunchChange({ action, replacedPunchId, direction, time }: CorrectionFormValues) {
+  return {
+    ...(action !== 'add' && { replacedPunchId }),
+    ...(action !== 'remove' && { direction, time }),
+  };
+}
+
+/** Returns the row to show while the correction is queued. The server settles the punch's date. */
+export function buildQueuedCorrection(
+  values: CorrectionFormValues,
+  { day, siteName, punches }: AttendanceDayDetail,
+): Omit<PunchCorrection, 'id' | 'createdAt'> {
+  const { replacedPunchId, direction, time } = toPunchChange(values);
+  return {
+    personId: day.personId,
+    personName: day.personName,
+    siteName,
+    date: day.date,
+    addedPunch: direction && { direction, at: `${day.date}T${time}:00` },
+    replacedPunch: punches.find((punch) => punch.id === replacedPunchId),
+    reason: values.reason.trim(),
+    state: 'pending',
+    canCancel: true,
+  };
+}

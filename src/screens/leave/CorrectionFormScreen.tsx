@@ -1,0 +1,61 @@
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+
+import type { AttendanceDayDetail } from '@/api/schema.gen';
+import {
+  buildInitialValues,
+  buildQueuedCorrection,
+  correctionFormSchema,
+  toPunchChange,
+  type CorrectionFormValues,
+} from '@/components/corrections/correction-form';
+import { CorrectionFields } from '@/components/corrections/CorrectionFields';
+import { showWriteToast } from '@/components/offline/write-toasts';
+import { FormLoader, FormScreen } from '@/components/shared';
+import { useAttendanceDay } from '@/hooks/use-attendance';
+import { useCreateCorrection } from '@/hooks/use-corrections';
+import { useNow } from '@/hooks/use-now';
+import { useSiteTimestamp } from '@/hooks/use-selected-site';
+import { useSessionUser } from '@/hooks/use-session';
+import { joinParts } from '@/lib/format-text';
+import { formatDate } from '@/lib/format-time';
+import type { ScreenProps } from '@/navigation/types';
+
+const REQUEST_TEXTS = { title: 'Ask for a correction', submitLabel: 'Send request', toast: 'Request sent' };
+const ENTRY_TEXTS = { title: 'Correct a punch', submitLabel: 'Save correction', toast: 'Punch corrected' };
+
+export function CorrectionFormScreen({ route, navigation }: ScreenProps<'CorrectionForm'>) {
+  const { personId, date } = route.params;
+  const isOwn = useSessionUser().personId === personId;
+  const { title, submitLabel, toast } = isOwn ? REQUEST_TEXTS : ENTRY_TEXTS;
+  const query = useAttendanceDay(personId, date);
+  const createCorrection = useCreateCorrection();
+  const createdAt = useSiteTimestamp(useNow());
+  const [id] = useState(randomUUID);
+
+  const submitCorrection = async (values: CorrectionFormValues, detail: AttendanceDayDetail) => {
+    const result = await createCorrection.submit(
+      { id, personId, date, reason: values.reason.trim(), ...toPunchChange(values) },
+      { id, createdAt, ...buildQueuedCorrection(values, detail) },
+    );
+    showWriteToast(result, toast);
+    navigation.goBack();
+  };
+
+  return (
+    <FormLoader title={title} query={query}>
+      {(detail) => (
+        <FormScreen
+          title={title}
+          subtitle={joinParts(formatDate(date), !isOwn && detail.day.personName)}
+          submitLabel={submitLabel}
+          initialValues={buildInitialValues(detail)}
+          validationSchema={correctionFormSchema}
+          onSubmit={(values) => submitCorrection(values, detail)}
+        >
+          <CorrectionFields detail={detail} />
+        </FormScreen>
+      )}
+    </FormLoader>
+  );
+}

@@ -1,0 +1,44 @@
+import { ApprovalSheet } from '@/components/approvals/ApprovalSheet';
+import { RequestRow } from '@/components/approvals/RequestRow';
+import { useItemSheet } from '@/components/approvals/use-item-sheet';
+import { PagedList, Screen, ScreenHeader, SegmentedControl } from '@/components/shared';
+import { useCorrections } from '@/hooks/use-corrections';
+import { useLeaveRequests } from '@/hooks/use-leave';
+import { useSessionUser } from '@/hooks/use-session';
+import { APPROVAL_KIND_LABELS, type ApprovalItem } from '@/lib/approval-items';
+import type { ScreenProps } from '@/navigation/types';
+
+const KIND_OPTIONS = (['leave', 'correction'] as const).map((value) => ({
+  value,
+  label: APPROVAL_KIND_LABELS[value],
+}));
+
+const EMPTY_TEXTS = {
+  leave: { title: 'No leave yet', message: 'Leave requests and their decisions appear here.' },
+  correction: { title: 'No corrections yet', message: 'Open a day in the calendar to correct a punch.' },
+};
+
+export function RequestHistoryScreen({ route, navigation }: ScreenProps<'RequestHistory'>) {
+  const { personId } = route.params;
+  const kind = route.params.kind === 'correction' ? 'correction' : 'leave';
+  const isOwn = useSessionUser().personId === personId;
+  const queries = { leave: useLeaveRequests(personId), correction: useCorrections(personId) };
+  const { items } = queries[kind];
+  const sheet = useItemSheet(items);
+
+  return (
+    <Screen
+      header={<ScreenHeader title={isOwn ? 'My requests' : 'Requests'} subtitle={isOwn ? undefined : items[0]?.personName} />}
+    >
+      <SegmentedControl options={KIND_OPTIONS} value={kind} onChange={(nextKind) => navigation.setParams({ kind: nextKind })} />
+      <PagedList<ApprovalItem>
+        key={kind}
+        query={queries[kind]}
+        items={items}
+        renderItem={(item) => <RequestRow item={item} onPress={() => sheet.open(item)} />}
+        empty={{ illustration: 'calendar', ...EMPTY_TEXTS[kind] }}
+      />
+      <ApprovalSheet {...sheet.props} />
+    </Screen>
+  );
+}
