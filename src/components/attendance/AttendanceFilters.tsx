@@ -5,7 +5,7 @@ import { formatLabelWithCount } from '@/lib/format-text';
 
 import { LATE_APPEARANCE, STATUS_APPEARANCE } from './day-appearance';
 
-const TILES = [
+export const TOTAL_TILES = [
   { filter: 'present', ...STATUS_APPEARANCE.present },
   { filter: 'late', ...LATE_APPEARANCE },
   { filter: 'absent', ...STATUS_APPEARANCE.absent },
@@ -35,7 +35,7 @@ export function AttendanceFilters({ totals, value, onChange }: AttendanceFilters
   return (
     <Box gap="s">
       <StatRow>
-        {TILES.map(({ filter, label, tone }) => (
+        {TOTAL_TILES.map(({ filter, label, tone }) => (
           <StatTile
             key={filter}
             label={label}

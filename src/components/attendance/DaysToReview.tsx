@@ -4,10 +4,15 @@ import type { AttendanceDay } from '@/api/schema.gen';
 import { IconBadge, ListRow } from '@/components/shared';
 import { formatShortDate } from '@/lib/format-time';
 
-function describeProblem(day: AttendanceDay): string {
+function getProblemLabel(day: AttendanceDay): string {
   if (day.status !== 'incomplete') return 'Punched during leave';
   if (!day.firstIn) return 'No in punch';
   return day.lastOut ? 'Missing punch' : 'No out punch';
+}
+
+/** Returns text such as "No out punch on 13 Jan". */
+export function describeProblem(day: AttendanceDay): string {
+  return `${getProblemLabel(day)} on ${formatShortDate(day.date)}`;
 }
 
 /** A row for each of one person's `days` that has a missing punch or punches during leave. */
@@ -25,7 +30,7 @@ export function DaysToReview({ days }: { days: readonly AttendanceDay[] }) {
             <IconBadge icon="flag" tone="violet" />
           )
         }
-        title={`${describeProblem(day)} on ${formatShortDate(day.date)}`}
+        title={describeProblem(day)}
         subtitle="Open the day to put it right"
         hasChevron
         onPress={() =>

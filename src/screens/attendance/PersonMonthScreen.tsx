@@ -1,6 +1,8 @@
 import { DaysToReview } from '@/components/attendance/DaysToReview';
 import { MonthCalendar } from '@/components/attendance/MonthCalendar';
 import { MonthTotals } from '@/components/attendance/MonthTotals';
+import { CorrectionsSection } from '@/components/corrections/CorrectionsSection';
+import { LeaveSection } from '@/components/leave/LeaveSection';
 import {
   Banner,
   ListSkeleton,
@@ -43,6 +45,8 @@ export function PersonMonthScreen({ route, navigation }: ScreenProps<'PersonMont
             <>
               <DaysToReview days={query.items} />
               <MonthTotals personId={personId} month={month} />
+<LeaveSection personId={personId} month={month} />
+<CorrectionsSection personId={personId} />
             </>
           )
         }

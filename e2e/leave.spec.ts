@@ -1,0 +1,113 @@
+import { expect, test } from './support/fixtures';
+import { createOffice } from './support/office';
+import type { Phone } from './support/phone';
+
+async function pickDates(phone: Phone, from: string, to: string) {
+  await phone.page.getByRole('button', { name: /^First day/ }).click();
+  await phone.pickDateTime(from);
+  await phone.page.getByRole('button', { name: /^Last day/ }).click();
+  await phone.pickDateTime(to);
+}
+
+test('Acceptance 7: Leave quota', async ({ page, phone, org }) => {
+  await org.admin.post('/leave-types', { name: 'Annual', yearlyQuota: 2 });
+  const host = await org.createUser('host');
+  await phone.signIn(host, '/my-time');
+  await expect(page.getByLabel('Annual: 2 of 2 days left')).toBeVisible();
+  await page.getByRole('button', { name: 'New leave request' }).click();
+  const quotaError = page.getByText(
+    'You have 2 days left of the 2027 quota for Annual, and this request needs 3 days.',
+  );
+
+  await pickDates(phone, '2027-03-01', '2027-03-03');
+  await expect(quotaError).toBeVisible();
+  await page.getByRole('button', { name: 'Send request' }).click();
+
+  await expect(page.getByText('Check the highlighted fields.')).toBeVisible();
+  await expect(quotaError).toBeVisible();
+  expect((await host.get('/leave-requests')).items).toEqual([]);
+});
+
+test('leave that HR approves shows in the calendar', async ({ page, phone, createPhone, org }) => {
+  const { host, hr } = await createOffice(org);
+  const hrPhone = await createPhone();
+  await hrPhone.signIn(hr, '/approvals');
+  await phone.signIn(host, '/my-time');
+  await page.getByRole('button', { name: 'New leave request' }).click();
+  await pickDates(phone, '2027-03-05', '2027-03-08');
+  await expect(page.getByText('18 of 20 left after this')).toBeVisible();
+  await page.getByRole('button', { name: 'Send request' }).click();
+
+  await hrPhone.page.getByRole('button', { name: /Priya Nair 5–8 Mar · Annual 2 days/ }).click();
+  await hrPhone.page.getByRole('button', { name: 'Approve', exact: true }).click();
+
+  await expect(hrPhone.page.getByText('No leave to review')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Fri 5 Mar, Leave' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Sat 6 Mar, Week off' })).toBeVisible();
+});
+
+test('cancelling leave returns its days', async ({ page, phone, org }) => {
+  const { host, requestLeave } = await createOffice(org);
+  await requestLeave('2027-03-02', '2027-03-04');
+  await phone.signIn(host, '/my-time');
+
+  await page.getByRole('button', { name: /2–4 Mar/ }).click();
+  await page.getByRole('button', { name: 'Cancel leave' }).click();
+  await page.getByRole('dialog', { name: 'Cancel leave?' }).getByRole('button', { name: 'Cancel leave' }).click();
+
+  await expect(page.getByLabel('Annual: 20 of 20 days left')).toBeVisible();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});
+
+test('leave asked for offline is sent on reconnection', async ({ page, phone, org }) => {
+  const { host } = await createOffice(org);
+  await phone.signIn(host, '/my-time');
+  await page.getByLabel('Annual: 20 of 20 days left').waitFor();
+  await phone.goOffline();
+  await page.getByRole('button', { name: 'New leave request' }).click();
+  await pickDates(phone, '2027-03-02', '2027-03-03');
+  await page.getByRole('button', { name: 'Send request' }).click();
+  await expect(page.getByRole('button', { name: '2–3 Mar Annual Queued' })).toBeVisible();
+
+  await phone.goOnline();
+
+  await expect(page.getByRole('button', { name: '2–3 Mar Annual · 2 days Pending' })).toBeVisible();
+});
+
+test('an approved correction completes a day', async ({ page, phone, createPhone, org }) => {
+  const { host, hr, postPunch } = await createOffice(org);
+  await postPunch('in', '02-26T09:25');
+  const hrPhone = await createPhone();
+  await hrPhone.signIn(hr, '/approvals?kind=correction');
+  await phone.signIn(host, '/my-time?month=2027-02');
+  await page.getByRole('button', { name: /No out punch on 26 Feb/ }).click();
+  await page.getByRole('button', { name: /^Time/ }).click();
+  await phone.pickDateTime('17:00');
+  await page.getByLabel('Reason').fill('The reader was off');
+  await page.getByRole('button', { name: 'Send request' }).click();
+
+  await hrPhone.page.getByRole('button', { name: /Priya Nair Fri 26 Feb · Add out 17:00/ }).click();
+  await expect(hrPhone.page.getByLabel('Worked: from 0m to 7h 35m')).toBeVisible();
+  await hrPhone.page.getByRole('button', { name: 'Approve', exact: true }).click();
+
+  await expect(page.getByRole('button', { name: 'Fri 26 Feb, Present · late' })).toBeVisible();
+});
+
+test('HR approves several days of overtime at once', async ({ page, phone, org }) => {
+  const { host, hr, postPunch } = await createOffice(org);
+  for (const date of ['02-25', '02-26']) {
+    await postPunch('in', `${date}T09:25`);
+    await postPunch('out', `${date}T18:30`);
+  }
+  await phone.signIn(hr);
+  await page.getByRole('button', { name: 'Overtime: 2' }).click();
+
+  await page.getByRole('button', { name: 'Select several' }).click();
+  await page.getByText('Select all').click();
+  await page.getByRole('button', { name: 'Approve', exact: true }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Approve' }).click();
+
+  await expect(page.getByText('No overtime to review')).toBeVisible();
+  const totals = await host.get('/attendance-totals?from=2027-02-01&to=2027-02-28');
+  expect(totals.approvedOvertimeMin).toBe(70);
+});
