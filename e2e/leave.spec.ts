@@ -53,7 +53,10 @@ test('cancelling leave returns its days', async ({ page, phone, org }) => {
 
   await page.getByRole('button', { name: /2–4 Mar/ }).click();
   await page.getByRole('button', { name: 'Cancel leave' }).click();
-  await page.getByRole('dialog', { name: 'Cancel leave?' }).getByRole('button', { name: 'Cancel leave' }).click();
+  await page
+    .getByRole('dialog', { name: 'Cancel leave?' })
+    .getByRole('button', { name: 'Cancel leave' })
+    .click();
 
   await expect(page.getByLabel('Annual: 20 of 20 days left')).toBeVisible();
   await expect(page.getByRole('dialog')).toHaveCount(0);

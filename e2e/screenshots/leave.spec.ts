@@ -9,7 +9,9 @@ test('my time', async ({ page, phone, logins, captureScreen }) => {
 
   await phone.configureDevice({ deniedPermissions: ['location'] });
   await phone.open('/my-time');
-  const prompt = page.getByRole('button', { name: /No out punch on 13 Jan|Missing punch on 13 Jan/ });
+  const prompt = page.getByRole('button', {
+    name: /No out punch on 13 Jan|Missing punch on 13 Jan/,
+  });
   await prompt.waitFor();
   await captureScreen('my-time');
 
@@ -108,7 +110,9 @@ test('nothing set up', async ({ page, phone, org, captureScreen }) => {
 });
 
 test('a host without a person', async ({ page, phone, org, captureScreen }) => {
-  await phone.signIn(await org.createUser('host', { personId: undefined, displayName: 'Noor Haddad' }));
+  await phone.signIn(
+    await org.createUser('host', { personId: undefined, displayName: 'Noor Haddad' }),
+  );
   await page.getByText(/isn't linked to a person/).waitFor();
   await captureScreen('home-host-unlinked');
 });

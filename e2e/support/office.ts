@@ -3,7 +3,12 @@ import type { TestOrganisation } from './organisation';
 /** Adds annual leave, an HR user, and a host who has worked the day shift since 24 February. */
 export async function createOffice(
   org: TestOrganisation,
-  { yearlyQuota = 20, fullName = 'Priya Nair', leaveTypeName = 'Annual', startDate = '2027-02-24' } = {},
+  {
+    yearlyQuota = 20,
+    fullName = 'Priya Nair',
+    leaveTypeName = 'Annual',
+    startDate = '2027-02-24',
+  } = {},
 ) {
   const door = await org.createDoor();
   const gateway = await org.createGateway();

@@ -52,8 +52,11 @@ export function formatPendingCount(count: number): string {
 /** Returns "7–8 Jan" for leave and "Wed 13 Jan" for other items, with any year but `today`'s. */
 export function formatItemDates(item: ApprovalItem, today: string): string {
   const range = isLeave(item) ? item : { from: item.date, to: item.date };
-  const [firstYear, lastYear, currentYear] = [range.from, range.to, today].map((date) => date.slice(0, 4));
-  if (firstYear === lastYear && firstYear !== currentYear) return `${formatDateRange(range)} ${firstYear}`;
+  const [firstYear, lastYear, currentYear] = [range.from, range.to, today].map((date) =>
+    date.slice(0, 4),
+  );
+  if (firstYear === lastYear && firstYear !== currentYear)
+    return `${formatDateRange(range)} ${firstYear}`;
   return isLeave(item) ? formatDateRange(item) : formatDate(item.date);
 }
 

@@ -25,7 +25,12 @@ var Holidays = []Holiday{
 // isOffForHoliday is true for everyone but a few people who keep the sites running.
 func (p *Person) isOffForHoliday(date time.Time) bool {
 	const coverInterval = 60
-	return p.index%coverInterval != coverInterval-1 && slices.ContainsFunc(Holidays, func(holiday Holiday) bool {
+	return p.index%coverInterval != coverInterval-1 && IsHoliday(date)
+}
+
+// IsHoliday reports whether date is one of Holidays.
+func IsHoliday(date time.Time) bool {
+	return slices.ContainsFunc(Holidays, func(holiday Holiday) bool {
 		return holiday.Month == date.Month() && holiday.Day == date.Day()
 	})
 }

@@ -16,6 +16,9 @@ const (
 	topicMissingExit
 )
 
+// HostName is the person of the host's test login, who has leave and a missing exit on fixed dates.
+const HostName = "Priya Nair"
+
 // workday plans one person's swipes for the shift that starts on one date.
 type workday struct {
 	person *Person
@@ -45,13 +48,28 @@ func (p *Person) newRandom(date time.Time, topic int) *rand.Rand {
 }
 
 func (p *Person) isAttending(date time.Time) bool {
-	weekStart := date.AddDate(0, 0, -int(date.Weekday()))
 	return slices.Contains(p.Shift.WorkDays, date.Weekday()) && !p.isOffForHoliday(date) &&
-		p.newRandom(date, topicSickDay).Float64() > 0.025 &&
-		p.newRandom(weekStart, topicVacation).Float64() > 0.03
+		!p.IsSick(date) && !p.IsOnVacation(date)
+}
+
+// IsSick reports whether the person stays away on date without notice.
+func (p *Person) IsSick(date time.Time) bool {
+	return p.newRandom(date, topicSickDay).Float64() <= 0.025
+}
+
+// IsOnVacation reports whether date is in a break that the person has planned.
+func (p *Person) IsOnVacation(date time.Time) bool {
+	if p.FullName == HostName {
+		return date.Day() == 7 || date.Day() == 8
+	}
+	weekStart := date.AddDate(0, 0, -int(date.Weekday()))
+	return p.newRandom(weekStart, topicVacation).Float64() <= 0.03
 }
 
 func (p *Person) isExitMissing(date time.Time) bool {
+	if p.FullName == HostName {
+		return date.Day() == 13
+	}
 	return p.newRandom(date, topicMissingExit).Float64() < 0.02
 }
 

@@ -44,7 +44,10 @@ export function ApprovalDetails({ item, write, canDecide, onNavigate }: Approval
           { label: 'Status', value: !canDecide && <Tag {...getItemTag(item, write)} /> },
           dates,
           { label: 'Site', value: canDecide && hasSeveralSites && item.siteName },
-          { label: 'Sent', value: request && !write?.row && formatDayAndTime(request.createdAt, nowMs) },
+          {
+            label: 'Sent',
+            value: request && !write?.row && formatDayAndTime(request.createdAt, nowMs),
+          },
           { label: `${STATE_TAGS[item.state].label} by`, value: decision?.userName },
           { label: 'When', value: decision && formatDayAndTime(decision.at, nowMs) },
         ]}

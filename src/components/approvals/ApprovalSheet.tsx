@@ -6,7 +6,12 @@ import { Banner, Button, FieldRow, Sheet, useSheet } from '@/components/shared';
 import { useFindItemWrite } from '@/hooks/use-approvals';
 import { useSiteToday } from '@/hooks/use-selected-site';
 import { useSessionUser } from '@/hooks/use-session';
-import { describeItem, formatItemDates, getApprovalKind, type ApprovalItem } from '@/lib/approval-items';
+import {
+  describeItem,
+  formatItemDates,
+  getApprovalKind,
+  type ApprovalItem,
+} from '@/lib/approval-items';
 
 import { ApprovalDetails } from './ApprovalDetails';
 import { CANCEL_TEXTS, CancelSheet } from './CancelSheet';
@@ -44,7 +49,12 @@ function OpenApprovalSheet({ item, onClose }: OpenSheetProps) {
   const decisionButtons = (
     <>
       <FieldRow>
-        <Button label="Reject" variant="danger" isDisabled={isPending} onPress={() => setOutcome('rejected')} />
+        <Button
+          label="Reject"
+          variant="danger"
+          isDisabled={isPending}
+          onPress={() => setOutcome('rejected')}
+        />
         <Button label="Approve" isLoading={isPending} onPress={approveItem} />
       </FieldRow>
       <Button

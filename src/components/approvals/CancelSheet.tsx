@@ -5,23 +5,24 @@ import { useCancelItem } from '@/hooks/use-approvals';
 import { useSessionUser } from '@/hooks/use-session';
 import { getApprovalKind, type ApprovalItem } from '@/lib/approval-items';
 
-export const CANCEL_TEXTS: Record<ApprovalKind, { label: string; effect: string; toast: string }> = {
-  leave: {
-    label: 'Cancel leave',
-    effect: 'The days go back to the balance.',
-    toast: 'Leave cancelled',
-  },
-  overtime: {
-    label: 'Cancel decision',
-    effect: 'The overtime goes back to Approvals.',
-    toast: 'Decision cancelled',
-  },
-  correction: {
-    label: 'Cancel correction',
-    effect: 'The day counts without it.',
-    toast: 'Correction cancelled',
-  },
-};
+export const CANCEL_TEXTS: Record<ApprovalKind, { label: string; effect: string; toast: string }> =
+  {
+    leave: {
+      label: 'Cancel leave',
+      effect: 'The days go back to the balance.',
+      toast: 'Leave cancelled',
+    },
+    overtime: {
+      label: 'Cancel decision',
+      effect: 'The overtime goes back to Approvals.',
+      toast: 'Decision cancelled',
+    },
+    correction: {
+      label: 'Cancel correction',
+      effect: 'The day counts without it.',
+      toast: 'Correction cancelled',
+    },
+  };
 
 interface CancelSheetProps {
   item: ApprovalItem;

@@ -16,7 +16,12 @@ export function SelectionActions({ selection, onDecide }: SelectionActionsProps)
 
   return (
     <>
-      <Box flexDirection="row" alignItems="center" justifyContent="space-between" paddingHorizontal="xxs">
+      <Box
+        flexDirection="row"
+        alignItems="center"
+        justifyContent="space-between"
+        paddingHorizontal="xxs"
+      >
         <Text variant="rowTitle" aria-live="polite">
           {selectedCount} selected
         </Text>
@@ -26,8 +31,17 @@ export function SelectionActions({ selection, onDecide }: SelectionActionsProps)
         />
       </Box>
       <FieldRow>
-        <Button label="Reject" variant="danger" isDisabled={selectedCount === 0} onPress={() => onDecide('rejected')} />
-        <Button label="Approve" isDisabled={selectedCount === 0} onPress={() => onDecide('approved')} />
+        <Button
+          label="Reject"
+          variant="danger"
+          isDisabled={selectedCount === 0}
+          onPress={() => onDecide('rejected')}
+        />
+        <Button
+          label="Approve"
+          isDisabled={selectedCount === 0}
+          onPress={() => onDecide('approved')}
+        />
       </FieldRow>
     </>
   );

@@ -18,7 +18,9 @@ const PLURAL_NOUNS: Record<ApprovalKind, string> = {
 export function useDecision(kind: ApprovalKind, items: readonly ApprovalItem[]) {
   const { submit, isPending } = useSendDecision();
   const subject =
-    items.length === 1 ? `${items[0]?.personName}'s ${kind}` : `${items.length} ${PLURAL_NOUNS[kind]}`;
+    items.length === 1
+      ? `${items[0]?.personName}'s ${kind}`
+      : `${items.length} ${PLURAL_NOUNS[kind]}`;
 
   const decideItems = async (outcome: ApprovalOutcome, note?: string) => {
     const input = { kind, ids: items.map((item) => item.id), outcome, note };

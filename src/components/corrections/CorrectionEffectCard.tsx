@@ -9,7 +9,13 @@ import { formatDuration } from '@/lib/format-time';
 const OFFLINE_MESSAGE = "You're offline, so the effect on this day can't be shown.";
 
 /** What approving a pending correction would do to the day on `date`. */
-export function PendingCorrectionEffect({ correctionId, date }: { correctionId: string; date: string }) {
+export function PendingCorrectionEffect({
+  correctionId,
+  date,
+}: {
+  correctionId: string;
+  date: string;
+}) {
   return (
     <LiveFigures query={useCorrectionEffect(correctionId)} offlineMessage={OFFLINE_MESSAGE}>
       {(effect) => <EffectCard effect={effect} date={date} />}
@@ -41,7 +47,13 @@ function listChanges(before: CorrectionFigures, after: CorrectionFigures, date: 
     .filter(({ from, to }) => from !== to);
 }
 
-function EffectCard({ effect: { before, after, refusal }, date }: { effect: CorrectionEffect; date: string }) {
+function EffectCard({
+  effect: { before, after, refusal },
+  date,
+}: {
+  effect: CorrectionEffect;
+  date: string;
+}) {
   if (!after) return <Banner tone="danger" message={refusal} />;
   const changes = listChanges(before, after, date);
 

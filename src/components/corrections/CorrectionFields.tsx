@@ -3,13 +3,23 @@ import { useFormikContext } from 'formik';
 import type { AttendanceDayDetail } from '@/api/schema.gen';
 import { DayFigures } from '@/components/attendance/DayFigures';
 import { formatPunchTime } from '@/components/attendance/explain-figures';
-import { Card, SegmentedField, SelectField, TextField, TimeField, useFormField } from '@/components/shared';
+import {
+  Card,
+  SegmentedField,
+  SelectField,
+  TextField,
+  TimeField,
+  useFormField,
+} from '@/components/shared';
 
 import { toPunchChange, type CorrectionFormValues } from './correction-form';
 import { DraftCorrectionEffect } from './CorrectionEffectCard';
 
 const DIRECTION_LABELS = { in: 'In', out: 'Out' };
-const DIRECTION_OPTIONS = Object.entries(DIRECTION_LABELS).map(([value, label]) => ({ value, label }));
+const DIRECTION_OPTIONS = Object.entries(DIRECTION_LABELS).map(([value, label]) => ({
+  value,
+  label,
+}));
 const ACTION_OPTIONS = [
   { value: 'add', label: 'Missing' },
   { value: 'change', label: 'Wrong' },
@@ -21,7 +31,11 @@ const ACTION_HINTS = {
   remove: 'Stops a punch from counting.',
 };
 
-export function CorrectionFields({ detail: { day, duty, punches } }: { detail: AttendanceDayDetail }) {
+export function CorrectionFields({
+  detail: { day, duty, punches },
+}: {
+  detail: AttendanceDayDetail;
+}) {
   const { values, setValues } = useFormikContext<CorrectionFormValues>();
   const timeError = useFormField('time').error;
   const countedPunches = punches.filter((punch) => !punch.ignoredReason);
@@ -41,7 +55,12 @@ export function CorrectionFields({ detail: { day, duty, punches } }: { detail: A
           <Card paddingVertical="sm">
             <DayFigures day={day} />
           </Card>
-          <SegmentedField name="action" label="A punch is" hint={ACTION_HINTS[values.action]} options={ACTION_OPTIONS} />
+          <SegmentedField
+            name="action"
+            label="A punch is"
+            hint={ACTION_HINTS[values.action]}
+            options={ACTION_OPTIONS}
+          />
         </>
       )}
       {values.action !== 'add' && (
@@ -66,8 +85,16 @@ export function CorrectionFields({ detail: { day, duty, punches } }: { detail: A
           />
         </>
       )}
-      {isComplete && !timeError && <DraftCorrectionEffect personId={day.personId} date={day.date} {...change} />}
-      <TextField name="reason" label="Reason" placeholder="What happened?" multiline maxLength={500} />
+      {isComplete && !timeError && (
+        <DraftCorrectionEffect personId={day.personId} date={day.date} {...change} />
+      )}
+      <TextField
+        name="reason"
+        label="Reason"
+        placeholder="What happened?"
+        multiline
+        maxLength={500}
+      />
     </>
   );
 }

@@ -13,7 +13,12 @@ export function CorrectionPrompts({ personId, month }: { personId: string; month
   // The previous month may not have been paid yet, so its prompts stay on the current one.
   const isCurrentMonth = getMonthPart(useSiteToday()) === month;
   const { from } = getMonthRange(isCurrentMonth ? addMonthsToMonth(month, -1) : month);
-  const days = useAttendanceDays({ personId, from, to: getMonthRange(month).to, status: 'incomplete' }).items;
+  const days = useAttendanceDays({
+    personId,
+    from,
+    to: getMonthRange(month).to,
+    status: 'incomplete',
+  }).items;
   const pendingDates = useCorrections(personId)
     .items.filter(({ state }) => state === 'pending')
     .map(({ date }) => date);

@@ -10,13 +10,23 @@ export function AttendanceToday({ siteId }: { siteId: string }) {
   const navigation = useNavigation();
   const today = useSiteToday();
   const totals = useAttendanceTotals({ from: today, to: today, siteId }).data;
-  const openGrid = (status: AttendanceFilter) => navigation.navigate('Attendance', { date: today, status });
+  const openGrid = (status: AttendanceFilter) =>
+    navigation.navigate('Attendance', { date: today, status });
 
   return (
-    <Section title="Attendance today" action={{ label: 'See everyone', onPress: () => openGrid('all') }}>
+    <Section
+      title="Attendance today"
+      action={{ label: 'See everyone', onPress: () => openGrid('all') }}
+    >
       <StatRow>
         {TOTAL_TILES.map(({ filter, label, tone }) => (
-          <StatTile key={filter} label={label} tone={tone} value={totals?.[filter] ?? '–'} onPress={() => openGrid(filter)} />
+          <StatTile
+            key={filter}
+            label={label}
+            tone={tone}
+            value={totals?.[filter] ?? '–'}
+            onPress={() => openGrid(filter)}
+          />
         ))}
       </StatRow>
     </Section>

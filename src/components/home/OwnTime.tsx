@@ -6,7 +6,16 @@ import { DayFigures } from '@/components/attendance/DayFigures';
 import { formatPunchTime } from '@/components/attendance/explain-figures';
 import { ShiftBar } from '@/components/attendance/ShiftBar';
 import { LeaveBalances } from '@/components/leave/LeaveBalances';
-import { Banner, Box, Card, ListSkeleton, QueryContent, Section, Tag, Text } from '@/components/shared';
+import {
+  Banner,
+  Box,
+  Card,
+  ListSkeleton,
+  QueryContent,
+  Section,
+  Tag,
+  Text,
+} from '@/components/shared';
 import { useAttendanceDay } from '@/hooks/use-attendance';
 import { useNow } from '@/hooks/use-now';
 import { useSiteToday } from '@/hooks/use-selected-site';
@@ -48,7 +57,9 @@ function CurrentDay({ personId }: { personId: string }) {
   const query = useAttendanceDay(personId, isBeforeDayStart ? addDaysToDate(today, -1) : today);
 
   if (query.error?.status === 404) {
-    return <Banner tone="neutral" message="Your punches appear here from your first working day." />;
+    return (
+      <Banner tone="neutral" message="Your punches appear here from your first working day." />
+    );
   }
   return (
     <QueryContent isSection query={query} skeleton={<ListSkeleton rowCount={2} />}>
@@ -57,17 +68,31 @@ function CurrentDay({ personId }: { personId: string }) {
   );
 }
 
-function DayCard({ detail: { day, shift, punches }, today }: { detail: AttendanceDayDetail; today: string }) {
+function DayCard({
+  detail: { day, shift, punches },
+  today,
+}: {
+  detail: AttendanceDayDetail;
+  today: string;
+}) {
   const navigation = useNavigation();
   const appearance = getDayAppearance(day, today);
   const lastPunch = punches.filter((punch) => !punch.ignoredReason).at(-1);
 
   return (
-    <Card gap="sm" onPress={() => navigation.navigate('AttendanceDay', { personId: day.personId, date: day.date })}>
+    <Card
+      gap="sm"
+      onPress={() =>
+        navigation.navigate('AttendanceDay', { personId: day.personId, date: day.date })
+      }
+    >
       <Box>
         <Box flexDirection="row" alignItems="center" gap="s">
           <Text variant="bodySmall" color="textSecondary" flex={1}>
-            {joinParts(day.date === today ? 'Today' : 'Last night', shift && `${day.shiftStart}–${day.shiftEnd}`)}
+            {joinParts(
+              day.date === today ? 'Today' : 'Last night',
+              shift && `${day.shiftStart}–${day.shiftEnd}`,
+            )}
           </Text>
           <Tag {...appearance} />
         </Box>

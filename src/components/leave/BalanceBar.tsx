@@ -18,7 +18,12 @@ export function BalanceBar({ balance }: { balance: LeaveBalance }) {
             : `${formatNumber(remainingDays)} of ${formatNumber(yearlyQuota)} left after this`}
         </Text>
       </Box>
-      <ProgressBar label={`${leaveTypeName} left in ${year}`} value={remainingDays} max={yearlyQuota} tone="violet" />
+      <ProgressBar
+        label={`${leaveTypeName} left in ${year}`}
+        value={remainingDays}
+        max={yearlyQuota}
+        tone="violet"
+      />
     </Box>
   );
 }

@@ -27,7 +27,11 @@ export function LeaveBalances({ personId, year }: { personId: string; year: numb
         ) : (
           <StatRow maxColumns={2}>
             {items.map((balance, index) => (
-              <BalanceCard key={balance.leaveTypeId} balance={balance} tone={BAR_TONES[index % BAR_TONES.length]} />
+              <BalanceCard
+                key={balance.leaveTypeId}
+                balance={balance}
+                tone={BAR_TONES[index % BAR_TONES.length]}
+              />
             ))}
           </StatRow>
         )
@@ -44,19 +48,35 @@ function BalanceCard({ balance, tone }: { balance: LeaveBalance; tone?: Tone }) 
   const caption = isOver ? `over the ${quota}` : `of ${quota} left`;
 
   return (
-    <Card accessible role="group" aria-label={`${leaveTypeName}: ${figure} ${caption}`} flex={1} justifyContent="space-between" gap="s">
+    <Card
+      accessible
+      role="group"
+      aria-label={`${leaveTypeName}: ${figure} ${caption}`}
+      flex={1}
+      justifyContent="space-between"
+      gap="s"
+    >
       <Box>
         <Text variant="bodySmall" color="textSecondary">
           {leaveTypeName}
         </Text>
         <Box flexDirection="row" flexWrap="wrap" alignItems="baseline" columnGap="xs">
-          <Text variant="title" color={isOver ? 'danger' : 'textPrimary'} maxFontSizeMultiplier={1.4}>
+          <Text
+            variant="title"
+            color={isOver ? 'danger' : 'textPrimary'}
+            maxFontSizeMultiplier={1.4}
+          >
             {figure}
           </Text>
           <Text variant="caption">{caption}</Text>
         </Box>
       </Box>
-      <ProgressBar label={`${leaveTypeName} left`} value={remainingDays} max={yearlyQuota} tone={tone} />
+      <ProgressBar
+        label={`${leaveTypeName} left`}
+        value={remainingDays}
+        max={yearlyQuota}
+        tone={tone}
+      />
     </Card>
   );
 }

@@ -11,7 +11,10 @@ import { BalanceBar } from './BalanceBar';
 export function LeaveContextCards({ requestId }: { requestId: string }) {
   const query = useLeaveContext(requestId);
   return (
-    <LiveFigures query={query} offlineMessage="The balance and who else is away show when you reconnect.">
+    <LiveFigures
+      query={query}
+      offlineMessage="The balance and who else is away show when you reconnect."
+    >
       {(context) => (
         <>
           {context.years.map(({ balance }) => (
@@ -42,7 +45,13 @@ function OthersAway({ othersAway, othersAwayCount }: LeaveContext) {
           : `${formatCount(othersAwayCount, 'other')} away at this site`}
       </Text>
       {othersAway.map((colleague) => (
-        <Box key={colleague.personId} flexDirection="row" flexWrap="wrap" justifyContent="space-between" columnGap="s">
+        <Box
+          key={colleague.personId}
+          flexDirection="row"
+          flexWrap="wrap"
+          justifyContent="space-between"
+          columnGap="s"
+        >
           <Text variant="bodySmall" flexShrink={1}>
             {colleague.personName}
           </Text>

@@ -26,7 +26,13 @@ const toTypeOption = ({ leaveTypeId, leaveTypeName, remainingDays, year }: Leave
   description: `${formatCount(Math.max(0, remainingDays), 'day')} left in ${year}`,
 });
 
-export function LeaveFields({ personId, balances }: { personId: string; balances: LeaveBalance[] }) {
+export function LeaveFields({
+  personId,
+  balances,
+}: {
+  personId: string;
+  balances: LeaveBalance[];
+}) {
   const { values, setValues } = useFormikContext<LeaveFormValues>();
   const fromError = useFormField('from').error;
   const today = useSiteToday();
@@ -38,7 +44,13 @@ export function LeaveFields({ personId, balances }: { personId: string; balances
   return (
     <>
       <SelectField name="leaveTypeId" label="Type of leave" options={balances.map(toTypeOption)} />
-      <DateInput label="First day" value={values.from} error={fromError} initialDate={today} onChange={changeFirstDay} />
+      <DateInput
+        label="First day"
+        value={values.from}
+        error={fromError}
+        initialDate={today}
+        onChange={changeFirstDay}
+      />
       <DateField name="to" label="Last day" minimumDate={values.from} initialDate={today} />
       {hasDates && values.from === values.to && (
         <SegmentedField name="dayPart" label="Part of the day" options={DAY_PART_OPTIONS} />

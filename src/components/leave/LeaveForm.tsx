@@ -15,8 +15,16 @@ import { useCanOpenRoute } from '@/navigation/route-access';
 import { leaveFormSchema, toLeaveSelection, type LeaveFormValues } from './leave-form';
 import { LeaveFields } from './LeaveFields';
 
-const REQUEST_TEXTS = { title: 'Request leave', submitLabel: 'Send request', toast: 'Request sent' };
-const RECORD_TEXTS = { title: 'Record leave', submitLabel: 'Record as approved', toast: 'Leave recorded' };
+const REQUEST_TEXTS = {
+  title: 'Request leave',
+  submitLabel: 'Send request',
+  toast: 'Request sent',
+};
+const RECORD_TEXTS = {
+  title: 'Record leave',
+  submitLabel: 'Record as approved',
+  toast: 'Leave recorded',
+};
 
 /** A whole screen on which users ask for their own leave, or record someone else's. */
 export function LeaveForm({ personId, personName }: { personId: string; personName: string }) {
@@ -55,7 +63,13 @@ export function LeaveForm({ personId, personName }: { personId: string; personNa
             title={title}
             subtitle={isOwn ? undefined : personName}
             submitLabel={submitLabel}
-            initialValues={{ leaveTypeId: balances[0].leaveTypeId, from: '', to: '', dayPart: 'fullDay', reason: '' }}
+            initialValues={{
+              leaveTypeId: balances[0].leaveTypeId,
+              from: '',
+              to: '',
+              dayPart: 'fullDay',
+              reason: '',
+            }}
             validationSchema={leaveFormSchema}
             onSubmit={(values) => submitRequest(values, balances)}
           >
@@ -72,7 +86,10 @@ export function LeaveForm({ personId, personName }: { personId: string; personNa
 function NoLeaveTypes({ title }: { title: string }) {
   const navigation = useNavigation();
   const canOpenRoute = useCanOpenRoute();
-  const setUpAction = { label: 'Set up leave types', onPress: () => navigation.navigate('LeaveTypes') };
+  const setUpAction = {
+    label: 'Set up leave types',
+    onPress: () => navigation.navigate('LeaveTypes'),
+  };
   return (
     <Screen header={<ScreenHeader title={title} />}>
       <EmptyState

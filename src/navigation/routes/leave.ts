@@ -27,13 +27,39 @@ const EMPLOYEE_ROLES: Role[] = [...APPROVER_ROLES, 'host'];
 
 export const leaveFeature: Feature<LeaveParamList> = {
   routes: {
-    MyTime: { component: MyTimeScreen, roles: EMPLOYEE_ROLES, requiresPerson: true, path: 'my-time' },
-    LeaveForm: { component: LeaveFormScreen, roles: EMPLOYEE_ROLES, requiresPerson: true, path: 'request-leave' },
-    RecordLeave: { component: RecordLeaveScreen, roles: APPROVER_ROLES, path: 'record-leave/:personId' },
-    CorrectionForm: { component: CorrectionFormScreen, roles: EMPLOYEE_ROLES, path: 'correction/:personId/:date' },
-    RequestHistory: { component: RequestHistoryScreen, roles: EMPLOYEE_ROLES, path: 'requests/:personId' },
+    MyTime: {
+      component: MyTimeScreen,
+      roles: EMPLOYEE_ROLES,
+      requiresPerson: true,
+      path: 'my-time',
+    },
+    LeaveForm: {
+      component: LeaveFormScreen,
+      roles: EMPLOYEE_ROLES,
+      requiresPerson: true,
+      path: 'request-leave',
+    },
+    RecordLeave: {
+      component: RecordLeaveScreen,
+      roles: APPROVER_ROLES,
+      path: 'record-leave/:personId',
+    },
+    CorrectionForm: {
+      component: CorrectionFormScreen,
+      roles: EMPLOYEE_ROLES,
+      path: 'correction/:personId/:date',
+    },
+    RequestHistory: {
+      component: RequestHistoryScreen,
+      roles: EMPLOYEE_ROLES,
+      path: 'requests/:personId',
+    },
     Approvals: { component: ApprovalsScreen, roles: APPROVER_ROLES, path: 'approvals' },
-    PastDecisions: { component: PastDecisionsScreen, roles: APPROVER_ROLES, path: 'past-decisions' },
+    PastDecisions: {
+      component: PastDecisionsScreen,
+      roles: APPROVER_ROLES,
+      path: 'past-decisions',
+    },
     LeaveTypes: { component: LeaveTypesScreen, roles: ['admin'], path: 'leave-types' },
   },
   overlays: [ApprovalsBadge],

@@ -7,7 +7,14 @@ import { DecisionSheet, type DraftDecision } from '@/components/approvals/Decisi
 import { SelectionActions } from '@/components/approvals/SelectionActions';
 import { useItemSelection } from '@/components/approvals/use-item-selection';
 import { useItemSheet } from '@/components/approvals/use-item-sheet';
-import { IconButton, PagedList, Screen, ScreenHeader, SegmentedControl, TextLink } from '@/components/shared';
+import {
+  IconButton,
+  PagedList,
+  Screen,
+  ScreenHeader,
+  SegmentedControl,
+  TextLink,
+} from '@/components/shared';
 import { useApprovalCounts, useApprovals } from '@/hooks/use-approvals';
 import {
   APPROVAL_KIND_LABELS,
@@ -21,7 +28,10 @@ import type { ScreenProps } from '@/navigation/types';
 const NEW_REQUESTS_MESSAGE = "New requests appear here, and you'll get a notification.";
 const EMPTY_TEXTS: Record<ApprovalKind, { title: string; message: string }> = {
   leave: { title: 'No leave to review', message: NEW_REQUESTS_MESSAGE },
-  overtime: { title: 'No overtime to review', message: 'It appears here as soon as someone works past their shift.' },
+  overtime: {
+    title: 'No overtime to review',
+    message: 'It appears here as soon as someone works past their shift.',
+  },
   correction: { title: 'No corrections to review', message: NEW_REQUESTS_MESSAGE },
 };
 
@@ -46,9 +56,17 @@ export function ApprovalsScreen({ route, navigation }: ScreenProps<'Approvals'>)
 
   const renderItem = (item: ApprovalItem) =>
     selection.isActive ? (
-      <ApprovalRow item={item} isSelected={selection.selectedItems.includes(item)} onPress={() => selection.toggleItem(item)} />
+      <ApprovalRow
+        item={item}
+        isSelected={selection.selectedItems.includes(item)}
+        onPress={() => selection.toggleItem(item)}
+      />
     ) : (
-      <ApprovalRow item={item} onPress={() => sheet.open(item)} onLongPress={() => selection.selectItems([item])} />
+      <ApprovalRow
+        item={item}
+        onPress={() => sheet.open(item)}
+        onLongPress={() => selection.selectItems([item])}
+      />
     );
 
   const headerActions = selection.isActive ? (
@@ -56,13 +74,20 @@ export function ApprovalsScreen({ route, navigation }: ScreenProps<'Approvals'>)
   ) : (
     <>
       {selection.selectableItems.length > 1 && (
-        <IconButton icon="checkmark-done-outline" label="Select several" onPress={() => selection.selectItems([])} />
+        <IconButton
+          icon="checkmark-done-outline"
+          label="Select several"
+          onPress={() => selection.selectItems([])}
+        />
       )}
       <IconButton icon="archive-outline" label="Past decisions" onPress={openPastDecisions} />
     </>
   );
   const footer = selection.isActive && (
-    <SelectionActions selection={selection} onDecide={(outcome) => setDraft({ kind, outcome, items: selection.selectedItems })} />
+    <SelectionActions
+      selection={selection}
+      onDecide={(outcome) => setDraft({ kind, outcome, items: selection.selectedItems })}
+    />
   );
 
   return (
@@ -84,7 +109,13 @@ export function ApprovalsScreen({ route, navigation }: ScreenProps<'Approvals'>)
         }}
       />
       <ApprovalSheet {...sheet.props} />
-      {draft && <DecisionSheet {...draft} onClose={() => setDraft(undefined)} onDecided={selection.endSelection} />}
+      {draft && (
+        <DecisionSheet
+          {...draft}
+          onClose={() => setDraft(undefined)}
+          onDecided={selection.endSelection}
+        />
+      )}
     </Screen>
   );
 }

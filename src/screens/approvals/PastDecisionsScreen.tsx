@@ -18,7 +18,11 @@ export function PastDecisionsScreen({ route, navigation }: ScreenProps<'PastDeci
 
   return (
     <Screen header={<ScreenHeader title="Past decisions" />}>
-      <SegmentedControl options={KIND_OPTIONS} value={kind} onChange={(nextKind) => navigation.setParams({ kind: nextKind })} />
+      <SegmentedControl
+        options={KIND_OPTIONS}
+        value={kind}
+        onChange={(nextKind) => navigation.setParams({ kind: nextKind })}
+      />
       <PagedList
         key={kind}
         query={query}

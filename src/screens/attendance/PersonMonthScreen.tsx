@@ -45,8 +45,8 @@ export function PersonMonthScreen({ route, navigation }: ScreenProps<'PersonMont
             <>
               <DaysToReview days={query.items} />
               <MonthTotals personId={personId} month={month} />
-<LeaveSection personId={personId} month={month} />
-<CorrectionsSection personId={personId} />
+              <LeaveSection personId={personId} month={month} />
+              <CorrectionsSection personId={personId} />
             </>
           )
         }

@@ -21,8 +21,16 @@ import { joinParts } from '@/lib/format-text';
 import { formatDate } from '@/lib/format-time';
 import type { ScreenProps } from '@/navigation/types';
 
-const REQUEST_TEXTS = { title: 'Ask for a correction', submitLabel: 'Send request', toast: 'Request sent' };
-const ENTRY_TEXTS = { title: 'Correct a punch', submitLabel: 'Save correction', toast: 'Punch corrected' };
+const REQUEST_TEXTS = {
+  title: 'Ask for a correction',
+  submitLabel: 'Send request',
+  toast: 'Request sent',
+};
+const ENTRY_TEXTS = {
+  title: 'Correct a punch',
+  submitLabel: 'Save correction',
+  toast: 'Punch corrected',
+};
 
 export function CorrectionFormScreen({ route, navigation }: ScreenProps<'CorrectionForm'>) {
   const { personId, date } = route.params;

@@ -4,7 +4,16 @@ import type { LeaveType } from '@/api/schema.gen';
 import { LeaveTypeSheet } from '@/components/leave/LeaveTypeSheet';
 import { showWriteToast } from '@/components/offline/write-toasts';
 import { useWriteTag } from '@/components/offline/WriteStatusTag';
-import { ConfirmSheet, IconBadge, IconButton, ListRow, PagedList, Screen, ScreenHeader, useSheet } from '@/components/shared';
+import {
+  ConfirmSheet,
+  IconBadge,
+  IconButton,
+  ListRow,
+  PagedList,
+  Screen,
+  ScreenHeader,
+  useSheet,
+} from '@/components/shared';
 import { useDeleteLeaveType, useLeaveTypes } from '@/hooks/use-leave-types';
 import { formatCount } from '@/lib/format-text';
 
@@ -23,7 +32,11 @@ export function LeaveTypesScreen() {
         query={query}
         items={query.items}
         renderItem={(leaveType) => (
-          <LeaveTypeRow leaveType={leaveType} onEdit={() => setTypeToEdit(leaveType)} onDelete={() => setTypeToDelete(leaveType)} />
+          <LeaveTypeRow
+            leaveType={leaveType}
+            onEdit={() => setTypeToEdit(leaveType)}
+            onDelete={() => setTypeToDelete(leaveType)}
+          />
         )}
         empty={{
           illustration: 'calendar',
@@ -33,7 +46,9 @@ export function LeaveTypesScreen() {
         }}
       />
       {addSheet.props.isOpen && <LeaveTypeSheet onClose={addSheet.close} />}
-      {typeToEdit && <LeaveTypeSheet leaveType={typeToEdit} onClose={() => setTypeToEdit(undefined)} />}
+      {typeToEdit && (
+        <LeaveTypeSheet leaveType={typeToEdit} onClose={() => setTypeToEdit(undefined)} />
+      )}
       {typeToDelete && (
         <ConfirmSheet
           isOpen
@@ -43,7 +58,9 @@ export function LeaveTypesScreen() {
           message="Nobody can ask for it any more. Leave already taken keeps its name."
           confirmLabel="Delete leave type"
           isDestructive
-          onConfirm={async () => showWriteToast(await deleteLeaveType.submit(typeToDelete), 'Leave type deleted')}
+          onConfirm={async () =>
+            showWriteToast(await deleteLeaveType.submit(typeToDelete), 'Leave type deleted')
+          }
         />
       )}
     </Screen>
@@ -64,7 +81,14 @@ function LeaveTypeRow({ leaveType, onEdit, onDelete }: LeaveTypeRowProps) {
       subtitle={`${formatCount(leaveType.yearlyQuota, 'day')} a year`}
       tag={useWriteTag(leaveType.id)}
       onPress={onEdit}
-      accessory={<IconButton icon="trash-outline" variant="plain" label={`Delete ${leaveType.name}`} onPress={onDelete} />}
+      accessory={
+        <IconButton
+          icon="trash-outline"
+          variant="plain"
+          label={`Delete ${leaveType.name}`}
+          onPress={onDelete}
+        />
+      }
     />
   );
 }

@@ -28,7 +28,11 @@ function MyTime({ route, navigation, personId }: ScreenProps<'MyTime'> & { perso
   const query = usePersonMonth(personId, month);
 
   const requestButton = (
-    <IconButton icon="add" label="New leave request" onPress={() => navigation.navigate('LeaveForm')} />
+    <IconButton
+      icon="add"
+      label="New leave request"
+      onPress={() => navigation.navigate('LeaveForm')}
+    />
   );
 
   return (
@@ -46,7 +50,12 @@ function MyTime({ route, navigation, personId }: ScreenProps<'MyTime'> & { perso
         onSelectDate={(date) => navigation.navigate('AttendanceDay', { personId, date })}
       />
       {!query.data && query.error && (
-        <ErrorState isCompact error={query.error} onRetry={query.refetch} isRetrying={query.isFetching} />
+        <ErrorState
+          isCompact
+          error={query.error}
+          onRetry={query.refetch}
+          isRetrying={query.isFetching}
+        />
       )}
       <CorrectionPrompts personId={personId} month={month} />
       <LeaveSection personId={personId} month={month} />

@@ -15,7 +15,10 @@ const KIND_OPTIONS = (['leave', 'correction'] as const).map((value) => ({
 
 const EMPTY_TEXTS = {
   leave: { title: 'No leave yet', message: 'Leave requests and their decisions appear here.' },
-  correction: { title: 'No corrections yet', message: 'Open a day in the calendar to correct a punch.' },
+  correction: {
+    title: 'No corrections yet',
+    message: 'Open a day in the calendar to correct a punch.',
+  },
 };
 
 export function RequestHistoryScreen({ route, navigation }: ScreenProps<'RequestHistory'>) {
@@ -28,9 +31,18 @@ export function RequestHistoryScreen({ route, navigation }: ScreenProps<'Request
 
   return (
     <Screen
-      header={<ScreenHeader title={isOwn ? 'My requests' : 'Requests'} subtitle={isOwn ? undefined : items[0]?.personName} />}
+      header={
+        <ScreenHeader
+          title={isOwn ? 'My requests' : 'Requests'}
+          subtitle={isOwn ? undefined : items[0]?.personName}
+        />
+      }
     >
-      <SegmentedControl options={KIND_OPTIONS} value={kind} onChange={(nextKind) => navigation.setParams({ kind: nextKind })} />
+      <SegmentedControl<typeof kind>
+        options={KIND_OPTIONS}
+        value={kind}
+        onChange={(nextKind) => navigation.setParams({ kind: nextKind })}
+      />
       <PagedList<ApprovalItem>
         key={kind}
         query={queries[kind]}

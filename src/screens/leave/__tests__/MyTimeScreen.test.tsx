@@ -1,0 +1,58 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { FakeApi } from '@dev/fakeApi';
+import { buildAttendanceDay } from '@dev/testing/build-attendance';
+import { buildProfile, buildProfileSite } from '@dev/testing/build-profile';
+import { renderScreen } from '@dev/testing/render-screen';
+
+import { MyTimeScreen } from '../MyTimeScreen';
+
+const TWO_SITE_PROFILE = buildProfile('host', [
+  buildProfileSite(),
+  buildProfileSite({ id: 'site-2', name: 'Harbour Depot', lat: 39.26, lng: -76.58 }),
+]);
+
+test('the position tags the site that the user is at', async () => {
+  await renderScreen(MyTimeScreen, {
+    profile: TWO_SITE_PROFILE,
+    device: { position: { lat: 39.27, lng: -76.59 } },
+  });
+
+  expect(await screen.findByText('Harbour Depot')).toBeOnTheScreen();
+});
+
+test('the user picks the site when location is denied', async () => {
+  await renderScreen(MyTimeScreen, {
+    profile: TWO_SITE_PROFILE,
+    device: { deniedPermissions: ['location'] },
+  });
+  await screen.findByText('Turn on location');
+
+  fireEvent.press(screen.getByText('Riverside HQ'));
+  fireEvent.press(await screen.findByText('Harbour Depot'));
+
+  expect(await screen.findByRole('button', { name: /Harbour Depot/ })).toBeOnTheScreen();
+});
+
+test('an incomplete day has a prompt unless its correction is waiting', async () => {
+  const api = new FakeApi()
+    .setRows(
+      '/attendance-days',
+      ['2027-02-25', '2027-02-26'].map((date) =>
+        buildAttendanceDay({ date, status: 'incomplete', lastOut: undefined }),
+      ),
+    )
+    .setRows('/punch-corrections', [
+      {
+        id: 'correction-1',
+        date: '2027-02-25',
+        state: 'pending',
+        addedPunch: { direction: 'out', at: '2027-02-25T17:00:00-06:00' },
+      },
+    ]);
+  await renderScreen(MyTimeScreen, { api, role: 'host' });
+
+  await screen.findByText('Add out 17:00');
+
+  expect(await screen.findByText(/No out punch/)).toHaveTextContent('No out punch on 26 Feb');
+});
