@@ -2,10 +2,13 @@ import { useQueryClient } from '@tanstack/react-query';
 import type { ComponentType } from 'react';
 
 import type { Role } from '@/api/schema.gen';
+import { AttendanceToday } from '@/components/home/AttendanceToday';
 import { Greeting } from '@/components/home/Greeting';
 import { OwnPunches, SiteActivity } from '@/components/home/HomeActivity';
 import { HomeQuickActions } from '@/components/home/HomeQuickActions';
 import { NoSiteState } from '@/components/home/NoSiteState';
+import { OwnDay, OwnLeave } from '@/components/home/OwnTime';
+import { PendingApprovals } from '@/components/home/PendingApprovals';
 import { SiteFigures } from '@/components/home/SiteFigures';
 import { NotificationsDeniedBanner } from '@/components/notifications/NotificationsDeniedBanner';
 import { SetupChecklist } from '@/components/organisation/SetupChecklist';
@@ -19,8 +22,8 @@ import type { ScreenProps } from '@/navigation/types';
 const SECTIONS_BY_ROLE: Record<Role, ComponentType<{ siteId: string }>[]> = {
   admin: [SiteFigures, HomeQuickActions, SiteActivity],
   operator: [SiteFigures, HomeQuickActions, SiteActivity],
-  hr: [SiteFigures, HomeQuickActions, SiteActivity],
-  host: [Greeting, SiteFigures, HomeQuickActions, OwnPunches],
+  hr: [SiteFigures, PendingApprovals, AttendanceToday, HomeQuickActions, SiteActivity],
+  host: [Greeting, SiteFigures, OwnDay, HomeQuickActions, OwnLeave, OwnPunches],
 };
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
