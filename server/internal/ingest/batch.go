@@ -17,6 +17,8 @@ type batch struct {
 	now                    time.Time
 	events                 []*event
 	shouldLoadStoredEvents bool
+	// storedPersonIDs holds, by event index, the people that earlier attempts found but had not locked.
+	storedPersonIDs map[int]uuid.UUID
 
 	location         *time.Location
 	windowsByGroupID map[uuid.UUID][]rules.AccessWindow

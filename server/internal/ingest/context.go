@@ -49,7 +49,8 @@ type contextLookup struct {
 	Kind       api.CredentialKind `json:"kind,omitzero"`
 	MatchKey   string             `json:"match_key,omitzero"`
 	// PastAt gives a backlog's swipe to whoever held a reissued card number at that time.
-	PastAt time.Time `json:"past_at,omitzero"`
+	PastAt         time.Time `json:"past_at,omitzero"`
+	StoredPersonID uuid.UUID `json:"stored_person_id,omitzero"`
 }
 
 // The lateral subqueries run in the order of the sorted events, which locks people by ID. A row lock
@@ -62,11 +63,11 @@ const eventContextQuery = `
 			WHERE access_group_id = person.access_group_id AND door_id = event.door_id) AS is_door_in_group
 	FROM (
 		SELECT lookup.event_index, sites.timezone, sites.lockdown_at, organisations.anti_passback_reset_hours,
-			door.*, credential.*
+			door.*, credential_id, credential_status, coalesce(stored_person_id, credential.person_id) AS person_id
 		FROM sites
 		JOIN organisations ON organisations.id = sites.org_id
 		CROSS JOIN jsonb_to_recordset(@lookups)
-			AS lookup (event_index integer, reader_id text, kind text, match_key text, past_at timestamptz)
+			AS lookup (event_index integer, reader_id text, kind text, match_key text, past_at timestamptz, stored_person_id uuid)
 		LEFT JOIN LATERAL (
 			SELECT id AS door_id, driver, direction_mode, anti_passback, is_perimeter,
 				interlock_group IS NOT NULL AS is_interlocked
@@ -80,7 +81,7 @@ const eventContextQuery = `
 			LIMIT 1
 		) AS credential ON true
 		WHERE sites.org_id = @orgID AND sites.id = @siteID
-		ORDER BY credential.person_id
+		ORDER BY person_id
 	) AS event
 	LEFT JOIN LATERAL (
 		SELECT id, org_id, active, access_group_id FROM people WHERE id = event.person_id FOR NO KEY UPDATE
@@ -94,7 +95,10 @@ const eventContextQuery = `
 func (s *Service) loadEventContexts(ctx context.Context, b *batch) error {
 	lookups := make(database.JSONRows[contextLookup], len(b.events))
 	for index, e := range b.events {
-		lookups[index] = contextLookup{EventIndex: index, ReaderID: e.input.ReaderID, Kind: e.CredentialKind, MatchKey: e.matchKey}
+		lookups[index] = contextLookup{
+			EventIndex: index, ReaderID: e.input.ReaderID, Kind: e.CredentialKind, MatchKey: e.matchKey,
+			StoredPersonID: b.storedPersonIDs[index],
+		}
 		if !e.isLive(b.now) {
 			lookups[index].PastAt = e.At
 		}

@@ -3,6 +3,7 @@ package ingest
 import (
 	"cmp"
 	"context"
+	"errors"
 	"fmt"
 	"time"
 
@@ -12,6 +13,8 @@ import (
 	"lintel/server/internal/platform/database"
 	"lintel/server/internal/rules"
 )
+
+var errPersonNotLocked = errors.New("the person of a stored event is not locked")
 
 // eventKey holds an event's two identities: its sequence and, without a device counter, its record.
 type eventKey struct {
@@ -97,13 +100,29 @@ func (s *Service) loadStoredEvents(ctx context.Context, b *batch) ([]doorEvent, 
 	return storedEvents, nil
 }
 
+// checkStoredPeopleAreLocked fails the attempt when a decision to replace is about a person whom the
+// batch did not name, as when a swipe is uploaded without its PIN. Locking that person now, after the
+// doors and other people, could deadlock.
+func checkStoredPeopleAreLocked(_ context.Context, b *batch) (err error) {
+	for index, e := range b.events {
+		if e.overridesServerDecision() && e.original.PersonID != uuid.Nil && b.peopleByID[e.original.PersonID] == nil {
+			b.storedPersonIDs[index], err = e.original.PersonID, errPersonNotLocked
+		}
+	}
+	return err
+}
+
+func (e *event) overridesServerDecision() bool {
+	return e.original != nil && e.original.DecidedBy == api.AccessDeciderServer &&
+		e.DecidedBy == api.AccessDeciderGateway && e.Result != e.original.Result
+}
+
 // replaceServerDecisions handles swipes that both sides decided because the server's answer came too
 // late: the result that the gateway enforced stands. It runs before the batch's new events are decided.
 func (s *Service) replaceServerDecisions(ctx context.Context, b *batch) error {
 	var replacedEvents database.JSONRows[*doorEvent]
 	for _, e := range b.events {
-		if e.original != nil && e.original.DecidedBy == api.AccessDeciderServer &&
-			e.DecidedBy == api.AccessDeciderGateway && e.Result != e.original.Result {
+		if e.overridesServerDecision() {
 			b.replaceDecision(e)
 			replacedEvents = append(replacedEvents, e.original)
 		}

@@ -1,11 +1,13 @@
 package ingest_test
 
 import (
+	"sync"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
 
 	"lintel/server/internal/api"
+	"lintel/server/internal/servertest"
 )
 
 var deniedByGateway = object{"result": "deniedRestricted", "denialReason": "notUnlocked", "decidedBy": "gateway"}
@@ -119,4 +121,23 @@ func TestDeviceRecordNeverReplacesADecision(t *testing.T) {
 	result := site.postEvent(mergeFields(swipe, object{"result": "deniedRestricted", "decidedBy": "device"}))
 
 	assert.Equal(t, api.AccessResultGranted, *result.Result)
+}
+
+func TestOverriddenPINSwipeLocksItsPersonBeforeItsDoor(t *testing.T) {
+	site := createSite(t, airlockGroup)
+	enrolled := site.Admin.Post("/people/"+site.personID.String()+"/credentials", object{"kind": "pin"})
+	pin := servertest.DecodeBody[api.PersonCredential](enrolled).PIN
+	swipe := site.buildSwipe("in", "10:00:00", object{"credentialKind": "pin", "credentialValue": pin})
+	site.postEvent(swipe)
+	releasePerson := site.LockRows("people")
+
+	var upload sync.WaitGroup
+	upload.Go(func() { site.postEvent(mergeFields(swipe, deniedByGateway, object{"credentialValue": nil})) })
+	site.WaitForBlockedQuery()
+	unlockedDoorCount := site.CountRows("(SELECT FROM door_states FOR UPDATE SKIP LOCKED) AS unlocked")
+	releasePerson()
+	upload.Wait()
+
+	assert.Equal(t, 1, unlockedDoorCount)
+	assert.Equal(t, "none", site.getPresence())
 }

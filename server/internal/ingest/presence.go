@@ -1,8 +1,10 @@
 package ingest
 
 import (
+	"bytes"
 	"context"
 	"fmt"
+	"slices"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm/clause"
@@ -46,20 +48,14 @@ func (e *doorEvent) toPresence() presenceState {
 	}
 }
 
-// rebuildPresence derives the presence of personIDs from their last punches, after stored events changed.
+// rebuildPresence derives the presence of locked people from their last punches, after stored events changed.
 func (s *Service) rebuildPresence(ctx context.Context, b *batch, personIDs []uuid.UUID) error {
 	if len(personIDs) == 0 {
 		return nil
 	}
-	// A swipe that is uploaded without its PIN names nobody, so its person is not locked yet.
-	var lockedIDs []uuid.UUID
-	err := s.DB.WithContext(ctx).Table("people").Where("id = ANY(?)", database.NewArray(personIDs)).
-		Order("id").Clauses(rowLock).Pluck("id", &lockedIDs).Error
-	if err != nil {
-		return fmt.Errorf("lock people: %w", err)
-	}
-	lookups := make(database.JSONRows[historyLookup], len(lockedIDs))
-	for index, personID := range lockedIDs {
+	personIDs = slices.Compact(slices.SortedFunc(slices.Values(personIDs), compareIDs))
+	lookups := make(database.JSONRows[historyLookup], len(personIDs))
+	for index, personID := range personIDs {
 		lookups[index] = historyLookup{ID: personID, Until: maxStoredTime}
 		b.peopleByID[personID] = newPerson(presenceState{PersonID: personID})
 	}
@@ -74,7 +70,7 @@ func (s *Service) rebuildPresence(ctx context.Context, b *batch, personIDs []uui
 	for _, state := range rebuiltStates {
 		b.peopleByID[state.PersonID] = newPerson(state)
 	}
-	for _, personID := range lockedIDs {
+	for _, personID := range personIDs {
 		if b.peopleByID[personID].hasStoredRow {
 			continue
 		}
@@ -87,6 +83,10 @@ func (s *Service) rebuildPresence(ctx context.Context, b *batch, personIDs []uui
 	}
 	s.publishSiteUpdate(ctx, b.gateway, api.LiveTopicPresence)
 	return nil
+}
+
+func compareIDs(first, second uuid.UUID) int {
+	return bytes.Compare(first[:], second[:])
 }
 
 // overwritePresence keeps an operator's reset unless the punch is a new passage.

@@ -2,8 +2,11 @@ package ingest
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"slices"
+
+	"github.com/google/uuid"
 
 	"lintel/server/internal/api"
 	"lintel/server/internal/platform"
@@ -32,8 +35,10 @@ func NewService(deps platform.Dependencies) *Service {
 // for each.
 func (s *Service) IngestEvents(ctx context.Context, gateway identity.Gateway, inputs []api.GatewayEvent) ([]api.GatewayEventResult, error) {
 	ctx = database.WithPriority(ctx)
+	storedPersonIDs := map[int]uuid.UUID{}
 	for attempt := 1; ; attempt++ {
 		b := newBatch(gateway, inputs, s.Clock.Now(), s.Config.CredentialHMACKey)
+		b.storedPersonIDs = storedPersonIDs
 		// A single event is nearly always new, so its first attempt leaves that check to the insert.
 		b.shouldLoadStoredEvents = len(inputs) > 1 || attempt > 1
 		err := s.DB.RunInTransaction(ctx, func(ctx context.Context) error {
@@ -46,10 +51,14 @@ func (s *Service) IngestEvents(ctx context.Context, gateway identity.Gateway, in
 		if err == nil {
 			return b.buildResults(s.Clock.Now()), nil
 		}
-		if attempt == maxAttemptCount || !slices.Contains(retriedConstraints, database.GetViolatedConstraint(err)) {
+		if attempt == maxAttemptCount || !isRetryable(err) {
 			return nil, fmt.Errorf("ingest event_count=%d gateway_id=%s: %w", len(inputs), gateway.ID, err)
 		}
 	}
+}
+
+func isRetryable(err error) bool {
+	return errors.Is(err, errPersonNotLocked) || slices.Contains(retriedConstraints, database.GetViolatedConstraint(err))
 }
 
 // loadBatch locks and reads all that the batch depends on. Each step issues a constant number of
@@ -59,6 +68,7 @@ func (s *Service) loadBatch(ctx context.Context, b *batch) error {
 		s.loadEventContexts,
 		s.lockBatchDoors,
 		s.markDuplicates,
+		checkStoredPeopleAreLocked,
 		s.replaceServerDecisions,
 		s.loadEarlierPassages,
 		s.loadEarlierDoorEvents,

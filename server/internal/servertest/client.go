@@ -18,7 +18,7 @@ import (
 // Object is a JSON object in a request, or a row's values by column.
 type Object = map[string]any
 
-// Client calls the HTTP API in process.
+// Client calls the HTTP API, in process unless it has a base URL.
 type Client struct {
 	// UserID and Email are set when the client is a signed-in user.
 	UserID uuid.UUID
@@ -27,6 +27,7 @@ type Client struct {
 
 	server  *Server
 	headers http.Header
+	baseURL string
 }
 
 // Response is an HTTP response that has been read to its end.
@@ -50,6 +51,12 @@ func (c Client) WithHeader(name, value string) Client {
 	return c
 }
 
+// WithBaseURL returns a copy of the client that calls the server at baseURL over TCP.
+func (c Client) WithBaseURL(baseURL string) Client {
+	c.baseURL = baseURL
+	return c
+}
+
 func (c Client) Get(path string) Response { return c.Send(http.MethodGet, path, nil) }
 
 func (c Client) Post(path string, body any) Response { return c.Send(http.MethodPost, path, body) }
@@ -60,26 +67,41 @@ func (c Client) Delete(path string) Response { return c.Send(http.MethodDelete, 
 
 // Send sends a []byte body as it is, and any other body as JSON.
 func (c Client) Send(method, path string, body any) Response {
-	t := c.server.t
-	t.Helper()
+	c.server.t.Helper()
+	response, err := c.TrySend(method, path, body)
+	require.NoError(c.server.t, err)
+	return response
+}
+
+// TrySend is Send for a request that may get no response.
+func (c Client) TrySend(method, path string, body any) (Response, error) {
 	content, isRaw := body.([]byte)
 	if !isRaw && body != nil {
 		var err error
-		content, err = json.Marshal(body, json.Deterministic(true))
-		require.NoError(t, err)
+		if content, err = json.Marshal(body, json.Deterministic(true)); err != nil {
+			return Response{}, err
+		}
 	}
-	request := httptest.NewRequest(method, path, bytes.NewReader(content))
+	request := httptest.NewRequest(method, c.baseURL+path, bytes.NewReader(content))
 	request.Header = c.headers.Clone()
 	if c.Token != "" {
 		request.Header.Set("Authorization", "Bearer "+c.Token)
 	}
-	const noTimeout = -1
-	response, err := c.server.App.Test(request, noTimeout)
-	require.NoError(t, err)
+	response, err := c.sendRequest(request)
+	if err != nil {
+		return Response{}, err
+	}
 	defer response.Body.Close()
 	responseBody, err := io.ReadAll(response.Body)
-	require.NoError(t, err)
-	return Response{Status: response.StatusCode, Header: response.Header, Body: responseBody, t: t}
+	return Response{Status: response.StatusCode, Header: response.Header, Body: responseBody, t: c.server.t}, err
+}
+
+func (c Client) sendRequest(request *http.Request) (*http.Response, error) {
+	if c.baseURL != "" {
+		return http.DefaultTransport.RoundTrip(request)
+	}
+	const noTimeout = -1
+	return c.server.App.Test(request, noTimeout)
 }
 
 // RequireStatus stops the test unless the response has expectedStatus.
