@@ -27,12 +27,12 @@ test('an invited user chooses a password and is signed in', async ({
   server,
 }) => {
   const email = `sam-${org.id}@example.com`;
-  await org.getSite();
+  await org.createPerson({ fullName: 'Sam Reyes', email });
   await phone.signIn(org.admin, '/user-editor');
   await page.getByRole('button', { name: /^Role/ }).click();
   await page.getByRole('dialog').getByText('Security operator').click();
-  await page.getByLabel('Name', { exact: true }).fill('Sam Reyes');
-  await page.getByLabel('E-mail', { exact: true }).fill(email);
+  await page.getByRole('button', { name: /^Linked person/ }).click();
+  await page.getByRole('dialog').getByText('Sam Reyes').click();
   await page.getByRole('button', { name: 'Add user' }).click();
 
   const invitedPhone = await createPhone();
@@ -98,7 +98,7 @@ test('people are invited as hosts together', async ({ page, phone, org }) => {
   await org.createPerson({ fullName: 'Mei Kato', email: `mei-${org.id}@example.com` });
   await phone.signIn(org.admin, '/users');
 
-  await page.getByText('Invite people as hosts').click();
+  await page.getByText('Invite hosts').click();
   await page.getByRole('switch', { name: 'Invite everyone' }).click();
   await page.getByRole('button', { name: 'Invite 2 people' }).click();
   await page.getByRole('button', { name: 'Send invitations' }).click();

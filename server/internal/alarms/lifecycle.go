@@ -12,6 +12,7 @@ import (
 	"lintel/server/internal/api"
 	"lintel/server/internal/audit"
 	"lintel/server/internal/live"
+	"lintel/server/internal/notifications"
 	"lintel/server/internal/platform/apperror"
 	"lintel/server/internal/platform/database"
 	"lintel/server/internal/platform/identity"
@@ -56,6 +57,9 @@ func (s *Service) ResolveAlarm(ctx context.Context, user identity.User, alarmID 
 		changes := Alarm{State: api.AlarmStateResolved, ResolvedBy: &user.ID, ResolvedAt: &now, Note: new(strings.TrimSpace(note))}
 		if alarm.State == api.AlarmStateOpen {
 			changes.AckBy, changes.AckAt = &user.ID, &now
+		}
+		if err := notifications.NewService(s.Dependencies).CancelNotifications(ctx, raisedKind, alarmID); err != nil {
+			return err
 		}
 		return s.changeState(ctx, user, alarm, changes)
 	})

@@ -2,6 +2,7 @@ package alarms_test
 
 import (
 	"fmt"
+	"net/http"
 	"testing"
 	"time"
 
@@ -73,4 +74,14 @@ func TestOldFireIsPushedAndMarkedLate(t *testing.T) {
 
 	require.Equal(t, messaging.PushCategoryFire, pushes[0].Category)
 	require.Contains(t, pushes[0].Body, "Mon 1 Mar 09:00 (reported late)")
+}
+
+func TestResolvedAlarmNoLongerPopsUp(t *testing.T) {
+	org := servertest.NewOrganisation(t)
+	operator := org.CreateUser(api.RoleOperator)
+	require.NoError(t, alarms.NewService(org.Deps).RaiseAlarms(t.Context(), buildTrigger(org, api.AlarmTypeDoorForced)))
+
+	resolveAlarm(org.Admin, listAlarms(org.Admin, "").Items[0].ID, "Checked").RequireStatus(http.StatusOK)
+
+	require.Empty(t, servertest.DecodeBody[api.NotificationList](operator.Get("/me/notifications")).Items)
 }

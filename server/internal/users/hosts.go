@@ -139,6 +139,6 @@ func (s *Service) queryCandidates(ctx context.Context, orgID uuid.UUID, siteIDs 
 		Where("org_id = ? AND site_id = ANY(?) AND active AND email IS NOT NULL", orgID, database.NewArray(siteIDs)).
 		Where("NOT EXISTS (SELECT FROM users WHERE users.person_id = people.id)").
 		Where("NOT EXISTS (SELECT FROM users WHERE users.email = lower(people.email))").
-		Where(`lower(email) NOT IN (
-			SELECT lower(email) FROM people WHERE org_id = ? AND active AND email IS NOT NULL GROUP BY 1 HAVING count(*) > 1)`, orgID)
+		Where(`NOT EXISTS (SELECT FROM people AS other WHERE lower(other.email) = lower(people.email)
+			AND other.id <> people.id AND other.org_id = people.org_id AND other.active)`)
 }

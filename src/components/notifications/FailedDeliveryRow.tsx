@@ -26,7 +26,7 @@ export function FailedDeliveryRow({ delivery, nowMs, onRetry }: FailedDeliveryRo
     <ListRow
       leading={<IconBadge icon={channel.icon} tone={tag.tone} />}
       title={delivery.recipientName}
-      subtitle={delivery.address ?? 'Push notification'}
+      subtitle={formatDayAndTime(delivery.failedAt, nowMs)}
       tag={tag}
       footer={
         delivery.status === 'failed' && (
@@ -47,7 +47,7 @@ export function FailedDeliveryRow({ delivery, nowMs, onRetry }: FailedDeliveryRo
         </Text>
         <Text variant="caption">
           {joinParts(
-            formatDayAndTime(delivery.failedAt, nowMs),
+            `${channel.label} to ${delivery.address ?? 'their phone'}`,
             delivery.attemptCount > 1 ? attemptText : undefined,
           )}
         </Text>

@@ -1,4 +1,5 @@
 import type { PeopleFilter } from '@/api/people';
+import type { Person } from '@/api/schema.gen';
 import {
   Avatar,
   PickerField,
@@ -13,12 +14,20 @@ import { PersonPickerSheet } from './PersonPickerSheet';
 interface PersonInputProps extends PickerAppearance {
   value: PersonChoice | null | undefined;
   onChange: (person: PersonChoice | null) => void;
+  /** Called after `onChange`, with the chosen person's whole record. */
+  onSelect?: (person: Person) => void;
   error?: string;
   filter?: PeopleFilter;
 }
 
 /** Chooses one person in a sheet. An optional input can be cleared, to `null`. */
-export function PersonInput({ value, onChange, filter, ...appearance }: PersonInputProps) {
+export function PersonInput({
+  value,
+  onChange,
+  onSelect,
+  filter,
+  ...appearance
+}: PersonInputProps) {
   const sheet = useSheet();
   return (
     <>
@@ -35,7 +44,10 @@ export function PersonInput({ value, onChange, filter, ...appearance }: PersonIn
         title={appearance.label}
         filter={filter}
         selectedId={value?.id}
-        onSelect={({ id, fullName }) => onChange({ id, fullName })}
+        onSelect={(person) => {
+          onChange({ id: person.id, fullName: person.fullName });
+          onSelect?.(person);
+        }}
       />
     </>
   );

@@ -27,6 +27,8 @@ export interface ListRowProps {
   title: string;
   subtitle?: string;
   subtitleColor?: Color;
+  /** Truncates the subtitle, for text such as an e-mail address that has no place to wrap. */
+  subtitleLineCount?: number;
   /** An Avatar or IconBadge. */
   leading?: ReactNode;
   /** The trailing column shows `value` (bold), `tag`, `trailing` and `meta`, in that order. */
@@ -95,6 +97,7 @@ function RowSummary({
   title,
   subtitle,
   subtitleColor = 'textSecondary',
+  subtitleLineCount,
   leading,
   value,
   tag,
@@ -127,7 +130,7 @@ function RowSummary({
       <Box flex={1} gap="xxs">
         <Text variant="rowTitle">{title}</Text>
         {subtitle ? (
-          <Text variant="caption" color={subtitleColor}>
+          <Text variant="caption" color={subtitleColor} numberOfLines={subtitleLineCount}>
             {subtitle}
           </Text>
         ) : null}

@@ -23,15 +23,23 @@ export interface ToastOptions {
   onPress?: () => void;
 }
 
+let latestToast: ToastOptions | undefined;
+
 /** Shows and announces a result at the top of the screen. Errors and links stay longer. */
 export function showToast(options: ToastOptions): void {
   const { title, message } = options;
+  latestToast = options;
   Toast.show({
     type: 'card',
     props: options,
     visibilityTime: needsAttention(options) ? LONG_DURATION_MS : SHORT_DURATION_MS,
   });
   AccessibilityInfo.announceForAccessibility(message ? `${title}. ${message}` : title);
+}
+
+/** Hides the toast that `options` showed, unless another has replaced it. */
+export function hideToast(options: ToastOptions): void {
+  if (options === latestToast) Toast.hide();
 }
 
 function needsAttention({ tone, onPress }: ToastOptions): boolean {

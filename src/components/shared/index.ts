@@ -40,7 +40,7 @@ export { Tag, type TagProps } from './Tag';
 export { Text, type TextProps } from './Text';
 export { TextLink } from './TextLink';
 export { Timeline, type TimelineItem } from './Timeline';
-export { showToast, ToastHost, type ToastOptions } from './Toast';
+export { hideToast, showToast, ToastHost, type ToastOptions } from './Toast';
 export type { Action, Choice } from './types';
 export { useIsLargeText } from './use-is-large-text';
 

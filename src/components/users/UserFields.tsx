@@ -1,5 +1,7 @@
 import { useFormikContext } from 'formik';
+import { useState } from 'react';
 
+import type { Person } from '@/api/schema.gen';
 import type { PersonChoice } from '@/components/people/person-option';
 import { PersonInput } from '@/components/people/PersonField';
 import { MultiSelectField, SelectField, TextField, useFormField } from '@/components/shared';
@@ -13,13 +15,19 @@ export function UserFields() {
   const { values, setValues } = useFormikContext<UserFormValues>();
   const personField = useFormField<PersonChoice | null>('personId');
   const siteOptions = useUserSites().map(({ id, name }) => ({ value: id, label: name }));
+  const [filledValues, setFilledValues] = useState({ displayName: '', email: '' });
 
-  const linkPerson = (person: PersonChoice | null) =>
-    setValues({
+  // What an earlier choice filled in is replaced, so that its e-mail address gets no invitation.
+  const fillFromPerson = ({ id, fullName, email = '', siteId }: Person) => {
+    setFilledValues({ displayName: fullName, email });
+    void setValues({
       ...values,
-      personId: person,
-      displayName: values.displayName || (person?.fullName ?? ''),
+      personId: { id, fullName },
+      displayName: values.displayName === filledValues.displayName ? fullName : values.displayName,
+      email: values.email === filledValues.email ? email : values.email,
+      siteIds: values.role === 'host' ? [siteId] : values.siteIds,
     });
+  };
 
   return (
     <>
@@ -34,7 +42,8 @@ export function UserFields() {
         isOptional={values.role !== 'host'}
         value={personField.value}
         error={personField.error}
-        onChange={linkPerson}
+        onChange={personField.setValue}
+        onSelect={fillFromPerson}
       />
       <TextField name="displayName" label="Name" kind="name" autoComplete="off" maxLength={200} />
       <TextField name="email" label="E-mail" kind="email" autoComplete="off" maxLength={254} />

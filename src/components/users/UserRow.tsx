@@ -15,6 +15,7 @@ export function UserRow({ user, onPress }: { user: User; onPress: (user: User) =
       leading={<Avatar name={user.displayName} />}
       title={user.displayName}
       subtitle={user.email}
+      subtitleLineCount={1}
       tag={writeTag ?? getRoleTag(user)}
       meta={user.status === 'active' ? undefined : USER_STATUS_LABELS[user.status]}
       onPress={() => onPress(user)}

@@ -4,8 +4,8 @@ import {
   Avatar,
   Banner,
   FilterChips,
+  ListRow,
   MenuGroup,
-  OptionRow,
   PagedList,
   Screen,
   ScreenHeader,
@@ -35,17 +35,19 @@ export function InviteHostsScreen({ navigation }: ScreenProps<'InviteHosts'>) {
   const query = useHostCandidates({ siteId, search });
   const totalCount = useHostCandidates({ siteId, search: '' }).firstPage?.totalCount ?? 0;
 
+  const togglePerson = (id: string) => setPersonIds((current) => toggleValue(current, id));
+
   const everyoneSwitch = (
     <MenuGroup>
       <SwitchRow
         label="Invite everyone"
-        description={`${formatCount(totalCount, 'person has', 'people have')} their own e-mail address and no sign-in yet.`}
+        description={`${formatCount(totalCount, 'person', 'people')} can be invited`}
         value={includesEveryone}
         onChange={setIncludesEveryone}
       />
     </MenuGroup>
   );
-  const inviteButton = (
+  const inviteButton = (totalCount > 0 || personIds.length > 0) && (
     <HostInvitationButton
       selection={includesEveryone ? { includesEveryone, siteId } : { personIds }}
       personCount={includesEveryone ? totalCount : personIds.length}
@@ -78,14 +80,13 @@ export function InviteHostsScreen({ navigation }: ScreenProps<'InviteHosts'>) {
         query={query}
         header={totalCount > 0 ? everyoneSwitch : undefined}
         renderItem={({ id, fullName, email }) => (
-          <OptionRow
-            role="checkbox"
-            leading={<Avatar name={fullName} size={40} />}
-            label={fullName}
-            description={email}
+          <ListRow
+            leading={<Avatar name={fullName} />}
+            title={fullName}
+            subtitle={email}
+            subtitleLineCount={1}
             isSelected={includesEveryone || personIds.includes(id)}
-            isDisabled={includesEveryone}
-            onPress={() => setPersonIds((current) => toggleValue(current, id))}
+            onPress={includesEveryone ? undefined : () => togglePerson(id)}
           />
         )}
         empty={{

@@ -34,8 +34,8 @@ export function UsersScreen({ navigation }: ScreenProps<'Users'>) {
   const inviteCard = (
     <ActionCard
       icon="mail-outline"
-      title="Invite people as hosts"
-      subtitle="Add many of your staff at once"
+      title="Invite hosts"
+      subtitle="Add many people at once"
       onPress={() => navigation.navigate('InviteHosts')}
     />
   );
