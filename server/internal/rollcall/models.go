@@ -1,0 +1,113 @@
+package rollcall
+
+import (
+	"cmp"
+	"time"
+
+	"github.com/google/uuid"
+
+	"lintel/server/internal/api"
+	"lintel/server/internal/platform/identity"
+)
+
+const (
+	// idleTimeout is how long after its last activity a roll call can still be joined. It keeps the
+	// marks of a forgotten roll call out of the next evacuation.
+	idleTimeout = 30 * time.Minute
+	// endTolerance is how far activity may follow an end before it shows that the count went on.
+	endTolerance = time.Minute
+)
+
+type rollCall struct {
+	ID             uuid.UUID
+	SiteID         uuid.UUID
+	AlarmID        *uuid.UUID
+	IsDrill        bool
+	StartedAt      time.Time
+	StartedBy      uuid.UUID
+	LastActivityAt time.Time
+	EndedAt        *time.Time
+	EndedBy        *uuid.UUID
+	Totals         api.RollCallTotals `gorm:"embedded"`
+
+	StartedByName string  `gorm:"->"`
+	EndedByName   *string `gorm:"->"`
+}
+
+type rollCallAlias struct {
+	ID         uuid.UUID
+	RollCallID uuid.UUID
+}
+
+type rollCallMark struct {
+	OccupantID uuid.UUID `json:"occupant_id"`
+	IsSafe     bool      `json:"is_safe"`
+	MarkedAt   time.Time `json:"marked_at"`
+	MarkedBy   uuid.UUID `json:"marked_by"`
+}
+
+// getJoinDeadline returns the last instant at which another start belongs to the same evacuation.
+func (r *rollCall) getJoinDeadline() time.Time {
+	if r.EndedAt != nil {
+		return *r.EndedAt
+	}
+	return r.LastActivityAt.Add(idleTimeout)
+}
+
+// mergeFrom adds another view of the same evacuation. The earliest start and the latest end stand,
+// but an end that arrives late does not stop a roll call that others have carried on with.
+func (r *rollCall) mergeFrom(other *rollCall) {
+	r.IsDrill = r.IsDrill && other.IsDrill
+	r.AlarmID = cmp.Or(r.AlarmID, other.AlarmID)
+	if other.StartedAt.Before(r.StartedAt) {
+		r.StartedAt, r.StartedBy = other.StartedAt, other.StartedBy
+	}
+	if other.EndedAt != nil && r.acceptsEnd(*other.EndedAt) {
+		r.EndedAt, r.EndedBy = other.EndedAt, other.EndedBy
+	}
+	r.LastActivityAt = getLater(r.LastActivityAt, other.LastActivityAt)
+}
+
+func (r *rollCall) acceptsEnd(endedAt time.Time) bool {
+	if r.EndedAt != nil {
+		return endedAt.After(*r.EndedAt)
+	}
+	return r.LastActivityAt.Sub(endedAt) <= endTolerance
+}
+
+func (r *rollCall) getTitle() string {
+	switch {
+	case r.IsDrill:
+		return "Drill"
+	case r.AlarmID != nil:
+		return "Fire roll call"
+	default:
+		return "Roll call"
+	}
+}
+
+func (r *rollCall) toAPI(user identity.User) api.RollCall {
+	site, _ := user.FindSite(r.SiteID)
+	summary := api.RollCall{
+		ID: r.ID, SiteID: r.SiteID, SiteName: site.Name, IsDrill: r.IsDrill, AlarmID: r.AlarmID,
+		StartedAt: r.StartedAt.In(site.Location), StartedByName: r.StartedByName,
+	}
+	if r.EndedAt != nil {
+		summary.EndedAt, summary.EndedByName, summary.Totals = new(r.EndedAt.In(site.Location)), r.EndedByName, &r.Totals
+	}
+	return summary
+}
+
+func getLater(first, second time.Time) time.Time {
+	if second.After(first) {
+		return second
+	}
+	return first
+}
+
+func getEarlier(first, second time.Time) time.Time {
+	if second.Before(first) {
+		return second
+	}
+	return first
+}
