@@ -53,6 +53,7 @@ func CreateCompanyOnce(ctx context.Context, deps platform.Dependencies) error {
 		c.createOtherUsers,
 		c.createHistory,
 		c.createAlarms,
+		c.createDrill,
 	}
 	return deps.DB.RunInTransaction(ctx, func(ctx context.Context) error {
 		for _, runStep := range steps {

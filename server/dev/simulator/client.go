@@ -27,7 +27,7 @@ func (c Client) PostEvents(ctx context.Context, events ...api.GatewayEvent) ([]a
 	var results []api.GatewayEventResult
 	for chunk := range slices.Chunk(events, eventsPerRequest) {
 		var response api.GatewayEventResults
-		if err := c.postJSON(ctx, "/gateway/events", map[string]any{"events": chunk}, &response); err != nil {
+		if err := c.sendJSON(ctx, http.MethodPost, "/gateway/events", map[string]any{"events": chunk}, &response); err != nil {
 			return nil, err
 		}
 		results = append(results, response.Results...)
@@ -47,16 +47,16 @@ func (c Client) PostHeartbeat(ctx context.Context) (api.HeartbeatResult, error) 
 		input.Readers = append(input.Readers, api.ReaderHeartbeat{ReaderID: door.ReaderID, ClockDriftSec: new(int64(0))})
 	}
 	var result api.HeartbeatResult
-	err := c.postJSON(ctx, "/gateway/heartbeats", input, &result)
+	err := c.sendJSON(ctx, http.MethodPost, "/gateway/heartbeats", input, &result)
 	return result, err
 }
 
-func (c Client) postJSON(ctx context.Context, path string, input, output any) error {
+func (c Client) sendJSON(ctx context.Context, method, path string, input, output any) error {
 	body, err := json.Marshal(input)
 	if err != nil {
 		return err
 	}
-	request, err := http.NewRequestWithContext(ctx, http.MethodPost, c.ServerURL+path, bytes.NewReader(body))
+	request, err := http.NewRequestWithContext(ctx, method, c.ServerURL+path, bytes.NewReader(body))
 	if err != nil {
 		return err
 	}
@@ -70,8 +70,11 @@ func (c Client) postJSON(ctx context.Context, path string, input, output any) er
 	if err != nil {
 		return err
 	}
+	if response.StatusCode == http.StatusNoContent {
+		return nil
+	}
 	if response.StatusCode != http.StatusOK {
-		return fmt.Errorf("POST %s returned status=%d: %s", path, response.StatusCode, content)
+		return fmt.Errorf("%s %s returned status=%d: %s", method, path, response.StatusCode, content)
 	}
 	return json.Unmarshal(content, output)
 }

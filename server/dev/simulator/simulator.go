@@ -31,12 +31,13 @@ type siteSimulator struct {
 	postedUntil time.Time
 }
 
-// Run posts heartbeats and the sample company's swipes until ctx ends. It starts with the swipes that
-// fell due while the server was stopped.
+// Run posts heartbeats and the sample company's swipes, and answers remote unlocks, until ctx ends.
+// It starts with the swipes that fell due while the server was stopped.
 func Run(ctx context.Context, serverURL string, clock clockwork.Clock, logger *slog.Logger) {
 	var simulators []*siteSimulator
 	for _, site := range sample.Sites {
 		simulators = append(simulators, &siteSimulator{client: Client{ServerURL: serverURL, Site: site}})
+		go answerUnlocks(ctx, Client{ServerURL: serverURL, Site: site}, clock, logger)
 	}
 	for ctx.Err() == nil {
 		for _, simulator := range simulators {

@@ -7,7 +7,6 @@ import (
 	"fmt"
 	"html/template"
 	"strings"
-	"time"
 
 	"github.com/google/uuid"
 
@@ -35,12 +34,12 @@ var (
 	}
 )
 
-// reportTable is a whole report as text, in site time.
+// reportTable is a whole report, in site time.
 type reportTable struct {
 	api.RollCall
 	Title        string
 	ColumnTitles []string
-	Rows         [][]string
+	Entries      []reportEntry
 }
 
 // ExportRollCall returns the report of an ended roll call as CSV.
@@ -50,9 +49,18 @@ func (s *Service) ExportRollCall(ctx context.Context, user identity.User, aliasI
 		return nil, err
 	}
 	var content bytes.Buffer
-	writer := csvexport.NewWriter(&content)
-	for _, cells := range append([][]string{table.ColumnTitles}, table.Rows...) {
-		if err := writer.WriteRow(cells...); err != nil {
+	writer, err := csvexport.NewWriter(&content, table.ColumnTitles...)
+	if err != nil {
+		return nil, err
+	}
+	location := user.GetSiteLocation(table.SiteID)
+	for _, entry := range table.Entries {
+		err := writer.WriteRow(
+			csvexport.Text(entry.FullName), csvexport.Text(entry.GetStatusLabel()), csvexport.Text(entry.GetTypeLabel()),
+			csvexport.OptionalText(entry.HostName), csvexport.OptionalText(entry.Phone),
+			csvexport.OptionalText(entry.LastDoorName), csvexport.Timestamp(entry.LastAt, location),
+			csvexport.Timestamp(entry.MarkedAt, location), csvexport.OptionalText(entry.MarkedByName))
+		if err != nil {
 			return nil, fmt.Errorf("write CSV roll_call_id=%s: %w", table.ID, err)
 		}
 	}
@@ -79,30 +87,20 @@ func (s *Service) buildReportTable(ctx context.Context, user identity.User, alia
 		return reportTable{}, err
 	}
 	entries, err := s.listEntries(ctx, user, row, nil, noLimit)
-	table := reportTable{RollCall: row.toAPI(user), Title: row.getTitle(), ColumnTitles: columnTitles}
-	for _, entry := range entries {
-		occupantType := "Employee"
-		if entry.HostName != nil {
-			occupantType = "Visitor"
-		}
-		table.Rows = append(table.Rows, []string{
-			entry.FullName, labelsByStatus[entry.Status], occupantType, formatText(entry.HostName), formatText(entry.Phone),
-			formatText(entry.LastDoorName), formatTime(entry.LastAt), formatTime(entry.MarkedAt), formatText(entry.MarkedByName),
-		})
-	}
-	return table, err
+	return reportTable{
+		RollCall: row.toAPI(user), Title: row.getTitle(), ColumnTitles: columnTitles, Entries: entries,
+	}, err
 }
 
-func formatText(text *string) string {
-	if text == nil {
-		return ""
-	}
-	return *text
+// GetStatusLabel is exported for the template.
+func (e reportEntry) GetStatusLabel() string {
+	return labelsByStatus[e.Status]
 }
 
-func formatTime(at *time.Time) string {
-	if at == nil {
-		return ""
+// GetTypeLabel is exported for the template.
+func (e reportEntry) GetTypeLabel() string {
+	if e.HostName != nil {
+		return "Visitor"
 	}
-	return at.Format(time.DateTime)
+	return "Employee"
 }

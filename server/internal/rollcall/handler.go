@@ -52,7 +52,7 @@ func (h *Handler) ListRollCallEntries(ctx context.Context, request api.ListRollC
 
 func (h *Handler) ExportRollCall(ctx context.Context, request api.ExportRollCallRequestObject) (api.ExportRollCallResponseObject, error) {
 	content, err := h.service.ExportRollCall(ctx, identity.GetUser(ctx), request.ID)
-	return api.ExportRollCall200TextCsvResponse{Body: bytes.NewReader(content), ContentLength: int64(len(content))}, err
+	return api.ExportRollCall200TextCSVResponse{Body: bytes.NewReader(content), ContentLength: int64(len(content))}, err
 }
 
 func (h *Handler) GetRollCallPrintout(ctx context.Context, request api.GetRollCallPrintoutRequestObject) (api.GetRollCallPrintoutResponseObject, error) {

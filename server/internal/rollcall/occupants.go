@@ -71,8 +71,8 @@ type occupant struct {
 	HostName  *string
 	HostPhone *string
 	// BadgeCodes holds one card number or badge code on each line.
-	BadgeCodes string
-	IsInside   bool
+	BadgeCodes   string
+	IsInside     bool
 	LastAt       time.Time
 	LastDoorName string
 	MarkedSafeAt *time.Time

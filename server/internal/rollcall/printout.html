@@ -36,7 +36,12 @@
 <table>
 <thead><tr>{{range .ColumnTitles}}<th>{{.}}</th>{{end}}</tr></thead>
 <tbody>
-{{range .Rows}}<tr>{{range .}}<td>{{.}}</td>{{end}}</tr>
+{{range .Entries}}<tr>
+<td>{{.FullName}}</td><td>{{.GetStatusLabel}}</td><td>{{.GetTypeLabel}}</td>
+<td>{{with .HostName}}{{.}}{{end}}</td><td>{{with .Phone}}{{.}}{{end}}</td>
+<td>{{with .LastDoorName}}{{.}}{{end}}</td><td>{{with .LastAt}}{{.Format "2 Jan, 15:04"}}{{end}}</td>
+<td>{{with .MarkedAt}}{{.Format "15:04:05"}}{{end}}</td><td>{{with .MarkedByName}}{{.}}{{end}}</td>
+</tr>
 {{end}}</tbody>
 </table>
 </body>

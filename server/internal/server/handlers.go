@@ -12,6 +12,7 @@ import (
 	"lintel/server/internal/corrections"
 	"lintel/server/internal/credentials"
 	"lintel/server/internal/devices"
+	"lintel/server/internal/doorcontrol"
 	"lintel/server/internal/doors"
 	"lintel/server/internal/events"
 	"lintel/server/internal/gateways"
@@ -22,6 +23,7 @@ import (
 	"lintel/server/internal/organisations"
 	"lintel/server/internal/people"
 	"lintel/server/internal/platform"
+	"lintel/server/internal/rollcall"
 	"lintel/server/internal/shifts"
 	"lintel/server/internal/sites"
 	"lintel/server/internal/users"
@@ -39,6 +41,7 @@ type (
 	correctionsHandler   = corrections.Handler
 	credentialsHandler   = credentials.Handler
 	devicesHandler       = devices.Handler
+	doorcontrolHandler   = doorcontrol.Handler
 	doorsHandler         = doors.Handler
 	eventsHandler        = events.Handler
 	gatewaysHandler      = gateways.Handler
@@ -48,6 +51,7 @@ type (
 	notificationsHandler = notifications.Handler
 	organisationsHandler = organisations.Handler
 	peopleHandler        = people.Handler
+	rollcallHandler      = rollcall.Handler
 	shiftsHandler        = shifts.Handler
 	sitesHandler         = sites.Handler
 	usersHandler         = users.Handler
@@ -66,6 +70,7 @@ type handlers struct {
 	*correctionsHandler
 	*credentialsHandler
 	*devicesHandler
+	*doorcontrolHandler
 	*doorsHandler
 	*eventsHandler
 	*gatewaysHandler
@@ -75,6 +80,7 @@ type handlers struct {
 	*notificationsHandler
 	*organisationsHandler
 	*peopleHandler
+	*rollcallHandler
 	*shiftsHandler
 	*sitesHandler
 	*usersHandler
@@ -93,6 +99,7 @@ func newHandlers(deps platform.Dependencies) api.StrictServerInterface {
 		corrections.NewHandler(deps),
 		credentials.NewHandler(deps),
 		devices.NewHandler(deps),
+		doorcontrol.NewHandler(deps),
 		doors.NewHandler(deps),
 		events.NewHandler(deps),
 		gateways.NewHandler(deps),
@@ -102,6 +109,7 @@ func newHandlers(deps platform.Dependencies) api.StrictServerInterface {
 		notifications.NewHandler(deps),
 		organisations.NewHandler(deps),
 		people.NewHandler(deps),
+		rollcall.NewHandler(deps),
 		shifts.NewHandler(deps),
 		sites.NewHandler(deps),
 		users.NewHandler(deps),

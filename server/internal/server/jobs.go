@@ -3,6 +3,7 @@ package server
 import (
 	"time"
 
+	"lintel/server/internal/alarms"
 	"lintel/server/internal/auth"
 	"lintel/server/internal/home"
 	"lintel/server/internal/idempotency"
@@ -18,6 +19,7 @@ func listJobs(deps platform.Dependencies) []jobs.Job {
 	return []jobs.Job{
 		{Name: "raiseHeldAlarms", Interval: 500 * time.Millisecond, Run: ingest.NewService(deps).RaiseHeldAlarms},
 		{Name: "raiseOfflineAlarms", Interval: 2 * time.Second, Run: ingest.NewService(deps).NewOfflineCheck()},
+		{Name: "escalateFireAlarms", Interval: 2 * time.Second, Run: alarms.NewService(deps).EscalateFireAlarms},
 		{Name: "deleteExpiredSessions", Interval: time.Hour, Run: auth.NewService(deps).DeleteExpiredSessions},
 		{Name: "deleteExpiredPasswordTokens", Interval: time.Hour, Run: users.NewService(deps).DeleteExpiredTokens},
 		{Name: "deleteOldNotifications", Interval: time.Hour, Run: notifications.NewService(deps).DeleteOldNotifications},
