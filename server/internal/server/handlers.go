@@ -9,6 +9,7 @@ import (
 	"lintel/server/internal/attendance"
 	"lintel/server/internal/audit"
 	"lintel/server/internal/auth"
+	"lintel/server/internal/blocklist"
 	"lintel/server/internal/corrections"
 	"lintel/server/internal/credentials"
 	"lintel/server/internal/devices"
@@ -27,6 +28,7 @@ import (
 	"lintel/server/internal/shifts"
 	"lintel/server/internal/sites"
 	"lintel/server/internal/users"
+	"lintel/server/internal/visitors"
 )
 
 // The aliases give each embedded Handler its own field name.
@@ -38,6 +40,7 @@ type (
 	attendanceHandler    = attendance.Handler
 	auditHandler         = audit.Handler
 	authHandler          = auth.Handler
+	blocklistHandler     = blocklist.Handler
 	correctionsHandler   = corrections.Handler
 	credentialsHandler   = credentials.Handler
 	devicesHandler       = devices.Handler
@@ -55,6 +58,7 @@ type (
 	shiftsHandler        = shifts.Handler
 	sitesHandler         = sites.Handler
 	usersHandler         = users.Handler
+	visitorsHandler      = visitors.Handler
 )
 
 // handlers implements the whole API by embedding the handler of each feature.
@@ -67,6 +71,7 @@ type handlers struct {
 	*attendanceHandler
 	*auditHandler
 	*authHandler
+	*blocklistHandler
 	*correctionsHandler
 	*credentialsHandler
 	*devicesHandler
@@ -84,6 +89,7 @@ type handlers struct {
 	*shiftsHandler
 	*sitesHandler
 	*usersHandler
+	*visitorsHandler
 }
 
 func newHandlers(deps platform.Dependencies) api.StrictServerInterface {
@@ -96,6 +102,7 @@ func newHandlers(deps platform.Dependencies) api.StrictServerInterface {
 		attendance.NewHandler(deps),
 		audit.NewHandler(deps),
 		auth.NewHandler(deps),
+		blocklist.NewHandler(deps),
 		corrections.NewHandler(deps),
 		credentials.NewHandler(deps),
 		devices.NewHandler(deps),
@@ -113,5 +120,6 @@ func newHandlers(deps platform.Dependencies) api.StrictServerInterface {
 		shifts.NewHandler(deps),
 		sites.NewHandler(deps),
 		users.NewHandler(deps),
+		visitors.NewHandler(deps),
 	}
 }

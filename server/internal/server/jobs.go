@@ -13,12 +13,15 @@ import (
 	"lintel/server/internal/platform/jobs"
 	"lintel/server/internal/ratelimit"
 	"lintel/server/internal/users"
+	"lintel/server/internal/visitors"
 )
 
 func listJobs(deps platform.Dependencies) []jobs.Job {
 	return []jobs.Job{
 		{Name: "raiseHeldAlarms", Interval: 500 * time.Millisecond, Run: ingest.NewService(deps).RaiseHeldAlarms},
 		{Name: "raiseOfflineAlarms", Interval: 2 * time.Second, Run: ingest.NewService(deps).NewOfflineCheck()},
+		{Name: "markVisitorNoShows", Interval: 5 * time.Second, Run: visitors.NewService(deps).MarkNoShows},
+		{Name: "eraseExpiredVisitorDetails", Interval: 10 * time.Minute, Run: visitors.NewService(deps).EraseExpiredDetails},
 		{Name: "escalateFireAlarms", Interval: 2 * time.Second, Run: alarms.NewService(deps).EscalateFireAlarms},
 		{Name: "deleteExpiredSessions", Interval: time.Hour, Run: auth.NewService(deps).DeleteExpiredSessions},
 		{Name: "deleteExpiredPasswordTokens", Interval: time.Hour, Run: users.NewService(deps).DeleteExpiredTokens},
