@@ -93,7 +93,7 @@ export function VisitorsScreen({ route, navigation }: ScreenProps<'Visitors'>) {
 
   return (
     <Screen header={header}>
-      <SegmentedControl
+      <SegmentedControl<typeof tab>
         options={[
           { value: 'expected', label: 'Expected', count: counts.data?.expectedCount },
           { value: 'onSite', label: 'On site', count: counts.data?.onSiteCount },
