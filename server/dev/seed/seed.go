@@ -53,6 +53,8 @@ func CreateCompanyOnce(ctx context.Context, deps platform.Dependencies) error {
 		c.createOtherUsers,
 		c.createHistory,
 		c.createAlarms,
+		c.createBlockEntries,
+		c.createVisits,
 		c.createDrill,
 	}
 	return deps.DB.RunInTransaction(ctx, func(ctx context.Context) error {

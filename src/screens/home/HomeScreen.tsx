@@ -14,6 +14,7 @@ import { NotificationsDeniedBanner } from '@/components/notifications/Notificati
 import { SetupChecklist } from '@/components/organisation/SetupChecklist';
 import { IconButton, ScreenHeader, ScrollScreen } from '@/components/shared';
 import { SiteSelector } from '@/components/site-selector/SiteSelector';
+import { NextVisitors } from '@/components/visitors/NextVisitors';
 import { useSelectedSite } from '@/hooks/use-selected-site';
 import { useRole } from '@/hooks/use-session';
 import { useCanOpenRoute } from '@/navigation/route-access';
@@ -23,7 +24,7 @@ const SECTIONS_BY_ROLE: Record<Role, ComponentType<{ siteId: string }>[]> = {
   admin: [SiteFigures, HomeQuickActions, SiteActivity],
   operator: [SiteFigures, HomeQuickActions, SiteActivity],
   hr: [SiteFigures, PendingApprovals, AttendanceToday, HomeQuickActions, SiteActivity],
-  host: [Greeting, SiteFigures, OwnDay, HomeQuickActions, OwnLeave, OwnPunches],
+  host: [Greeting, SiteFigures, OwnDay, HomeQuickActions, NextVisitors, OwnLeave, OwnPunches],
 };
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
