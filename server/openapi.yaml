@@ -437,6 +437,49 @@ paths:
             application/json:
               schema: {$ref: '#/components/schemas/Profile'}
         default: {$ref: '#/components/responses/ErrorResponse'}
+  /block-entries:
+    get:
+      operationId: listBlockEntries
+      summary: The organisation's blocklist by name, searched by name and phone number.
+      x-access: [admin, operator]
+      parameters:
+        - $ref: '#/components/parameters/SearchFilter'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: A page of entries.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/BlockEntryList'}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+    post:
+      operationId: createBlockEntry
+      summary: Blocks a person at every site.
+      x-access: [admin, operator]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/BlockEntryInput'}
+      responses:
+        '201':
+          description: The new entry.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/BlockEntry'}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /block-entries/{id}:
+    delete:
+      operationId: deleteBlockEntry
+      summary: Removes an entry. Visits that it denied stay denied.
+      x-access: [admin, operator]
+      parameters:
+        - $ref: '#/components/parameters/PathId'
+      responses:
+        '204':
+          description: The entry is removed.
+        default: {$ref: '#/components/responses/ErrorResponse'}
   /punch-corrections:
     get:
       operationId: listPunchCorrections
@@ -2089,6 +2132,290 @@ paths:
       responses:
         '204': {description: The number is stored.}
         default: {$ref: '#/components/responses/ErrorResponse'}
+  /visitors:
+    get:
+      operationId: listVisitors
+      summary: Visits, searched by name and company. A host gets their own, at any site.
+      x-access: [admin, operator, hr, host]
+      parameters:
+        - {name: view, in: query, schema: {$ref: '#/components/schemas/VisitorView'}, x-oapi-codegen-extra-tags: {validate: 'omitnil,oneof=expected arriving onSite history'}}
+        - $ref: '#/components/parameters/SiteFilter'
+        - $ref: '#/components/parameters/SearchFilter'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: A page of visits.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/VisitorList'}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+    post:
+      operationId: createVisitor
+      summary: Registers a visit and e-mails its pass. The blocklist is not consulted.
+      x-access: [admin, operator, host]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/VisitorInput'}
+      responses:
+        '201':
+          description: The new visit.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Visitor'}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /visitors/{id}:
+    get:
+      operationId: getVisitor
+      summary: One visit.
+      x-access: [admin, operator, hr, host]
+      parameters:
+        - $ref: '#/components/parameters/PathId'
+      responses:
+        '200':
+          description: The visit.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Visitor'}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+    put:
+      operationId: updateVisitor
+      summary: Edits a visit that is expected or a no-show. A changed pass is e-mailed again.
+      x-access: [admin, operator, host]
+      parameters:
+        - $ref: '#/components/parameters/PathId'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/VisitorInput'}
+      responses:
+        '200':
+          description: The edited visit.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Visitor'}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /visitors/{id}/activity:
+    get:
+      operationId: getVisitActivity
+      summary: A visit's timeline, and which messages about it went out.
+      x-access: [admin, operator, hr, host]
+      parameters:
+        - $ref: '#/components/parameters/PathId'
+      responses:
+        '200':
+          description: The activity.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/VisitActivity'}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /visitors/{id}/cancel:
+    post:
+      operationId: cancelVisitor
+      summary: Cancels a visit and its pass. Repeating it changes nothing.
+      x-access: [admin, operator, host]
+      parameters:
+        - $ref: '#/components/parameters/PathId'
+      responses:
+        '200':
+          description: The cancelled visit.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Visitor'}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /visitors/{id}/screen:
+    post:
+      operationId: screenVisitor
+      summary: Checks an arriving visitor against the blocklist, without checking them in.
+      description: |
+        A match has the effects that it has at check-in: it raises a `blocklistHit` alarm, and a
+        full match denies the visit.
+      x-access: [admin, operator]
+      x-skip-idempotency: true
+      parameters:
+        - $ref: '#/components/parameters/PathId'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/VisitorScreeningInput'}
+      responses:
+        '200':
+          description: The outcome.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/VisitorScreening'}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /visitors/{id}/check-in:
+    post:
+      operationId: checkInVisitor
+      summary: Checks a visitor in and tells the host. Repeating it changes nothing.
+      description: |
+        A blocklist stop is 422, with the code `blocklistDenied`, or `blocklistReview` when an
+        `overrideNote` can admit the visitor.
+      x-access: [admin, operator]
+      x-skip-idempotency: true
+      parameters:
+        - $ref: '#/components/parameters/PathId'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/VisitorCheckInInput'}
+      responses:
+        '200':
+          description: The visit, on site.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Visitor'}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /visitors/{id}/deny:
+    post:
+      operationId: denyVisitor
+      summary: Turns an arriving visitor away. Repeating it changes nothing.
+      x-access: [admin, operator]
+      parameters:
+        - $ref: '#/components/parameters/PathId'
+      responses:
+        '200':
+          description: The denied visit.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Visitor'}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /visitors/{id}/check-out:
+    post:
+      operationId: checkOutVisitor
+      summary: Checks a visitor out. Repeating it changes nothing.
+      x-access: [admin, operator]
+      parameters:
+        - $ref: '#/components/parameters/PathId'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/VisitorCheckOutInput'}
+      responses:
+        '200':
+          description: The finished visit.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Visitor'}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /visitors/{id}/photo:
+    get:
+      operationId: getVisitorPhoto
+      summary: The visitor's photo.
+      x-access: [admin, operator, hr, host]
+      parameters:
+        - $ref: '#/components/parameters/PathId'
+      responses:
+        '200':
+          description: A JPEG or PNG image.
+          content:
+            image/*:
+              schema: {type: string, format: binary}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+    put:
+      operationId: setVisitorPhoto
+      summary: Stores the visitor's photo, a JPEG or PNG of up to 2 MB and 4,096 pixels a side.
+      x-access: [admin, operator]
+      x-skip-idempotency: true
+      parameters:
+        - $ref: '#/components/parameters/PathId'
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              type: object
+              required: [file]
+              properties:
+                file: {type: string, format: binary}
+      responses:
+        '200':
+          description: The visit with its `photoUrl`.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Visitor'}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /visitors/{id}/inline-photo:
+    get:
+      operationId: getVisitorInlinePhoto
+      summary: The visitor's photo for a printed badge, whose page cannot send a session token.
+      x-access: [admin, operator]
+      parameters:
+        - $ref: '#/components/parameters/PathId'
+      responses:
+        '200':
+          description: The photo.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/VisitorInlinePhoto'}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /visitor-lookups:
+    post:
+      operationId: lookUpVisitor
+      summary: Finds a visit by its badge code, which a body keeps out of access logs.
+      x-access: [admin, operator]
+      x-skip-idempotency: true
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/VisitorLookupInput'}
+      responses:
+        '200':
+          description: The visit.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Visitor'}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /visitor-counts:
+    get:
+      operationId: getVisitorCounts
+      summary: How many visitors are expected and on site.
+      x-access: [admin, operator, hr, host]
+      parameters:
+        - $ref: '#/components/parameters/SiteFilter'
+      responses:
+        '200':
+          description: The counts.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/VisitorCounts'}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /visitor-policy:
+    get:
+      operationId: getVisitorPolicy
+      summary: How long visitors' contact details and photos are kept.
+      x-access: [admin]
+      responses:
+        '200':
+          description: The policy.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/VisitorPolicy'}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+    put:
+      operationId: updateVisitorPolicy
+      summary: Sets the retention period, which also applies to past visits.
+      x-access: [admin]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/VisitorPolicy'}
+      responses:
+        '200':
+          description: The policy.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/VisitorPolicy'}
+        default: {$ref: '#/components/responses/ErrorResponse'}
 components:
   securitySchemes:
     bearerToken:
@@ -2657,6 +2984,48 @@ components:
         countryCode: {type: string}
         currentDate: {type: string, format: date}
         utcOffsetMin: {type: integer}
+    BlockEntryInput:
+      type: object
+      required: [fullName, reason]
+      properties:
+        id: {type: string, format: uuid}
+        fullName: {type: string, minLength: 1, maxLength: 120, x-oapi-codegen-extra-tags: {validate: 'omitnil,max=120,text,not_blank,min=1'}}
+        phone: {type: string, maxLength: 40, x-oapi-codegen-extra-tags: {validate: 'omitnil,max=40,text'}}
+        reason: {type: string, minLength: 1, maxLength: 500, x-oapi-codegen-extra-tags: {validate: 'omitnil,max=500,text,not_blank,min=1'}}
+        phoneSiteId:
+          type: string
+          format: uuid
+          description: |
+            The site in whose country a phone number without a leading + is read. It is needed only
+            when the caller's sites are in several countries.
+    BlockEntry:
+      type: object
+      required: [id, fullName, reason, addedBy, addedByName, createdAt]
+      properties:
+        id: {type: string, format: uuid}
+        fullName: {type: string}
+        phone: {type: string, description: E.164.}
+        formattedPhone: {type: string}
+        reason: {type: string}
+        addedBy: {type: string, format: uuid}
+        addedByName: {type: string}
+        createdAt: {type: string, format: date-time}
+    BlockEntryList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/BlockEntry'}}
+        nextCursor: {$ref: '#/components/schemas/NextCursor'}
+    BlockMatchKind:
+      type: string
+      description: '`full` means equal names, with phone numbers that are equal or both missing.'
+      enum: [full, name, phone]
+    BlockMatch:
+      type: object
+      required: [kind, entry]
+      properties:
+        kind: {$ref: '#/components/schemas/BlockMatchKind'}
+        entry: {$ref: '#/components/schemas/BlockEntry'}
     PunchCorrectionInput:
       type: object
       required: [date, reason]
@@ -4126,3 +4495,162 @@ components:
       required: [phone]
       properties:
         phone: {type: string, maxLength: 40, x-oapi-codegen-extra-tags: {validate: 'omitnil,max=40,text'}}
+    VisitorState:
+      type: string
+      enum: [expected, onSite, checkedOut, denied, noShow, cancelled]
+    VisitorView:
+      type: string
+      description: |
+        `expected` is soonest first, and `arriving` adds the no-shows of the last 24 hours to it.
+        `onSite`, `history` and a list without a view are latest first.
+      enum: [expected, arriving, onSite, history]
+    VisitorInput:
+      type: object
+      description: The time is `expectedAt`, or `expectedDate` with `expectedTime` on the site's clock.
+      required: [fullName]
+      properties:
+        id: {type: string, format: uuid}
+        siteId: {type: string, format: uuid, description: Defaults to the host's site.}
+        fullName: {type: string, minLength: 1, maxLength: 120, x-oapi-codegen-extra-tags: {validate: 'omitnil,max=120,text,not_blank,min=1'}}
+        company: {type: string, maxLength: 120, x-oapi-codegen-extra-tags: {validate: 'omitnil,max=120,text'}}
+        phone: {type: string, maxLength: 40, x-oapi-codegen-extra-tags: {validate: 'omitnil,max=40,text'}}
+        email: {type: string, format: email, x-oapi-codegen-extra-tags: {validate: 'omitnil,max=254,text,email'}}
+        hostPersonId: {type: string, format: uuid, description: Defaults to the caller's person.}
+        purpose: {type: string, maxLength: 200, x-oapi-codegen-extra-tags: {validate: 'omitnil,max=200,text'}}
+        expectedAt: {type: string, format: date-time, x-oapi-codegen-extra-tags: {validate: 'omitnil,calendar_year'}}
+        expectedDate: {type: string, format: date, x-oapi-codegen-extra-tags: {validate: 'omitnil,calendar_year'}}
+        expectedTime: {type: string, format: time-of-day, x-oapi-codegen-extra-tags: {validate: 'omitnil,time_of_day'}}
+        isWalkIn:
+          type: boolean
+          description: A walk-in needs no time and gets no e-mail. An edit cannot change it.
+        version: {$ref: '#/components/schemas/Version'}
+    Visitor:
+      type: object
+      required:
+        - id
+        - siteId
+        - siteName
+        - fullName
+        - hostPersonId
+        - hostName
+        - purpose
+        - expectedAt
+        - isWalkIn
+        - state
+        - stateAt
+        - version
+      properties:
+        id: {type: string, format: uuid}
+        siteId: {type: string, format: uuid}
+        siteName: {type: string}
+        fullName: {type: string}
+        company: {type: string}
+        phone: {type: string, description: E.164.}
+        formattedPhone: {type: string}
+        email: {type: string}
+        hostPersonId: {type: string, format: uuid}
+        hostName: {type: string}
+        purpose: {type: string}
+        expectedAt: {type: string, format: date-time}
+        isWalkIn: {type: boolean}
+        photoUrl: {type: string, description: A path on this server.}
+        badgeCode: {type: string, description: 16 digits. HR does not get it.}
+        state: {$ref: '#/components/schemas/VisitorState'}
+        stateAt:
+          type: string
+          format: date-time
+          description: When the visit reached its state; `expectedAt` if expected or a no-show.
+        checkInAt: {type: string, format: date-time}
+        checkOutAt: {type: string, format: date-time}
+        overdueAt:
+          type: string
+          format: date-time
+          description: While on site, the time after which the visitor is overdue.
+        erasedAt:
+          type: string
+          format: date-time
+          description: When the retention period erased the contact details and photo.
+        version: {$ref: '#/components/schemas/Version'}
+    VisitorList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/Visitor'}}
+        nextCursor: {$ref: '#/components/schemas/NextCursor'}
+    VisitorCounts:
+      type: object
+      required: [expectedCount, onSiteCount]
+      properties:
+        expectedCount: {type: integer}
+        onSiteCount: {type: integer}
+    VisitEventKind:
+      type: string
+      description: Only admins and operators get `stopped` and `overridden`.
+      enum: [registered, updated, cancelled, missed, stopped, overridden, denied, checkedIn, checkedOut]
+    VisitEvent:
+      type: object
+      required: [kind, at]
+      properties:
+        kind: {$ref: '#/components/schemas/VisitEventKind'}
+        at: {type: string, format: date-time}
+        actorName: {type: string}
+        note: {type: string}
+    VisitActivity:
+      type: object
+      required: [events, hostAlert, passEmail]
+      properties:
+        events: {type: array, items: {$ref: '#/components/schemas/VisitEvent'}}
+        hostAlert: {$ref: '#/components/schemas/DeliveryStates'}
+        passEmail: {$ref: '#/components/schemas/DeliveryState'}
+    VisitorLookupInput:
+      type: object
+      required: [badgeCode]
+      properties:
+        badgeCode: {type: string, minLength: 1, maxLength: 100, description: Spaces are ignored., x-oapi-codegen-extra-tags: {validate: 'omitnil,max=100,text,not_blank,min=1'}}
+    VisitorScreeningInput:
+      type: object
+      properties:
+        siteId: {type: string, format: uuid, description: Where the visitor has arrived.}
+    VisitorScreeningOutcome:
+      type: string
+      description: '`review` means that only the name or only the phone number matches.'
+      enum: [clear, review, denied]
+    VisitorScreening:
+      type: object
+      required: [outcome, matches, visitor]
+      properties:
+        outcome: {$ref: '#/components/schemas/VisitorScreeningOutcome'}
+        matches: {type: array, items: {$ref: '#/components/schemas/BlockMatch'}}
+        visitor: {$ref: '#/components/schemas/Visitor'}
+    VisitorCheckInInput:
+      type: object
+      required: [idConfirmed]
+      properties:
+        idConfirmed: {type: boolean}
+        overrideNote: {type: string, maxLength: 500, x-oapi-codegen-extra-tags: {validate: 'omitnil,max=500,text'}}
+        siteId:
+          type: string
+          format: uuid
+          description: Where the visitor has arrived. The visit moves to this site.
+    VisitorCheckOutInput:
+      type: object
+      properties:
+        at:
+          type: string
+          format: date-time
+          description: For a check-out that was queued offline. A time outside the visit is ignored.
+          x-oapi-codegen-extra-tags: {validate: 'omitnil,calendar_year'}
+    VisitorInlinePhoto:
+      type: object
+      required: [dataUri]
+      properties:
+        dataUri: {type: string}
+    VisitorPolicy:
+      type: object
+      properties:
+        retentionDays:
+          type: integer
+          minimum: 1
+          maximum: 3650
+          description: Counted from the end of a visit. Without it, nothing is erased.
+          x-oapi-codegen-extra-tags: {validate: 'omitnil,min=1,max=3650'}
