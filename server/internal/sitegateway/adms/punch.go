@@ -1,6 +1,7 @@
 package adms
 
 import (
+	"errors"
 	"fmt"
 	"hash/fnv"
 	"io"
@@ -70,6 +71,7 @@ func readPunches(source io.Reader, stateColumn int, target device.Device, sink d
 	return events, nil
 }
 
+// parsePunch quotes nothing in its errors, which are logged: a corrupt row can hold a card number.
 func parsePunch(line string, stateColumn int) (device.Event, error) {
 	columns := strings.Split(line, "\t")
 	if len(columns) <= stateColumn {
@@ -77,17 +79,17 @@ func parsePunch(line string, stateColumn int) (device.Event, error) {
 	}
 	userID := strings.TrimSpace(columns[0])
 	if !userIDPattern.MatchString(userID) {
-		return device.Event{}, fmt.Errorf("user ID must be letters and digits, got %.30q", userID)
+		return device.Event{}, errors.New("user ID must be letters and digits")
 	}
 	wallTime, err := device.ParseWallTime(time.DateTime, strings.TrimSpace(columns[1]))
 	if err != nil {
-		return device.Event{}, fmt.Errorf("time must be YYYY-MM-DD HH:MM:SS, got %.30q", columns[1])
+		return device.Event{}, errors.New("time must be YYYY-MM-DD HH:MM:SS")
 	}
 	var direction device.Direction
 	if stateText := strings.TrimSpace(columns[stateColumn]); stateText != "" {
 		state, err := strconv.Atoi(stateText)
 		if err != nil {
-			return device.Event{}, fmt.Errorf("state must be an integer, got %.30q", stateText)
+			return device.Event{}, errors.New("state must be an integer")
 		}
 		direction = directionsByState[state]
 	}
