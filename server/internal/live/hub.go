@@ -23,8 +23,10 @@ type Hub struct {
 	instanceID uuid.UUID
 	hasPending chan struct{}
 
-	mutex         sync.Mutex
-	pending       map[Update]struct{}
+	mutex   sync.Mutex
+	pending map[Update]struct{}
+	// unrelayed holds the updates that have reached this instance's subscriptions but no other instance.
+	unrelayed     map[Update]struct{}
 	subscriptions map[*Subscription]struct{}
 }
 
@@ -36,6 +38,7 @@ func NewHub(db *database.DB, logger *slog.Logger) *Hub {
 		instanceID:    uuid.New(),
 		hasPending:    make(chan struct{}, 1),
 		pending:       map[Update]struct{}{},
+		unrelayed:     map[Update]struct{}{},
 		subscriptions: map[*Subscription]struct{}{},
 	}
 }
@@ -55,17 +58,19 @@ func (h *Hub) Publish(ctx context.Context, updates ...Update) {
 	})
 }
 
-// Run delivers updates until ctx ends.
+// Run delivers updates until ctx ends, and then the last ones.
 func (h *Hub) Run(ctx context.Context) {
 	var listener sync.WaitGroup
 	defer listener.Wait()
 	listener.Go(func() { h.listenToInstances(ctx) })
+	flushCtx := context.WithoutCancel(ctx)
 	for {
 		select {
 		case <-ctx.Done():
+			h.Flush(flushCtx)
 			return
 		case <-h.hasPending:
-			h.Flush(ctx)
+			h.Flush(flushCtx)
 			waitForDuration(ctx, flushInterval)
 		}
 	}
@@ -74,14 +79,26 @@ func (h *Hub) Run(ctx context.Context) {
 // Flush delivers the updates that were published since the previous flush.
 func (h *Hub) Flush(ctx context.Context) {
 	h.mutex.Lock()
-	updates := slices.Collect(maps.Keys(h.pending))
-	clear(h.pending)
+	newUpdates, relayedUpdates := h.pending, h.unrelayed
+	h.pending, h.unrelayed = map[Update]struct{}{}, map[Update]struct{}{}
 	h.mutex.Unlock()
 
-	h.deliverUpdates(updates)
-	if err := h.notifyInstances(ctx, updates); err != nil && ctx.Err() == nil {
-		h.logger.Warn("notify other instances", "updateCount", len(updates), "error", err)
+	h.deliverUpdates(slices.Collect(maps.Keys(newUpdates)))
+	maps.Copy(relayedUpdates, newUpdates)
+	if len(relayedUpdates) == 0 {
+		return
 	}
+	if err := h.notifyInstances(ctx, slices.Collect(maps.Keys(relayedUpdates))); err != nil {
+		h.logger.Warn("notify other instances", "updateCount", len(relayedUpdates), "error", err)
+		h.scheduleRelayRetry(relayedUpdates)
+	}
+}
+
+func (h *Hub) scheduleRelayRetry(updates map[Update]struct{}) {
+	h.mutex.Lock()
+	defer h.mutex.Unlock()
+	maps.Copy(h.unrelayed, updates)
+	time.AfterFunc(reconnectDelay, func() { sendSignal(h.hasPending) })
 }
 
 func (h *Hub) deliverUpdates(updates []Update) {

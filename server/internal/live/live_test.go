@@ -89,3 +89,18 @@ func TestSignOutClosesTheSocket(t *testing.T) {
 
 	assert.True(t, websocket.IsCloseError(socket.WaitForTopic(api.LiveTopicSites), live.CloseSessionEnded))
 }
+
+func TestFailedRelayIsRepeated(t *testing.T) {
+	org := servertest.NewOrganisation(t)
+	socket := servertest.OpenSocket(t, org.Listen(), org.Admin.Token)
+	org.WaitForRows(1, "pg_stat_activity WHERE datname = current_database() AND query LIKE 'LISTEN %' AND state = 'idle'")
+	otherHub := live.NewHub(org.Deps.DB, org.Deps.Logger)
+	otherHub.Publish(t.Context(), live.Update{OrgID: org.ID, Topic: api.LiveTopicSites})
+	cancelledCtx, cancel := context.WithCancel(t.Context())
+	cancel()
+	otherHub.Flush(cancelledCtx)
+
+	otherHub.Flush(t.Context())
+
+	assert.NoError(t, socket.WaitForTopic(api.LiveTopicSites))
+}

@@ -1,12 +1,10 @@
 package server
 
 import (
-	"context"
 	"errors"
 	"log/slog"
 
 	"github.com/gofiber/fiber/v2"
-	"github.com/jackc/pgx/v5/pgconn"
 
 	"lintel/server/internal/api"
 	"lintel/server/internal/platform/apperror"
@@ -45,7 +43,7 @@ func describeError(err error) (int, api.ErrorBody) {
 	if database.IsDuplicateID(err) {
 		return fiber.StatusConflict, api.ErrorBody{Code: "duplicateId", Message: "A record with this id already exists."}
 	}
-	if _, found := errors.AsType[*pgconn.ConnectError](err); found || errors.Is(err, context.DeadlineExceeded) {
+	if database.IsUnavailable(err) {
 		return fiber.StatusServiceUnavailable,
 			api.ErrorBody{Code: "unavailable", Message: "The server can't answer right now. Try again in a moment."}
 	}

@@ -72,14 +72,21 @@ func New(deps platform.Dependencies, middlewares ...fiber.Handler) *Server {
 // Run serves on listener until ctx ends, then lets the requests in progress finish.
 func (s *Server) Run(ctx context.Context, listener net.Listener) error {
 	group, ctx := errgroup.WithContext(ctx)
-	group.Go(func() error { return s.App.Listener(listener) })
+	group.Go(func() error { return s.App.Listener(shutdownListener{Listener: listener, ctx: ctx}) })
 	group.Go(func() error { return jobs.RunScheduler(ctx, s.deps.Logger, s.jobs) })
 	group.Go(func() error {
 		notifications.NewService(s.deps).RunDispatcher(ctx)
 		return nil
 	})
+	// The hub outlasts the requests in progress, whose updates the other instances still need.
+	hubCtx, stopHub := context.WithCancel(context.WithoutCancel(ctx))
 	group.Go(func() error {
-		s.deps.Hub.Run(ctx)
+		s.deps.Hub.Run(hubCtx)
+		return nil
+	})
+	group.Go(func() error {
+		defer stopHub()
+		<-ctx.Done()
 		// Shutdown closes only a listener that is already being served.
 		defer listener.Close()
 		return s.App.ShutdownWithTimeout(shutdownTimeout)
