@@ -1,4 +1,5 @@
 import { useFormikContext } from 'formik';
+import { useEffect } from 'react';
 
 import type { AttendanceDayDetail } from '@/api/schema.gen';
 import { DayFigures } from '@/components/attendance/DayFigures';
@@ -36,12 +37,18 @@ export function CorrectionFields({
 }: {
   detail: AttendanceDayDetail;
 }) {
-  const { values, setValues } = useFormikContext<CorrectionFormValues>();
+  const { values, setValues, setStatus } = useFormikContext<CorrectionFormValues>();
   const timeError = useFormField('time').error;
   const countedPunches = punches.filter((punch) => !punch.ignoredReason);
   const change = toPunchChange(values);
   const isComplete = !Object.values(change).includes('');
   const formatAt = (at: string) => formatPunchTime(at, day.date);
+
+  // The server's refusal shows under the time, but depends on these fields too.
+  useEffect(
+    () => setStatus(undefined),
+    [values.action, values.direction, values.replacedPunchId, setStatus],
+  );
 
   const selectPunch = (punchId: string | null) => {
     const punch = countedPunches.find(({ id }) => id === punchId);

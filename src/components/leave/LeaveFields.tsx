@@ -1,4 +1,5 @@
 import { useFormikContext } from 'formik';
+import { useEffect } from 'react';
 
 import type { LeaveBalance } from '@/api/schema.gen';
 import {
@@ -33,10 +34,17 @@ export function LeaveFields({
   personId: string;
   balances: LeaveBalance[];
 }) {
-  const { values, setValues } = useFormikContext<LeaveFormValues>();
+  const { values, setValues, setStatus } = useFormikContext<LeaveFormValues>();
   const fromError = useFormField('from').error;
+  const toError = useFormField('to').error;
   const today = useSiteToday();
   const hasDates = values.from !== '' && values.to !== '';
+
+  // The server's refusal shows under the last day, but depends on these fields too.
+  useEffect(
+    () => setStatus(undefined),
+    [values.leaveTypeId, values.from, values.dayPart, setStatus],
+  );
 
   const changeFirstDay = (from: string) =>
     setValues({ ...values, from, to: values.to < from ? from : values.to });
@@ -55,7 +63,7 @@ export function LeaveFields({
       {hasDates && values.from === values.to && (
         <SegmentedField name="dayPart" label="Part of the day" options={DAY_PART_OPTIONS} />
       )}
-      {hasDates && values.leaveTypeId !== '' && (
+      {hasDates && !fromError && !toError && (
         <LeavePreviewCard personId={personId} {...toLeaveSelection(values)} />
       )}
       <TextField name="reason" label="Reason" isOptional multiline maxLength={500} />
