@@ -1,5 +1,5 @@
 import type { ProfileSite } from '@/api/schema.gen';
-import { getDatePart, toSiteTimestamp } from '@/lib/site-time';
+import { formatUtcOffset, getDatePart, toSiteTimestamp } from '@/lib/site-time';
 import { useSelectedSiteStore } from '@/store/selected-site';
 
 import { useProfile, useUserSites } from './use-session';
@@ -15,12 +15,6 @@ export function useSelectedSite(): ProfileSite | undefined {
 export function useSiteToday(): string {
   const { organisation } = useProfile();
   return useSelectedSite()?.currentDate ?? getDatePart(organisation.currentTime);
-}
-
-function formatUtcOffset(offsetMin: number): string {
-  const hours = String(Math.floor(Math.abs(offsetMin) / 60)).padStart(2, '0');
-  const minutes = String(Math.abs(offsetMin) % 60).padStart(2, '0');
-  return `${offsetMin < 0 ? '-' : '+'}${hours}:${minutes}`;
 }
 
 /** Expresses an instant from the phone's clock as a timestamp in the selected site's time. */

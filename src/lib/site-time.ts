@@ -44,3 +44,10 @@ export function toSiteTimestamp(epochMs: number, referenceTimestamp: string): st
   const wallClock = new Date(epochMs + offsetMinutes * millisecondsInMinute);
   return wallClock.toISOString().slice(0, 19) + offset;
 }
+
+/** Formats -360 as "-06:00", which `toSiteTimestamp` accepts as its reference. */
+export function formatUtcOffset(offsetMin: number): string {
+  const hours = String(Math.floor(Math.abs(offsetMin) / 60)).padStart(2, '0');
+  const minutes = String(Math.abs(offsetMin) % 60).padStart(2, '0');
+  return `${offsetMin < 0 ? '-' : '+'}${hours}:${minutes}`;
+}

@@ -21,6 +21,7 @@ const MORE_MENU: MoreMenuGroup[] = [
     tone: 'accent',
     entries: [
       { route: 'RollCalls', label: 'Roll call', icon: 'megaphone' },
+      { route: 'Lockdown', label: 'Lockdown', icon: 'shield' },
       { route: 'Doors', label: 'Doors', icon: 'lock-closed' },
       { route: 'DoorEvents', label: 'Door events', icon: 'swap-horizontal' },
       { route: 'PeopleOnSite', label: 'People on site', icon: 'location' },

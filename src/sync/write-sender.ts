@@ -75,6 +75,13 @@ export class WriteSender {
     return result as Promise<WriteResult<Response>>;
   }
 
+  /** Resolves once the write is stored. It then behaves like a write that was queued offline. */
+  async submitInBackground(write: Write): Promise<void> {
+    const { id } = await enqueueWrite(write);
+    void updateWrite(id, { state: 'queued' });
+    void this.flush();
+  }
+
   /** Sends without waiting for the retry delay. */
   resume(): Promise<void> {
     this.pause();

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import type { DoorEvent } from '@/api/schema.gen';
 import { AssignCredentialSheet } from '@/components/credentials/AssignCredentialSheet';
+import { ResetAntiPassbackSheet } from '@/components/door-control/ResetAntiPassbackSheet';
 import { Box, Button, useSheet } from '@/components/shared';
 import { useCanOpenRoute } from '@/navigation/route-access';
 
@@ -14,6 +15,7 @@ export function DoorEventActions({ event, onClose }: DoorEventActionsProps) {
   return (
     <Box gap="s" paddingTop="xs">
       <AssignCredentialButton event={event} />
+      <ResetAntiPassbackButton event={event} />
       <OpenPersonButton event={event} onClose={onClose} />
       <Button label="Close" variant="secondary" onPress={onClose} />
     </Box>
@@ -33,6 +35,20 @@ function AssignCredentialButton({ event }: { event: DoorEvent }) {
   );
 }
 
+function ResetAntiPassbackButton({ event }: { event: DoorEvent }) {
+  const canOpenRoute = useCanOpenRoute();
+  const sheet = useSheet();
+  const { result, siteId, personId, personName } = event;
+  const canControlDoors = canOpenRoute('DoorDetail');
+  if (result !== 'deniedAntipassback' || !personId || !personName || !canControlDoors) return null;
+  return (
+    <>
+      <Button label="Reset anti-passback" onPress={sheet.open} />
+      <ResetAntiPassbackSheet {...sheet.props} target={{ siteId, personId, name: personName }} />
+    </>
+  );
+}
+
 function OpenPersonButton({ event, onClose }: DoorEventActionsProps) {
   const navigation = useNavigation();
   const canOpenRoute = useCanOpenRoute();
@@ -43,5 +59,5 @@ function OpenPersonButton({ event, onClose }: DoorEventActionsProps) {
     onClose();
     navigation.navigate('PersonDetail', { personId });
   };
-  return <Button label="Open person" onPress={openPerson} />;
+  return <Button label="Open person" variant={event.result === 'deniedAntipassback' ? 'secondary' : 'primary'} onPress={openPerson} />;
 }

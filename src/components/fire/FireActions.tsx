@@ -5,6 +5,7 @@ import type { Alarm } from '@/api/schema.gen';
 import { Box, Button, showToast } from '@/components/shared';
 import { useUpdateAlarmFeed } from '@/hooks/use-alarm-feed';
 import { useAcknowledgeAlarm } from '@/hooks/use-alarms';
+import { useRoster } from '@/hooks/use-roster';
 import { useCanOpenRoute } from '@/navigation/route-access';
 
 export function FireActions({ alarm }: { alarm: Alarm }) {
@@ -12,6 +13,8 @@ export function FireActions({ alarm }: { alarm: Alarm }) {
   const canOpenRoute = useCanOpenRoute();
   const acknowledgeAlarm = useAcknowledgeAlarm();
   const updateAlarmFeed = useUpdateAlarmFeed();
+  // The network may fail with the fire, so the list is fetched before anyone asks for it.
+  useRoster(alarm.siteId, 'rollCall');
 
   async function acknowledgeFire() {
     try {

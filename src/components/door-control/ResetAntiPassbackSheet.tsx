@@ -1,0 +1,24 @@
+import { showWriteToast } from '@/components/offline/write-toasts';
+import { ConfirmSheet } from '@/components/shared';
+import { useResetAntiPassback, type AntiPassbackTarget } from '@/hooks/use-door-control';
+
+interface ResetAntiPassbackSheetProps {
+  isOpen: boolean;
+  onClose: () => void;
+  target: AntiPassbackTarget;
+}
+
+export function ResetAntiPassbackSheet({ target, ...sheetProps }: ResetAntiPassbackSheetProps) {
+  const resetAntiPassback = useResetAntiPassback();
+  const subject = target.personId ? target.name : `Everyone at ${target.name}`;
+  return (
+    <ConfirmSheet
+      {...sheetProps}
+      icon="refresh"
+      title="Reset anti-passback?"
+      message={`${subject} can go in or out on their next swipe. After that, the rule applies again.`}
+      confirmLabel="Reset"
+      onConfirm={async () => showWriteToast(await resetAntiPassback.submit(target), 'Anti-passback reset')}
+    />
+  );
+}

@@ -1,0 +1,31 @@
+import { ActionSheet, showToast } from '@/components/shared';
+import { joinParts } from '@/lib/format-text';
+import type { Occupant } from '@/lib/roster';
+import { useDeviceServices } from '@/services/context';
+
+export type Contact = Pick<Occupant, 'fullName' | 'phone' | 'hostName' | 'hostPhone'>;
+
+/** Shows the numbers of an occupant and their host, and calls the chosen one. Mount it to open it. */
+export function CallSheet({ contact, onClose }: { contact: Contact; onClose: () => void }) {
+  const { system } = useDeviceServices();
+
+  function buildCallAction(name: string | undefined, phone: string | undefined, role?: string) {
+    if (!phone) return false;
+    return {
+      label: `Call ${name}`,
+      icon: 'call-outline' as const,
+      description: joinParts(role, phone),
+      onPress: () =>
+        system.openUrl(`tel:${phone}`).catch(() => showToast({ tone: 'danger', title: "This device can't make calls." })),
+    };
+  }
+
+  return (
+    <ActionSheet
+      isOpen
+      onClose={onClose}
+      title={contact.fullName}
+      actions={[buildCallAction(contact.fullName, contact.phone), buildCallAction(contact.hostName, contact.hostPhone, 'Host')]}
+    />
+  );
+}
