@@ -1,6 +1,14 @@
 import { useState } from 'react';
 
-import { getSiteLockdown, getUnlockCommand, liftLockdown, listLockdowns, resetAntiPassback, startLockdown, unlockDoor } from '@/api/door-control';
+import {
+  getSiteLockdown,
+  getUnlockCommand,
+  liftLockdown,
+  listLockdowns,
+  resetAntiPassback,
+  startLockdown,
+  unlockDoor,
+} from '@/api/door-control';
 import type { UnlockState } from '@/api/schema.gen';
 import { useRuntime } from '@/runtime/context';
 import { findCachedQuery } from '@/sync/find-cached-query';
@@ -51,7 +59,9 @@ export function useLockdowns(isEnabled: boolean) {
 }
 
 export const useSiteLockdown = (siteId: string) =>
-  useApiQuery(['sites', 'doors'], getSiteLockdown(siteId), { refetchIntervalMs: useFallbackPollInterval() });
+  useApiQuery(['sites', 'doors'], getSiteLockdown(siteId), {
+    refetchIntervalMs: useFallbackPollInterval(),
+  });
 
 export const useStartLockdown = () => useOnlineWrite(['sites'], startLockdown);
 

@@ -17,7 +17,10 @@ export function useRollCallSites(): ProfileSite[] {
   const canHoldRollCall = useCanOpenRoute()('RollCall');
   const sites = useUserSites();
   const selectedSite = useSelectedSite();
-  const { data } = useApiQuery('rollCalls', canHoldRollCall && sites.length > MAX_SITE_COUNT ? listRollCalls({ isRunning: true }) : null);
+  const { data } = useApiQuery(
+    'rollCalls',
+    canHoldRollCall && sites.length > MAX_SITE_COUNT ? listRollCalls({ isRunning: true }) : null,
+  );
   if (!canHoldRollCall || !selectedSite) return [];
 
   const runningSites = sites.filter((site) => data?.items.some(({ siteId }) => siteId === site.id));

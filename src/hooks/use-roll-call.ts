@@ -19,8 +19,13 @@ export function useRollCall(siteId: string): RollCallProgress | undefined {
     persistence: 'keep',
     refetchIntervalMs: useFallbackPollInterval(),
   });
-  const writes = useWriteQueueStore(useShallow((state) => listRollCallWrites(state.writes, siteId)));
-  return useMemo(() => writes.map(toLocalChanges).reduce(applyLocalChanges, data?.current), [writes, data]);
+  const writes = useWriteQueueStore(
+    useShallow((state) => listRollCallWrites(state.writes, siteId)),
+  );
+  return useMemo(
+    () => writes.map(toLocalChanges).reduce(applyLocalChanges, data?.current),
+    [writes, data],
+  );
 }
 
 /** Describes the changes to a site's roll call that the server does not have yet. */
@@ -31,7 +36,10 @@ export function useUnsentChanges(siteId: string) {
       return {
         hasUnsent: unsent.length > 0,
         hasFailed: unsent.some((write) => write.state === 'failed'),
-        markCount: unsent.reduce((sum, write) => sum + toLocalChanges(write).changes.marks.length, 0),
+        markCount: unsent.reduce(
+          (sum, write) => sum + toLocalChanges(write).changes.marks.length,
+          0,
+        ),
       };
     }),
   );
@@ -42,12 +50,18 @@ export function useRollCallEditor(siteId: string): RollCallEditor {
   return useMemo(() => new RollCallEditor(runtime, siteId), [runtime, siteId]);
 }
 
-export function useOccupantStatuses(occupants: Occupant[], { marks, startedAt }: RollCallProgress): StatusesById {
+export function useOccupantStatuses(
+  occupants: Occupant[],
+  { marks, startedAt }: RollCallProgress,
+): StatusesById {
   return useMemo(() => {
     const latestMarks = indexLatestMarks(marks);
     const startedAtMs = Date.parse(startedAt);
     return new Map(
-      occupants.map((occupant) => [occupant.id, getOccupantStatus(occupant, latestMarks.get(occupant.id), startedAtMs)]),
+      occupants.map((occupant) => [
+        occupant.id,
+        getOccupantStatus(occupant, latestMarks.get(occupant.id), startedAtMs),
+      ]),
     );
   }, [occupants, marks, startedAt]);
 }

@@ -18,7 +18,8 @@ export function useRoster(siteId: string, mode: keyof typeof POLL_INTERVALS_MS) 
   const peopleCount = findCachedQuery(queryClient, request)?.state.data?.people.ids.length ?? 0;
   const query = useApiQuery([], request, {
     persistence: 'keep',
-    refetchIntervalMs: POLL_INTERVALS_MS[mode] * Math.max(1, Math.ceil(peopleCount / FULL_RATE_PEOPLE_COUNT)),
+    refetchIntervalMs:
+      POLL_INTERVALS_MS[mode] * Math.max(1, Math.ceil(peopleCount / FULL_RATE_PEOPLE_COUNT)),
   });
   const { people, visitors, doorNames } = query.data ?? {};
   const occupants = useMemo(

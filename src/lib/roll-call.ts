@@ -11,7 +11,10 @@ export interface LocalChanges {
   changes: RollCallChanges;
 }
 
-export function getRollCallTitle({ isDrill, alarmId }: Pick<RollCallProgress, 'isDrill' | 'alarmId'>): string {
+export function getRollCallTitle({
+  isDrill,
+  alarmId,
+}: Pick<RollCallProgress, 'isDrill' | 'alarmId'>): string {
   if (isDrill) return 'Drill';
   return alarmId ? 'Fire roll call' : 'Roll call';
 }
@@ -32,7 +35,10 @@ export function isIdle(
   { startedAt, endedAt, marks }: Pick<RollCallProgress, 'startedAt' | 'endedAt' | 'marks'>,
   nowMs: number,
 ): boolean {
-  const lastActivityMs = marks.reduce((latestMs, mark) => Math.max(latestMs, mark.atMs), Date.parse(endedAt ?? startedAt));
+  const lastActivityMs = marks.reduce(
+    (latestMs, mark) => Math.max(latestMs, mark.atMs),
+    Date.parse(endedAt ?? startedAt),
+  );
   return nowMs - lastActivityMs > IDLE_TIMEOUT_MS;
 }
 
@@ -47,7 +53,10 @@ export function combineChanges(earlier: RollCallChanges, later: RollCallChanges)
 }
 
 /** Returns the site's roll call as it will be once the server has this phone's changes. */
-export function applyLocalChanges(current: RollCallProgress | undefined, { rollCallId, changes }: LocalChanges): RollCallProgress | undefined {
+export function applyLocalChanges(
+  current: RollCallProgress | undefined,
+  { rollCallId, changes }: LocalChanges,
+): RollCallProgress | undefined {
   if (current?.aliasIds.includes(rollCallId)) {
     return {
       ...current,

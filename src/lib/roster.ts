@@ -12,7 +12,11 @@ export type StatusesById = ReadonlyMap<string, OccupantStatus>;
 export type StatusCounts = Record<OccupantStatus, number>;
 
 /** Returns the visitors, whom no colleague will miss, and then the people. Each are in name order. */
-export function listOccupants({ people, visitors, doorNames }: Omit<Roster, 'generatedAt'>): Occupant[] {
+export function listOccupants({
+  people,
+  visitors,
+  doorNames,
+}: Omit<Roster, 'generatedAt'>): Occupant[] {
   const employees = people.ids.map((id, index) => ({
     id,
     fullName: people.fullNames[index]!,

@@ -20,7 +20,10 @@ export class RollCallEditor {
   ) {}
 
   /** Joins the roll call that is running or that has the same alarm, or else starts one. */
-  async startRollCall({ isDrill, alarmId }: Pick<RollCallStart, 'isDrill' | 'alarmId'>): Promise<void> {
+  async startRollCall({
+    isDrill,
+    alarmId,
+  }: Pick<RollCallStart, 'isDrill' | 'alarmId'>): Promise<void> {
     const current = this.getCurrent();
     if (alarmId && current?.alarmId === alarmId) return;
     if (current && !current.endedAt && !isIdle(current, this.getServerTimeMs())) {
@@ -33,7 +36,9 @@ export class RollCallEditor {
   async markOccupant(occupant: Pick<Occupant, 'id' | 'lastAtMs'>, isSafe: boolean): Promise<void> {
     const current = this.requireCurrent();
     // The mark must follow every swipe and mark that the operator could see, whatever the clocks say.
-    const seenTimesMs = current.marks.filter((mark) => mark.occupantId === occupant.id).map((mark) => mark.atMs);
+    const seenTimesMs = current.marks
+      .filter((mark) => mark.occupantId === occupant.id)
+      .map((mark) => mark.atMs);
     const atMs = Math.max(this.getServerTimeMs(), Math.max(occupant.lastAtMs, ...seenTimesMs) + 1);
     return this.enqueueChanges(current, { marks: [{ occupantId: occupant.id, isSafe, atMs }] });
   }
@@ -48,7 +53,10 @@ export class RollCallEditor {
     return this.enqueueChanges(current, { resumedAt: this.getTimestampAfter(current.endedAt) });
   }
 
-  private enqueueChanges({ id, isDrill, alarmId, startedAt }: RollCallStart, changes: Partial<RollCallChanges>): Promise<void> {
+  private enqueueChanges(
+    { id, isDrill, alarmId, startedAt }: RollCallStart,
+    changes: Partial<RollCallChanges>,
+  ): Promise<void> {
     return enqueueRollCallChanges(this.runtime.writeSender, {
       rollCallId: id,
       changes: { siteId: this.siteId, isDrill, alarmId, startedAt, marks: [], ...changes },

@@ -3,7 +3,12 @@ import type { QueryClient } from '@tanstack/react-query';
 import { getSiteRollCall, mergeRollCall } from '@/api/roll-calls';
 import type { RollCallChanges } from '@/api/schema.gen';
 import { formatCount, joinParts } from '@/lib/format-text';
-import { applyLocalChanges, combineChanges, getRollCallTitle, type LocalChanges } from '@/lib/roll-call';
+import {
+  applyLocalChanges,
+  combineChanges,
+  getRollCallTitle,
+  type LocalChanges,
+} from '@/lib/roll-call';
 import { isWaiting, removeWrite, useWriteQueueStore, type QueuedWrite } from '@/store/write-queue';
 
 import { findCachedQuery } from './find-cached-query';
@@ -28,13 +33,20 @@ export function toLocalChanges(write: QueuedWrite): LocalChanges {
  * Queues `changes`, combined with the roll call's last waiting write, which it replaces. That write
  * may already be on its way: the server accepts a repeated change.
  */
-export async function enqueueRollCallChanges(writeSender: WriteSender, { rollCallId, changes }: LocalChanges): Promise<void> {
+export async function enqueueRollCallChanges(
+  writeSender: WriteSender,
+  { rollCallId, changes }: LocalChanges,
+): Promise<void> {
   const replaced = findExtendableWrite(rollCallId);
   const body = replaced ? combineChanges(toLocalChanges(replaced).changes, changes) : changes;
   await writeSender.submitInBackground({
     request: mergeRollCall(rollCallId, body),
     topics: ['rollCalls'],
-    label: joinParts(getRollCallTitle(body), body.marks.length > 0 && formatCount(body.marks.length, 'mark'), body.endedAt && 'Ended'),
+    label: joinParts(
+      getRollCallTitle(body),
+      body.marks.length > 0 && formatCount(body.marks.length, 'mark'),
+      body.endedAt && 'Ended',
+    ),
     entityId: rollCallId,
     queuedWarning: "Other operators can't see this until it is sent.",
   });
@@ -44,7 +56,9 @@ export async function enqueueRollCallChanges(writeSender: WriteSender, { rollCal
 function findExtendableWrite(rollCallId: string): QueuedWrite | undefined {
   const lastWrite = useWriteQueueStore.getState().writes.at(-1);
   if (lastWrite?.entityId !== rollCallId || !isWaiting(lastWrite)) return undefined;
-  return toLocalChanges(lastWrite).changes.marks.length < MAX_MARKS_PER_WRITE ? lastWrite : undefined;
+  return toLocalChanges(lastWrite).changes.marks.length < MAX_MARKS_PER_WRITE
+    ? lastWrite
+    : undefined;
 }
 
 /**
@@ -59,7 +73,9 @@ export function subscribeToAcceptedChanges(queryClient: QueryClient): () => void
     for (const accepted of removedWrites.map(toLocalChanges)) {
       const query = findCachedQuery(queryClient, getSiteRollCall(accepted.changes.siteId));
       if (!query?.state.isInvalidated) continue;
-      queryClient.setQueryData(query.queryKey, { current: applyLocalChanges(query.state.data?.current, accepted) });
+      queryClient.setQueryData(query.queryKey, {
+        current: applyLocalChanges(query.state.data?.current, accepted),
+      });
       query.invalidate();
     }
   });

@@ -29,9 +29,20 @@ export function LockdownControls({ site, isLockedDown }: LockdownControlsProps) 
         </Text>
       )}
       {isLockedDown ? (
-        <Button label="Lift lockdown" icon="lock-open-outline" isDisabled={!isOnline} onPress={liftSheet.open} />
+        <Button
+          label="Lift lockdown"
+          icon="lock-open-outline"
+          isDisabled={!isOnline}
+          onPress={liftSheet.open}
+        />
       ) : (
-        <Button label="Lock down site" icon="lock-closed-outline" variant="dangerSolid" isDisabled={!isOnline} onPress={startSheet.open} />
+        <Button
+          label="Lock down site"
+          icon="lock-closed-outline"
+          variant="dangerSolid"
+          isDisabled={!isOnline}
+          onPress={startSheet.open}
+        />
       )}
       <NoteSheet
         {...startSheet.props}

@@ -16,7 +16,14 @@ export function LockdownStrip() {
   const [newest] = lockdowns;
   if (!newest) return null;
   if (lockdowns.length === 1) {
-    return <AppStrip icon="lock-closed" title={`Lockdown at ${newest.siteName}`} message={newest.reason} onPress={() => openLockdown(newest.siteId)} />;
+    return (
+      <AppStrip
+        icon="lock-closed"
+        title={`Lockdown at ${newest.siteName}`}
+        message={newest.reason}
+        onPress={() => openLockdown(newest.siteId)}
+      />
+    );
   }
   return (
     <>
@@ -29,7 +36,11 @@ export function LockdownStrip() {
       <ActionSheet
         {...siteSheet.props}
         title="Sites in lockdown"
-        actions={lockdowns.map(({ siteId, siteName, reason }) => ({ label: siteName, description: reason, onPress: () => openLockdown(siteId) }))}
+        actions={lockdowns.map(({ siteId, siteName, reason }) => ({
+          label: siteName,
+          description: reason,
+          onPress: () => openLockdown(siteId),
+        }))}
       />
     </>
   );

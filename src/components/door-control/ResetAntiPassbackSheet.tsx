@@ -18,7 +18,9 @@ export function ResetAntiPassbackSheet({ target, ...sheetProps }: ResetAntiPassb
       title="Reset anti-passback?"
       message={`${subject} can go in or out on their next swipe. After that, the rule applies again.`}
       confirmLabel="Reset"
-      onConfirm={async () => showWriteToast(await resetAntiPassback.submit(target), 'Anti-passback reset')}
+      onConfirm={async () =>
+        showWriteToast(await resetAntiPassback.submit(target), 'Anti-passback reset')
+      }
     />
   );
 }

@@ -4,7 +4,10 @@ import type { UnenforcedCause, UnenforcedDoor } from '@/api/schema.gen';
 import { Banner, IconBadge, ListRow, Section, type IconName } from '@/components/shared';
 
 const CAUSES: Record<UnenforcedCause, { icon: IconName; explanation: string }> = {
-  standalone: { icon: 'finger-print', explanation: 'Decides by itself, and keeps letting people in' },
+  standalone: {
+    icon: 'finger-print',
+    explanation: 'Decides by itself, and keeps letting people in',
+  },
   offline: { icon: 'cloud-offline', explanation: 'Offline, so it may not get the lockdown' },
 };
 

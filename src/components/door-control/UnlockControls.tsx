@@ -20,7 +20,13 @@ export function UnlockControls({ door }: { door: Door }) {
           Unlocking needs a connection.
         </Text>
       )}
-      <Button label="Unlock door" icon="lock-open-outline" isLoading={isAwaitingOutcome(state)} isDisabled={!isOnline} onPress={sheet.open} />
+      <Button
+        label="Unlock door"
+        icon="lock-open-outline"
+        isLoading={isAwaitingOutcome(state)}
+        isDisabled={!isOnline}
+        onPress={sheet.open}
+      />
       <ConfirmSheet
         {...sheet.props}
         icon="lock-open"
@@ -29,7 +35,13 @@ export function UnlockControls({ door }: { door: Door }) {
         confirmLabel="Unlock"
         onConfirm={requestUnlock}
       >
-        {isLockedDown && <Banner tone="danger" title="This site is in lockdown" message="The door will unlock anyway." />}
+        {isLockedDown && (
+          <Banner
+            tone="danger"
+            title="This site is in lockdown"
+            message="The door will unlock anyway."
+          />
+        )}
       </ConfirmSheet>
     </>
   );

@@ -59,5 +59,11 @@ function OpenPersonButton({ event, onClose }: DoorEventActionsProps) {
     onClose();
     navigation.navigate('PersonDetail', { personId });
   };
-  return <Button label="Open person" variant={event.result === 'deniedAntipassback' ? 'secondary' : 'primary'} onPress={openPerson} />;
+  return (
+    <Button
+      label="Open person"
+      variant={event.result === 'deniedAntipassback' ? 'secondary' : 'primary'}
+      onPress={openPerson}
+    />
+  );
 }

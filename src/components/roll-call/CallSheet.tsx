@@ -16,7 +16,9 @@ export function CallSheet({ contact, onClose }: { contact: Contact; onClose: () 
       icon: 'call-outline' as const,
       description: joinParts(role, phone),
       onPress: () =>
-        system.openUrl(`tel:${phone}`).catch(() => showToast({ tone: 'danger', title: "This device can't make calls." })),
+        system
+          .openUrl(`tel:${phone}`)
+          .catch(() => showToast({ tone: 'danger', title: "This device can't make calls." })),
     };
   }
 
@@ -25,7 +27,10 @@ export function CallSheet({ contact, onClose }: { contact: Contact; onClose: () 
       isOpen
       onClose={onClose}
       title={contact.fullName}
-      actions={[buildCallAction(contact.fullName, contact.phone), buildCallAction(contact.hostName, contact.hostPhone, 'Host')]}
+      actions={[
+        buildCallAction(contact.fullName, contact.phone),
+        buildCallAction(contact.hostName, contact.hostPhone, 'Host'),
+      ]}
     />
   );
 }

@@ -24,9 +24,17 @@ export function EndRollCallSheet({ siteId, counts, ...sheetProps }: EndRollCallS
       isDestructive={missingCount > 0}
       onConfirm={() => editor.endRollCall()}
     >
-      {missingCount > 0 && <Banner tone="danger" title={`${formatCount(missingCount, 'person is', 'people are')} still missing`} />}
+      {missingCount > 0 && (
+        <Banner
+          tone="danger"
+          title={`${formatCount(missingCount, 'person is', 'people are')} still missing`}
+        />
+      )}
       {counts.stale > 0 && (
-        <Banner title={`${formatCount(counts.stale, 'person', 'people')} not seen for 24 hours`} message="They never swiped out, so they could be inside." />
+        <Banner
+          title={`${formatCount(counts.stale, 'person', 'people')} not seen for 24 hours`}
+          message="They never swiped out, so they could be inside."
+        />
       )}
     </ConfirmSheet>
   );

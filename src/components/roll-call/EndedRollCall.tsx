@@ -3,7 +3,16 @@ import { useNavigation } from '@react-navigation/native';
 import type { ProfileSite, RollCallProgress } from '@/api/schema.gen';
 import { ResetAntiPassbackSheet } from '@/components/door-control/ResetAntiPassbackSheet';
 import { ConnectionBanner } from '@/components/offline/ConnectionBanner';
-import { Banner, Button, Hero, MenuGroup, MenuRow, ScreenHeader, ScrollScreen, useSheet } from '@/components/shared';
+import {
+  Banner,
+  Button,
+  Hero,
+  MenuGroup,
+  MenuRow,
+  ScreenHeader,
+  ScrollScreen,
+  useSheet,
+} from '@/components/shared';
 import { useNow } from '@/hooks/use-now';
 import { useRollCallEditor, useUnsentChanges } from '@/hooks/use-roll-call';
 import { useRollCallSummary } from '@/hooks/use-roll-call-reports';
@@ -31,17 +40,44 @@ export function EndedRollCall({ site, rollCall, endedAt }: EndedRollCallProps) {
   return (
     <ScrollScreen
       header={<ScreenHeader title={getRollCallTitle(rollCall)} subtitle={site.name} />}
-      footer={<Button label="View report" isDisabled={hasUnsent} onPress={() => navigation.navigate('RollCallReport', { rollCallId: rollCall.id })} />}
+      footer={
+        <Button
+          label="View report"
+          isDisabled={hasUnsent}
+          onPress={() => navigation.navigate('RollCallReport', { rollCallId: rollCall.id })}
+        />
+      }
     >
-      <Hero icon="flag" tone="accent" title="Roll call ended" subtitle={joinParts(formatSiteTime(Date.parse(endedAt), site, nowMs), rollCall.endedByName)} />
+      <Hero
+        icon="flag"
+        tone="accent"
+        title="Roll call ended"
+        subtitle={joinParts(formatSiteTime(Date.parse(endedAt), site, nowMs), rollCall.endedByName)}
+      />
       {totals && <TotalsRow totals={totals} />}
       {hasUnsent && (
-        <Banner tone="info" icon="phone-portrait-outline" title="Saved on this phone" message="Once it is sent, your marks and other operators' marks become one report." />
+        <Banner
+          tone="info"
+          icon="phone-portrait-outline"
+          title="Saved on this phone"
+          message="Once it is sent, your marks and other operators' marks become one report."
+        />
       )}
       <MenuGroup>
-        <MenuRow icon="refresh" label="Reset anti-passback" description="Lets people who left without swiping come back in" onPress={resetSheet.open} />
+        <MenuRow
+          icon="refresh"
+          label="Reset anti-passback"
+          description="Lets people who left without swiping come back in"
+          onPress={resetSheet.open}
+        />
         {!isIdle(rollCall, nowMs) && (
-          <MenuRow icon="play" tone="info" label="Continue counting" description="Reopens the roll call with its marks" onPress={() => editor.resumeRollCall().catch(showErrorToast)} />
+          <MenuRow
+            icon="play"
+            tone="info"
+            label="Continue counting"
+            description="Reopens the roll call with its marks"
+            onPress={() => editor.resumeRollCall().catch(showErrorToast)}
+          />
         )}
       </MenuGroup>
       <ConnectionBanner />

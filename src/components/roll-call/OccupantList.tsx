@@ -30,7 +30,14 @@ interface OccupantListProps {
 }
 
 /** Occupants grouped by status, with the missing first. Rows regroup when the marking pauses. */
-export function OccupantList({ site, occupants, statuses, statusFilter, search, ...listProps }: OccupantListProps) {
+export function OccupantList({
+  site,
+  occupants,
+  statuses,
+  statusFilter,
+  search,
+  ...listProps
+}: OccupantListProps) {
   const editor = useRollCallEditor(site.id);
   const { haptics } = useDeviceServices();
   const nowMs = useNow();
@@ -38,9 +45,14 @@ export function OccupantList({ site, occupants, statuses, statusFilter, search, 
   const groupsById = useDebouncedValue(statuses, REGROUP_DELAY_MS);
 
   const getGroup = useCallback(({ id }: Occupant) => groupsById.get(id) ?? 'missing', [groupsById]);
-  const getSectionTitle = useCallback((occupant: Occupant) => OCCUPANT_STATUSES[getGroup(occupant)].label, [getGroup]);
+  const getSectionTitle = useCallback(
+    (occupant: Occupant) => OCCUPANT_STATUSES[getGroup(occupant)].label,
+    [getGroup],
+  );
   const items = useMemo(() => {
-    const matches = search ? occupants.filter((occupant) => matchesOccupant(occupant, search)) : occupants;
+    const matches = search
+      ? occupants.filter((occupant) => matchesOccupant(occupant, search))
+      : occupants;
     const groups = statusFilter ? [statusFilter] : STATUSES_BY_URGENCY;
     return groups.flatMap((group) => matches.filter((occupant) => getGroup(occupant) === group));
   }, [occupants, search, statusFilter, getGroup]);
@@ -76,5 +88,8 @@ export function OccupantList({ site, occupants, statuses, statusFilter, search, 
 }
 
 function matchesOccupant({ fullName, hostName, lastDoorName }: Occupant, search: string): boolean {
-  return matchesSearch(joinParts(fullName, hostName && `Visitor ${hostName}`, lastDoorName), search);
+  return matchesSearch(
+    joinParts(fullName, hostName && `Visitor ${hostName}`, lastDoorName),
+    search,
+  );
 }

@@ -18,7 +18,13 @@ interface OccupantRowProps {
 }
 
 /** A checkbox for "safe". Marking it never changes its height, so no other row moves. */
-export const OccupantRow = memo(function OccupantRow({ occupant, status, lastSeenLabel, onMark, onCall }: OccupantRowProps) {
+export const OccupantRow = memo(function OccupantRow({
+  occupant,
+  status,
+  lastSeenLabel,
+  onMark,
+  onCall,
+}: OccupantRowProps) {
   const { fullName, hostName, lastDoorName, isInside } = occupant;
   const isSafe = status === 'safe';
   const { label, tone } = OCCUPANT_STATUSES[status];
@@ -28,7 +34,12 @@ export const OccupantRow = memo(function OccupantRow({ occupant, status, lastSee
   const visit = hostName && `Visitor of ${hostName}`;
 
   return (
-    <Card padding="none" flexDirection="row" alignItems="center" tone={isSafe ? 'success' : undefined}>
+    <Card
+      padding="none"
+      flexDirection="row"
+      alignItems="center"
+      tone={isSafe ? 'success' : undefined}
+    >
       <PressableBox
         role="checkbox"
         aria-checked={isSafe}
@@ -54,13 +65,21 @@ export const OccupantRow = memo(function OccupantRow({ occupant, status, lastSee
         </Box>
         <Box flex={1} gap="xxs">
           <Text variant="rowTitle">{fullName}</Text>
-          {visit ? <Text variant="caption" color="violet">{visit}</Text> : null}
+          {visit ? (
+            <Text variant="caption" color="violet">
+              {visit}
+            </Text>
+          ) : null}
           <Text variant="caption">{lastSeen}</Text>
         </Box>
       </PressableBox>
       {occupant.phone || occupant.hostPhone ? (
         <Box paddingRight="sm">
-          <IconButton icon="call-outline" label={`Call ${fullName}`} onPress={() => onCall(occupant)} />
+          <IconButton
+            icon="call-outline"
+            label={`Call ${fullName}`}
+            onPress={() => onCall(occupant)}
+          />
         </Box>
       ) : null}
     </Card>

@@ -14,10 +14,20 @@ export function PastRollCallRow({ rollCall, nowMs, onPress }: PastRollCallRowPro
   const missingCount = rollCall.totals?.missingCount;
   return (
     <ListRow
-      leading={rollCall.isDrill ? <IconBadge icon="stopwatch" tone="info" /> : <IconBadge icon={rollCall.alarmId ? 'flame' : 'megaphone'} tone="danger" />}
+      leading={
+        rollCall.isDrill ? (
+          <IconBadge icon="stopwatch" tone="info" />
+        ) : (
+          <IconBadge icon={rollCall.alarmId ? 'flame' : 'megaphone'} tone="danger" />
+        )
+      }
       title={getRollCallTitle(rollCall)}
       subtitle={formatDayAndTime(rollCall.startedAt, nowMs)}
-      tag={missingCount ? { label: `${formatNumber(missingCount)} missing`, tone: 'danger' } : { label: 'None missing', tone: 'success' }}
+      tag={
+        missingCount
+          ? { label: `${formatNumber(missingCount)} missing`, tone: 'danger' }
+          : { label: 'None missing', tone: 'success' }
+      }
       onPress={onPress}
     />
   );

@@ -26,20 +26,37 @@ export function ProgressCard({ siteId, counts, rosterUpdatedAtMs }: ProgressCard
   return (
     <Card gap="s" paddingVertical="sm">
       <Box flexDirection="row" alignItems="center" gap="s">
-        <Text flex={1} aria-live="polite" variant="title" color={missingCount > 0 ? 'danger' : 'success'} maxFontSizeMultiplier={1.2}>
+        <Text
+          flex={1}
+          aria-live="polite"
+          variant="title"
+          color={missingCount > 0 ? 'danger' : 'success'}
+          maxFontSizeMultiplier={1.2}
+        >
           {formatNumber(missingCount)} missing
         </Text>
-        {isOnline ? <Tag label="Live" tone="success" hasDot /> : <Tag label="Offline" tone="accent" icon="cloud-offline-outline" />}
+        {isOnline ? (
+          <Tag label="Live" tone="success" hasDot />
+        ) : (
+          <Tag label="Offline" tone="accent" icon="cloud-offline-outline" />
+        )}
       </Box>
       <ProgressBar label="Accounted for" value={accountedCount} max={totalCount} tone="success" />
       <Box gap="xxs">
         <Text variant="label" isTabular>
           {formatNumber(accountedCount)} of {formatNumber(totalCount)} accounted for
         </Text>
-        <RosterAge updatedAtMs={rosterUpdatedAtMs} note={!isOnline && markCount > 0 ? `${formatNumber(markCount)} to send` : undefined} />
+        <RosterAge
+          updatedAtMs={rosterUpdatedAtMs}
+          note={!isOnline && markCount > 0 ? `${formatNumber(markCount)} to send` : undefined}
+        />
       </Box>
       {hasFailed && (
-        <Banner tone="danger" message="Some of your marks weren't sent." action={{ label: 'Review', onPress: () => navigation.navigate('PendingWrites') }} />
+        <Banner
+          tone="danger"
+          message="Some of your marks weren't sent."
+          action={{ label: 'Review', onPress: () => navigation.navigate('PendingWrites') }}
+        />
       )}
     </Card>
   );

@@ -23,7 +23,12 @@ export function ReportEntryRow({ entry, nowMs, onCall }: ReportEntryRowProps) {
       leading={<Avatar name={fullName} tone={OCCUPANT_STATUSES[status].tone} />}
       title={fullName}
       subtitle={joinParts(hostName && `Visitor of ${hostName}`, detail)}
-      accessory={entry.phone && status !== 'safe' && <IconButton icon="call-outline" label={`Call ${fullName}`} onPress={onCall} />}
+      accessory={
+        entry.phone &&
+        status !== 'safe' && (
+          <IconButton icon="call-outline" label={`Call ${fullName}`} onPress={onCall} />
+        )
+      }
     />
   );
 }

@@ -13,8 +13,20 @@ export function ReportExportButtons({ rollCall }: { rollCall: RollCall }) {
   const file = { name: `roll-call-${getDatePart(rollCall.startedAt)}.csv`, type: 'text/csv' };
   return (
     <FieldRow>
-      <Button label="Print" variant="secondary" isLoading={printRollCall.isPending} onPress={() => printRollCall.submit(rollCall.id).catch(showErrorToast)} />
-      <Button label="Export CSV" paddingHorizontal="s" isLoading={download.isPending} onPress={() => download.downloadAndShare(exportRollCall(rollCall.id), file).catch(showErrorToast)} />
+      <Button
+        label="Print"
+        variant="secondary"
+        isLoading={printRollCall.isPending}
+        onPress={() => printRollCall.submit(rollCall.id).catch(showErrorToast)}
+      />
+      <Button
+        label="Export CSV"
+        paddingHorizontal="s"
+        isLoading={download.isPending}
+        onPress={() =>
+          download.downloadAndShare(exportRollCall(rollCall.id), file).catch(showErrorToast)
+        }
+      />
     </FieldRow>
   );
 }

@@ -21,7 +21,8 @@ export function RollCallActions({ site }: { site: ProfileSite }) {
   const isInProgress = rollCall && !rollCall.endedAt && !isIdle(rollCall, nowMs);
 
   const openRollCall = () => navigation.navigate('RollCall', { siteId: site.id });
-  const startRollCall = (isDrill: boolean) => editor.startRollCall({ isDrill }).then(openRollCall, showErrorToast);
+  const startRollCall = (isDrill: boolean) =>
+    editor.startRollCall({ isDrill }).then(openRollCall, showErrorToast);
 
   return (
     <>
@@ -33,13 +34,30 @@ export function RollCallActions({ site }: { site: ProfileSite }) {
           onPress={openRollCall}
         />
       ) : (
-        <ActionCard icon="megaphone" title="Start roll call" subtitle="Account for everyone inside" onPress={() => startRollCall(false)} />
+        <ActionCard
+          icon="megaphone"
+          title="Start roll call"
+          subtitle="Account for everyone inside"
+          onPress={() => startRollCall(false)}
+        />
       )}
       <RosterSummary siteId={site.id} nowMs={nowMs} />
       <MenuGroup>
-        {!isInProgress && <MenuRow icon="stopwatch" tone="info" label="Start a drill" onPress={() => startRollCall(true)} />}
+        {!isInProgress && (
+          <MenuRow
+            icon="stopwatch"
+            tone="info"
+            label="Start a drill"
+            onPress={() => startRollCall(true)}
+          />
+        )}
         <MenuRow icon="refresh" label="Reset anti-passback" onPress={resetSheet.open} />
-        <MenuRow icon="lock-closed" tone="danger" label="Lockdown" onPress={() => navigation.navigate('Lockdown', { siteId: site.id })} />
+        <MenuRow
+          icon="lock-closed"
+          tone="danger"
+          label="Lockdown"
+          onPress={() => navigation.navigate('Lockdown', { siteId: site.id })}
+        />
       </MenuGroup>
       <ResetAntiPassbackSheet {...resetSheet.props} target={{ siteId: site.id, name: site.name }} />
     </>

@@ -12,8 +12,10 @@ import { navigationRef } from '@/navigation/navigation-ref';
 
 import { formatSiteTime } from './format-site-time';
 
-const subscribeToNavigation = (listener: () => void) => navigationRef.addListener('state', listener);
-const getIsRollCallOpen = () => navigationRef.isReady() && navigationRef.getCurrentRoute()?.name === 'RollCall';
+const subscribeToNavigation = (listener: () => void) =>
+  navigationRef.addListener('state', listener);
+const getIsRollCallOpen = () =>
+  navigationRef.isReady() && navigationRef.getCurrentRoute()?.name === 'RollCall';
 
 /** Leads to each running roll call from every other screen. */
 export function RollCallStrips() {
@@ -32,7 +34,10 @@ function RollCallStrip({ site }: { site: ProfileSite }) {
       icon="megaphone"
       tone={rollCall.isDrill ? 'info' : 'accent'}
       title={`${getRollCallTitle(rollCall)} in progress`}
-      message={joinParts(site.name, `Since ${formatSiteTime(Date.parse(rollCall.startedAt), site, nowMs)}`)}
+      message={joinParts(
+        site.name,
+        `Since ${formatSiteTime(Date.parse(rollCall.startedAt), site, nowMs)}`,
+      )}
       onPress={() => navigation.navigate('RollCall', { siteId: site.id })}
     />
   );

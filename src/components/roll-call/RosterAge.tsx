@@ -13,7 +13,10 @@ export function RosterAge({ updatedAtMs, note }: { updatedAtMs: number; note?: s
   const nowMs = Math.max(useNow(TICK_INTERVAL_MS), updatedAtMs);
   const age = formatRelativeTime(new Date(updatedAtMs).toISOString(), nowMs).toLowerCase();
   return (
-    <Text variant="caption" color={nowMs - updatedAtMs >= OUTDATED_AGE_MS ? 'accent' : 'textSecondary'}>
+    <Text
+      variant="caption"
+      color={nowMs - updatedAtMs >= OUTDATED_AGE_MS ? 'accent' : 'textSecondary'}
+    >
       {joinParts(`List updated ${age}`, note)}
     </Text>
   );

@@ -9,18 +9,28 @@ import { RosterAge } from './RosterAge';
 export function RosterSummary({ siteId, nowMs }: { siteId: string; nowMs: number }) {
   const { query, occupants } = useRoster(siteId, 'standby');
   if (!query.data && query.error) {
-    return <Banner tone="danger" title="This phone has no list yet" message="Connect once to get the list of people inside." action={{ label: 'Retry', onPress: query.refetch }} />;
+    return (
+      <Banner
+        tone="danger"
+        title="This phone has no list yet"
+        message="Connect once to get the list of people inside."
+        action={{ label: 'Retry', onPress: query.refetch }}
+      />
+    );
   }
   if (!query.data) return <ListSkeleton rowCount={1} />;
 
-  const inside = occupants.filter((occupant) => getOccupantStatus(occupant, undefined, nowMs) === 'missing');
+  const inside = occupants.filter(
+    (occupant) => getOccupantStatus(occupant, undefined, nowMs) === 'missing',
+  );
   const visitorCount = inside.filter((occupant) => occupant.hostName).length;
   return (
     <Card flexDirection="row" alignItems="center" gap="sm" padding="sm">
       <IconBadge icon="people" tone="success" />
       <Box flex={1} gap="xxs">
         <Text variant="rowTitle">
-          {formatCount(inside.length - visitorCount, 'person', 'people')} and {formatCount(visitorCount, 'visitor')} inside
+          {formatCount(inside.length - visitorCount, 'person', 'people')} and{' '}
+          {formatCount(visitorCount, 'visitor')} inside
         </Text>
         <RosterAge updatedAtMs={query.dataUpdatedAt} note="Works offline" />
       </Box>

@@ -1,7 +1,20 @@
 import { useState } from 'react';
 
 import type { OccupantStatus, ProfileSite, RollCallProgress } from '@/api/schema.gen';
-import { Box, Button, EmptyState, ErrorState, FilterChips, ListSkeleton, NoMatches, Screen, ScreenHeader, SearchField, TextLink, useSheet } from '@/components/shared';
+import {
+  Box,
+  Button,
+  EmptyState,
+  ErrorState,
+  FilterChips,
+  ListSkeleton,
+  NoMatches,
+  Screen,
+  ScreenHeader,
+  SearchField,
+  TextLink,
+  useSheet,
+} from '@/components/shared';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import { useNow } from '@/hooks/use-now';
 import { useOccupantStatuses } from '@/hooks/use-roll-call';
@@ -48,13 +61,21 @@ export function RunningRollCall({ site, rollCall }: RunningRollCallProps) {
     occupants.length > 0 ? (
       <NoMatches onClear={clearFilters} />
     ) : (
-      <EmptyState illustration="people" title="Nobody is recorded inside" message="Anyone who came in without badging or checking in isn't on this list." />
+      <EmptyState
+        illustration="people"
+        title="Nobody is recorded inside"
+        message="Anyone who came in without badging or checking in isn't on this list."
+      />
     );
 
   return (
     <Screen
       header={
-        <ScreenHeader title={getRollCallTitle(rollCall)} subtitle={joinParts(site.name, startTime)} actions={<TextLink label="End" onPress={endSheet.open} />} />
+        <ScreenHeader
+          title={getRollCallTitle(rollCall)}
+          subtitle={joinParts(site.name, startTime)}
+          actions={<TextLink label="End" onPress={endSheet.open} />}
+        />
       }
     >
       {!query.data && query.error && <ErrorState error={query.error} onRetry={query.refetch} />}
@@ -64,11 +85,20 @@ export function RunningRollCall({ site, rollCall }: RunningRollCallProps) {
           <ProgressCard siteId={site.id} counts={counts} rosterUpdatedAtMs={query.dataUpdatedAt} />
           <Box flexDirection="row" alignItems="center" gap="s">
             <Box flex={1}>
-              <SearchField value={searchText} onChangeText={setSearchText} placeholder="Name or door" />
+              <SearchField
+                value={searchText}
+                onChangeText={setSearchText}
+                placeholder="Name or door"
+              />
             </Box>
             <Button label="Scan" icon="scan-outline" size="small" onPress={scanSheet.open} />
           </Box>
-          <FilterChips label="Status" options={[{ value: undefined, label: 'All' }, ...filterOptions]} value={statusFilter} onChange={setStatusFilter} />
+          <FilterChips
+            label="Status"
+            options={[{ value: undefined, label: 'All' }, ...filterOptions]}
+            value={statusFilter}
+            onChange={setStatusFilter}
+          />
           <OccupantList
             // A change of filter regroups the rows at once.
             key={statusFilter}
@@ -82,7 +112,12 @@ export function RunningRollCall({ site, rollCall }: RunningRollCallProps) {
           />
         </>
       )}
-      <BadgeScanSheet {...scanSheet.props} siteId={site.id} occupants={occupants} missingCount={countMissing(counts)} />
+      <BadgeScanSheet
+        {...scanSheet.props}
+        siteId={site.id}
+        occupants={occupants}
+        missingCount={countMissing(counts)}
+      />
       <EndRollCallSheet {...endSheet.props} siteId={site.id} counts={counts} />
     </Screen>
   );

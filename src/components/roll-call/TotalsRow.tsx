@@ -4,7 +4,11 @@ import { StatRow, StatTile } from '@/components/shared';
 export function TotalsRow({ totals }: { totals: RollCallTotals }) {
   return (
     <StatRow>
-      <StatTile label="Missing" value={totals.missingCount} tone={totals.missingCount > 0 ? 'danger' : undefined} />
+      <StatTile
+        label="Missing"
+        value={totals.missingCount}
+        tone={totals.missingCount > 0 ? 'danger' : undefined}
+      />
       <StatTile label="Safe" value={totals.safeCount} tone="success" />
       <StatTile label="Swiped out" value={totals.leftCount} />
       {totals.staleCount > 0 && <StatTile label="Not seen" value={totals.staleCount} />}

@@ -1,7 +1,13 @@
 import type { OccupantStatus } from '@/api/schema.gen';
 import type { Tone } from '@/theme/theme';
 
-export const STATUSES_BY_URGENCY: OccupantStatus[] = ['reentered', 'missing', 'stale', 'left', 'safe'];
+export const STATUSES_BY_URGENCY: OccupantStatus[] = [
+  'reentered',
+  'missing',
+  'stale',
+  'left',
+  'safe',
+];
 
 export const OCCUPANT_STATUSES: Record<OccupantStatus, { label: string; tone: Tone }> = {
   reentered: { label: 'Went back in', tone: 'danger' },

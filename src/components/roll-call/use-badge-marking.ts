@@ -17,14 +17,25 @@ export function useBadgeMarking(siteId: string, occupants: Occupant[]) {
     const digest = await buildBadgeDigest(siteId, code);
     const holder = occupants.find((occupant) => occupant.badgeDigests.includes(digest));
     if (!holder) {
-      return { tone: 'accent', title: "This badge isn't on the list", message: 'Nobody was marked. Try searching for their name.' };
+      return {
+        tone: 'accent',
+        title: "This badge isn't on the list",
+        message: 'Nobody was marked. Try searching for their name.',
+      };
     }
     await editor.markOccupant(holder, true);
-    return { tone: 'success', title: `${holder.fullName} is safe`, message: 'Scan the next badge.' };
+    return {
+      tone: 'success',
+      title: `${holder.fullName} is safe`,
+      message: 'Scan the next badge.',
+    };
   }
 
   async function handleScan(code: string) {
-    const outcome = await markHolder(code).catch((error): BannerProps => ({ tone: 'danger', message: getErrorMessage(error) }));
+    const outcome = await markHolder(code).catch((error): BannerProps => ({
+      tone: 'danger',
+      message: getErrorMessage(error),
+    }));
     haptics.playFeedback(outcome.tone === 'success' ? 'success' : 'error');
     setResult(outcome);
   }

@@ -4,7 +4,11 @@ import { EmptyState, Screen, ScreenHeader } from '@/components/shared';
 export function NoSiteScreen({ title }: { title: string }) {
   return (
     <Screen header={<ScreenHeader title={title} />}>
-      <EmptyState illustration="doors" title="No site to show" message="An administrator can add a site, or give you access to one." />
+      <EmptyState
+        illustration="doors"
+        title="No site to show"
+        message="An administrator can add a site, or give you access to one."
+      />
     </Screen>
   );
 }

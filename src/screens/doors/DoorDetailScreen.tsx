@@ -5,7 +5,14 @@ import { RecentDoorEvents } from '@/components/door-events/RecentDoorEvents';
 import { ANTI_PASSBACK_MODES } from '@/components/doors/anti-passback';
 import { DOOR_STATES } from '@/components/doors/door-states';
 import { useWriteTag } from '@/components/offline/WriteStatusTag';
-import { DetailList, Hero, IconButton, QueryContent, ScreenHeader, ScrollScreen } from '@/components/shared';
+import {
+  DetailList,
+  Hero,
+  IconButton,
+  QueryContent,
+  ScreenHeader,
+  ScrollScreen,
+} from '@/components/shared';
 import { useDoor } from '@/hooks/use-doors';
 import { joinParts } from '@/lib/format-text';
 import { formatSeconds } from '@/lib/format-time';
@@ -20,17 +27,32 @@ export function DoorDetailScreen({ route, navigation }: ScreenProps<'DoorDetail'
   const door = query.error?.status === 404 ? undefined : query.data;
 
   const editButton = door && canOpenRoute('DoorEditor') && (
-    <IconButton icon="create-outline" label="Edit door" onPress={() => navigation.navigate('DoorEditor', { doorId })} />
+    <IconButton
+      icon="create-outline"
+      label="Edit door"
+      onPress={() => navigation.navigate('DoorEditor', { doorId })}
+    />
   );
 
   return (
     <ScrollScreen
       header={<ScreenHeader title="Door" actions={editButton} />}
-      footer={door && !DRIVERS[door.driver].isStandalone && <UnlockControls key={doorId} door={door} />}
+      footer={
+        door && !DRIVERS[door.driver].isStandalone && <UnlockControls key={doorId} door={door} />
+      }
       onRefresh={query.refetch}
     >
       <QueryContent query={query}>
-        {({ name, siteName, state, driver, isPerimeter, antiPassback, interlockGroup, heldOpenSec }) => {
+        {({
+          name,
+          siteName,
+          state,
+          driver,
+          isPerimeter,
+          antiPassback,
+          interlockGroup,
+          heldOpenSec,
+        }) => {
           const { label, tone, icon } = DOOR_STATES[state];
           return (
             <>
@@ -50,7 +72,12 @@ export function DoorDetailScreen({ route, navigation }: ScreenProps<'DoorDetail'
                   { label: 'Device', value: DRIVERS[driver].label },
                 ]}
               />
-              <RecentDoorEvents title="Recent events" filter={{ doorId }} omittedName="door" emptyMessage="Nobody has badged at this door yet." />
+              <RecentDoorEvents
+                title="Recent events"
+                filter={{ doorId }}
+                omittedName="door"
+                emptyMessage="Nobody has badged at this door yet."
+              />
             </>
           );
         }}

@@ -1,7 +1,14 @@
 import type { Lockdown, ProfileSite } from '@/api/schema.gen';
 import { LockdownControls } from '@/components/door-control/LockdownControls';
 import { UnenforcedDoors } from '@/components/door-control/UnenforcedDoors';
-import { DetailList, Hero, QueryContent, ScreenHeader, ScrollScreen, Text } from '@/components/shared';
+import {
+  DetailList,
+  Hero,
+  QueryContent,
+  ScreenHeader,
+  ScrollScreen,
+  Text,
+} from '@/components/shared';
 import { NoSiteScreen } from '@/components/site-selector/NoSiteScreen';
 import { useSiteLockdown } from '@/hooks/use-door-control';
 import { useNow } from '@/hooks/use-now';
@@ -22,7 +29,9 @@ function SiteLockdown({ site }: { site: ProfileSite }) {
   return (
     <ScrollScreen
       header={<ScreenHeader title="Lockdown" subtitle={site.name} />}
-      footer={query.data && <LockdownControls site={site} isLockedDown={Boolean(query.data.lockdown)} />}
+      footer={
+        query.data && <LockdownControls site={site} isLockedDown={Boolean(query.data.lockdown)} />
+      }
       onRefresh={query.refetch}
     >
       <QueryContent query={query}>
@@ -31,7 +40,12 @@ function SiteLockdown({ site }: { site: ProfileSite }) {
             {lockdown ? (
               <LockdownDetails lockdown={lockdown} />
             ) : (
-              <Hero icon="shield-checkmark" tone="success" title="No lockdown" subtitle="A lockdown refuses every entry and alerts the other operators. People can still leave." />
+              <Hero
+                icon="shield-checkmark"
+                tone="success"
+                title="No lockdown"
+                subtitle="A lockdown refuses every entry and alerts the other operators. People can still leave."
+              />
             )}
             <UnenforcedDoors doors={unenforcedDoors} />
             <Text variant="caption" textAlign="center">
@@ -48,7 +62,12 @@ function LockdownDetails({ lockdown }: { lockdown: Lockdown }) {
   const nowMs = useNow();
   return (
     <>
-      <Hero icon="lock-closed" tone="danger" title="Site locked down" subtitle="Entry is refused. People can still leave." />
+      <Hero
+        icon="lock-closed"
+        tone="danger"
+        title="Site locked down"
+        subtitle="Entry is refused. People can still leave."
+      />
       <DetailList
         items={[
           { label: 'Reason', value: lockdown.reason },

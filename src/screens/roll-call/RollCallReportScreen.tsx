@@ -21,14 +21,21 @@ export function RollCallReportScreen({ route }: ScreenProps<'RollCallReport'>) {
 
   return (
     <Screen
-      header={<ScreenHeader title={rollCall ? `${getRollCallTitle(rollCall)} report` : 'Report'} subtitle={rollCall?.siteName} />}
+      header={
+        <ScreenHeader
+          title={rollCall ? `${getRollCallTitle(rollCall)} report` : 'Report'}
+          subtitle={rollCall?.siteName}
+        />
+      }
       footer={rollCall?.endedAt && <ReportExportButtons rollCall={rollCall} />}
     >
       <PagedList
         query={entriesQuery}
         header={rollCall && <ReportSummary rollCall={rollCall} nowMs={nowMs} />}
         getSectionTitle={(entry) => OCCUPANT_STATUSES[entry.status].label}
-        renderItem={(entry) => <ReportEntryRow entry={entry} nowMs={nowMs} onCall={() => setContact(entry)} />}
+        renderItem={(entry) => (
+          <ReportEntryRow entry={entry} nowMs={nowMs} onCall={() => setContact(entry)} />
+        )}
         onRefresh={() => Promise.all([summaryQuery.refetch(), entriesQuery.refetch()])}
         empty={{ illustration: 'people', title: 'Nobody was recorded inside', isCompact: true }}
       />

@@ -34,7 +34,8 @@ export function RollCallScreen({ route, navigation }: ScreenProps<'RollCall'>) {
       </Screen>
     );
   }
-  if (rollCall?.endedAt) return <EndedRollCall site={site} rollCall={rollCall} endedAt={rollCall.endedAt} />;
+  if (rollCall?.endedAt)
+    return <EndedRollCall site={site} rollCall={rollCall} endedAt={rollCall.endedAt} />;
   if (rollCall) return <RunningRollCall key={site.id} site={site} rollCall={rollCall} />;
   return (
     <Screen header={<ScreenHeader title="Roll call" subtitle={site.name} />}>
@@ -42,7 +43,10 @@ export function RollCallScreen({ route, navigation }: ScreenProps<'RollCall'>) {
         illustration="people"
         title="No roll call in progress"
         message="Start one to account for everyone inside."
-        action={{ label: 'Start roll call', onPress: () => editor.startRollCall({ isDrill: false }).catch(showErrorToast) }}
+        action={{
+          label: 'Start roll call',
+          onPress: () => editor.startRollCall({ isDrill: false }).catch(showErrorToast),
+        }}
       />
     </Screen>
   );

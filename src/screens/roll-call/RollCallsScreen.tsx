@@ -3,7 +3,14 @@ import { useNavigation } from '@react-navigation/native';
 import type { ProfileSite } from '@/api/schema.gen';
 import { PastRollCallRow } from '@/components/roll-call/PastRollCallRow';
 import { RollCallActions } from '@/components/roll-call/RollCallActions';
-import { IconButton, ListSkeleton, PagedList, Screen, ScreenHeader, useSheet } from '@/components/shared';
+import {
+  IconButton,
+  ListSkeleton,
+  PagedList,
+  Screen,
+  ScreenHeader,
+  useSheet,
+} from '@/components/shared';
 import { NoSiteScreen } from '@/components/site-selector/NoSiteScreen';
 import { SiteSheet } from '@/components/site-selector/SiteSheet';
 import { useNow } from '@/hooks/use-now';
@@ -21,7 +28,9 @@ function SiteRollCalls({ site }: { site: ProfileSite }) {
   const query = usePastRollCalls(site.id);
   const nowMs = useNow();
   const siteSheet = useSheet();
-  const siteButton = useUserSites().length > 1 && <IconButton icon="business-outline" label="Change site" onPress={siteSheet.open} />;
+  const siteButton = useUserSites().length > 1 && (
+    <IconButton icon="business-outline" label="Change site" onPress={siteSheet.open} />
+  );
 
   return (
     <Screen header={<ScreenHeader title="Roll call" subtitle={site.name} actions={siteButton} />}>
@@ -30,10 +39,19 @@ function SiteRollCalls({ site }: { site: ProfileSite }) {
         header={<RollCallActions site={site} />}
         getSectionTitle={() => 'Past roll calls'}
         renderItem={(rollCall) => (
-          <PastRollCallRow rollCall={rollCall} nowMs={nowMs} onPress={() => navigation.navigate('RollCallReport', { rollCallId: rollCall.id })} />
+          <PastRollCallRow
+            rollCall={rollCall}
+            nowMs={nowMs}
+            onPress={() => navigation.navigate('RollCallReport', { rollCallId: rollCall.id })}
+          />
         )}
         skeleton={<ListSkeleton rowCount={2} />}
-        empty={{ illustration: 'reports', title: 'No roll calls yet', message: 'Each roll call and drill leaves its report here.', isCompact: true }}
+        empty={{
+          illustration: 'reports',
+          title: 'No roll calls yet',
+          message: 'Each roll call and drill leaves its report here.',
+          isCompact: true,
+        }}
       />
       <SiteSheet {...siteSheet.props} />
     </Screen>
