@@ -3,6 +3,8 @@ package credentials
 import (
 	"context"
 
+	"github.com/google/uuid"
+
 	"lintel/server/internal/api"
 	"lintel/server/internal/audit"
 	"lintel/server/internal/platform/identity"
@@ -18,11 +20,24 @@ func (c credential) toAuditSnapshot() auditSnapshot {
 	return auditSnapshot{Kind: c.Kind, Number: c.Value, Status: c.Status}
 }
 
-// recordChange files the entry under the holder's ID, so that a person's history includes their
-// credentials. before is nil for an enrolment.
+// RecordEnrolments writes an audit entry for each credential that was added.
+func (b *Batch) RecordEnrolments(ctx context.Context, user identity.User, holdersByID map[uuid.UUID]Holder) error {
+	changes := make([]audit.Change, len(b.rows))
+	for index, row := range b.rows {
+		changes[index] = buildChange(holdersByID[row.PersonID], "enrolled", nil, row)
+	}
+	return audit.NewService(b.service.Dependencies).RecordChanges(ctx, user, changes...)
+}
+
 func (s *Service) recordChange(
-	ctx context.Context, user identity.User, person holder, action string, before *credential, after credential,
+	ctx context.Context, user identity.User, person Holder, action string, before *credential, after credential,
 ) error {
+	return audit.NewService(s.Dependencies).RecordChanges(ctx, user, buildChange(person, action, before, after))
+}
+
+// buildChange files the entry under the holder's ID, so that a person's history includes their
+// credentials. before is nil for an enrolment.
+func buildChange(person Holder, action string, before *credential, after credential) audit.Change {
 	change := audit.Change{
 		Action:     action,
 		EntityType: "credential",
@@ -34,5 +49,5 @@ func (s *Service) recordChange(
 	if before != nil {
 		change.Before = before.toAuditSnapshot()
 	}
-	return audit.NewService(s.Dependencies).RecordChanges(ctx, user, change)
+	return change
 }

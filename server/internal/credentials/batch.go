@@ -17,9 +17,17 @@ import (
 
 const duplicateCode = "duplicateCredential"
 
+// SuppliedPINMessage refuses a PIN that a user typed or imported.
+const SuppliedPINMessage = "Lintel generates PINs, so one can't be chosen or imported."
+
 var valueLabelsByKind = map[api.CredentialKind]string{
 	api.CredentialKindCard:      "card number",
 	api.CredentialKindBiometric: "template reference",
+}
+
+// GetValueLabel returns what users call the value of a credential of kind.
+func GetValueLabel(kind api.CredentialKind) string {
+	return valueLabelsByKind[kind]
 }
 
 // Enrolment is a credential to be given to a person.
@@ -28,7 +36,8 @@ type Enrolment struct {
 	api.CredentialInput
 }
 
-type lookupKey struct {
+// LookupKey is equal for credentials that a reader cannot tell apart.
+type LookupKey struct {
 	Kind     api.CredentialKind
 	MatchKey string
 }
@@ -37,8 +46,8 @@ type lookupKey struct {
 type Batch struct {
 	service          *Service
 	orgID            uuid.UUID
-	holderNamesByKey map[lookupKey]string
-	addedKeys        map[lookupKey]bool
+	holderNamesByKey map[LookupKey]string
+	addedKeys        map[LookupKey]bool
 	rows             []credential
 }
 
@@ -63,11 +72,16 @@ func (s *Service) NewBatch(ctx context.Context, orgID uuid.UUID, candidates []En
 	if err != nil {
 		return nil, fmt.Errorf("load enrolled credentials candidate_count=%d: %w", len(candidates), err)
 	}
-	batch := &Batch{service: s, orgID: orgID, holderNamesByKey: map[lookupKey]string{}, addedKeys: map[lookupKey]bool{}}
+	batch := &Batch{service: s, orgID: orgID, holderNamesByKey: map[LookupKey]string{}, addedKeys: map[LookupKey]bool{}}
 	for _, row := range existingRows {
-		batch.holderNamesByKey[lookupKey{row.Kind, row.MatchKey}] = row.FullName
+		batch.holderNamesByKey[LookupKey{row.Kind, row.MatchKey}] = row.FullName
 	}
 	return batch, nil
+}
+
+// BuildKey returns the key of enrolment, which has a value.
+func (b *Batch) BuildKey(enrolment Enrolment) LookupKey {
+	return b.service.buildLookupKey(enrolment.Kind, *enrolment.Value)
 }
 
 // Check returns the refusal that Add would return, and adds nothing.
@@ -76,13 +90,13 @@ func (b *Batch) Check(enrolment Enrolment) error {
 		return err
 	}
 	if enrolment.Kind == api.CredentialKindPIN {
-		return apperror.NewFieldError("suppliedPin", "value", "Lintel generates PINs, so one can't be chosen or imported.")
+		return apperror.NewFieldError("suppliedPin", "value", SuppliedPINMessage)
 	}
-	label := valueLabelsByKind[enrolment.Kind]
+	label := GetValueLabel(enrolment.Kind)
 	if enrolment.Value == nil || strings.TrimSpace(*enrolment.Value) == "" {
 		return apperror.NewFieldError("invalidInput", "value", fmt.Sprintf("Enter the %s.", label))
 	}
-	key := b.service.buildLookupKey(enrolment.Kind, *enrolment.Value)
+	key := b.BuildKey(enrolment)
 	if holderName, found := b.holderNamesByKey[key]; found {
 		return apperror.NewFieldError(duplicateCode, "value", fmt.Sprintf("This %s already belongs to %s.", label, holderName))
 	}
@@ -99,7 +113,7 @@ func (b *Batch) Add(enrolment Enrolment) (uuid.UUID, error) {
 	}
 	row := b.service.buildCredential(b.orgID, enrolment, *enrolment.Value)
 	row.Value = new(strings.TrimSpace(*enrolment.Value))
-	b.addedKeys[lookupKey{row.Kind, row.MatchKey}] = true
+	b.addedKeys[LookupKey{row.Kind, row.MatchKey}] = true
 	b.rows = append(b.rows, row)
 	return row.ID, nil
 }
@@ -109,8 +123,8 @@ func (b *Batch) Insert(ctx context.Context) error {
 	return b.service.insertCredentials(ctx, b.rows...)
 }
 
-func (s *Service) buildLookupKey(kind api.CredentialKind, value string) lookupKey {
-	return lookupKey{Kind: kind, MatchKey: credentialkey.Build(kind, value, s.Config.CredentialHMACKey)}
+func (s *Service) buildLookupKey(kind api.CredentialKind, value string) LookupKey {
+	return LookupKey{Kind: kind, MatchKey: credentialkey.Build(kind, value, s.Config.CredentialHMACKey)}
 }
 
 // buildCredential leaves Value unset, because a PIN's is never stored.

@@ -58,7 +58,7 @@ func (s *Service) enrolValue(ctx context.Context, orgID uuid.UUID, enrolment Enr
 }
 
 // replacePIN revokes the previous PIN, so that one whose response was lost does not stay valid.
-func (s *Service) replacePIN(ctx context.Context, user identity.User, person holder, enrolment Enrolment) (credential, *string, error) {
+func (s *Service) replacePIN(ctx context.Context, user identity.User, person Holder, enrolment Enrolment) (credential, *string, error) {
 	var previousRows []credential
 	err := s.DB.WithContext(ctx).Find(&previousRows, "person_id = ? AND kind = 'pin' AND status <> 'revoked'", person.ID).Error
 	if err != nil {

@@ -22,11 +22,12 @@ type credential struct {
 	RevokedAt *time.Time           `json:"revoked_at"`
 }
 
-// holder is the person to whom a credential belongs.
-type holder struct {
-	ID       uuid.UUID
-	SiteID   uuid.UUID
-	FullName string
+// Holder is the person to whom a credential belongs.
+type Holder struct {
+	ID           uuid.UUID
+	SiteID       uuid.UUID
+	FullName     string
+	EmployeeCode string
 }
 
 func (c credential) toAPI(location *time.Location) api.PersonCredential {

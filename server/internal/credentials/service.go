@@ -48,9 +48,29 @@ func (s *Service) ListByPerson(
 	return credentialsByPersonID, nil
 }
 
+// LoadHolders returns each of personIDs, or a refusal when one is outside user's scope.
+func (s *Service) LoadHolders(ctx context.Context, user identity.User, personIDs []uuid.UUID) (map[uuid.UUID]Holder, error) {
+	var holders []Holder
+	err := s.DB.WithContext(ctx).Table("people").Select("id", "site_id", "full_name", "employee_code").
+		Find(&holders, "id = ANY(?) AND site_id = ANY(?)", database.NewArray(personIDs), database.NewArray(user.SiteIDs())).Error
+	if err != nil {
+		return nil, fmt.Errorf("load holders person_count=%d: %w", len(personIDs), err)
+	}
+	holdersByID := make(map[uuid.UUID]Holder, len(holders))
+	for _, holder := range holders {
+		holdersByID[holder.ID] = holder
+	}
+	for _, personID := range personIDs {
+		if _, found := holdersByID[personID]; !found {
+			return nil, apperror.NewNotFound("person")
+		}
+	}
+	return holdersByID, nil
+}
+
 // lockHolder serialises the changes to one person's credentials.
-func (s *Service) lockHolder(ctx context.Context, user identity.User, personID uuid.UUID) (holder, error) {
-	var person holder
+func (s *Service) lockHolder(ctx context.Context, user identity.User, personID uuid.UUID) (Holder, error) {
+	var person Holder
 	err := s.DB.WithContext(ctx).Table("people").Select("id", "site_id", "full_name").
 		Clauses(clause.Locking{Strength: "NO KEY UPDATE"}).
 		Take(&person, "id = ? AND site_id = ANY(?)", personID, database.NewArray(user.SiteIDs())).Error

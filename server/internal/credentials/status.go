@@ -43,10 +43,10 @@ func (s *Service) ChangeStatus(
 }
 
 // lockCredential reads the credential twice: to find its holder, and again under the holder's lock.
-func (s *Service) lockCredential(ctx context.Context, user identity.User, credentialID uuid.UUID) (credential, holder, error) {
+func (s *Service) lockCredential(ctx context.Context, user identity.User, credentialID uuid.UUID) (credential, Holder, error) {
 	row, err := s.loadCredential(ctx, user, credentialID)
 	if err != nil {
-		return row, holder{}, err
+		return row, Holder{}, err
 	}
 	person, err := s.lockHolder(ctx, user, row.PersonID)
 	if err != nil {
@@ -70,7 +70,7 @@ func (s *Service) loadCredential(ctx context.Context, user identity.User, creden
 }
 
 func (s *Service) updateStatus(
-	ctx context.Context, user identity.User, person holder, before credential, status api.CredentialStatus,
+	ctx context.Context, user identity.User, person Holder, before credential, status api.CredentialStatus,
 ) (credential, error) {
 	if before.Status == api.CredentialStatusRevoked {
 		return before, apperror.New(apperror.KindConflict, "credentialRevoked", "This credential was revoked, which can't be undone.")

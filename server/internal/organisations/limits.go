@@ -33,6 +33,11 @@ func (u Usage) CountRemaining() int {
 	return max(0, u.limit-u.count)
 }
 
+// DescribeRule states the limit as the start of a sentence for users.
+func (u Usage) DescribeRule() string {
+	return u.rule
+}
+
 // RequireCapacity returns a refusal that names the limit, unless addedCount more rows fit.
 func (u Usage) RequireCapacity(addedCount int) error {
 	if addedCount <= u.CountRemaining() {

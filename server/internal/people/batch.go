@@ -46,18 +46,29 @@ func (s *Service) NewBatch(ctx context.Context, admin identity.User, candidates 
 	}, nil
 }
 
-// Add includes input in the batch and returns the person's ID, or returns a refusal.
-func (b *Batch) Add(input api.PersonInput) (uuid.UUID, error) {
+// Check returns the refusal that Add would return, and adds nothing.
+func (b *Batch) Check(input api.PersonInput) error {
+	_, err := b.buildRow(input)
+	return err
+}
+
+func (b *Batch) buildRow(input api.PersonInput) (person, error) {
 	if err := validation.ValidateStruct(input); err != nil {
-		return uuid.Nil, err
+		return person{}, err
 	}
 	row, err := b.service.buildPerson(b.admin, b.known, input)
+	if err == nil && b.addedCodes[row.EmployeeCode] {
+		return row, apperror.NewFieldError(duplicateCodeErrorCode, "employeeCode",
+			fmt.Sprintf("Employee code %s is a duplicate of an earlier row.", row.EmployeeCode))
+	}
+	return row, err
+}
+
+// Add includes input in the batch and returns the person's ID, or returns a refusal.
+func (b *Batch) Add(input api.PersonInput) (uuid.UUID, error) {
+	row, err := b.buildRow(input)
 	if err != nil {
 		return uuid.Nil, err
-	}
-	if b.addedCodes[row.EmployeeCode] {
-		return uuid.Nil, apperror.NewFieldError(duplicateCodeErrorCode, "employeeCode",
-			fmt.Sprintf("Employee code %s is a duplicate of an earlier row.", row.EmployeeCode))
 	}
 	b.addedCodes[row.EmployeeCode] = true
 	b.rows = append(b.rows, row)

@@ -18,12 +18,14 @@ import (
 	"lintel/server/internal/events"
 	"lintel/server/internal/gateways"
 	"lintel/server/internal/home"
+	"lintel/server/internal/imports"
 	"lintel/server/internal/ingest"
 	"lintel/server/internal/leave"
 	"lintel/server/internal/notifications"
 	"lintel/server/internal/organisations"
 	"lintel/server/internal/people"
 	"lintel/server/internal/platform"
+	"lintel/server/internal/registration"
 	"lintel/server/internal/rollcall"
 	"lintel/server/internal/shifts"
 	"lintel/server/internal/sites"
@@ -49,12 +51,14 @@ type (
 	eventsHandler        = events.Handler
 	gatewaysHandler      = gateways.Handler
 	homeHandler          = home.Handler
+	importsHandler       = imports.Handler
 	ingestHandler        = ingest.Handler
 	leaveHandler         = leave.Handler
 	notificationsHandler = notifications.Handler
 	organisationsHandler = organisations.Handler
 	peopleHandler        = people.Handler
 	rollcallHandler      = rollcall.Handler
+	registrationHandler  = registration.Handler
 	shiftsHandler        = shifts.Handler
 	sitesHandler         = sites.Handler
 	usersHandler         = users.Handler
@@ -80,12 +84,14 @@ type handlers struct {
 	*eventsHandler
 	*gatewaysHandler
 	*homeHandler
+	*importsHandler
 	*ingestHandler
 	*leaveHandler
 	*notificationsHandler
 	*organisationsHandler
 	*peopleHandler
 	*rollcallHandler
+	*registrationHandler
 	*shiftsHandler
 	*sitesHandler
 	*usersHandler
@@ -111,12 +117,14 @@ func newHandlers(deps platform.Dependencies) api.StrictServerInterface {
 		events.NewHandler(deps),
 		gateways.NewHandler(deps),
 		home.NewHandler(deps),
+		imports.NewHandler(deps),
 		ingest.NewHandler(deps),
 		leave.NewHandler(deps),
 		notifications.NewHandler(deps),
 		organisations.NewHandler(deps),
 		people.NewHandler(deps),
 		rollcall.NewHandler(deps),
+		registration.NewHandler(deps),
 		shifts.NewHandler(deps),
 		sites.NewHandler(deps),
 		users.NewHandler(deps),

@@ -7,6 +7,7 @@ import (
 	"lintel/server/internal/auth"
 	"lintel/server/internal/home"
 	"lintel/server/internal/idempotency"
+	"lintel/server/internal/imports"
 	"lintel/server/internal/ingest"
 	"lintel/server/internal/notifications"
 	"lintel/server/internal/platform"
@@ -26,6 +27,7 @@ func listJobs(deps platform.Dependencies) []jobs.Job {
 		{Name: "deleteExpiredSessions", Interval: time.Hour, Run: auth.NewService(deps).DeleteExpiredSessions},
 		{Name: "deleteExpiredPasswordTokens", Interval: time.Hour, Run: users.NewService(deps).DeleteExpiredTokens},
 		{Name: "deleteOldNotifications", Interval: time.Hour, Run: notifications.NewService(deps).DeleteOldNotifications},
+		{Name: "deleteAbandonedPreviews", Interval: time.Hour, Run: imports.NewService(deps).DeleteAbandonedPreviews},
 		{Name: "deleteExpiredRateLimits", Interval: time.Hour, Run: ratelimit.NewService(deps).DeleteExpiredCounters},
 		{Name: "deleteExpiredIdempotencyKeys", Interval: time.Hour, Run: idempotency.NewService(deps).DeleteExpiredKeys},
 		{Name: "refreshOccupancySamples", Interval: home.SampleRefreshInterval, Run: home.NewService(deps).RefreshOccupancySamples},

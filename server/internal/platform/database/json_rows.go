@@ -2,6 +2,7 @@ package database
 
 import (
 	"database/sql/driver"
+	"fmt"
 
 	"github.com/go-json-experiment/json"
 )
@@ -13,4 +14,13 @@ type JSONRows[Row any] []Row
 // Value implements driver.Valuer.
 func (rows JSONRows[Row]) Value() (driver.Value, error) {
 	return json.Marshal([]Row(rows))
+}
+
+// Scan implements sql.Scanner, for a json column that holds an array.
+func (rows *JSONRows[Row]) Scan(source any) error {
+	document, isBytes := source.([]byte)
+	if !isBytes {
+		return fmt.Errorf("source must be []byte, got %T", source)
+	}
+	return json.Unmarshal(document, (*[]Row)(rows))
 }

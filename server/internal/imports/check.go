@@ -1,0 +1,73 @@
+package imports
+
+import (
+	"context"
+	"errors"
+	"fmt"
+
+	"lintel/server/internal/api"
+	"lintel/server/internal/platform/apperror"
+	"lintel/server/internal/platform/identity"
+)
+
+// rowBatch collects the valid rows of one kind of file.
+type rowBatch interface {
+	// addRow includes row, or returns a refusal and changes nothing.
+	addRow(row importRow) error
+	insertRows(ctx context.Context) error
+}
+
+// checkRows sets job's counts and errors, and returns its valid rows. It is the one check behind
+// both a preview and a commit.
+func (s *Service) checkRows(ctx context.Context, admin identity.User, job *importJob, excludedRows []int) (rowBatch, error) {
+	batch, err := s.newRowBatch(ctx, admin, job)
+	if err != nil {
+		return nil, err
+	}
+	isExcluded := map[int]bool{}
+	for _, rowNumber := range excludedRows {
+		isExcluded[rowNumber] = true
+	}
+	job.SkippedRows, job.Errors = nil, nil
+	for _, row := range job.Rows {
+		if row.IsRepeatedHeader || isExcluded[row.Row] {
+			job.SkippedRows = append(job.SkippedRows, row.Row)
+			continue
+		}
+		if row.CellError != "" {
+			job.Errors = append(job.Errors, api.ImportRowError{Row: row.Row, Message: row.CellError})
+			continue
+		}
+		err := batch.addRow(row)
+		if refusal, isRefusal := errors.AsType[*apperror.Error](err); isRefusal {
+			job.Errors = append(job.Errors, api.ImportRowError{Row: row.Row, Message: describeRefusal(job.Kind, refusal)})
+		} else if err != nil {
+			return nil, fmt.Errorf("check row=%d import_id=%s: %w", row.Row, job.ID, err)
+		}
+	}
+	job.Total, job.Skipped, job.Failed = len(job.Rows), len(job.SkippedRows), len(job.Errors)
+	return batch, nil
+}
+
+func (s *Service) newRowBatch(ctx context.Context, admin identity.User, job *importJob) (rowBatch, error) {
+	if job.Kind == api.ImportKindPeople {
+		return s.newPeopleBatch(ctx, admin, job.Rows)
+	}
+	return s.newCredentialsBatch(ctx, admin.OrgID, job.Rows)
+}
+
+// describeRefusal adds the column to a validation message, which is written to appear under its field.
+func describeRefusal(kind api.ImportKind, refusal *apperror.Error) string {
+	if refusal.Code == "invalidInput" {
+		for _, field := range listFields(kind) {
+			if message, found := refusal.FieldErrors[string(field)]; found {
+				return getLabel(field) + ": " + message
+			}
+		}
+	}
+	return refusal.Message
+}
+
+func newRowError(format string, values ...any) error {
+	return apperror.New(apperror.KindInvalid, "invalidRow", fmt.Sprintf(format, values...))
+}
