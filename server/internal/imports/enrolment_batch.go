@@ -1,6 +1,7 @@
 package imports
 
 import (
+	"cmp"
 	"context"
 
 	"github.com/google/uuid"
@@ -20,14 +21,18 @@ func (s *Service) newEnrolmentBatch(ctx context.Context, orgID uuid.UUID, candid
 }
 
 func (b *enrolmentBatch) checkEnrolment(enrolment credentials.Enrolment) error {
+	return cmp.Or(b.checkDuplicate(enrolment), b.batch.Check(enrolment))
+}
+
+func (b *enrolmentBatch) checkDuplicate(enrolment credentials.Enrolment) error {
 	if firstRowNumber, isDuplicate := b.rowNumbersByKey[b.batch.BuildKey(enrolment)]; isDuplicate {
 		return newRowError("Duplicate %s: %s is also on row %d.", credentials.GetValueLabel(enrolment.Kind), *enrolment.Value, firstRowNumber)
 	}
-	return b.batch.Check(enrolment)
+	return nil
 }
 
 func (b *enrolmentBatch) addEnrolment(rowNumber int, enrolment credentials.Enrolment) error {
-	if err := b.checkEnrolment(enrolment); err != nil {
+	if err := b.checkDuplicate(enrolment); err != nil {
 		return err
 	}
 	b.rowNumbersByKey[b.batch.BuildKey(enrolment)] = rowNumber

@@ -24,12 +24,15 @@ type namedEntity struct {
 }
 
 type nameKey struct {
-	noun       string
-	foldedName string
+	noun string
+	name string
 }
 
 // nameIndex finds entities by name, without letter case, accents or spacing.
-type nameIndex map[nameKey][]namedEntity
+type nameIndex struct {
+	idsByExactName       map[nameKey]*uuid.UUID
+	entitiesByFoldedName map[nameKey][]namedEntity
+}
 
 func (s *Service) loadNameIndex(ctx context.Context, orgID uuid.UUID) (nameIndex, error) {
 	var entities []namedEntity
@@ -39,12 +42,13 @@ func (s *Service) loadNameIndex(ctx context.Context, orgID uuid.UUID) (nameIndex
 		UNION ALL SELECT @shift, id, name FROM shifts WHERE org_id = @orgID AND deleted_at IS NULL`,
 		map[string]any{"orgID": orgID, "site": siteNoun, "accessGroup": accessGroupNoun, "shift": shiftNoun}).Scan(&entities).Error
 	if err != nil {
-		return nil, fmt.Errorf("load names org_id=%s: %w", orgID, err)
+		return nameIndex{}, fmt.Errorf("load names org_id=%s: %w", orgID, err)
 	}
-	index := nameIndex{}
+	index := nameIndex{map[nameKey]*uuid.UUID{}, map[nameKey][]namedEntity{}}
 	for _, entity := range entities {
-		key := buildNameKey(entity.Noun, entity.Name)
-		index[key] = append(index[key], entity)
+		key := buildFoldedKey(entity.Noun, entity.Name)
+		index.entitiesByFoldedName[key] = append(index.entitiesByFoldedName[key], entity)
+		index.idsByExactName[nameKey{entity.Noun, entity.Name}] = &entity.ID
 	}
 	return index, nil
 }
@@ -54,7 +58,10 @@ func (n nameIndex) findID(noun, name string) (*uuid.UUID, error) {
 	if name == "" {
 		return nil, nil
 	}
-	matches := n[buildNameKey(noun, name)]
+	if id, found := n.idsByExactName[nameKey{noun, name}]; found {
+		return id, nil
+	}
+	matches := n.entitiesByFoldedName[buildFoldedKey(noun, name)]
 	if len(matches) == 0 {
 		return nil, newRowError("There is no %s called “%s”.", noun, name)
 	}
@@ -66,6 +73,6 @@ func (n nameIndex) findID(noun, name string) (*uuid.UUID, error) {
 	return nil, newRowError("“%s” could be the %s “%s” or “%s”. Use its exact name.", name, noun, matches[0].Name, matches[1].Name)
 }
 
-func buildNameKey(noun, name string) nameKey {
+func buildFoldedKey(noun, name string) nameKey {
 	return nameKey{noun, strings.ReplaceAll(textnorm.Fold(name), " ", "")}
 }

@@ -1,0 +1,29 @@
+import { useMemo } from 'react';
+
+import type { ImportJob } from '@/api/schema.gen';
+import { Hero } from '@/components/shared';
+import { joinParts } from '@/lib/format-text';
+import { formatDateTime } from '@/lib/format-time';
+import { formatImportCount } from '@/lib/import-fields';
+import { groupRows } from '@/lib/import-rows';
+
+import { FileRowList } from './FileRowList';
+
+/** The outcome of a committed import, row by row. */
+export function ImportResult({ job }: { job: ImportJob }) {
+  const groups = useMemo(() => groupRows(job), [job]);
+  const hasImported = job.imported > 0;
+  const byline = joinParts(job.userName, job.committedAt && formatDateTime(job.committedAt));
+
+  const heading = (
+    <Hero
+      icon={hasImported ? 'checkmark' : 'close'}
+      tone={hasImported ? 'success' : 'danger'}
+      title={
+        hasImported ? `${formatImportCount(job.kind, job.imported)} imported` : 'Nothing imported'
+      }
+      subtitle={`${job.fileName}\n${byline}`}
+    />
+  );
+  return <FileRowList job={job} groups={groups} heading={heading} />;
+}
