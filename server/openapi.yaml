@@ -1100,6 +1100,148 @@ paths:
             application/json:
               schema: {$ref: '#/components/schemas/HomeSummary'}
         default: {$ref: '#/components/responses/ErrorResponse'}
+  /imports:
+    get:
+      operationId: listImports
+      summary: Committed imports, newest first.
+      x-access: [admin]
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page of imports.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/ImportSummaryList'}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /imports/columns:
+    post:
+      operationId: readImportColumns
+      summary: Lists a file's columns and suggests a mapping. Nothing is stored.
+      x-access: [admin]
+      x-skip-idempotency: true
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema: {$ref: '#/components/schemas/ImportUpload'}
+      responses:
+        '200':
+          description: The file's columns.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/ImportLayout'}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /imports/preview:
+    post:
+      operationId: previewImport
+      summary: Checks every row of a file. The preview can be committed for 24 hours.
+      x-access: [admin]
+      x-skip-idempotency: true
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema: {$ref: '#/components/schemas/ImportUpload'}
+      responses:
+        '201':
+          description: The preview, with `rows`.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/ImportJob'}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /imports/{id}:
+    get:
+      operationId: getImport
+      summary: One preview or committed import.
+      x-access: [admin]
+      parameters:
+        - $ref: '#/components/parameters/PathId'
+      responses:
+        '200':
+          description: The import, with `rows`.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/ImportJob'}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /imports/{id}/check:
+    post:
+      operationId: checkImport
+      summary: What a commit with the same body would do now. Nothing is stored.
+      x-access: [admin]
+      x-skip-idempotency: true
+      parameters:
+        - $ref: '#/components/parameters/PathId'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/ImportSelection'}
+      responses:
+        '200':
+          description: The current counts and errors.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/ImportJob'}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /imports/{id}/commit:
+    post:
+      operationId: commitImport
+      summary: Checks the rows again and stores the valid ones, in one transaction.
+      description: A repeated commit changes nothing and returns the first result.
+      x-access: [admin]
+      x-skip-idempotency: true
+      parameters:
+        - $ref: '#/components/parameters/PathId'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/ImportSelection'}
+      responses:
+        '200':
+          description: The committed import.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/ImportJob'}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /imports/{id}/errors:
+    get:
+      operationId: downloadImportErrors
+      summary: The failed rows with their errors, as a file that can be corrected and imported.
+      x-access: [admin]
+      parameters:
+        - $ref: '#/components/parameters/PathId'
+      responses:
+        '200':
+          description: A CSV file.
+          headers:
+            Content-Disposition: {required: true, schema: {type: string}}
+          content:
+            text/csv:
+              schema: {type: string, format: binary}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /import-templates/{kind}:
+    get:
+      operationId: downloadImportTemplate
+      summary: A file with the column names and no rows.
+      x-access: [admin]
+      parameters:
+        - name: kind
+          in: path
+          required: true
+          schema: {$ref: '#/components/schemas/ImportKind'}
+          x-oapi-codegen-extra-tags: {validate: 'omitnil,oneof=people credentials'}
+      responses:
+        '200':
+          description: A CSV file.
+          headers:
+            Content-Disposition: {required: true, schema: {type: string}}
+          content:
+            text/csv:
+              schema: {type: string, format: binary}
+        default: {$ref: '#/components/responses/ErrorResponse'}
   /gateway/events:
     post:
       operationId: ingestEvents
@@ -1555,6 +1697,60 @@ paths:
           content:
             application/json:
               schema: {$ref: '#/components/schemas/Person'}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /card-assignments/preview:
+    post:
+      operationId: previewCardRange
+      summary: Pairs people with consecutive card numbers. Nothing is stored.
+      x-access: [admin]
+      x-skip-idempotency: true
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/CardRangeInput'}
+      responses:
+        '200':
+          description: One entry for each person, in the order of `personIds`.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/CardRangePreview'}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /card-assignments:
+    post:
+      operationId: assignCards
+      summary: Gives each person a card. If one number is in use, nobody gets a card.
+      x-access: [admin]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/CardAssignmentsInput'}
+      responses:
+        '201':
+          description: The cards are active.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/CardAssignmentsResult'}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /doors/{id}/presented-cards:
+    get:
+      operationId: listPresentedCards
+      summary: The cards that a door's reader read in the last 30 seconds, oldest first.
+      x-access: [admin]
+      parameters:
+        - $ref: '#/components/parameters/PathId'
+        - name: since
+          in: query
+          description: The `checkedAt` of an earlier response. Leaves out the cards read until then.
+          schema: {type: string, format: date-time}
+          x-oapi-codegen-extra-tags: {validate: 'omitnil,calendar_year'}
+      responses:
+        '200':
+          description: Each read, whether or not the card belongs to someone.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/PresentedCardList'}
         default: {$ref: '#/components/responses/ErrorResponse'}
   /sites/{id}/roster:
     get:
@@ -3533,6 +3729,133 @@ components:
         peopleCount:
           type: integer
           description: People on site at its end, or now for the current one. A future one has none.
+    ImportKind: {type: string, enum: [people, credentials]}
+    ImportState: {type: string, enum: [previewed, committed]}
+    ImportField:
+      type: string
+      enum:
+        - employeeCode
+        - fullName
+        - firstName
+        - lastName
+        - siteName
+        - email
+        - phone
+        - accessGroup
+        - shift
+        - cardNumber
+        - kind
+        - value
+    ImportTextByField:
+      type: object
+      description: Its keys are values of `ImportField`.
+      additionalProperties: {type: string}
+      x-go-type: map[ImportField]string
+    ImportUpload:
+      type: object
+      required: [file, kind]
+      properties:
+        file:
+          type: string
+          format: binary
+          description: A CSV file of at most 5 MB and 5,000 rows.
+        kind: {$ref: '#/components/schemas/ImportKind'}
+        columnMapping:
+          type: string
+          maxLength: 10000
+          description: |
+            A JSON object of column names by `ImportField`, such as `{"employeeCode": "Staff no"}`.
+            It replaces the suggested mapping.
+        encoding:
+          type: string
+          maxLength: 40
+          default: utf-8
+          description: A WHATWG label such as `windows-1252`. A byte order mark overrides it.
+    ImportLayout:
+      type: object
+      required: [headerRow, rowCount, columns, suggestedMapping]
+      properties:
+        headerRow: {type: integer, description: The row that holds the column names.}
+        rowCount: {type: integer}
+        columns: {type: array, items: {$ref: '#/components/schemas/ImportColumn'}}
+        suggestedMapping: {$ref: '#/components/schemas/ImportTextByField'}
+    ImportColumn:
+      type: object
+      required: [name, samples, isPin]
+      properties:
+        name: {type: string, description: Unique within the file.}
+        samples: {type: array, items: {type: string}}
+        isPin: {type: boolean, description: A column of PINs has no samples and can't be mapped.}
+    ImportSelection:
+      type: object
+      properties:
+        excludedRows:
+          type: array
+          maxItems: 5000
+          items: {type: integer, minimum: 1, maximum: 10000000}
+          x-oapi-codegen-extra-tags: {validate: 'omitnil,max=5000,dive,min=1,max=10000000'}
+    ImportJob:
+      type: object
+      description: '`total` is the sum of `ready`, `imported`, `skipped` and `failed`.'
+      required:
+        - id
+        - kind
+        - fileName
+        - userName
+        - state
+        - total
+        - ready
+        - imported
+        - skipped
+        - failed
+        - errors
+        - skippedRows
+      properties:
+        id: {type: string, format: uuid}
+        kind: {$ref: '#/components/schemas/ImportKind'}
+        fileName: {type: string}
+        userName: {type: string}
+        state: {$ref: '#/components/schemas/ImportState'}
+        total: {type: integer}
+        ready: {type: integer, description: The valid rows of a preview.}
+        imported: {type: integer}
+        skipped: {type: integer, description: Excluded rows and repeated header rows.}
+        failed: {type: integer}
+        errors: {type: array, items: {$ref: '#/components/schemas/ImportRowError'}}
+        skippedRows: {type: array, items: {type: integer}}
+        rows: {type: array, items: {$ref: '#/components/schemas/ImportRow'}}
+        committedAt: {type: string, format: date-time}
+    ImportRow:
+      type: object
+      required: [row, values]
+      properties:
+        row: {type: integer, description: The number that a spreadsheet shows.}
+        values: {$ref: '#/components/schemas/ImportTextByField'}
+        isRepeatedHeader: {type: boolean, x-go-type-skip-optional-pointer: true, x-omitzero: true}
+    ImportRowError:
+      type: object
+      required: [row, message]
+      properties:
+        row: {type: integer}
+        message: {type: string}
+    ImportSummary:
+      type: object
+      required: [id, kind, fileName, userName, imported, skipped, failed, committedAt]
+      properties:
+        id: {type: string, format: uuid}
+        kind: {$ref: '#/components/schemas/ImportKind'}
+        fileName: {type: string}
+        userName: {type: string}
+        imported: {type: integer}
+        skipped: {type: integer}
+        failed: {type: integer}
+        committedAt: {type: string, format: date-time}
+    ImportSummaryList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/ImportSummary'}}
+        nextCursor: {$ref: '#/components/schemas/NextCursor'}
     DoorEventType: {type: string, enum: [swipe, doorOpened, doorClosed, exitRequest, fire, tamper], x-oapi-codegen-extra-tags: {validate: 'omitnil,oneof=swipe doorOpened doorClosed exitRequest fire tamper'}}
     DenialReason:
       type: string
@@ -4068,6 +4391,75 @@ components:
         assignments alone, so it cannot undo one that was made in the meantime.
       properties:
         shiftId: {type: string, format: uuid, description: Absent for no shift.}
+    CardRangeInput:
+      type: object
+      required: [personIds, firstNumber]
+      properties:
+        personIds:
+          type: array
+          minItems: 1
+          maxItems: 5000
+          uniqueItems: true
+          items: {type: string, format: uuid}
+          x-oapi-codegen-extra-tags: {validate: 'omitnil,max=5000,min=1,unique,dive'}
+        firstNumber:
+          type: string
+          minLength: 1
+          maxLength: 40
+          description: Decimal digits. Every number is padded with zeros to this length.
+          x-oapi-codegen-extra-tags: {validate: 'omitnil,max=40,text,not_blank,min=1'}
+        skipsUsedNumbers:
+          type: boolean
+          default: false
+          description: Passes over up to 1,000 numbers that already belong to someone.
+    CardRangePreview:
+      type: object
+      required: [items, skippedNumbers]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/CardRangeEntry'}}
+        skippedNumbers: {type: array, items: {type: string}}
+    CardRangeEntry:
+      type: object
+      required: [personId, fullName, employeeCode, cardNumber]
+      properties:
+        personId: {type: string, format: uuid}
+        fullName: {type: string}
+        employeeCode: {type: string}
+        cardNumber: {type: string}
+        conflict: {type: string, description: A message that names the number's holder.}
+    CardAssignment:
+      type: object
+      required: [personId, cardNumber]
+      properties:
+        personId: {type: string, format: uuid}
+        cardNumber: {type: string, minLength: 1, maxLength: 128, x-oapi-codegen-extra-tags: {validate: 'omitnil,max=128,text,not_blank,min=1'}}
+    CardAssignmentsInput:
+      type: object
+      required: [assignments]
+      properties:
+        assignments:
+          type: array
+          minItems: 1
+          maxItems: 5000
+          items: {$ref: '#/components/schemas/CardAssignment'}
+          x-oapi-codegen-extra-tags: {validate: 'omitnil,max=5000,min=1,dive'}
+    CardAssignmentsResult:
+      type: object
+      required: [assignedCount]
+      properties:
+        assignedCount: {type: integer}
+    PresentedCard:
+      type: object
+      required: [eventId, cardNumber]
+      properties:
+        eventId: {type: string, format: uuid}
+        cardNumber: {type: string}
+    PresentedCardList:
+      type: object
+      required: [items, checkedAt]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/PresentedCard'}}
+        checkedAt: {type: string, format: date-time}
     Roster:
       type: object
       required: [generatedAt, doorNames, people, visitors]

@@ -29,6 +29,7 @@ export function createReaderSession(
   const store = createStore<ReaderSessionState>(() => ({ entries: [], pendingCount: 0 }));
   const seenEventIds = new Set<string>();
   let lastTask = Promise.resolve();
+  let failureCount = 0;
   /** Lets a card be presented again after a lost response, and get the first result. */
   let unconfirmed: { personId: string; cardNumber: string; idempotencyKey: string } | undefined;
 
@@ -36,14 +37,17 @@ export function createReaderSession(
     failureTitle: string,
     changeEntries: (entries: RegistrationEntry[]) => Promise<RegistrationEntry[]>,
   ) {
+    const earlierFailureCount = failureCount;
     store.setState(({ pendingCount }) => ({ pendingCount: pendingCount + 1 }));
     lastTask = lastTask.then(async () => {
       try {
-        store.setState({
-          entries: await changeEntries(store.getState().entries),
-          failure: undefined,
-        });
+        // What was queued behind a failure was meant for a later person, so it is dropped.
+        if (failureCount === earlierFailureCount) {
+          const entries = await changeEntries(store.getState().entries);
+          store.setState({ entries, failure: undefined });
+        }
       } catch (error) {
+        failureCount += 1;
         haptics.playFeedback('error');
         store.setState({ failure: { title: failureTitle, message: getErrorMessage(error) } });
       }
@@ -63,7 +67,7 @@ export function createReaderSession(
   }
 
   const assignCard = (cardNumber: string) =>
-    enqueueChange(`Card ${cardNumber} wasn't registered`, async (entries) => {
+    enqueueChange(`Couldn't register card ${cardNumber}`, async (entries) => {
       const person = people[entries.length];
       // A reader reports a card again for as long as it is held there.
       const isRepeatedRead = entries.at(-1)?.card?.cardNumber === cardNumber;

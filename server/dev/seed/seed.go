@@ -49,6 +49,7 @@ func CreateCompanyOnce(ctx context.Context, deps platform.Dependencies) error {
 		c.createPeople,
 		c.createCards,
 		c.withdrawAccess,
+		c.createImport,
 		c.linkLoginsToPeople,
 		c.createOtherUsers,
 		c.createHistory,

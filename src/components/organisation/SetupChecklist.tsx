@@ -32,6 +32,7 @@ export function SetupChecklist() {
 }
 
 function ChecklistContent() {
+  const navigation = useNavigation();
   const { organisation, sites } = useProfile();
   const query = useSetupProgress();
   const queuedWrites = usePendingWrites((write) => write.state === 'queued');
@@ -73,6 +74,13 @@ function ChecklistContent() {
         {SETUP_STEPS.map((step) => (
           <StepRow key={step.flag} step={step} status={getStatus(step)} />
         ))}
+        {progress.hasSite && !progress.hasPerson && (
+          <TextLink
+            label="Import people from a file"
+            icon="cloud-upload-outline"
+            onPress={() => navigation.navigate('ImportWizard', { kind: 'people' })}
+          />
+        )}
         {progress.hasSite && (
           <TextLink
             label="Hide checklist"

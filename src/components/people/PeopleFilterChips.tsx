@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import type { PeopleFilter } from '@/api/people';
 import { ChipRow, FilterChip, OptionChip, toNameOptions } from '@/components/shared';
 import { useAccessGroups } from '@/hooks/use-access-groups';
@@ -21,9 +23,19 @@ export function PeopleFilterChips({ filter, onChange, hasStatusChip }: PeopleFil
   const sites = useUserSites();
   const changeFilter = (changes: PeopleFilter) => onChange({ ...filter, ...changes });
   const isWithoutCard = filter.hasCard === false;
+  // A filter that starts switched on must not be scrolled out of sight.
+  const [isCardChipFirst] = useState(isWithoutCard);
+  const cardChip = role !== 'hr' && (
+    <FilterChip
+      label="Without a card"
+      isSelected={isWithoutCard}
+      onPress={() => changeFilter({ hasCard: isWithoutCard ? undefined : false })}
+    />
+  );
 
   return (
     <ChipRow>
+      {isCardChipFirst && cardChip}
       {hasStatusChip && (
         <OptionChip
           label="Status"
@@ -49,13 +61,7 @@ export function PeopleFilterChips({ filter, onChange, hasStatusChip }: PeopleFil
       {role !== 'operator' && (
         <ShiftChip value={filter.shiftId} onChange={(shiftId) => changeFilter({ shiftId })} />
       )}
-      {role !== 'hr' && (
-        <FilterChip
-          label="Without a card"
-          isSelected={isWithoutCard}
-          onPress={() => changeFilter({ hasCard: isWithoutCard ? undefined : false })}
-        />
-      )}
+      {!isCardChipFirst && cardChip}
     </ChipRow>
   );
 }

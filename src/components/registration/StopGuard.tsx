@@ -1,25 +1,19 @@
-import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useState } from 'react';
-
 import { ConfirmSheet } from '@/components/shared';
+import { useLeaveConfirmation } from '@/hooks/use-leave-confirmation';
 import { formatCount } from '@/lib/format-text';
 
 /** Asks before a registration is left half done. */
 export function StopGuard({ remainingCount }: { remainingCount: number }) {
-  const navigation = useNavigation();
-  const [blockedAction, setBlockedAction] = useState<NavigationAction>();
-  usePreventRemove(true, ({ data }) => setBlockedAction(data.action));
-
+  const { sheetProps, leaveScreen } = useLeaveConfirmation(true);
   return (
     <ConfirmSheet
-      isOpen={blockedAction !== undefined}
-      onClose={() => setBlockedAction(undefined)}
+      {...sheetProps}
       icon="card"
       title="Stop registering?"
       message={`${formatCount(remainingCount, 'person is', 'people are')} still waiting for a card. The cards you registered are saved.`}
       confirmLabel="Stop"
       cancelLabel="Keep going"
-      onConfirm={() => blockedAction && navigation.dispatch(blockedAction)}
+      onConfirm={leaveScreen}
     />
   );
 }

@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import type { PeopleFilter } from '@/api/people';
 import type { Person } from '@/api/schema.gen';
+import { BulkActionsButton } from '@/components/imports/BulkActionsButton';
 import { PeopleFilterChips } from '@/components/people/PeopleFilterChips';
 import { PersonRow } from '@/components/people/PersonRow';
 import { useEmptyPeopleState } from '@/components/people/use-empty-people-state';
@@ -47,13 +48,7 @@ export function PeopleScreen({ navigation }: ScreenProps<'People'>) {
 
   const headerActions = (
     <>
-      {canOpenRoute('Imports') && (
-        <IconButton
-          icon="cloud-upload-outline"
-          label="Bulk import"
-          onPress={() => navigation.navigate('Imports')}
-        />
-      )}
+      {canOpenRoute('Imports') && <BulkActionsButton />}
       {canOpenRoute('PersonEditor') && (
         <IconButton icon="add" label="Add person" onPress={addPerson} />
       )}

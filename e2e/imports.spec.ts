@@ -1,0 +1,105 @@
+import { chooseFile } from './support/choose-file';
+import { expect, test } from './support/fixtures';
+
+const HEADER = 'employeeCode,fullName,siteName';
+
+function buildRows(rowCount: number) {
+  return Array.from(
+    { length: rowCount },
+    (_, index) => `E-${index + 1},Person ${index + 1},Riverside HQ`,
+  );
+}
+
+test('Acceptance 8: Bulk import', async ({ page, phone, org }) => {
+  await org.getSite();
+  await phone.signIn(org.admin, '/people');
+  await page.getByRole('button', { name: 'Add in bulk' }).click();
+  await page.getByRole('button', { name: 'Bulk import' }).click();
+  await page.getByRole('button', { name: 'Import people' }).click();
+
+  await chooseFile(page, [HEADER, ...buildRows(9), 'E-3,Noor Haddad,Riverside HQ']);
+  await page.getByRole('button', { name: 'Check rows' }).click();
+  await page.getByRole('button', { name: 'Import 9 people' }).click();
+
+  await expect(page.getByLabel('Imported: 9')).toBeVisible();
+  await expect(page.getByLabel('Failed: 1')).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: '11 Noor Haddad Duplicate employee code: E-3' }),
+  ).toBeVisible();
+  expect((await org.admin.get('/people')).items).toHaveLength(9);
+
+  await page.getByRole('button', { name: 'Download error list' }).click();
+  await expect
+    .poll(async () => (await phone.readDevice('sharedFiles'))[0]?.text)
+    .toContain('11,Duplicate employee code: E-3 is also on row 4.,E-3,Noor Haddad');
+});
+
+test('a Windows file with unknown headers is mapped by hand', async ({ page, phone, org }) => {
+  await org.getSite();
+  await phone.signIn(org.admin);
+  await page.getByRole('button', { name: 'Import people from a file' }).click();
+  await chooseFile(page, ['Nummer;Vorname;Nachname;Standort', '007;Zoë;Müller;riverside hq'], {
+    encoding: 'latin1',
+  });
+
+  await expect(page.getByText("This file isn't UTF-8 text.")).toBeVisible();
+  await page.getByRole('button', { name: 'Text encoding' }).click();
+  await page.getByRole('radio', { name: 'Western (Windows)' }).click();
+  await page.getByRole('switch', { name: 'Name is in two columns' }).click();
+  const columnsByField = {
+    'Employee code': 'Nummer',
+    'First name': 'Vorname',
+    'Last name': 'Nachname',
+    'Site name': 'Standort',
+  };
+  for (const [field, column] of Object.entries(columnsByField)) {
+    await page.getByRole('button', { name: field }).click();
+    await page.getByRole('dialog', { name: field }).getByRole('radio', { name: column }).click();
+  }
+  await page.getByRole('button', { name: 'Check rows' }).click();
+  await page.getByRole('button', { name: 'Import 1 person' }).click();
+
+  await expect(page.getByText('1 person imported')).toBeVisible();
+  expect((await org.admin.get('/people')).items).toMatchObject([
+    { employeeCode: '007', fullName: 'Zoë Müller' },
+  ]);
+});
+
+test('a credentials import stays in the history with its errors', async ({ page, phone, org }) => {
+  await org.createPerson({ employeeCode: '007' });
+  await phone.signIn(org.admin, '/imports');
+  await page.getByRole('button', { name: 'Import credentials' }).click();
+  await chooseFile(page, ['employeeCode,kind,value', '007,card,00042', '007,pin,482913']);
+  await page.getByRole('button', { name: 'Check rows' }).click();
+  await page.getByRole('button', { name: 'Import 1 credential' }).click();
+  await page.getByRole('button', { name: 'Done' }).click();
+
+  await page.getByRole('button', { name: 'staff.csv' }).click();
+
+  await expect(page.getByText('1 credential imported')).toBeVisible();
+  await expect(page.getByText('Lintel generates PINs')).toBeVisible();
+});
+
+test('a preview of 5,000 rows renders only those in view', async ({ page, phone, org }) => {
+  await org.getSite();
+  await phone.signIn(org.admin, '/import-wizard/people');
+  await chooseFile(page, [HEADER, ...buildRows(5000)]);
+  await page.getByRole('button', { name: 'Check rows' }).click();
+
+  await page.getByRole('checkbox', { name: 'Include row 2', exact: true }).click();
+
+  await expect(page.getByRole('button', { name: 'Import 4,999 people' })).toBeEnabled();
+  expect(await page.getByRole('checkbox').count()).toBeLessThan(50);
+});
+
+test('Back returns to the previous step', async ({ page, phone, org }) => {
+  await org.getSite();
+  await phone.signIn(org.admin, '/import-wizard/people');
+  await chooseFile(page, [HEADER, ...buildRows(1)]);
+  await page.getByRole('button', { name: 'Check rows' }).click();
+  await page.getByText('Check before importing').waitFor();
+
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await expect(page.getByText('Match the columns')).toBeVisible();
+});

@@ -1,0 +1,15 @@
+import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useState } from 'react';
+
+/** While `isActive`, holds back an attempt to leave the screen until `leaveScreen` is called. */
+export function useLeaveConfirmation(isActive: boolean) {
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction>();
+
+  usePreventRemove(isActive, ({ data }) => setBlockedAction(data.action));
+
+  return {
+    sheetProps: { isOpen: blockedAction !== undefined, onClose: () => setBlockedAction(undefined) },
+    leaveScreen: () => blockedAction && navigation.dispatch(blockedAction),
+  };
+}
