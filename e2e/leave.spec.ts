@@ -114,3 +114,39 @@ test('HR approves several days of overtime at once', async ({ page, phone, org }
   const totals = await host.get('/attendance-totals?from=2027-02-01&to=2027-02-28');
   expect(totals.approvedOvertimeMin).toBe(70);
 });
+
+test("HR replaces someone's wrong punch at once", async ({ page, phone, org }) => {
+  const { person, hr, postPunch } = await createOffice(org);
+  await postPunch('in', '02-26T09:40');
+  await phone.signIn(hr, `/attendance/${person.id}/2027-02-26`);
+
+  await page.getByRole('button', { name: 'Correct a punch' }).click();
+  await page.getByRole('radio', { name: 'Wrong' }).click();
+  await page.getByRole('button', { name: /^Punch/ }).click();
+  await page.getByRole('dialog').getByText('In 09:40').click();
+  await page.getByRole('button', { name: /^Time/ }).click();
+  await phone.pickDateTime('09:00');
+  await page.getByLabel('Reason').fill('Queue at the gate');
+  await page.getByRole('button', { name: 'Save correction' }).click();
+
+  await expect(page.getByText('In 09:00', { exact: true })).toBeVisible();
+  await expect(page.getByText('Removed')).toBeVisible();
+});
+
+test('an admin records leave of a type that they added', async ({ page, phone, org }) => {
+  const person = await org.createPerson({ startDate: '2027-02-24' });
+  await phone.signIn(org.admin, '/leave-types');
+  await page.getByRole('button', { name: 'Add a leave type' }).click();
+  await page.getByLabel('Name').fill('Sick');
+  await page.getByLabel('Yearly quota').fill('7.5');
+  await page.getByRole('button', { name: 'Add leave type' }).click();
+  await page.getByText('7.5 days a year').waitFor();
+  await phone.open(`/attendance/${person.id}?month=2027-02`);
+
+  await page.getByText('Record leave').click();
+  await pickDates(phone, '2027-02-25', '2027-02-26');
+  await page.getByRole('button', { name: 'Record as approved' }).click();
+
+  await expect(page.getByRole('button', { name: 'Thu 25 Feb, Leave' })).toBeVisible();
+  await expect(page.getByLabel('Sick: 5.5 of 7.5 days left')).toBeVisible();
+});

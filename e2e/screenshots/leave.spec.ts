@@ -118,13 +118,14 @@ test('a host without a person', async ({ page, phone, org, captureScreen }) => {
 });
 
 test('long names', async ({ page, phone, org, captureScreen }) => {
-  const { hr, person, requestLeave } = await createOffice(org, {
+  const { person, requestLeave } = await createOffice(org, {
     fullName: 'Maria de los Ángeles Featherstonehaugh-Wolfeschlegelstein Jr',
     leaveTypeName: 'Compassionate, bereavement and family emergency care leave',
     startDate: '2027-01-18',
   });
   await requestLeave('2027-12-30', '2028-01-04');
-  await phone.signIn(hr, '/approvals');
+  // A user created after the request gets no pop-up about it.
+  await phone.signIn(await org.createUser('hr'), '/approvals');
   await page.getByRole('button', { name: /Maria.*Compassionate/ }).click();
   await page.getByText(/Nobody else/).waitFor();
   await captureScreen('approvals-long-names');

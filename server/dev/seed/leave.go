@@ -15,9 +15,11 @@ import (
 )
 
 const (
-	// Vacations are asked for this many days ahead, and stay pending for the first few of them.
-	vacationNoticeDayCount = 24
-	pendingDayCount        = 8
+	// Each person asks for vacations between these many days ahead.
+	minNoticeDayCount = 12
+	maxNoticeDayCount = 52
+	// pendingDayCount is how long a request waits for its decision.
+	pendingDayCount = 8
 )
 
 var vacationReasons = []string{
@@ -61,8 +63,9 @@ func (c *company) createLeave(ctx context.Context) error {
 }
 
 func (c *company) listVacations(personIndex int, person *sample.Person, typeID uuid.UUID) (rows []seededLeave) {
+	noticeDayCount := minNoticeDayCount + personIndex*17%(maxNoticeDayCount-minNoticeDayCount)
 	isInVacation := false
-	for _, date := range c.listWorkDates(person, vacationNoticeDayCount-2) {
+	for _, date := range c.listWorkDates(person, noticeDayCount+7) {
 		switch {
 		case !person.IsOnVacation(date):
 			isInVacation = false
@@ -70,7 +73,7 @@ func (c *company) listVacations(personIndex int, person *sample.Person, typeID u
 			rows[len(rows)-1].To = date
 		default:
 			isInVacation = true
-			createdAt := getOfficeTime(date.AddDate(0, 0, -vacationNoticeDayCount), personIndex)
+			createdAt := getOfficeTime(date.AddDate(0, 0, -noticeDayCount), personIndex)
 			rows = append(rows, seededLeave{
 				PersonID: c.personIDsByName[person.FullName], LeaveTypeID: typeID, From: date, To: date,
 				Reason: vacationReasons[personIndex%len(vacationReasons)], CreatedAt: createdAt,
@@ -78,7 +81,7 @@ func (c *company) listVacations(personIndex int, person *sample.Person, typeID u
 			})
 		}
 	}
-	return rows
+	return slices.DeleteFunc(rows, func(row seededLeave) bool { return row.CreatedAt.After(c.Clock.Now()) })
 }
 
 // listSickDays leaves every fourth person's unexplained, so that they read as absent.

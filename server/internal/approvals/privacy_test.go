@@ -121,3 +121,16 @@ func TestLeaveSendsNoLiveTopicToAnOperator(t *testing.T) {
 
 	assert.Equal(t, []api.LiveTopic{api.LiveTopicAlarms}, socket.ReadTopicsUntil(t, api.LiveTopicAlarms))
 }
+
+func TestApproverWhoBecomesAnOperatorLosesUnseenLeaveNotifications(t *testing.T) {
+	office := newOffice(t)
+	office.RequestLeave(office.Host, "03-02", "03-02")
+
+	office.Admin.Put("/users/"+office.HR.UserID.String(), object{
+		"email": office.HR.Email, "role": api.RoleOperator, "siteIds": []any{office.SiteID}, "displayName": "Hannah", "version": 1,
+	}).RequireStatus(http.StatusOK)
+
+	session := servertest.DecodeBody[object](office.NewClient("").Post("/auth/login", object{"email": office.HR.Email, "password": servertest.Password}))
+	operator := office.NewClient(session["token"].(string))
+	assert.Empty(t, servertest.DecodeBody[api.NotificationList](operator.Get("/me/notifications")).Items)
+}

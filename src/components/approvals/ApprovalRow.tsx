@@ -13,6 +13,8 @@ import { formatDuration } from '@/lib/format-time';
 
 import { getItemTag } from './approval-appearance';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 interface ApprovalRowProps extends Pick<ListRowProps, 'isSelected' | 'onPress' | 'onLongPress'> {
   item: ApprovalItem;
 }
@@ -22,7 +24,7 @@ function splitAmount(item: ApprovalItem): { detail: string; amount?: string } {
   if (isLeave(item)) return { detail: item.leaveTypeName, amount: formatCount(item.days, 'day') };
   if (!isOvertime(item)) return { detail: describeItem(item) };
   return {
-    detail: `Worked ${formatDuration(item.workedMin)}`,
+    detail: `Worked ${formatDuration(item.workedMin)}`.replaceAll(' ', NO_BREAK_SPACE),
     amount: formatDuration(item.overtimeMin),
   };
 }

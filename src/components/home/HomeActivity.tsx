@@ -1,4 +1,5 @@
 import { RecentDoorEvents } from '@/components/door-events/RecentDoorEvents';
+import { useSessionUser } from '@/hooks/use-session';
 
 export function SiteActivity({ siteId }: { siteId: string }) {
   return (
@@ -12,6 +13,7 @@ export function SiteActivity({ siteId }: { siteId: string }) {
 
 /** For a host, to whom the server gives only their own punches. */
 export function OwnPunches() {
+  if (!useSessionUser().personId) return null;
   return (
     <RecentDoorEvents
       title="Your recent punches"

@@ -24,7 +24,7 @@ const SECTIONS_BY_ROLE: Record<Role, ComponentType<{ siteId: string }>[]> = {
   admin: [SiteFigures, HomeQuickActions, SiteActivity],
   operator: [SiteFigures, HomeQuickActions, SiteActivity],
   hr: [SiteFigures, PendingApprovals, AttendanceToday, HomeQuickActions, SiteActivity],
-  host: [Greeting, SiteFigures, OwnDay, HomeQuickActions, NextVisitors, OwnLeave, OwnPunches],
+  host: [Greeting, OwnDay, SiteFigures, HomeQuickActions, NextVisitors, OwnLeave, OwnPunches],
 };
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
