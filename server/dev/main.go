@@ -105,7 +105,7 @@ func runServer(ctx context.Context, opts options, databaseURL string) error {
 	recorder := fakesenders.NewRecorder(os.Stdout)
 	deps.Senders = recorder.FillSenders(configuredSenders)
 	// The browser preview has another origin than the server.
-	instance := server.New(deps, cors.New(cors.Config{ExposeHeaders: "*", MaxAge: 600}))
+	instance := server.New(deps, cors.New(cors.Config{ExposeHeaders: "*", MaxAge: 600}), allowFraming)
 	controls{deps: deps, server: instance, clock: clock, recorder: recorder}.registerRoutes()
 
 	if opts.shouldSeed {

@@ -26,11 +26,13 @@ import (
 	"lintel/server/internal/people"
 	"lintel/server/internal/platform"
 	"lintel/server/internal/registration"
+	"lintel/server/internal/reports"
 	"lintel/server/internal/rollcall"
 	"lintel/server/internal/shifts"
 	"lintel/server/internal/sites"
 	"lintel/server/internal/users"
 	"lintel/server/internal/visitors"
+	"lintel/server/internal/webreports"
 )
 
 // The aliases give each embedded Handler its own field name.
@@ -59,10 +61,12 @@ type (
 	peopleHandler        = people.Handler
 	rollcallHandler      = rollcall.Handler
 	registrationHandler  = registration.Handler
+	reportsHandler       = reports.Handler
 	shiftsHandler        = shifts.Handler
 	sitesHandler         = sites.Handler
 	usersHandler         = users.Handler
 	visitorsHandler      = visitors.Handler
+	webreportsHandler    = webreports.Handler
 )
 
 // handlers implements the whole API by embedding the handler of each feature.
@@ -92,13 +96,15 @@ type handlers struct {
 	*peopleHandler
 	*rollcallHandler
 	*registrationHandler
+	*reportsHandler
 	*shiftsHandler
 	*sitesHandler
 	*usersHandler
 	*visitorsHandler
+	*webreportsHandler
 }
 
-func newHandlers(deps platform.Dependencies) api.StrictServerInterface {
+func newHandlers(deps platform.Dependencies, reportService *reports.Service) api.StrictServerInterface {
 	return handlers{
 		&healthHandler{db: deps.DB},
 		accesscheck.NewHandler(deps),
@@ -125,9 +131,11 @@ func newHandlers(deps platform.Dependencies) api.StrictServerInterface {
 		people.NewHandler(deps),
 		rollcall.NewHandler(deps),
 		registration.NewHandler(deps),
+		reports.NewHandler(reportService),
 		shifts.NewHandler(deps),
 		sites.NewHandler(deps),
 		users.NewHandler(deps),
 		visitors.NewHandler(deps),
+		webreports.NewHandler(deps),
 	}
 }

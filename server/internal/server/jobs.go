@@ -15,6 +15,7 @@ import (
 	"lintel/server/internal/ratelimit"
 	"lintel/server/internal/users"
 	"lintel/server/internal/visitors"
+	"lintel/server/internal/webreports"
 )
 
 func listJobs(deps platform.Dependencies) []jobs.Job {
@@ -28,6 +29,7 @@ func listJobs(deps platform.Dependencies) []jobs.Job {
 		{Name: "deleteExpiredPasswordTokens", Interval: time.Hour, Run: users.NewService(deps).DeleteExpiredTokens},
 		{Name: "deleteOldNotifications", Interval: time.Hour, Run: notifications.NewService(deps).DeleteOldNotifications},
 		{Name: "deleteAbandonedPreviews", Interval: time.Hour, Run: imports.NewService(deps).DeleteAbandonedPreviews},
+		{Name: "deleteExpiredWebTokens", Interval: time.Hour, Run: webreports.NewService(deps).DeleteExpiredTokens},
 		{Name: "deleteExpiredRateLimits", Interval: time.Hour, Run: ratelimit.NewService(deps).DeleteExpiredCounters},
 		{Name: "deleteExpiredIdempotencyKeys", Interval: time.Hour, Run: idempotency.NewService(deps).DeleteExpiredKeys},
 		{Name: "refreshOccupancySamples", Interval: home.SampleRefreshInterval, Run: home.NewService(deps).RefreshOccupancySamples},

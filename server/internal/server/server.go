@@ -20,6 +20,8 @@ import (
 	"lintel/server/internal/platform"
 	"lintel/server/internal/platform/jobs"
 	"lintel/server/internal/platform/validation"
+	"lintel/server/internal/reports"
+	"lintel/server/internal/webreports"
 )
 
 const (
@@ -63,8 +65,10 @@ func New(deps platform.Dependencies, middlewares ...fiber.Handler) *Server {
 
 	app.Get("/live", live.NewSocketHandler(deps.Hub, auth.NewService(deps).AuthenticateUser))
 	app.Get(applink.Route, applink.NewPageHandler(deps.Config.PublicURL))
+	reportService := reports.NewService(deps)
+	webreports.RegisterPages(app, deps, reportService, describeError)
 	api.RegisterHandlers(newGuardedRouter(app, deps),
-		api.NewStrictHandler(newHandlers(deps), []api.StrictMiddlewareFunc{validateRequest}))
+		api.NewStrictHandler(newHandlers(deps, reportService), []api.StrictMiddlewareFunc{validateRequest}))
 
 	return &Server{App: app, deps: deps, jobs: listJobs(deps)}
 }

@@ -1,0 +1,43 @@
+body { padding: 0 16px 32px; }
+.report { gap: 12px; }
+
+.masthead { flex-wrap: wrap; column-gap: 16px; padding: 8px 0 16px; }
+.masthead .segments { order: 1; overflow-x: auto; }
+.segments, .actions { width: 100%; }
+.segments a { flex: auto; padding: 0 8px; font-size: 0.8125rem; }
+.actions .button { flex: 1; }
+
+.filters .chips { flex-wrap: nowrap; margin: 0 -16px; padding: 0 16px; overflow-x: auto; scrollbar-width: none; }
+.filters form > * { flex: 1 1 40%; min-width: 0; }
+.filters select { min-width: 0; max-width: none; }
+
+.figures .card { flex-basis: 40%; min-width: 0; padding: 12px; }
+.figures dd { font-size: 1.375rem; }
+.chart svg { width: calc(100% - 40px); height: 140px; margin-left: 36px; }
+.chart text { font-size: 0.625rem; }
+
+/* Each table row becomes a card: its title and tag first, then the other cells under their labels. */
+.table { padding: 0; border: 0; border-radius: 0; background: none; }
+.table h2 { padding: 4px 2px 8px; }
+table { display: block; }
+thead { display: none; }
+tbody { display: grid; gap: 8px; }
+tr {
+  display: grid;
+  grid-template-columns: repeat(4, minmax(0, 1fr));
+  grid-auto-flow: dense;
+  gap: 10px 6px;
+  padding: 14px;
+  border: 1px solid var(--raised);
+  border-radius: 18px;
+  background: var(--card);
+}
+tr td[class] { min-width: 0; max-width: none; width: auto; padding: 0; border: 0; text-align: left; }
+td.time, td.number, td.text { font-size: 0.8125rem; white-space: normal; }
+td.time::before, td.number::before, td.text::before { content: attr(data-label); display: block; color: var(--text-secondary); font-size: 0.6875rem; }
+td.title { grid-area: 1 / 1 / 2 / -1; font-size: 1rem; }
+td.title:has(~ .status) { padding-right: 116px; }
+tr td.status { grid-area: 1 / 1 / 2 / -1; justify-self: end; max-width: 110px; text-align: right; }
+td.text { grid-column: span 2; }
+td.blank { display: none; }
+.sites tr { grid-template-columns: repeat(3, minmax(0, 1fr)); }
