@@ -33,12 +33,17 @@ CREATE TABLE door_events (
     is_alternating boolean NOT NULL DEFAULT false,
     CONSTRAINT door_events_sequence_key UNIQUE (door_id, sequence_epoch, device_seq)
 );
+-- An index-only scan skips only vacuumed pages, and by default the newest fifth of the table is not.
+ALTER TABLE door_events
+    SET (autovacuum_vacuum_insert_scale_factor = 0, autovacuum_vacuum_insert_threshold = 50000);
 CREATE UNIQUE INDEX door_events_record_key ON door_events (door_id, record_key)
     WHERE record_key IS NOT NULL;
 CREATE INDEX door_events_site_index ON door_events (site_id, at, id) WHERE type = 'swipe';
 CREATE INDEX door_events_door_index ON door_events (door_id, at, id) WHERE type = 'swipe';
 CREATE INDEX door_events_signal_index ON door_events (door_id, at, id) WHERE type <> 'swipe';
-CREATE INDEX door_events_person_index ON door_events (person_id, at) WHERE person_id IS NOT NULL;
+-- The included columns let attendance read a person's punches without one table page for each.
+CREATE INDEX door_events_person_index ON door_events (person_id, at)
+    INCLUDE (id, direction, is_punch, is_alternating) WHERE person_id IS NOT NULL;
 CREATE INDEX door_events_denied_index ON door_events (site_id, result, at, id)
     WHERE result <> 'granted';
 CREATE INDEX door_events_door_denied_index ON door_events (door_id, result, at, id)

@@ -60,12 +60,12 @@ BEGIN
     SELECT row_to_json(inputs) FROM (
         SELECT people.id AS "PersonID", people.org_id AS "OrgID", people.site_id AS "SiteID",
             sites.timezone AS "Timezone", organisations.worked_time_method AS "WorkedTimeMethod",
-            (SELECT json_agg(item) FROM (
+            ARRAY(SELECT item FROM (
                 SELECT lower(dates)::timestamptz AS "From", upper(dates)::timestamptz AS "Until",
                     site_id AS "SiteID", timezone AS "Timezone", worked_time_method AS "WorkedTimeMethod"
                 FROM past_attendance_settings WHERE person_id = people.id AND dates && span.dates
             ) item) AS "PastSettings",
-            (SELECT json_agg(item) FROM (
+            ARRAY(SELECT item FROM (
                 SELECT lower(assignment.dates * version.dates)::timestamptz AS "From",
                     upper(assignment.dates * version.dates)::timestamptz AS "Until",
                     start_minute AS "StartMinute", end_minute AS "EndMinute", grace_min AS "GraceMin",
@@ -74,12 +74,12 @@ BEGIN
                 WHERE person_id = people.id AND assignment.dates && span.dates
                     AND version.dates && (assignment.dates * span.dates)
             ) item) AS "Shifts",
-            (SELECT json_agg(date::timestamptz) FROM holidays
+            ARRAY(SELECT date::timestamptz FROM holidays
                 WHERE date >= lower(span.dates) AND date < upper(span.dates)
                     AND site_id = coalesce((SELECT site_id FROM past_attendance_settings
                         WHERE person_id = people.id AND dates @> date), people.site_id)
             ) AS "Holidays",
-            (SELECT json_agg(item) FROM (
+            ARRAY(SELECT item FROM (
                 SELECT from_date::timestamptz AS "From", (to_date + 1)::timestamptz AS "Until", half_day AS "HalfDay"
                 FROM leave_requests
                 WHERE person_id = people.id AND state = 'approved'
@@ -87,14 +87,14 @@ BEGIN
                 ORDER BY to_date
             ) item) AS "Leave",
             events.ids AS "EventIDs", events.times AS "EventUnixMicros", events.directions AS "EventDirections",
-            (SELECT json_agg(item) FROM (
+            ARRAY(SELECT item FROM (
                 SELECT id AS "ID", at AS "At", direction AS "Direction", replaced_event_id AS "ReplacedEventID"
                 FROM punch_corrections
                 WHERE person_id = people.id AND date >= lower(span.dates) AND date < upper(span.dates)
                     AND state = 'approved'
                 ORDER BY date
             ) item) AS "Corrections",
-            (SELECT json_agg(item) FROM (
+            ARRAY(SELECT item FROM (
                 SELECT date::timestamptz AS "Date", site_id AS "SiteID", first_in AS "FirstIn",
                     last_out AS "LastOut", worked_min AS "WorkedMin", late_min AS "LateMin",
                     early_min AS "EarlyMin", overtime_min AS "OvertimeMin", incomplete_at AS "IncompleteAt",
@@ -107,6 +107,8 @@ BEGIN
             -- The boundaries of a day depend on the schedules of the dates around it.
             SELECT *, daterange(from_time::date - 4, to_time::date + 4, '[]') AS dates
             FROM unnest(person_ids, from_times, to_times) AS element (id, from_time, to_time)
+            -- Builds the range once, where the planner would copy its expression to each use.
+            OFFSET 0
         ) span
         JOIN people ON people.id = span.id
         JOIN sites ON sites.id = people.site_id

@@ -11,7 +11,7 @@ import (
 	"lintel/server/internal/rules"
 )
 
-// batch is the working state of one ingest transaction. Its methods do no I/O.
+// batch is the working state of one site's events in an ingest transaction. Its methods do no I/O.
 type batch struct {
 	gateway                identity.Gateway
 	now                    time.Time

@@ -17,6 +17,7 @@ import (
 // eventContext is what the database knows about one event's site, door and credential. It is read for
 // every event, so a changed rule applies to the next swipe on any instance.
 type eventContext struct {
+	BatchIndex int
 	EventIndex int
 
 	Timezone               string
@@ -44,7 +45,9 @@ type eventContext struct {
 }
 
 type contextLookup struct {
+	BatchIndex int                `json:"batch_index"`
 	EventIndex int                `json:"event_index"`
+	SiteID     uuid.UUID          `json:"site_id"`
 	ReaderID   string             `json:"reader_id"`
 	Kind       api.CredentialKind `json:"kind,omitzero"`
 	MatchKey   string             `json:"match_key,omitzero"`
@@ -62,12 +65,12 @@ const eventContextQuery = `
 		(SELECT true FROM access_group_doors
 			WHERE access_group_id = person.access_group_id AND door_id = event.door_id) AS is_door_in_group
 	FROM (
-		SELECT lookup.event_index, sites.timezone, sites.lockdown_at, organisations.anti_passback_reset_hours,
+		SELECT batch_index, event_index, lookup.site_id, sites.timezone, lockdown_at, anti_passback_reset_hours,
 			door.*, credential_id, credential_status, coalesce(stored_person_id, credential.person_id) AS person_id
-		FROM sites
-		JOIN organisations ON organisations.id = sites.org_id
-		CROSS JOIN jsonb_to_recordset(@lookups)
-			AS lookup (event_index integer, reader_id text, kind text, match_key text, past_at timestamptz, stored_person_id uuid)
+		FROM jsonb_to_recordset(?) AS lookup (batch_index integer, event_index integer, site_id uuid,
+			reader_id text, kind text, match_key text, past_at timestamptz, stored_person_id uuid)
+		LEFT JOIN sites ON sites.id = lookup.site_id
+		LEFT JOIN organisations ON organisations.id = sites.org_id
 		LEFT JOIN LATERAL (
 			SELECT id AS door_id, driver, direction_mode, anti_passback, is_perimeter,
 				interlock_group IS NOT NULL AS is_interlocked
@@ -80,7 +83,6 @@ const eventContextQuery = `
 			ORDER BY (lookup.past_at BETWEEN issued_at AND revoked_at) IS TRUE DESC, status = 'revoked', issued_at DESC
 			LIMIT 1
 		) AS credential ON true
-		WHERE sites.org_id = @orgID AND sites.id = @siteID
 		ORDER BY person_id
 	) AS event
 	LEFT JOIN LATERAL (
@@ -88,28 +90,30 @@ const eventContextQuery = `
 	) AS person ON true
 	LEFT JOIN LATERAL (
 		SELECT inside, last_at, is_anti_passback_reset
-		FROM presence_states WHERE site_id = @siteID AND person_id = person.id FOR NO KEY UPDATE
+		FROM presence_states WHERE site_id = event.site_id AND person_id = person.id FOR NO KEY UPDATE
 	) AS presence ON true`
 
 // loadEventContexts also locks the people whose credentials were swiped.
-func (s *Service) loadEventContexts(ctx context.Context, b *batch) error {
-	lookups := make(database.JSONRows[contextLookup], len(b.events))
-	for index, e := range b.events {
-		lookups[index] = contextLookup{
-			EventIndex: index, ReaderID: e.input.ReaderID, Kind: e.CredentialKind, MatchKey: e.matchKey,
-			StoredPersonID: b.storedPersonIDs[index],
-		}
-		if !e.isLive(b.now) {
-			lookups[index].PastAt = e.At
+func (s *Service) loadEventContexts(ctx context.Context, batches []*batch) error {
+	var lookups database.JSONRows[contextLookup]
+	for batchIndex, b := range batches {
+		for eventIndex, e := range b.events {
+			lookup := contextLookup{
+				BatchIndex: batchIndex, EventIndex: eventIndex, SiteID: e.SiteID, ReaderID: e.input.ReaderID,
+				Kind: e.CredentialKind, MatchKey: e.matchKey, StoredPersonID: b.storedPersonIDs[eventIndex],
+			}
+			if !e.isLive(b.now) {
+				lookup.PastAt = e.At
+			}
+			lookups = append(lookups, lookup)
 		}
 	}
 	contexts := make([]eventContext, 0, len(lookups))
-	parameters := map[string]any{"lookups": lookups, "orgID": b.gateway.OrgID, "siteID": b.gateway.SiteID}
-	if err := s.DB.WithContext(ctx).Raw(eventContextQuery, parameters).Scan(&contexts).Error; err != nil {
+	if err := s.DB.WithContext(ctx).Raw(eventContextQuery, lookups).Scan(&contexts).Error; err != nil {
 		return fmt.Errorf("load event contexts: %w", err)
 	}
 	for index := range contexts {
-		if err := b.addContext(&contexts[index]); err != nil {
+		if err := batches[contexts[index].BatchIndex].addContext(&contexts[index]); err != nil {
 			return err
 		}
 	}

@@ -13,11 +13,13 @@ import (
 // Handler serves this package's operations.
 type Handler struct {
 	service *Service
+	swipes  *swipeQueue
 }
 
 // NewHandler returns a Handler on deps.
 func NewHandler(deps platform.Dependencies) *Handler {
-	return &Handler{service: NewService(deps)}
+	service := NewService(deps)
+	return &Handler{service: service, swipes: newSwipeQueue(service)}
 }
 
 // IngestEvents answers an invalid event with its own error, and ingests the others.
@@ -34,7 +36,7 @@ func (h *Handler) IngestEvents(ctx context.Context, request api.IngestEventsRequ
 		validEvents, validIndexes = append(validEvents, event), append(validIndexes, index)
 	}
 
-	validResults, err := h.service.IngestEvents(ctx, identity.GetGateway(ctx), validEvents)
+	validResults, err := h.ingestValidEvents(ctx, identity.GetGateway(ctx), validEvents)
 	if err != nil {
 		return nil, err
 	}
@@ -42,6 +44,13 @@ func (h *Handler) IngestEvents(ctx context.Context, request api.IngestEventsRequ
 		results[index] = validResults[position]
 	}
 	return api.IngestEvents200JSONResponse{Results: results}, nil
+}
+
+func (h *Handler) ingestValidEvents(ctx context.Context, gateway identity.Gateway, inputs []api.GatewayEvent) ([]api.GatewayEventResult, error) {
+	if len(inputs) == 1 && inputs[0].Type == api.DoorEventTypeSwipe && inputs[0].Result == nil {
+		return h.swipes.ingestSwipe(ctx, gateway, inputs[0])
+	}
+	return h.service.IngestEvents(ctx, gateway, inputs)
 }
 
 // RecordHeartbeat stores the health that a gateway reports.

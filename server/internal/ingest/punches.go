@@ -3,6 +3,7 @@ package ingest
 import (
 	"context"
 	"fmt"
+	"slices"
 
 	"github.com/google/uuid"
 
@@ -10,21 +11,23 @@ import (
 	"lintel/server/internal/platform/database"
 )
 
-func (s *Service) recomputeAttendance(ctx context.Context, b *batch) error {
-	ranges := make([]attendance.PunchRange, len(b.changedPunches))
-	for index, punch := range b.changedPunches {
-		ranges[index] = attendance.PunchRange{PersonID: punch.PersonID, From: punch.At, To: punch.At}
+func (s *Service) recomputeAttendance(ctx context.Context, batches []*batch) error {
+	var ranges []attendance.PunchRange
+	for _, b := range batches {
+		for _, punch := range b.changedPunches {
+			ranges = append(ranges, attendance.PunchRange{PersonID: punch.PersonID, From: punch.At, To: punch.At})
+		}
 	}
 	isInByEventID, err := attendance.NewService(s.Dependencies).RecomputePunchRanges(ctx, ranges)
 	if err != nil || len(isInByEventID) == 0 {
 		return err
 	}
-	return s.storeDerivedDirections(ctx, b, isInByEventID)
+	return s.storeDerivedDirections(ctx, batches, isInByEventID)
 }
 
 // storeDerivedDirections makes presence and the event list agree with attendance, which derives the
 // direction of a punch at an alternating terminal from the order of the day's punches.
-func (s *Service) storeDerivedDirections(ctx context.Context, b *batch, isInByEventID map[uuid.UUID]bool) error {
+func (s *Service) storeDerivedDirections(ctx context.Context, batches []*batch, isInByEventID map[uuid.UUID]bool) error {
 	var entryIDs, eventIDs []uuid.UUID
 	for eventID, isIn := range isInByEventID {
 		eventIDs = append(eventIDs, eventID)
@@ -40,5 +43,8 @@ func (s *Service) storeDerivedDirections(ctx context.Context, b *batch, isInByEv
 	if err != nil {
 		return fmt.Errorf("store derived directions: %w", err)
 	}
-	return s.rebuildPresence(ctx, b, changedPersonIDs)
+	return runSteps(ctx, batches, func(ctx context.Context, b *batch) error {
+		isOutsideBatch := func(personID uuid.UUID) bool { return b.peopleByID[personID] == nil }
+		return s.rebuildPresence(ctx, b, slices.DeleteFunc(slices.Clone(changedPersonIDs), isOutsideBatch))
+	})
 }

@@ -41,13 +41,7 @@ func (s *Service) IngestEvents(ctx context.Context, gateway identity.Gateway, in
 		b.storedPersonIDs = storedPersonIDs
 		// A single event is nearly always new, so its first attempt leaves that check to the insert.
 		b.shouldLoadStoredEvents = len(inputs) > 1 || attempt > 1
-		err := s.DB.RunInTransaction(ctx, func(ctx context.Context) error {
-			if err := s.loadBatch(ctx, b); err != nil {
-				return err
-			}
-			b.applyEvents()
-			return s.storeBatch(ctx, b)
-		})
+		err := s.DB.RunInTransaction(ctx, func(ctx context.Context) error { return s.ingestBatches(ctx, []*batch{b}) })
 		if err == nil {
 			return b.buildResults(s.Clock.Now()), nil
 		}
@@ -61,11 +55,13 @@ func isRetryable(err error) bool {
 	return errors.Is(err, errPersonNotLocked) || slices.Contains(retriedConstraints, database.GetViolatedConstraint(err))
 }
 
-// loadBatch locks and reads all that the batch depends on. Each step issues a constant number of
-// statements, and none when it has no work, so a live swipe at an ordinary door needs only the first.
-func (s *Service) loadBatch(ctx context.Context, b *batch) error {
-	return runSteps(ctx, b,
-		s.loadEventContexts,
+// ingestBatches runs in a transaction, with at most one batch for each site. Each step issues a constant
+// number of statements, and none when it has no work.
+func (s *Service) ingestBatches(ctx context.Context, batches []*batch) error {
+	if err := s.loadEventContexts(ctx, batches); err != nil {
+		return err
+	}
+	err := runSteps(ctx, batches,
 		s.lockBatchDoors,
 		s.markDuplicates,
 		checkStoredPeopleAreLocked,
@@ -73,21 +69,27 @@ func (s *Service) loadBatch(ctx context.Context, b *batch) error {
 		s.loadEarlierPassages,
 		s.loadEarlierDoorEvents,
 	)
+	if err != nil {
+		return err
+	}
+	for _, b := range batches {
+		b.applyEvents()
+	}
+	if err := s.storeEventsAndPresence(ctx, batches); err != nil {
+		return err
+	}
+	if err := s.recomputeAttendance(ctx, batches); err != nil {
+		return err
+	}
+	return runSteps(ctx, batches, s.storeBatchDoors, s.raiseBatchAlarms)
 }
 
-func (s *Service) storeBatch(ctx context.Context, b *batch) error {
-	return runSteps(ctx, b,
-		s.storeEventsAndPresence,
-		s.storeBatchDoors,
-		s.recomputeAttendance,
-		s.raiseBatchAlarms,
-	)
-}
-
-func runSteps(ctx context.Context, b *batch, steps ...func(context.Context, *batch) error) error {
-	for _, runStep := range steps {
-		if err := runStep(ctx, b); err != nil {
-			return err
+func runSteps(ctx context.Context, batches []*batch, steps ...func(context.Context, *batch) error) error {
+	for _, b := range batches {
+		for _, runStep := range steps {
+			if err := runStep(ctx, b); err != nil {
+				return err
+			}
 		}
 	}
 	return nil

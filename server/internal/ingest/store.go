@@ -25,35 +25,41 @@ const storeEventsStatement = `
 	INSERT INTO door_events SELECT * FROM jsonb_populate_recordset(NULL::door_events, ?)
 	ORDER BY door_id, sequence_epoch, device_seq`
 
-func (s *Service) storeEventsAndPresence(ctx context.Context, b *batch) error {
-	if len(b.newEvents) == 0 {
+func (s *Service) storeEventsAndPresence(ctx context.Context, batches []*batch) error {
+	var events database.JSONRows[*doorEvent]
+	var newPresence, changedPresence database.JSONRows[presenceState]
+	for _, b := range batches {
+		for _, e := range b.newEvents {
+			events = append(events, &e.doorEvent)
+		}
+		for _, holder := range b.peopleByID {
+			if holder.isChanged && holder.hasStoredRow {
+				changedPresence = append(changedPresence, holder.presence)
+			} else if holder.isChanged {
+				newPresence = append(newPresence, holder.presence)
+			}
+		}
+		s.publishEventUpdates(ctx, b)
+	}
+	if len(events) == 0 {
 		return nil
 	}
-	events := make(database.JSONRows[*doorEvent], len(b.newEvents))
-	for index, e := range b.newEvents {
-		events[index] = &e.doorEvent
-	}
-	var newPresence, changedPresence database.JSONRows[presenceState]
-	for _, holder := range b.peopleByID {
-		if holder.isChanged && holder.hasStoredRow {
-			changedPresence = append(changedPresence, holder.presence)
-		} else if holder.isChanged {
-			newPresence = append(newPresence, holder.presence)
-		}
-	}
-	err := s.DB.WithContext(ctx).Exec(storeEventsStatement, newPresence, changedPresence, events).Error
-	if err != nil {
+	if err := s.DB.WithContext(ctx).Exec(storeEventsStatement, newPresence, changedPresence, events).Error; err != nil {
 		return fmt.Errorf("store events: %w", err)
 	}
+	return nil
+}
 
-	s.publishSiteUpdate(ctx, b.gateway, api.LiveTopicDoorEvents)
-	if len(newPresence)+len(changedPresence) > 0 {
+func (s *Service) publishEventUpdates(ctx context.Context, b *batch) {
+	if len(b.newEvents) > 0 {
+		s.publishSiteUpdate(ctx, b.gateway, api.LiveTopicDoorEvents)
+	}
+	if slices.ContainsFunc(b.newEvents, func(e *event) bool { return e.IsPunch && b.peopleByID[e.PersonID].isChanged }) {
 		s.publishSiteUpdate(ctx, b.gateway, api.LiveTopicPresence)
 	}
-	if slices.ContainsFunc(events, func(e *doorEvent) bool { return e.ClockFlag != "" }) {
+	if slices.ContainsFunc(b.newEvents, func(e *event) bool { return e.ClockFlag != "" }) {
 		s.publishSiteUpdate(ctx, b.gateway, api.LiveTopicGateways)
 	}
-	return nil
 }
 
 func (s *Service) raiseBatchAlarms(ctx context.Context, b *batch) error {

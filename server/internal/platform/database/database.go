@@ -25,6 +25,11 @@ const (
 	createBatchSize = 1000
 )
 
+func init() {
+	// Scan formats each statement with its parameters for the log, even when the log is discarded.
+	gormlogger.RecorderParamsFilter = func(context.Context, string, ...any) (string, []any) { return "", nil }
+}
+
 // DB holds the general connection pool and the one that WithPriority selects.
 type DB struct {
 	general    pool
