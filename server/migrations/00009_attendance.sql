@@ -35,6 +35,14 @@ CREATE TABLE past_attendance_settings (
 );
 CREATE INDEX past_attendance_settings_site_index ON past_attendance_settings (site_id, upper(dates));
 
+-- The chunks of a large schedule change whose stored days are still to be recomputed.
+CREATE TABLE queued_recomputes (
+    id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
+    person_ids json NOT NULL,
+    start_at timestamptz NOT NULL,
+    end_at timestamptz NOT NULL
+);
+
 -- list_attendance_days joins the approved request that covers each half of a day, so there must be
 -- at most one.
 ALTER TABLE leave_requests

@@ -17,8 +17,8 @@ const (
 	// inputMargin is how far around a change punches are read at first. It is enough unless a shift
 	// changes nearby.
 	inputMargin = 3 * oneDay
-	// maxDaysPerRead bounds the memory of a recompute that covers many people and dates.
-	maxDaysPerRead = 10_000
+	// maxDaysPerTransaction bounds how long a recompute keeps people locked while their swipes wait.
+	maxDaysPerTransaction = 6000
 )
 
 // PunchRange says that a person's punches changed between two instants, both included.
@@ -68,12 +68,10 @@ func groupPunchRanges(ranges []PunchRange) []map[uuid.UUID]rules.Interval {
 	return groups
 }
 
-// RecomputeDates locks the people rows and updates their days from fromDate to toDate. Call it in
-// the transaction that changed leave, corrections, holidays or shifts, after the change.
+// RecomputeDates updates people's days from fromDate to toDate. Call it in the transaction that changed
+// leave, corrections, holidays or shifts, after the change. Work over maxDaysPerTransaction is queued
+// for RunQueuedRecomputes instead.
 func (s *Service) RecomputeDates(ctx context.Context, personIDs []uuid.UUID, fromDate, toDate time.Time) error {
-	if err := s.lockPeople(ctx, personIDs); err != nil {
-		return err
-	}
 	// Whatever the zone and shift, a day starts less than 2 days before its date and ends within 3.
 	changed := rules.Interval{Start: fromDate.Add(-2 * oneDay), End: toDate.Add(3 * oneDay)}
 	if latestPunchAt := s.Clock.Now().Add(oneDay); changed.End.After(latestPunchAt) {
@@ -83,20 +81,25 @@ func (s *Service) RecomputeDates(ctx context.Context, personIDs []uuid.UUID, fro
 		return nil
 	}
 	dayCount := int(changed.End.Sub(changed.Start)/oneDay) + int(2*inputMargin/oneDay)
-	for chunk := range slices.Chunk(personIDs, max(1, maxDaysPerRead/dayCount)) {
-		changes := make(map[uuid.UUID]rules.Interval, len(chunk))
-		for _, personID := range chunk {
-			changes[personID] = changed
-		}
-		result := newRecomputeResult()
-		if err := s.computeIntervals(ctx, changes, inputMargin, result); err != nil {
-			return err
-		}
-		if err := s.storeDays(ctx, result); err != nil {
-			return err
-		}
+	if chunkSize := max(1, maxDaysPerTransaction/dayCount); len(personIDs) > chunkSize {
+		return s.enqueueRecomputes(ctx, slices.Chunk(personIDs, chunkSize), changed)
 	}
-	return nil
+	return s.recomputeInterval(ctx, personIDs, changed)
+}
+
+func (s *Service) recomputeInterval(ctx context.Context, personIDs []uuid.UUID, changed rules.Interval) error {
+	if err := s.lockPeople(ctx, personIDs); err != nil {
+		return err
+	}
+	changes := make(map[uuid.UUID]rules.Interval, len(personIDs))
+	for _, personID := range personIDs {
+		changes[personID] = changed
+	}
+	result := newRecomputeResult()
+	if err := s.computeIntervals(ctx, changes, inputMargin, result); err != nil {
+		return err
+	}
+	return s.storeDays(ctx, result)
 }
 
 // RecomputeFromDate is RecomputeDates for a change that has no end date.

@@ -4,6 +4,7 @@ import (
 	"time"
 
 	"lintel/server/internal/alarms"
+	"lintel/server/internal/attendance"
 	"lintel/server/internal/auth"
 	"lintel/server/internal/home"
 	"lintel/server/internal/idempotency"
@@ -25,6 +26,7 @@ func listJobs(deps platform.Dependencies) []jobs.Job {
 		{Name: "markVisitorNoShows", Interval: 5 * time.Second, Run: visitors.NewService(deps).MarkNoShows},
 		{Name: "eraseExpiredVisitorDetails", Interval: 10 * time.Minute, Run: visitors.NewService(deps).EraseExpiredDetails},
 		{Name: "escalateFireAlarms", Interval: 2 * time.Second, Run: alarms.NewService(deps).EscalateFireAlarms},
+		{Name: "runQueuedRecomputes", Interval: time.Second, Run: attendance.NewService(deps).RunQueuedRecomputes},
 		{Name: "deleteExpiredSessions", Interval: time.Hour, Run: auth.NewService(deps).DeleteExpiredSessions},
 		{Name: "deleteExpiredPasswordTokens", Interval: time.Hour, Run: users.NewService(deps).DeleteExpiredTokens},
 		{Name: "deleteOldNotifications", Interval: time.Hour, Run: notifications.NewService(deps).DeleteOldNotifications},
