@@ -113,6 +113,10 @@ test('a drill at an empty site', async ({ page, phone, org, captureScreen }) => 
   await page.getByRole('button', { name: 'Back', exact: true }).click();
   await expect(page.getByText('Drill in progress')).toBeVisible();
   await captureScreen('roll-calls-in-progress');
+  await phone.setTime('2027-01-19T15:30:00-06:00');
+  await page.getByText('Drill in progress').click();
+  await expect(page.getByText('Start a new roll call')).toBeVisible();
+  await captureScreen('roll-call-idle');
 });
 
 test('a lockdown', async ({ page, phone, org, captureScreen }) => {

@@ -19,12 +19,13 @@ export function useRollCall(siteId: string): RollCallProgress | undefined {
     persistence: 'keep',
     refetchIntervalMs: useFallbackPollInterval(),
   });
+  const confirmed = data?.current;
   const writes = useWriteQueueStore(
     useShallow((state) => listRollCallWrites(state.writes, siteId)),
   );
   return useMemo(
-    () => writes.map(toLocalChanges).reduce(applyLocalChanges, data?.current),
-    [writes, data],
+    () => writes.map(toLocalChanges).reduce(applyLocalChanges, confirmed),
+    [writes, confirmed],
   );
 }
 

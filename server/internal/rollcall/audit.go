@@ -23,7 +23,7 @@ func (s *Service) auditProgress(ctx context.Context, user identity.User, before,
 		return s.auditAction(ctx, user, after, "ended")
 	case wasEnded && !isEnded:
 		return s.auditAction(ctx, user, after, "resumed")
-	case isEnded && (storedMarkCount > 0 || after.EndedAt.After(*before.EndedAt)):
+	case isEnded && (storedMarkCount > 0 || !after.EndedAt.Equal(*before.EndedAt)):
 		return s.auditAction(ctx, user, after, "amended")
 	default:
 		return nil

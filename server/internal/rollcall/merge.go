@@ -117,6 +117,9 @@ func (s *Service) absorbOverlapping(ctx context.Context, target *rollCall) error
 	}
 	for _, other := range others {
 		target.mergeFrom(other)
+		if other.EndedAt.After(*target.EndedAt) {
+			target.EndedAt, target.EndedBy = other.EndedAt, other.EndedBy
+		}
 		marks, err := s.listMarks(ctx, other.ID)
 		if err != nil {
 			return err

@@ -16,6 +16,8 @@ const (
 	idleTimeout = 30 * time.Minute
 	// endTolerance is how far activity may follow an end before it shows that the count went on.
 	endTolerance = time.Minute
+	// maxEndExtension keeps a phone with an outdated cache from stretching an old report over newer ones.
+	maxEndExtension = 2 * time.Hour
 )
 
 type rollCall struct {
@@ -54,25 +56,30 @@ func (r *rollCall) getJoinDeadline() time.Time {
 	return r.LastActivityAt.Add(idleTimeout)
 }
 
-// mergeFrom adds another view of the same evacuation. The earliest start and the latest end stand,
-// but an end that arrives late does not stop a roll call that others have carried on with.
+// mergeFrom adds another view of the same evacuation, apart from its end.
 func (r *rollCall) mergeFrom(other *rollCall) {
 	r.IsDrill = r.IsDrill && other.IsDrill
 	r.AlarmID = cmp.Or(r.AlarmID, other.AlarmID)
 	if other.StartedAt.Before(r.StartedAt) {
 		r.StartedAt, r.StartedBy = other.StartedAt, other.StartedBy
 	}
-	if other.EndedAt != nil && r.acceptsEnd(*other.EndedAt) {
-		r.EndedAt, r.EndedBy = other.EndedAt, other.EndedBy
-	}
 	r.LastActivityAt = getLater(r.LastActivityAt, other.LastActivityAt)
 }
 
+// acceptsEnd prefers the first end after which nobody went on counting. An earlier one would stop
+// operators in mid-count, and a later one would report the people who have since come back in.
 func (r *rollCall) acceptsEnd(endedAt time.Time) bool {
-	if r.EndedAt != nil {
-		return endedAt.After(*r.EndedAt)
+	if r.hasActivityAfter(endedAt) {
+		return false
 	}
-	return r.LastActivityAt.Sub(endedAt) <= endTolerance
+	if r.EndedAt == nil || endedAt.Before(*r.EndedAt) {
+		return true
+	}
+	return r.hasActivityAfter(*r.EndedAt) && endedAt.Sub(*r.EndedAt) <= maxEndExtension
+}
+
+func (r *rollCall) hasActivityAfter(endedAt time.Time) bool {
+	return r.LastActivityAt.Sub(endedAt) > endTolerance
 }
 
 func (r *rollCall) getTitle() string {

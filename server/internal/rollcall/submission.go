@@ -48,4 +48,7 @@ func (s *submission) applyTo(target *rollCall) {
 		target.EndedAt, target.EndedBy = nil, nil
 	}
 	target.mergeFrom(&s.rollCall)
+	if s.EndedAt != nil && target.acceptsEnd(*s.EndedAt) {
+		target.EndedAt, target.EndedBy = s.EndedAt, s.EndedBy
+	}
 }

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { Banner, Box, Card, ProgressBar, Tag, Text } from '@/components/shared';
-import { useIsOnline } from '@/hooks/use-connection';
+import { useIsLive, useIsOnline } from '@/hooks/use-connection';
 import { useUnsentChanges } from '@/hooks/use-roll-call';
 import { formatNumber } from '@/lib/format-text';
 import { countMissing, type StatusCounts } from '@/lib/roster';
@@ -18,6 +18,7 @@ interface ProgressCardProps {
 export function ProgressCard({ siteId, counts, rosterUpdatedAtMs }: ProgressCardProps) {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
+  const isLive = useIsLive();
   const { markCount, hasFailed } = useUnsentChanges(siteId);
   const missingCount = countMissing(counts);
   const accountedCount = counts.safe + counts.left;
@@ -35,11 +36,8 @@ export function ProgressCard({ siteId, counts, rosterUpdatedAtMs }: ProgressCard
         >
           {formatNumber(missingCount)} missing
         </Text>
-        {isOnline ? (
-          <Tag label="Live" tone="success" hasDot />
-        ) : (
-          <Tag label="Offline" tone="accent" icon="cloud-offline-outline" />
-        )}
+        {isOnline && isLive && <Tag label="Live" tone="success" hasDot />}
+        {!isOnline && <Tag label="Offline" tone="accent" icon="cloud-offline-outline" />}
       </Box>
       <ProgressBar label="Accounted for" value={accountedCount} max={totalCount} tone="success" />
       <Box gap="xxs">
@@ -48,7 +46,7 @@ export function ProgressCard({ siteId, counts, rosterUpdatedAtMs }: ProgressCard
         </Text>
         <RosterAge
           updatedAtMs={rosterUpdatedAtMs}
-          note={!isOnline && markCount > 0 ? `${formatNumber(markCount)} to send` : undefined}
+          note={markCount > 0 ? `${formatNumber(markCount)} to send` : undefined}
         />
       </Box>
       {hasFailed && (

@@ -8,16 +8,17 @@ import { OCCUPANT_STATUSES } from './occupant-statuses';
 
 interface ReportEntryRowProps {
   entry: RollCallEntry;
-  nowMs: number;
+  /** A time on another day than the roll call's start shows its date. */
+  startedAtMs: number;
   onCall: () => void;
 }
 
-export function ReportEntryRow({ entry, nowMs, onCall }: ReportEntryRowProps) {
+export function ReportEntryRow({ entry, startedAtMs, onCall }: ReportEntryRowProps) {
   const { fullName, hostName, status, markedAt, lastAt } = entry;
   const detail =
     status === 'safe' && markedAt
       ? `Marked at ${formatTime(markedAt)} by ${entry.markedByName}`
-      : joinParts(entry.lastDoorName, lastAt && formatCompactTime(lastAt, nowMs));
+      : joinParts(entry.lastDoorName, lastAt && formatCompactTime(lastAt, startedAtMs));
   return (
     <ListRow
       leading={<Avatar name={fullName} tone={OCCUPANT_STATUSES[status].tone} />}

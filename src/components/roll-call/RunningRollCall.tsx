@@ -26,6 +26,7 @@ import { countMissing, countStatuses } from '@/lib/roster';
 import { BadgeScanSheet } from './BadgeScanSheet';
 import { EndRollCallSheet } from './EndRollCallSheet';
 import { formatSiteTime } from './format-site-time';
+import { IdleNotice } from './IdleNotice';
 import { OCCUPANT_STATUSES, STATUSES_BY_URGENCY } from './occupant-statuses';
 import { OccupantList } from './OccupantList';
 import { ProgressCard } from './ProgressCard';
@@ -50,7 +51,11 @@ export function RunningRollCall({ site, rollCall }: RunningRollCallProps) {
 
   const filterOptions = STATUSES_BY_URGENCY.filter(
     (status) => counts[status] > 0 || status === statusFilter || PERMANENT_FILTERS.includes(status),
-  ).map((value) => ({ value, label: OCCUPANT_STATUSES[value].label, count: counts[value] }));
+  ).map((value) => ({
+    value,
+    label: OCCUPANT_STATUSES[value].shortLabel ?? OCCUPANT_STATUSES[value].label,
+    count: counts[value],
+  }));
 
   function clearFilters() {
     setSearchText('');
@@ -82,6 +87,7 @@ export function RunningRollCall({ site, rollCall }: RunningRollCallProps) {
       {!query.data && !query.error && <ListSkeleton />}
       {query.data && (
         <>
+          <IdleNotice siteId={site.id} rollCall={rollCall} />
           <ProgressCard siteId={site.id} counts={counts} rosterUpdatedAtMs={query.dataUpdatedAt} />
           <Box flexDirection="row" alignItems="center" gap="s">
             <Box flex={1}>

@@ -9,10 +9,13 @@ export const STATUSES_BY_URGENCY: OccupantStatus[] = [
   'safe',
 ];
 
-export const OCCUPANT_STATUSES: Record<OccupantStatus, { label: string; tone: Tone }> = {
+export const OCCUPANT_STATUSES: Record<
+  OccupantStatus,
+  { label: string; shortLabel?: string; tone: Tone }
+> = {
   reentered: { label: 'Went back in', tone: 'danger' },
   missing: { label: 'Missing', tone: 'danger' },
-  stale: { label: 'Not seen for 24 hours', tone: 'neutral' },
+  stale: { label: 'Not seen for 24 hours', shortLabel: 'Not seen', tone: 'neutral' },
   left: { label: 'Swiped out', tone: 'info' },
   safe: { label: 'Safe', tone: 'success' },
 };

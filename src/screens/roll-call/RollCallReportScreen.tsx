@@ -18,6 +18,7 @@ export function RollCallReportScreen({ route }: ScreenProps<'RollCallReport'>) {
   const nowMs = useNow();
   const [contact, setContact] = useState<Contact>();
   const rollCall = summaryQuery.data;
+  const startedAtMs = rollCall ? Date.parse(rollCall.startedAt) : nowMs;
 
   return (
     <Screen
@@ -34,7 +35,11 @@ export function RollCallReportScreen({ route }: ScreenProps<'RollCallReport'>) {
         header={rollCall && <ReportSummary rollCall={rollCall} nowMs={nowMs} />}
         getSectionTitle={(entry) => OCCUPANT_STATUSES[entry.status].label}
         renderItem={(entry) => (
-          <ReportEntryRow entry={entry} nowMs={nowMs} onCall={() => setContact(entry)} />
+          <ReportEntryRow
+            entry={entry}
+            startedAtMs={startedAtMs}
+            onCall={() => setContact(entry)}
+          />
         )}
         onRefresh={() => Promise.all([summaryQuery.refetch(), entriesQuery.refetch()])}
         empty={{ illustration: 'people', title: 'Nobody was recorded inside', isCompact: true }}

@@ -4,6 +4,7 @@ import type { ProfileSite } from '@/api/schema.gen';
 import { PastRollCallRow } from '@/components/roll-call/PastRollCallRow';
 import { RollCallActions } from '@/components/roll-call/RollCallActions';
 import {
+  Banner,
   IconButton,
   ListSkeleton,
   PagedList,
@@ -31,11 +32,19 @@ function SiteRollCalls({ site }: { site: ProfileSite }) {
   const siteButton = useUserSites().length > 1 && (
     <IconButton icon="business-outline" label="Change site" onPress={siteSheet.open} />
   );
+  const loadFailure = (
+    <Banner
+      tone="neutral"
+      message="Couldn't load past roll calls. You can still start one."
+      action={{ label: 'Retry', onPress: query.refetch }}
+    />
+  );
 
   return (
     <Screen header={<ScreenHeader title="Roll call" subtitle={site.name} actions={siteButton} />}>
       <PagedList
-        query={query}
+        // The list's own error state would suggest that a roll call cannot be started.
+        query={query.data ? query : { ...query, error: null }}
         header={<RollCallActions site={site} />}
         getSectionTitle={() => 'Past roll calls'}
         renderItem={(rollCall) => (
@@ -45,7 +54,7 @@ function SiteRollCalls({ site }: { site: ProfileSite }) {
             onPress={() => navigation.navigate('RollCallReport', { rollCallId: rollCall.id })}
           />
         )}
-        skeleton={<ListSkeleton rowCount={2} />}
+        skeleton={query.error ? loadFailure : <ListSkeleton rowCount={2} />}
         empty={{
           illustration: 'reports',
           title: 'No roll calls yet',

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { IconButton } from '@/components/shared/IconButton';
 import { FakeApi } from '@dev/fakeApi';
@@ -12,12 +12,14 @@ jest.mock('@/components/shared/IconButton', () => ({
   IconButton: jest.fn(jest.requireActual('@/components/shared/IconButton').IconButton),
 }));
 
-async function renderRollCall({ isAdaSafe = false } = {}) {
+async function renderRollCall({ isAdaSafe = false, startedAtMs = Date.now() } = {}) {
   const roster = buildRoster(['Ada', 'Ben', 'Cy']);
-  const marks = [{ occupantId: roster.people.ids[0]!, isSafe: isAdaSafe, atMs: Date.now() }];
+  const marks = [{ occupantId: roster.people.ids[0]!, isSafe: isAdaSafe, atMs: startedAtMs }];
   const api = new FakeApi()
     .respond('get', '/sites/{id}/roster', roster)
-    .respond('get', '/sites/{id}/roll-call', { current: buildRollCall({ marks }) });
+    .respond('get', '/sites/{id}/roll-call', {
+      current: buildRollCall({ marks, startedAt: new Date(startedAtMs).toISOString() }),
+    });
   const rendered = await renderScreen(RollCallScreen, {
     api,
     role: 'operator',
@@ -51,6 +53,14 @@ test('tapping a safe person undoes the mark', async () => {
   fireEvent.press(screen.getByRole('checkbox', { name: /^Ada/ }));
 
   expect(await screen.findByText('3 missing')).toBeVisible();
+});
+
+test('a forgotten roll call offers a new start', async () => {
+  await renderRollCall({ startedAtMs: Date.now() - 3_600_000 });
+
+  fireEvent.press(screen.getByText('Start a new roll call'));
+
+  await waitFor(() => expect(screen.queryByText(/Nothing marked/)).not.toBeOnTheScreen());
 });
 
 test('a missing person can be called from their row', async () => {
