@@ -57,3 +57,11 @@ func TestRosterHoldsADigestOfEachCardThatIsNotRevoked(t *testing.T) {
 
 	assert.ElementsMatch(t, []string{buildDigest("ADA"), buildDigest("7F")}, s.getRoster().People.BadgeDigests[0])
 }
+
+func TestRosterIsCompressed(t *testing.T) {
+	s := newTestSite(t)
+
+	response := s.Admin.WithHeader("Accept-Encoding", "gzip").Get("/sites/" + s.SiteID.String() + "/roster")
+
+	assert.Equal(t, "gzip", response.Header.Get("Content-Encoding"))
+}

@@ -9,6 +9,7 @@ import (
 
 	"github.com/go-json-experiment/json"
 	"github.com/gofiber/fiber/v2"
+	"github.com/gofiber/fiber/v2/middleware/compress"
 	"github.com/gofiber/fiber/v2/middleware/recover"
 	"golang.org/x/sync/errgroup"
 
@@ -63,6 +64,8 @@ func New(deps platform.Dependencies, middlewares ...fiber.Handler) *Server {
 		app.Use(middleware)
 	}
 
+	// Phones read these unpaged lists repeatedly, often on mobile data.
+	app.Use([]string{"/sites/:id/roster", "/sites/:id/roll-call"}, compress.New(compress.Config{Level: compress.LevelBestSpeed}))
 	app.Get("/live", live.NewSocketHandler(deps.Hub, auth.NewService(deps).AuthenticateUser))
 	app.Get(applink.Route, applink.NewPageHandler(deps.Config.PublicURL))
 	reportService := reports.NewService(deps)
