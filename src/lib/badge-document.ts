@@ -52,7 +52,7 @@ function buildDocument(
   const { moduleCount, path } = encodeCode128C(visitor.badgeCode);
   const html = `<!doctype html>
     <html lang="en">
-    <head><meta charset="utf-8"><meta name="viewport" content="width=device-width"><style>${STYLES}</style></head>
+    <head><meta charset="utf-8"><title>${title}</title><meta name="viewport" content="width=device-width"><style>${STYLES}</style></head>
     <body><main>
       <header>${LOGO}${title}</header>
       ${buildPortrait(visitor, photoDataUri)}
