@@ -1,8 +1,10 @@
 package visitors_test
 
 import (
+	"bytes"
 	"context"
 	"errors"
+	"log/slog"
 	"net/http"
 	"testing"
 	"time"
@@ -147,6 +149,18 @@ func TestLookupFindsATypedCode(t *testing.T) {
 	found := servertest.DecodeBody[api.Visitor](f.operator.Post("/visitor-lookups", object{"badgeCode": code[:4] + " " + code[4:]}))
 
 	assert.Equal(t, visit.ID, found.ID)
+}
+
+func TestLookupIsLoggedWithoutItsCode(t *testing.T) {
+	t.Parallel()
+	var logs bytes.Buffer
+	f := newFixture(t, func(deps *platform.Dependencies) { deps.Logger = slog.New(slog.NewTextHandler(&logs, nil)) })
+	code := *f.createVisitor().BadgeCode
+
+	f.operator.Post("/visitor-lookups", object{"badgeCode": code}).RequireStatus(http.StatusOK)
+
+	assert.Contains(t, logs.String(), "/visitor-lookups")
+	assert.NotContains(t, logs.String(), code)
 }
 
 func TestVisitorIsOverdueAfterTwelveHoursAndStaysOnSite(t *testing.T) {

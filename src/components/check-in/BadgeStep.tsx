@@ -1,3 +1,5 @@
+import { useWindowDimensions } from 'react-native';
+
 import { Box, Button, ScrollScreen } from '@/components/shared';
 import { usePrintBadge } from '@/components/visitors/use-visitor-documents';
 import { VisitorBadge } from '@/components/visitors/VisitorBadge';
@@ -6,6 +8,9 @@ import { describeHostAlert, getShortName, type VisitorWithCode } from '@/lib/vis
 
 import { CheckInHeader, StepHeading } from './CheckInHeader';
 
+/** Below this window height, stacked buttons would cover the barcode. */
+const SHORT_WINDOW_HEIGHT = 800;
+
 export function BadgeStep({ visitor, onNext }: { visitor: VisitorWithCode; onNext: () => void }) {
   const printBadge = usePrintBadge();
   const activity = useVisitActivity(visitor.id).data;
@@ -13,19 +18,32 @@ export function BadgeStep({ visitor, onNext }: { visitor: VisitorWithCode; onNex
   const hostAlert = activity?.events.some(({ kind }) => kind === 'checkedIn')
     ? describeHostAlert(visitor.hostName, activity.hostAlert)
     : { text: `Checking whether ${visitor.hostName} knows…`, needsAction: false };
+  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
 
   return (
     <ScrollScreen
       header={<CheckInHeader stepNumber={4} />}
       footer={
-        <>
+        <Box
+          flexDirection={isShortWindow ? 'row' : 'column'}
+          flexWrap={isShortWindow ? 'wrap' : 'nowrap'}
+          gap="s"
+        >
           <Button
             label="Print badge"
+            flexGrow={1}
+            paddingHorizontal="m"
             isLoading={printBadge.isPending}
             onPress={() => printBadge.submit(visitor)}
           />
-          <Button variant="secondary" label="Next visitor" onPress={onNext} />
-        </>
+          <Button
+            variant="secondary"
+            label="Next visitor"
+            flexGrow={1}
+            paddingHorizontal="m"
+            onPress={onNext}
+          />
+        </Box>
       }
     >
       <StepHeading

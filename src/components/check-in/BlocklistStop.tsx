@@ -31,8 +31,10 @@ export function BlocklistStop(props: BlocklistStopProps) {
   );
 }
 
-function describeStop({ matches: [match] }: VisitorScreening): string {
-  if (!match) return 'Entry has already been denied for this visit.';
+function describeStop({ outcome, matches: [match] }: VisitorScreening): string {
+  if (!match || (outcome === 'denied' && match.kind !== 'full')) {
+    return 'Entry has already been denied for this visit.';
+  }
   const findings = {
     full: match.entry.phone
       ? 'This name and phone number are on the blocklist.'

@@ -39,7 +39,20 @@ export function ConfirmStep({ flow, visitor, nearestSite }: ConfirmStepProps) {
         title="Confirm their ID"
         message="Ask for photo ID, and compare the name and face."
       />
-      <Card marginTop="xs" paddingBottom="s">
+      <SiteTag {...nearestSite} />
+      {formatDay(visitor.expectedAt, nowMs) !== 'Today' && (
+        <Banner
+          icon="calendar"
+          message={`This pass is for ${formatDateTime(visitor.expectedAt)}, not today.`}
+        />
+      )}
+      {site && site.id !== visitor.siteId && (
+        <Banner
+          icon="business"
+          message={`They were expected at ${visitor.siteName}. The visit moves to ${site.name}.`}
+        />
+      )}
+      <Card paddingBottom="s">
         <Hero
           leading={<VisitorAvatar visitor={visitor} size={96} />}
           title={visitor.fullName}
@@ -60,19 +73,6 @@ export function ConfirmStep({ flow, visitor, nearestSite }: ConfirmStepProps) {
           />
         )}
       </Card>
-      {formatDay(visitor.expectedAt, nowMs) !== 'Today' && (
-        <Banner
-          icon="calendar"
-          message={`This pass is for ${formatDateTime(visitor.expectedAt)}, not today.`}
-        />
-      )}
-      <SiteTag {...nearestSite} />
-      {site && site.id !== visitor.siteId && (
-        <Banner
-          icon="business"
-          message={`They were expected at ${visitor.siteName}. The visit moves to ${site.name}.`}
-        />
-      )}
       <DetailList
         items={[
           { label: 'Host', value: visitor.hostName },

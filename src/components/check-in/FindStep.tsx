@@ -1,14 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { Button, Screen, type EmptyStateProps } from '@/components/shared';
+import { SiteTag } from '@/components/site-selector/SiteTag';
 import { CheckOutSheet } from '@/components/visitors/CheckOutSheet';
 import { VisitorFinder } from '@/components/visitors/VisitorFinder';
+import type { NearestSite } from '@/hooks/use-nearest-site';
 
 import { BlocklistStop } from './BlocklistStop';
 import { CheckInHeader } from './CheckInHeader';
 import type { CheckInFlow } from './use-check-in-flow';
 
-export function FindStep({ flow, siteId }: { flow: CheckInFlow; siteId: string | undefined }) {
+export function FindStep({ flow, nearestSite }: { flow: CheckInFlow; nearestSite: NearestSite }) {
   const navigation = useNavigation();
   const { state } = flow;
 
@@ -23,9 +25,10 @@ export function FindStep({ flow, siteId }: { flow: CheckInFlow; siteId: string |
 
   return (
     <Screen header={<CheckInHeader stepNumber={1} errorMessage={flow.errorMessage} />}>
+      <SiteTag {...nearestSite} />
       <VisitorFinder
         view="arriving"
-        siteId={siteId}
+        siteId={nearestSite.site?.id}
         isBusy={flow.isBusy}
         isPaused={state.step !== 'find'}
         getEmptyState={getEmptyState}

@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { ApiError, getErrorMessage } from '@/api/api-error';
 import type { Visitor, VisitorScreening } from '@/api/schema.gen';
+import { showToast } from '@/components/shared';
 import { usePendingAction } from '@/hooks/use-pending-action';
 import {
   useCheckInVisitor,
@@ -43,6 +44,7 @@ export function useCheckInFlow(siteId: string | undefined) {
     setErrorMessage(undefined);
     try {
       const nextState = await getNextState();
+      if (nextState === state) return;
       haptics.playFeedback(nextState.step === 'stopped' ? 'error' : 'success');
       setState(nextState);
     } catch (error) {
@@ -68,6 +70,9 @@ export function useCheckInFlow(siteId: string | undefined) {
   async function attachPhoto(visitor: Visitor): Promise<CheckInState> {
     const photo = await camera.capturePhoto();
     if (photo.status === 'cancelled') return state;
+    if (photo.status === 'unavailable') {
+      showToast({ tone: 'info', title: "The camera couldn't take a photo" });
+    }
     if (photo.status !== 'captured') return { step: 'confirm', visitor };
     return { step: 'confirm', visitor: await setVisitorPhoto.submit(visitor.id, photo.file) };
   }

@@ -33,7 +33,7 @@ export function VisitorSummary({ visitor }: { visitor: Visitor }) {
         <Banner
           icon="time"
           title="On site for over 12 hours"
-          message="They count in a roll call until they are checked out."
+          message="They count in roll calls until checked out."
         />
       )}
       <DetailList

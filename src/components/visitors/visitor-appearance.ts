@@ -16,7 +16,7 @@ const TAGS_BY_STATE: Record<VisitorState, TagProps> = {
   cancelled: { label: 'Cancelled', tone: 'neutral' },
 };
 
-export function getStateTag({ state }: Visitor): TagProps {
+export function getStateTag({ state }: Pick<Visitor, 'state'>): TagProps {
   return TAGS_BY_STATE[state];
 }
 

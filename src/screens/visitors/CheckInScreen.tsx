@@ -12,8 +12,7 @@ import type { ScreenProps } from '@/navigation/types';
 export function CheckInScreen({ route }: ScreenProps<'CheckIn'>) {
   const visitorId = route.params?.visitorId;
   const nearestSite = useNearestSite();
-  const siteId = nearestSite.site?.id;
-  const flow = useCheckInFlow(siteId);
+  const flow = useCheckInFlow(nearestSite.site?.id);
   const { state } = flow;
 
   const selectVisitor = useEffectEvent(flow.selectVisitor);
@@ -26,5 +25,5 @@ export function CheckInScreen({ route }: ScreenProps<'CheckIn'>) {
     return <ConfirmStep flow={flow} visitor={state.visitor} nearestSite={nearestSite} />;
   if (state.step === 'badge' && hasBadgeCode(state.visitor))
     return <BadgeStep visitor={state.visitor} onNext={flow.restart} />;
-  return <FindStep flow={flow} siteId={siteId} />;
+  return <FindStep flow={flow} nearestSite={nearestSite} />;
 }

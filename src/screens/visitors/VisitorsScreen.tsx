@@ -23,7 +23,7 @@ import type { ScreenProps } from '@/navigation/types';
 const EMPTY_TEXTS = {
   expected: {
     title: 'Nobody is expected',
-    message: 'Invited visitors are listed here until they arrive.',
+    message: 'Invited visitors appear here.',
   },
   onSite: {
     title: 'No visitors on site',
