@@ -58,11 +58,16 @@ func (s *Service) newRowBatch(ctx context.Context, admin identity.User, job *imp
 
 // describeRefusal adds the column to a validation message, which is written to appear under its field.
 func describeRefusal(kind api.ImportKind, refusal *apperror.Error) string {
-	if refusal.Code == "invalidInput" {
-		for _, field := range listFields(kind) {
-			if message, found := refusal.FieldErrors[string(field)]; found {
-				return getLabel(field) + ": " + message
-			}
+	if refusal.Code != "invalidInput" {
+		return refusal.Message
+	}
+	for _, field := range listFields(kind) {
+		inputName := string(field)
+		if field == api.ImportFieldCardNumber {
+			inputName = "value"
+		}
+		if message, found := refusal.FieldErrors[inputName]; found {
+			return getLabel(field) + ": " + message
 		}
 	}
 	return refusal.Message

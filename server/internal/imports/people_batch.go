@@ -21,12 +21,6 @@ type peopleBatch struct {
 }
 
 func (s *Service) newPeopleBatch(ctx context.Context, admin identity.User, rows []importRow) (*peopleBatch, error) {
-	candidates := make([]api.PersonInput, len(rows))
-	cards := make([]credentials.Enrolment, len(rows))
-	for index, row := range rows {
-		candidates[index].EmployeeCode = row.Values[api.ImportFieldEmployeeCode]
-		cards[index] = buildCardEnrolment(row)
-	}
 	batch := &peopleBatch{rowNumbersByCode: map[string]int{}}
 	var err error
 	if batch.usage, err = organisations.NewService(s.Dependencies).LockPeopleUsage(ctx, admin.OrgID); err != nil {
@@ -34,6 +28,13 @@ func (s *Service) newPeopleBatch(ctx context.Context, admin identity.User, rows 
 	}
 	if batch.names, err = s.loadNameIndex(ctx, admin.OrgID); err != nil {
 		return nil, err
+	}
+	candidates := make([]api.PersonInput, len(rows))
+	cards := make([]credentials.Enrolment, len(rows))
+	for index, row := range rows {
+		// addRow reports the refusal.
+		candidates[index], _ = batch.buildInput(row.Values)
+		cards[index] = buildCardEnrolment(row)
 	}
 	if batch.people, err = people.NewService(s.Dependencies).NewBatch(ctx, admin, candidates); err != nil {
 		return nil, err
@@ -83,6 +84,9 @@ func (b *peopleBatch) buildInput(values api.ImportTextByField) (api.PersonInput,
 	shiftID, shiftErr := b.names.findID(shiftNoun, values[api.ImportFieldShift])
 	if err := cmp.Or(siteErr, accessGroupErr, shiftErr); err != nil {
 		return api.PersonInput{}, err
+	}
+	if siteID == nil {
+		return api.PersonInput{}, newRowError("Site name is missing.")
 	}
 	return api.PersonInput{
 		EmployeeCode:  values[api.ImportFieldEmployeeCode],

@@ -16,9 +16,11 @@ var (
 	// roundedNumberPattern matches 1.23457E+13 and 1E+15, but not the hexadecimal card number 1E15.
 	roundedNumberPattern = regexp.MustCompile(`^\d([.,]\d+[eE]\+?|[eE]\+)\d+$`)
 	// formattedNumberPattern matches 12345.0 and 12,345, which no reader reports.
-	formattedNumberPattern = regexp.MustCompile(`^(\d+[.,]00?|\d{1,3}([.,]\d{3})+([.,]00?)?)$`)
+	formattedNumberPattern = regexp.MustCompile(`^(\d+[.,]00?|\d{1,3}([.,' ]\d{3})+([.,]00?)?)$`)
 
 	numericFields = []api.ImportField{api.ImportFieldEmployeeCode, api.ImportFieldPhone, api.ImportFieldCardNumber, api.ImportFieldValue}
+	// readerFields must equal what a reader reports.
+	readerFields = []api.ImportField{api.ImportFieldCardNumber, api.ImportFieldValue}
 )
 
 // parseRows returns upload's rows with the errors that need no database to find.
@@ -72,17 +74,12 @@ func getCredentialKind(values api.ImportTextByField) api.CredentialKind {
 
 // describeCellError returns "" when every cell is readable.
 func describeCellError(kind api.ImportKind, values api.ImportTextByField) string {
-	cardNumber := values[api.ImportFieldCardNumber]
-	if kind == api.ImportKindCredentials {
-		// These come first, because later messages quote the value.
-		switch credentialKind := getCredentialKind(values); {
-		case credentialKind == api.CredentialKindCard:
-			cardNumber = values[api.ImportFieldValue]
-		case isPINLabel(values[api.ImportFieldKind]):
+	// The kind comes first, because later messages quote the value.
+	if kind == api.ImportKindCredentials && getCredentialKind(values) == "" {
+		if isPINLabel(values[api.ImportFieldKind]) {
 			return credentials.SuppliedPINMessage
-		case credentialKind == "":
-			return "The kind must be “card” or “biometric”."
 		}
+		return "The kind must be “card” or “biometric”."
 	}
 	for _, field := range listFields(kind) {
 		switch value, label := values[field], getLabel(field); {
@@ -94,10 +91,15 @@ func describeCellError(kind api.ImportKind, values api.ImportTextByField) string
 			return label + " contains an invisible control character. Type it again."
 		case slices.Contains(numericFields, field) && roundedNumberPattern.MatchString(value):
 			return fmt.Sprintf("%s %s was rounded by a spreadsheet. Format the column as text and enter it again.", label, value)
+		case slices.Contains(readerFields, field) && formattedNumberPattern.MatchString(value):
+			return fmt.Sprintf("%s %s was reformatted by a spreadsheet. Enter it without separators or decimals.", label, value)
+		case slices.Contains(readerFields, field) && strings.ContainsFunc(value, isNonASCIIDigit):
+			return fmt.Sprintf("%s %s has digits that no reader reports. Use 0 to 9.", label, value)
 		}
 	}
-	if formattedNumberPattern.MatchString(cardNumber) {
-		return fmt.Sprintf("Card number %s was reformatted by a spreadsheet. Format the column as text and enter it again.", cardNumber)
-	}
 	return ""
+}
+
+func isNonASCIIDigit(character rune) bool {
+	return character > unicode.MaxASCII && unicode.IsDigit(character)
 }

@@ -42,6 +42,8 @@ func TestInvalidPersonRowFailsWithItsCause(t *testing.T) {
 		"1,Ana,Riverside HQ,1.23457E+13":                  "Card number 1.23457E+13 was rounded by a spreadsheet.",
 		`1,Ana,Riverside HQ,"1,23457E+13"`:                "Card number 1,23457E+13 was rounded by a spreadsheet.",
 		"1,Ana,Riverside HQ,5002.0":                       "Card number 5002.0 was reformatted by a spreadsheet.",
+		"1,Ana,Riverside HQ,5\u00A0002":                   "Card number 5 002 was reformatted by a spreadsheet.",
+		"1,Ana,Riverside HQ,５００２":                         "has digits that no reader reports",
 		"1E+12,Ana,Riverside HQ":                          "Employee code 1E+12 was rounded by a spreadsheet.",
 		"1,Ana,Riverside HQ,,ana":                         "E-mail: Enter a valid e-mail address.",
 		"1,Ana,Riverside HQ,,,555":                        "Enter a full phone number",
@@ -50,6 +52,7 @@ func TestInvalidPersonRowFailsWithItsCause(t *testing.T) {
 		"1,Ana,Riverside HQ,,,,,,extra":                   "more cells than there are columns",
 		"1,A\x00na,Riverside HQ":                          "Full name contains an invisible control character.",
 		"1,Zo\uFFFD,Riverside HQ":                         "Full name has a character that was lost in the wrong encoding.",
+		"1,Ana,Riverside HQ," + strings.Repeat("1", 129):  "Card number: Use at most 128 characters.",
 		"1," + strings.Repeat("a", 900) + ",Riverside HQ": "Full name: Use at most 120 characters.",
 	} {
 		t.Run(expectedMessage, func(t *testing.T) {

@@ -12,6 +12,7 @@ import (
 	"lintel/server/internal/platform/apperror"
 	"lintel/server/internal/platform/database"
 	"lintel/server/internal/platform/identity"
+	"lintel/server/internal/platform/phone"
 	"lintel/server/internal/platform/validation"
 	"lintel/server/internal/shifts"
 )
@@ -37,6 +38,13 @@ func (s *Service) NewBatch(ctx context.Context, admin identity.User, candidates 
 	if err != nil {
 		return nil, err
 	}
+	var phoneInputs []phone.Input
+	for _, candidate := range candidates {
+		if candidate.Phone != nil {
+			phoneInputs = append(phoneInputs, phone.Input{Text: *candidate.Phone, CountryCode: known.CountryCodesBySiteID[candidate.SiteID]})
+		}
+	}
+	known.phones = phone.BuildCache(phoneInputs)
 	return &Batch{
 		service:            s,
 		admin:              admin,

@@ -29,6 +29,8 @@ type references struct {
 	AccessGroupIDs       []uuid.UUID           `gorm:"serializer:json;column:access_group_ids"`
 	ShiftIDs             []uuid.UUID           `gorm:"serializer:json;column:shift_ids"`
 	HoldersByCode        map[string]codeHolder `gorm:"serializer:json"`
+
+	phones phone.Cache
 }
 
 // loadReferences also keeps the sites from being deleted until ctx's transaction ends.
@@ -80,7 +82,7 @@ func (s *Service) buildPerson(user identity.User, known references, input api.Pe
 			fmt.Sprintf("Employee code %s already belongs to %s.", row.EmployeeCode, holder.FullName))
 	}
 	var err error
-	row.Phone, err = phone.NormaliseOptional(input.Phone, countryCode)
+	row.Phone, err = known.phones.NormaliseOptional(input.Phone, countryCode)
 	return row, err
 }
 

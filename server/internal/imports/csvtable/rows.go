@@ -17,11 +17,8 @@ import (
 // maxCellLength exceeds the limit of every field, so a truncated cell is never valid.
 const maxCellLength = 300
 
-var (
-	// textFormulaPattern matches ="007", with which many exports protect leading zeros.
-	textFormulaPattern = regexp.MustCompile(`^="([^"]*)"$`)
-	whiteSpaceReplacer = strings.NewReplacer("\n", " ", "\t", " ")
-)
+// textFormulaPattern matches ="007", with which many exports protect leading zeros.
+var textFormulaPattern = regexp.MustCompile(`^="([^"]*)"$`)
 
 // Row is a row with at least one value.
 type Row struct {
@@ -108,13 +105,21 @@ func normaliseCell(cell string) string {
 	if match := textFormulaPattern.FindStringSubmatch(cell); match != nil {
 		cell = match[1]
 	}
-	cell = norm.NFC.String(whiteSpaceReplacer.Replace(strings.TrimFunc(csvexport.UnescapeText(cell), isPadding)))
+	cell = norm.NFC.String(strings.Map(replaceWhiteSpace, strings.TrimFunc(csvexport.UnescapeText(cell), isPadding)))
 	if len(cell) > maxCellLength {
 		if characters := []rune(cell); len(characters) > maxCellLength {
 			return string(characters[:maxCellLength]) + "…"
 		}
 	}
 	return cell
+}
+
+// replaceWhiteSpace turns a line break, tab or no-break space into a space.
+func replaceWhiteSpace(character rune) rune {
+	if unicode.IsSpace(character) {
+		return ' '
+	}
+	return character
 }
 
 // isPadding includes the zero-width and direction marks that copied text carries.
