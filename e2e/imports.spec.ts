@@ -15,7 +15,7 @@ test('Acceptance 8: Bulk import', async ({ page, phone, org }) => {
   await phone.signIn(org.admin, '/people');
   await page.getByRole('button', { name: 'Add in bulk' }).click();
   await page.getByRole('button', { name: 'Bulk import' }).click();
-  await page.getByRole('button', { name: 'Import people' }).click();
+  await page.getByRole('button', { name: /^Import people/ }).click();
 
   await chooseFile(page, [HEADER, ...buildRows(9), 'E-3,Noor Haddad,Riverside HQ']);
   await page.getByRole('button', { name: 'Check rows' }).click();
@@ -43,7 +43,7 @@ test('a Windows file with unknown headers is mapped by hand', async ({ page, pho
   });
 
   await expect(page.getByText("This file isn't UTF-8 text.")).toBeVisible();
-  await page.getByRole('button', { name: 'Text encoding' }).click();
+  await page.getByRole('button', { name: 'Choose the encoding' }).click();
   await page.getByRole('radio', { name: 'Western (Windows)' }).click();
   await page.getByRole('switch', { name: 'Name is in two columns' }).click();
   const columnsByField = {
@@ -76,7 +76,7 @@ test('a credentials import stays in the history with its errors', async ({ page,
 
   await page.getByRole('button', { name: 'staff.csv' }).click();
 
-  await expect(page.getByText('1 credential imported')).toBeVisible();
+  await expect(page.getByRole('heading', { name: '1 credential imported' })).toBeVisible();
   await expect(page.getByText('Lintel generates PINs')).toBeVisible();
 });
 

@@ -24,7 +24,7 @@ test('past imports', async ({ page, phone, logins, captureScreen }) => {
   await captureScreen('imports');
 
   await page.getByText('fingerprints.csv').click();
-  await page.getByText('24 credentials imported').waitFor();
+  await page.getByRole('heading', { name: '24 credentials imported' }).waitFor();
   await captureScreen('import-detail');
 });
 
@@ -48,12 +48,12 @@ test('import wizard', async ({ page, phone, org, captureScreen }) => {
   await page.getByText('Match the columns').waitFor();
   await captureScreen('import-mapping');
 
-  await page.getByRole('button', { name: 'Card number: Badge #' }).click();
+  await page.getByRole('button', { name: 'Card number' }).click();
   await page.getByRole('radio', { name: 'Department' }).waitFor();
   await captureScreen('import-column-picker');
 
   await page.getByRole('radio', { name: 'Badge #' }).click();
-  await page.getByText('Change it if accents').scrollIntoViewIfNeeded();
+  await page.getByText('Change the encoding if accents').scrollIntoViewIfNeeded();
   await captureScreen('import-mapping-end');
 });
 
@@ -93,10 +93,14 @@ test('unusable files', async ({ page, phone, org, captureScreen }) => {
   await page.getByText("This file isn't UTF-8 text.").waitFor();
   await captureScreen('import-encoding');
 
-  await page.getByRole('button', { name: 'Text encoding' }).click();
+  await page.getByRole('button', { name: 'Choose the encoding' }).click();
   await page.getByRole('radio', { name: 'Western (Windows)' }).click();
   await page.getByRole('button', { name: 'Check rows' }).click();
+  await page.getByText('Choose a column for').waitFor();
+  await captureScreen('import-mapping-errors');
+
+  await page.getByRole('button', { name: 'Back' }).click();
   await phone.goOffline();
   await page.getByText('Reconnect to continue').waitFor();
-  await captureScreen('import-mapping-errors-offline');
+  await captureScreen('import-offline');
 });

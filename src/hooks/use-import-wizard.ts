@@ -9,6 +9,7 @@ import {
   type ImportSource,
 } from '@/api/imports';
 import type { ImportJob, ImportKind, ImportLayout } from '@/api/schema.gen';
+import { hasAllColumns } from '@/lib/import-fields';
 import { toggleValue } from '@/lib/toggle-value';
 import { useDeviceServices } from '@/services/context';
 
@@ -20,14 +21,14 @@ const ANY_MIME_TYPE = ['*/*'];
 
 export interface MappingState {
   source: ImportSource;
-  /** Undefined until the file is read in the right encoding. */
-  layout?: ImportLayout;
+  layout: ImportLayout;
   mapping: ColumnMapping;
   excludedRows: number[];
 }
 
 type WizardState =
   | { step: 'file' }
+  | { step: 'encoding'; source: ImportSource }
   | ({ step: 'mapping' } & MappingState)
   | ({ step: 'preview'; job: ImportJob } & MappingState)
   | { step: 'result'; job: ImportJob };
@@ -42,7 +43,7 @@ function checkFileSize({ file }: ImportSource) {
   });
 }
 
-export function isEncodingError(error: unknown): boolean {
+function isEncodingError(error: unknown): boolean {
   return error instanceof ApiError && error.code === 'invalidEncoding';
 }
 
@@ -69,16 +70,12 @@ export function useImportWizard(kind: ImportKind) {
     checkFileSize(source);
     try {
       const layout = await readColumns.submit(source);
-      setState({
-        step: 'mapping',
-        source,
-        layout,
-        mapping: layout.suggestedMapping,
-        excludedRows: [],
-      });
+      // A change of encoding keeps the user's mapping, unless it changes the column names too.
+      const keepsMapping = state.step === 'mapping' && hasAllColumns(layout, state.mapping);
+      const mapping = keepsMapping ? state.mapping : layout.suggestedMapping;
+      setState({ step: 'mapping', source, layout, mapping, excludedRows: [] });
     } catch (readError) {
-      if (isEncodingError(readError))
-        setState({ step: 'mapping', source, mapping: {}, excludedRows: [] });
+      if (isEncodingError(readError)) setState({ step: 'encoding', source });
       throw readError;
     }
   }
@@ -96,7 +93,7 @@ export function useImportWizard(kind: ImportKind) {
 
     changeEncoding: (encoding: string) =>
       runAction(async () => {
-        if (state.step === 'mapping') await readSource({ ...state.source, encoding });
+        if ('source' in state) await readSource({ ...state.source, encoding });
       }),
 
     changeMapping(mapping: ColumnMapping) {

@@ -1,5 +1,5 @@
 import type { ColumnMapping } from '@/api/imports';
-import type { ImportField, ImportKind } from '@/api/schema.gen';
+import type { ImportField, ImportKind, ImportLayout } from '@/api/schema.gen';
 
 import { formatCount } from './format-text';
 
@@ -33,6 +33,12 @@ export function setNameSplit(mapping: ColumnMapping, isSplit: boolean): ColumnMa
   return isSplit
     ? { ...otherColumns, firstName: fullName, lastName: '' }
     : { ...otherColumns, fullName: firstName };
+}
+
+export function hasAllColumns({ columns }: ImportLayout, mapping: ColumnMapping): boolean {
+  return Object.values(mapping).every(
+    (columnName) => !columnName || columns.some(({ name }) => name === columnName),
+  );
 }
 
 export function listRequiredFields(kind: ImportKind, mapping: ColumnMapping): ImportField[] {

@@ -1,13 +1,24 @@
 import type { ImportColumn } from '@/api/schema.gen';
-import { OptionSheet, PickerField, useSheet, type PickerAppearance } from '@/components/shared';
+import { MenuRow, OptionSheet, useSheet, type Option } from '@/components/shared';
 import { joinParts } from '@/lib/format-text';
 
-const MAX_SAMPLES_LENGTH = 44;
+const MAX_SAMPLES_LENGTH = 32;
+const NO_COLUMN_OPTION: Option<string> = { value: '', label: "Don't import" };
 
-interface ColumnPickerProps extends PickerAppearance {
+const APPEARANCES = {
+  mapped: { icon: 'checkmark', tone: 'success' },
+  optional: { icon: 'remove', tone: 'neutral', value: 'Not imported' },
+  missing: { icon: 'help', tone: 'accent', description: 'Choose a column' },
+  invalid: { icon: 'alert', tone: 'danger', description: 'Choose a column' },
+} as const;
+
+interface ColumnPickerProps {
+  label: string;
   columns: ImportColumn[];
   columnName?: string;
-  error?: string;
+  /** How the field looks while it has no column. */
+  emptyStatus: Exclude<keyof typeof APPEARANCES, 'mapped'>;
+  isDisabled: boolean;
   onChange: (columnName: string | undefined) => void;
 }
 
@@ -21,32 +32,41 @@ function describeColumn({ samples, isPin }: ImportColumn): string {
   return joinParts(...fittingSamples) || 'Empty in the first rows';
 }
 
-/** Chooses the column that fills one field, and shows its sample values. */
-export function ColumnPicker({ columns, columnName, onChange, ...fieldProps }: ColumnPickerProps) {
+/** A MenuGroup row that chooses the column of one field, and shows its sample values. */
+export function ColumnPicker({
+  label,
+  columns,
+  columnName = '',
+  emptyStatus,
+  isDisabled,
+  onChange,
+}: ColumnPickerProps) {
   const sheet = useSheet();
   const selectedColumn = columns.find(({ name }) => name === columnName);
+  const options = columns.map((column) => ({
+    value: column.name,
+    label: column.name,
+    description: describeColumn(column),
+    isDisabled: column.isPin,
+  }));
+
   return (
     <>
-      <PickerField
-        {...fieldProps}
+      <MenuRow
+        label={label}
         value={columnName}
-        placeholder={fieldProps.isOptional ? 'Not imported' : 'Choose a column'}
-        hint={selectedColumn && describeColumn(selectedColumn)}
-        onPress={sheet.open}
-        onClear={fieldProps.isOptional ? () => onChange(undefined) : undefined}
+        description={selectedColumn && describeColumn(selectedColumn)}
+        {...APPEARANCES[selectedColumn ? 'mapped' : emptyStatus]}
+        hasChevron
+        onPress={isDisabled ? undefined : sheet.open}
       />
       <OptionSheet
         {...sheet.props}
-        title={fieldProps.label}
+        title={label}
         subtitle="Choose the column that holds it."
-        options={columns.map((column) => ({
-          value: column.name,
-          label: column.name,
-          description: describeColumn(column),
-          isDisabled: column.isPin,
-        }))}
+        options={emptyStatus === 'optional' ? [NO_COLUMN_OPTION, ...options] : options}
         value={columnName}
-        onSelect={onChange}
+        onSelect={(name) => onChange(name || undefined)}
       />
     </>
   );

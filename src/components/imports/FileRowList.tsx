@@ -17,6 +17,8 @@ import { useCsvDownloads } from './use-csv-downloads';
 
 type RowFilter = keyof RowGroups;
 
+const MAX_ROWS_ABOVE_LINK = 2;
+
 const LABELS: Record<ImportState, { valid: string; failed: string }> = {
   previewed: { valid: 'Ready', failed: 'With errors' },
   committed: { valid: 'Imported', failed: 'Failed' },
@@ -47,6 +49,15 @@ export function FileRowList({ job, groups, heading, onToggleRow }: FileRowListPr
   const downloads = useCsvDownloads();
   const labels = LABELS[job.state];
 
+  const isLongList = failedCount > MAX_ROWS_ABOVE_LINK;
+  const downloadLink = filter === 'failed' && failedCount > 0 && (
+    <TextLink
+      label={downloads.isPending ? 'Downloading…' : 'Download error list'}
+      icon="download-outline"
+      onPress={() => downloads.shareErrorList(job)}
+    />
+  );
+
   const header = (
     <>
       {heading}
@@ -70,13 +81,7 @@ export function FileRowList({ job, groups, heading, onToggleRow }: FileRowListPr
           { value: 'all', label: 'All' },
         ]}
       />
-      {filter === 'failed' && failedCount > 0 && (
-        <TextLink
-          label={downloads.isPending ? 'Downloading…' : 'Download error list'}
-          icon="download-outline"
-          onPress={() => downloads.shareErrorList(job)}
-        />
-      )}
+      {isLongList && downloadLink}
     </>
   );
 
@@ -87,6 +92,7 @@ export function FileRowList({ job, groups, heading, onToggleRow }: FileRowListPr
         items={groups[filter]}
         getKey={getRowKey}
         header={header}
+        footer={!isLongList && downloadLink}
         renderItem={(row) => <FileRow row={row} onPress={setOpenRow} onToggle={onToggleRow} />}
         placeholder={
           <EmptyState

@@ -1,78 +1,76 @@
 import type { ColumnMapping } from '@/api/imports';
-import type { ImportField, ImportKind, ImportLayout } from '@/api/schema.gen';
-import { Banner, MenuGroup, SwitchRow } from '@/components/shared';
-import {
-  FIELD_LABELS,
-  hasSplitName,
-  listRequiredFields,
-  OPTIONAL_FIELDS,
-  setNameSplit,
-} from '@/lib/import-fields';
+import type { ImportColumn, ImportField, ImportKind, ImportLayout } from '@/api/schema.gen';
+import { Banner, MenuGroup } from '@/components/shared';
+import { FIELD_LABELS, listRequiredFields, OPTIONAL_FIELDS } from '@/lib/import-fields';
 
 import { ColumnPicker } from './ColumnPicker';
+
+const MIN_RECOGNISED_COLUMN_COUNT = 2;
 
 interface MappingFieldsProps {
   kind: ImportKind;
   layout: ImportLayout;
   mapping: ColumnMapping;
-  invalidFields: ImportField[];
+  showsErrors: boolean;
   isDisabled: boolean;
   onChange: (mapping: ColumnMapping) => void;
+}
+
+function describeUnusedColumns(
+  columns: ImportColumn[],
+  mapping: ColumnMapping,
+): string | undefined {
+  const unusedColumns = columns.filter(({ name }) => !Object.values(mapping).includes(name));
+  if (unusedColumns.length === 0 || unusedColumns.length === columns.length) return undefined;
+  const pinNote = unusedColumns.some(({ isPin }) => isPin) ? ' Lintel generates PINs itself.' : '';
+  return `Left out: ${unusedColumns.map(({ name }) => name).join(', ')}.${pinNote}`;
 }
 
 export function MappingFields({
   kind,
   layout,
   mapping,
-  invalidFields,
+  showsErrors,
   isDisabled,
   onChange,
 }: MappingFieldsProps) {
-  const mappedNames = Object.values(mapping);
-  const unusedColumns = layout.columns.filter(({ name }) => !mappedNames.includes(name));
-  const pinNote = unusedColumns.some(({ isPin }) => isPin) ? ' Lintel generates PINs itself.' : '';
+  const isHeaderRecognised =
+    Object.keys(layout.suggestedMapping).length >= MIN_RECOGNISED_COLUMN_COUNT;
+  const unusedColumnsNote = describeUnusedColumns(layout.columns, mapping);
 
-  const renderPicker = (field: ImportField) => (
-    <ColumnPicker
-      key={field}
-      label={FIELD_LABELS[field]}
-      columns={layout.columns}
-      columnName={mapping[field]}
-      isOptional={OPTIONAL_FIELDS[kind].includes(field)}
-      isDisabled={isDisabled}
-      error={invalidFields.includes(field) ? 'Choose the column that holds this.' : undefined}
-      onChange={(columnName) => onChange({ ...mapping, [field]: columnName })}
-    />
-  );
+  const getPickerProps = (field: ImportField) => ({
+    label: FIELD_LABELS[field],
+    columns: layout.columns,
+    columnName: mapping[field],
+    isDisabled,
+    onChange: (columnName?: string) => onChange({ ...mapping, [field]: columnName }),
+  });
 
   return (
     <>
-      {Object.keys(layout.suggestedMapping).length < 2 && (
+      {!isHeaderRecognised && (
         <Banner
           tone="info"
           message={`Row ${layout.headerRow} is read as the column names, so it isn't imported. If it holds data, add a row of names above it.`}
         />
       )}
-      {listRequiredFields(kind, mapping).map(renderPicker)}
-      {kind === 'people' && (
-        <MenuGroup>
-          <SwitchRow
-            label="Name is in two columns"
-            description="Joins a first and a last name."
-            value={hasSplitName(mapping)}
-            isDisabled={isDisabled}
-            onChange={(isSplit) => onChange(setNameSplit(mapping, isSplit))}
+      <MenuGroup title="Required">
+        {listRequiredFields(kind, mapping).map((field) => (
+          <ColumnPicker
+            key={field}
+            {...getPickerProps(field)}
+            emptyStatus={showsErrors ? 'invalid' : 'missing'}
           />
+        ))}
+      </MenuGroup>
+      {OPTIONAL_FIELDS[kind].length > 0 && (
+        <MenuGroup title="Optional">
+          {OPTIONAL_FIELDS[kind].map((field) => (
+            <ColumnPicker key={field} {...getPickerProps(field)} emptyStatus="optional" />
+          ))}
         </MenuGroup>
       )}
-      {OPTIONAL_FIELDS[kind].map(renderPicker)}
-      {unusedColumns.length > 0 && (
-        <Banner
-          tone="neutral"
-          title="Columns left out"
-          message={`${unusedColumns.map(({ name }) => name).join(', ')}.${pinNote}`}
-        />
-      )}
+      {unusedColumnsNote ? <Banner tone="neutral" message={unusedColumnsNote} /> : null}
     </>
   );
 }

@@ -1,12 +1,19 @@
 import { useState, type ReactNode } from 'react';
 
-import { getErrorMessage } from '@/api/api-error';
-import { Banner, Button, ScrollScreen } from '@/components/shared';
-import { isEncodingError, type ImportWizard, type MappingState } from '@/hooks/use-import-wizard';
+import {
+  Banner,
+  Button,
+  MenuGroup,
+  MenuRow,
+  ScrollScreen,
+  SwitchRow,
+  useSheet,
+} from '@/components/shared';
+import type { ImportWizard, MappingState } from '@/hooks/use-import-wizard';
 import { formatCount, joinParts } from '@/lib/format-text';
-import { FIELD_LABELS, listRequiredFields } from '@/lib/import-fields';
+import { FIELD_LABELS, hasSplitName, listRequiredFields, setNameSplit } from '@/lib/import-fields';
 
-import { EncodingPicker } from './EncodingPicker';
+import { EncodingSheet, getEncodingLabel } from './EncodingSheet';
 import { MappingFields } from './MappingFields';
 import { RequestErrorBanner } from './RequestErrorBanner';
 import { StepTitle } from './StepHeader';
@@ -17,58 +24,65 @@ interface MappingStepProps {
   wizard: ImportWizard;
 }
 
-export function MappingStep({
-  header,
-  state: { source, layout, mapping },
-  wizard,
-}: MappingStepProps) {
+export function MappingStep({ header, state, wizard }: MappingStepProps) {
+  const { source, layout, mapping } = state;
   const [hasSubmitted, setHasSubmitted] = useState(false);
-  const missingFields = listRequiredFields(source.kind, mapping).filter((field) => !mapping[field]);
-  const invalidFields = hasSubmitted && layout ? missingFields : [];
-  const invalidLabels = invalidFields.map((field) => FIELD_LABELS[field].toLowerCase());
-  const hasEncodingError = isEncodingError(wizard.error);
+  const encodingSheet = useSheet();
+  const missingLabels = listRequiredFields(source.kind, mapping)
+    .filter((field) => !mapping[field])
+    .map((field) => FIELD_LABELS[field].toLowerCase());
 
   const submitMapping = () => {
     setHasSubmitted(true);
-    if (missingFields.length === 0) void wizard.previewRows();
+    if (missingLabels.length === 0) void wizard.previewRows();
   };
 
   const footer = (
     <>
-      {!hasEncodingError && <RequestErrorBanner error={wizard.error} />}
-      {invalidLabels.length > 0 && (
-        <Banner tone="danger" message={`Choose a column for: ${invalidLabels.join(', ')}.`} />
+      {hasSubmitted && missingLabels.length > 0 ? (
+        <Banner tone="danger" message={`Choose a column for: ${missingLabels.join(', ')}.`} />
+      ) : (
+        <RequestErrorBanner error={wizard.error} />
       )}
-      <Button
-        label="Check rows"
-        isDisabled={!layout}
-        isLoading={wizard.isPending}
-        onPress={submitMapping}
-      />
+      <Button label="Check rows" isLoading={wizard.isPending} onPress={submitMapping} />
     </>
   );
 
   return (
     <ScrollScreen header={header} footer={footer}>
       <StepTitle
-        title={layout ? 'Match the columns' : 'Choose the encoding'}
-        subtitle={joinParts(source.file.name, layout && formatCount(layout.rowCount, 'row'))}
+        title="Match the columns"
+        subtitle={joinParts(source.file.name, formatCount(layout.rowCount, 'row'))}
       />
-      {layout && (
-        <MappingFields
-          kind={source.kind}
-          layout={layout}
-          mapping={mapping}
-          invalidFields={invalidFields}
-          isDisabled={wizard.isPending}
-          onChange={wizard.changeMapping}
-        />
-      )}
-      <EncodingPicker
-        encoding={source.encoding}
-        error={hasEncodingError ? getErrorMessage(wizard.error) : undefined}
+      <MappingFields
+        kind={source.kind}
+        layout={layout}
+        mapping={mapping}
+        showsErrors={hasSubmitted}
         isDisabled={wizard.isPending}
-        onChange={wizard.changeEncoding}
+        onChange={wizard.changeMapping}
+      />
+      <MenuGroup title="File" hint="Change the encoding if accents or other letters look wrong.">
+        {source.kind === 'people' && (
+          <SwitchRow
+            label="Name is in two columns"
+            description="Joins a first and a last name"
+            value={hasSplitName(mapping)}
+            isDisabled={wizard.isPending}
+            onChange={(isSplit) => wizard.changeMapping(setNameSplit(mapping, isSplit))}
+          />
+        )}
+        <MenuRow
+          label="Text encoding"
+          value={getEncodingLabel(source.encoding)}
+          hasChevron
+          onPress={wizard.isPending ? undefined : encodingSheet.open}
+        />
+      </MenuGroup>
+      <EncodingSheet
+        {...encodingSheet.props}
+        value={source.encoding}
+        onSelect={wizard.changeEncoding}
       />
     </ScrollScreen>
   );

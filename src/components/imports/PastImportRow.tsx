@@ -1,5 +1,5 @@
 import type { ImportSummary } from '@/api/schema.gen';
-import { IconBadge, ListRow } from '@/components/shared';
+import { Box, IconBadge, ListRow, Tag } from '@/components/shared';
 import { formatNumber, joinParts } from '@/lib/format-text';
 import { formatDay } from '@/lib/format-time';
 import { formatImportCount } from '@/lib/import-fields';
@@ -11,21 +11,25 @@ interface PastImportRowProps {
 }
 
 export function PastImportRow({ job, nowMs, onPress }: PastImportRowProps) {
+  const { kind, imported, skipped, failed } = job;
   return (
     <ListRow
       leading={
-        job.kind === 'people' ? <IconBadge icon="people" /> : <IconBadge icon="card" tone="info" />
+        kind === 'people' ? <IconBadge icon="people" /> : <IconBadge icon="card" tone="info" />
       }
       title={job.fileName}
-      subtitle={joinParts(
-        formatImportCount(job.kind, job.imported),
-        formatDay(job.committedAt, nowMs),
-      )}
-      tag={
-        job.failed > 0 ? { label: `${formatNumber(job.failed)} failed`, tone: 'danger' } : undefined
-      }
+      subtitle={joinParts(formatDay(job.committedAt, nowMs), job.userName)}
       hasChevron
       onPress={onPress}
-    />
+    >
+      <Box flexDirection="row" flexWrap="wrap" gap="s" paddingHorizontal="xxs">
+        <Tag
+          label={`${formatImportCount(kind, imported)} imported`}
+          tone={imported > 0 ? 'success' : 'neutral'}
+        />
+        {skipped > 0 && <Tag label={`${formatNumber(skipped)} skipped`} tone="neutral" />}
+        {failed > 0 && <Tag label={`${formatNumber(failed)} failed`} tone="danger" />}
+      </Box>
+    </ListRow>
   );
 }

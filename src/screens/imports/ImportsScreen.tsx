@@ -36,7 +36,7 @@ export function ImportsScreen({ navigation }: ScreenProps<'Imports'>) {
       <ActionCard
         icon="people-outline"
         title="Import people"
-        subtitle="With their cards, groups and shifts"
+        subtitle="With cards, groups and shifts"
         onPress={() => navigation.navigate('ImportWizard', { kind: 'people' })}
       />
       <MenuGroup>

@@ -1,6 +1,6 @@
 import { FakeApi } from '@dev/fakeApi';
 import { renderScreen } from '@dev/testing/render-screen';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import type { ImportJob, ImportLayout } from '@/api/schema.gen';
 
@@ -41,7 +41,8 @@ function buildApi(layout = LAYOUT) {
 }
 
 async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+  const button = await screen.findByRole('button', { name, disabled: false });
+  await act(async () => fireEvent.press(button));
 }
 
 async function chooseFile(api: FakeApi, pickedDocument = FILE) {

@@ -1,4 +1,4 @@
-import { OptionSheet, PickerField, useSheet, type Option } from '@/components/shared';
+import { OptionSheet, type Option, type SheetProps } from '@/components/shared';
 
 const ENCODINGS: Option<string>[] = [
   { value: 'utf-8', label: 'Unicode (UTF-8)', description: 'Google Sheets, Numbers, “CSV UTF-8”' },
@@ -24,31 +24,15 @@ const ENCODINGS: Option<string>[] = [
   { value: 'windows-1258', label: 'Vietnamese', description: 'Windows-1258' },
 ];
 
-interface EncodingPickerProps {
-  encoding: string;
-  error?: string;
-  isDisabled: boolean;
-  onChange: (encoding: string) => void;
+export function getEncodingLabel(encoding: string): string | undefined {
+  return ENCODINGS.find(({ value }) => value === encoding)?.label;
 }
 
-export function EncodingPicker({ encoding, onChange, ...fieldProps }: EncodingPickerProps) {
-  const sheet = useSheet();
-  return (
-    <>
-      <PickerField
-        {...fieldProps}
-        label="Text encoding"
-        value={ENCODINGS.find(({ value }) => value === encoding)?.label}
-        hint="Change it if accents or other letters look wrong."
-        onPress={sheet.open}
-      />
-      <OptionSheet
-        {...sheet.props}
-        title="Text encoding"
-        options={ENCODINGS}
-        value={encoding}
-        onSelect={onChange}
-      />
-    </>
-  );
+interface EncodingSheetProps extends Pick<SheetProps, 'isOpen' | 'onClose'> {
+  value: string;
+  onSelect: (encoding: string) => void;
+}
+
+export function EncodingSheet(props: EncodingSheetProps) {
+  return <OptionSheet {...props} title="Text encoding" options={ENCODINGS} />;
 }
