@@ -14,6 +14,12 @@ export interface LocalFile {
   size?: number;
 }
 
+export interface PermissionService {
+  /** `undetermined` means that the app should ask. */
+  getPermission(): Promise<PermissionStatus>;
+  requestPermission(): Promise<PermissionStatus>;
+}
+
 export interface SecureStorageService {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
@@ -46,7 +52,7 @@ export interface FileService {
   /** Rejects with an `ApiError`, and leaves no file, unless the whole response arrives. */
   downloadFile(options: DownloadOptions): Promise<LocalFile>;
   writeTextFile(file: { name: string; type: string; text: string }): Promise<LocalFile>;
-  /** Deletes every downloaded or written file, and the photos cached on disk. */
+  /** Deletes every downloaded or written file, copy of a picked document, and photo. */
   deleteCachedFiles(): Promise<void>;
   shareFile(file: LocalFile): Promise<void>;
   shareText(text: string): Promise<void>;
@@ -63,15 +69,12 @@ export interface PushToken {
 
 export type NotificationData = Record<string, unknown>;
 
-export interface NotificationService {
-  getPermission(): Promise<PermissionStatus>;
-  /** Creates the Android channels, then asks the user. */
-  requestPermission(): Promise<PermissionStatus>;
+export interface NotificationService extends PermissionService {
   /** Resolves with the APNs or FCM token, or null when this build or phone cannot get one. */
   getPushToken(): Promise<PushToken | null>;
   deletePushToken(): Promise<void>;
   subscribeToPushToken(listener: (pushToken: PushToken) => void): Unsubscribe;
-  /** Reports each tapped notification once, including the one that launched the app. */
+  /** Reports each tapped notification once, starting with the last one that had no listener. */
   subscribeToTaps(listener: (data: NotificationData) => void): Unsubscribe;
 }
 
@@ -90,9 +93,7 @@ export interface PrinterService {
 export type PhotoResult =
   { status: 'captured'; file: LocalFile } | { status: 'cancelled' | 'denied' | 'unavailable' };
 
-export interface CameraService {
-  getPermission(): Promise<PermissionStatus>;
-  requestPermission(): Promise<PermissionStatus>;
+export interface CameraService extends PermissionService {
   /** Asks for permission if needed. The photo is a downscaled JPEG. */
   capturePhoto(): Promise<PhotoResult>;
 }

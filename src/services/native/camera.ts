@@ -2,6 +2,7 @@ import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 
 import type { CameraService, LocalFile } from '../types';
+import { createPermissionService } from './permission';
 
 const MAX_PHOTO_EDGE_PIXELS = 800;
 const JPEG_QUALITY = 0.8;
@@ -16,13 +17,10 @@ async function downscalePhoto(photo: ImagePicker.ImagePickerAsset): Promise<Loca
 }
 
 export const camera: CameraService = {
-  async getPermission() {
-    return (await ImagePicker.getCameraPermissionsAsync()).status;
-  },
-
-  async requestPermission() {
-    return (await ImagePicker.requestCameraPermissionsAsync()).status;
-  },
+  ...createPermissionService(
+    ImagePicker.getCameraPermissionsAsync,
+    ImagePicker.requestCameraPermissionsAsync,
+  ),
 
   async capturePhoto() {
     if ((await camera.requestPermission()) !== 'granted') return { status: 'denied' };

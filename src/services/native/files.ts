@@ -8,13 +8,13 @@ import { createNetworkError, createStatusError, type ApiError } from '@/api/api-
 
 import type { FileService } from '../types';
 
-function getExportDirectory(): Directory {
-  return new Directory(Paths.cache, 'exports');
-}
+const EXPORT_DIRECTORY_NAME = 'exports';
+/** Where Expo's modules leave picked documents, captured photos and their downscaled copies. */
+const MODULE_DIRECTORY_NAMES = ['DocumentPicker', 'ImagePicker', 'ImageManipulator'];
 
 /** Returns a location for `name` in the export directory. `name` may contain users' text. */
 export function createExportFile(name: string): File {
-  const directory = getExportDirectory();
+  const directory = new Directory(Paths.cache, EXPORT_DIRECTORY_NAME);
   directory.create({ idempotent: true });
   return new File(directory, name.replace(/[\s/\\:*?"<>|#%]+/g, '-'));
 }
@@ -60,9 +60,11 @@ export const files: FileService = {
   },
 
   async deleteCachedFiles() {
-    const directory = getExportDirectory();
-    if (directory.exists) directory.delete();
-    await Image.clearDiskCache();
+    for (const name of [EXPORT_DIRECTORY_NAME, ...MODULE_DIRECTORY_NAMES]) {
+      const directory = new Directory(Paths.cache, name);
+      if (directory.exists) directory.delete();
+    }
+    await Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]);
   },
 
   shareFile({ uri, name, type }) {

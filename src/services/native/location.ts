@@ -1,9 +1,15 @@
 import * as Location from 'expo-location';
 
 import type { LocationService } from '../types';
+import { createPermissionService } from './permission';
 
 const MAX_POSITION_AGE_MS = 5 * 60_000;
 const POSITION_TIMEOUT_MS = 8_000;
+
+const permission = createPermissionService(
+  Location.getForegroundPermissionsAsync,
+  Location.requestForegroundPermissionsAsync,
+);
 
 /** expo-location has no timeout, and a fix can take minutes indoors. */
 function getCurrentPosition(): Promise<Location.LocationObject> {
@@ -23,8 +29,7 @@ function getCurrentPosition(): Promise<Location.LocationObject> {
 
 export const location: LocationService = {
   async getPosition() {
-    const permission = await Location.requestForegroundPermissionsAsync();
-    if (!permission.granted) return { status: 'denied' };
+    if ((await permission.requestPermission()) !== 'granted') return { status: 'denied' };
     try {
       const { coords } =
         (await Location.getLastKnownPositionAsync({ maxAge: MAX_POSITION_AGE_MS })) ??

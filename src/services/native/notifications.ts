@@ -3,6 +3,7 @@ import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
 import type { NotificationService, PushToken } from '../types';
+import { createPermissionService } from './permission';
 
 /** The keys are the `channel_id` values that the server sends through FCM. */
 const ANDROID_CHANNELS: Record<string, Notifications.NotificationChannelInput> = {
@@ -13,8 +14,16 @@ const ANDROID_CHANNELS: Record<string, Notifications.NotificationChannelInput> =
     vibrationPattern: [0, 800, 200, 800, 200, 800],
     bypassDnd: true,
   },
-  alarms: { name: 'Security alarms', importance: Notifications.AndroidImportance.HIGH },
-  default: { name: 'Visitors and approvals', importance: Notifications.AndroidImportance.HIGH },
+  alarms: {
+    name: 'Security alarms',
+    importance: Notifications.AndroidImportance.HIGH,
+    enableVibrate: true,
+  },
+  default: {
+    name: 'Visitors and approvals',
+    importance: Notifications.AndroidImportance.HIGH,
+    enableVibrate: true,
+  },
 };
 
 async function createAndroidChannels(): Promise<void> {
@@ -29,15 +38,11 @@ function convertPushToken({ type, data }: Notifications.DevicePushToken): PushTo
 }
 
 export const notifications: NotificationService = {
-  async getPermission() {
-    return (await Notifications.getPermissionsAsync()).status;
-  },
-
-  async requestPermission() {
+  ...createPermissionService(Notifications.getPermissionsAsync, async () => {
     // Android 13 and later show the prompt only once a channel exists.
     await createAndroidChannels();
-    return (await Notifications.requestPermissionsAsync()).status;
-  },
+    return Notifications.requestPermissionsAsync();
+  }),
 
   async getPushToken() {
     // Expo Go's token belongs to Expo Go's bundle identifier, so our server cannot use it.
@@ -52,8 +57,8 @@ export const notifications: NotificationService = {
     }
   },
 
-  deletePushToken() {
-    return Notifications.unregisterForNotificationsAsync();
+  async deletePushToken() {
+    if (!isRunningInExpoGo()) await Notifications.unregisterForNotificationsAsync();
   },
 
   subscribeToPushToken(listener) {

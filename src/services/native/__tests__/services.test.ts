@@ -1,6 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
 import * as DocumentPicker from 'expo-document-picker';
-import { File } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import * as Location from 'expo-location';
@@ -13,6 +13,7 @@ import { createExportFile, files } from '../files';
 import { location } from '../location';
 import { network } from '../network';
 import { notifications } from '../notifications';
+import { createPermissionService } from '../permission';
 import { printer } from '../printer';
 
 jest.mock('@react-native-community/netinfo', () =>
@@ -20,17 +21,20 @@ jest.mock('@react-native-community/netinfo', () =>
 );
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-image', () => ({ Image: { clearDiskCache() {}, clearMemoryCache() {} } }));
 jest.mock('expo-print', () => ({ printAsync: jest.fn() }));
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
   SaveFormat: { JPEG: 'jpeg' },
 }));
 jest.mock('expo-image-picker', () => ({
+  getCameraPermissionsAsync: async () => ({ status: 'undetermined' }),
   requestCameraPermissionsAsync: jest.fn(),
   launchCameraAsync: jest.fn(),
 }));
 jest.mock('expo-location', () => ({
   Accuracy: { Balanced: 3 },
+  getForegroundPermissionsAsync: async () => ({ status: 'undetermined' }),
   requestForegroundPermissionsAsync: jest.fn(),
   getLastKnownPositionAsync: async () => null,
   getCurrentPositionAsync: jest.fn(),
@@ -39,6 +43,7 @@ jest.mock('expo-notifications', () => ({
   AndroidImportance: { HIGH: 6, MAX: 7 },
   AndroidAudioUsage: { ALARM: 4 },
   setNotificationChannelAsync: jest.fn(),
+  getPermissionsAsync: async () => ({ status: 'undetermined' }),
   requestPermissionsAsync: jest.fn(),
   getDevicePushTokenAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
@@ -51,6 +56,33 @@ const DENIED = { status: 'denied', granted: false };
 const CANCELLED = { canceled: true, assets: null };
 
 beforeEach(() => jest.useFakeTimers());
+
+describe('a permission', () => {
+  /** What Android 13 reports for notifications both before the first prompt and after a refusal. */
+  const getAskableDenial = async () => ({ ...DENIED, canAskAgain: true });
+
+  test('that the system can still ask for is undetermined', async () => {
+    const permission = createPermissionService(getAskableDenial, getAskableDenial);
+
+    expect(await permission.getPermission()).toBe('undetermined');
+  });
+
+  test('that was just refused is denied', async () => {
+    const permission = createPermissionService(getAskableDenial, getAskableDenial);
+
+    await permission.requestPermission();
+
+    expect(await permission.getPermission()).toBe('denied');
+  });
+
+  test('that is granted is not requested again', async () => {
+    const requestResponse = jest.fn();
+
+    await createPermissionService(async () => GRANTED, requestResponse).requestPermission();
+
+    expect(requestResponse).not.toHaveBeenCalled();
+  });
+});
 
 describe('camera', () => {
   beforeEach(() => ImagePicker.requestCameraPermissionsAsync.mockResolvedValue(GRANTED));
@@ -145,6 +177,15 @@ describe('files', () => {
       await expect(files.downloadFile(DOWNLOAD)).rejects.toMatchObject({ status: 403 });
     },
   );
+
+  test("deleting the cached files includes the camera's photos", async () => {
+    const directory = new Directory(Paths.cache, 'ImagePicker');
+    directory.create();
+
+    await files.deleteCachedFiles();
+
+    expect(directory.exists).toBe(false);
+  });
 
   test('a name with path separators stays in the export directory', async () => {
     const { uri } = await files.writeTextFile({ name: 'North/South #2.csv', text: 'a,b' });
