@@ -11,6 +11,7 @@ import { AppProviders } from '@/runtime/AppProviders';
 import { createRuntime } from '@/runtime/runtime';
 import { useDeviceState } from '@/runtime/use-device-state';
 import { useServerSync } from '@/runtime/use-server-sync';
+import { useSignOutRetry } from '@/runtime/use-sign-out-retry';
 import type { DeviceServices } from '@/services/types';
 import { useSessionStore } from '@/store/session';
 import { fonts } from '@/theme/fonts';
@@ -34,6 +35,7 @@ export function App({ api, services, defaultServerUrl }: AppProps) {
 
   useDeviceState(services.network);
   useServerSync(runtime);
+  useSignOutRetry(runtime.signOutQueue);
 
   useEffect(() => {
     void runtime.session.restore(defaultServerUrl);

@@ -1,14 +1,9 @@
 import { create as createAxios, isAxiosError, type AxiosError, type AxiosResponse } from 'axios';
 
 import { ApiError, createNetworkError, createStatusError, createTimeoutError } from './api-error';
-import { resolveUrl, type ApiClient, type ApiRequest } from './request';
+import { resolveUrl, type ApiClient, type ApiRequest, type ServerCredentials } from './request';
 
 const REQUEST_TIMEOUT_MS = 15_000;
-
-interface ServerCredentials {
-  serverUrl: string;
-  token: string | null;
-}
 
 export function createHttpClient(getCredentials: () => ServerCredentials): ApiClient {
   const client = createAxios({
@@ -19,7 +14,7 @@ export function createHttpClient(getCredentials: () => ServerCredentials): ApiCl
   client.interceptors.request.use(
     (config) => {
       const { token } = getCredentials();
-      if (token) config.headers.Authorization = `Bearer ${token}`;
+      if (token) config.headers.Authorization ??= `Bearer ${token}`;
       return config;
     },
     null,
@@ -32,7 +27,7 @@ export function createHttpClient(getCredentials: () => ServerCredentials): ApiCl
       try {
         const response = await client.request({
           method: request.method,
-          url: resolveUrl(getCredentials().serverUrl, request),
+          url: resolveUrl((request.credentials ?? getCredentials()).serverUrl, request),
           data: request.form ? buildFormData(request.form) : request.body,
           headers: buildHeaders(request),
           timeout: request.timeoutMs,
@@ -45,8 +40,9 @@ export function createHttpClient(getCredentials: () => ServerCredentials): ApiCl
   };
 }
 
-function buildHeaders({ form, idempotencyKey }: ApiRequest) {
+function buildHeaders({ form, idempotencyKey, credentials }: ApiRequest) {
   return {
+    ...(credentials && { Authorization: `Bearer ${credentials.token}` }),
     ...(form && { 'Content-Type': 'multipart/form-data' }),
     ...(idempotencyKey && { 'Idempotency-Key': idempotencyKey }),
   };

@@ -4,6 +4,11 @@ import type { paths } from './schema.gen';
 
 export type HttpMethod = 'get' | 'post' | 'put' | 'patch' | 'delete';
 
+export interface ServerCredentials {
+  serverUrl: string;
+  token: string | null;
+}
+
 /** One API call as plain data, so that it can be a cache key or wait in the write queue. */
 export interface ApiRequest<Response = unknown> {
   method: HttpMethod;
@@ -17,6 +22,8 @@ export interface ApiRequest<Response = unknown> {
   idempotencyKey?: string;
   /** Overrides the default timeout, for a large upload. */
   timeoutMs?: number;
+  /** Replaces the current session's. A request that has these must not be cached or queued. */
+  credentials?: ServerCredentials;
   /** Never set. It carries the response type from a request function to its caller. */
   readonly responseType?: Response;
 }

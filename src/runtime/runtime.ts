@@ -7,6 +7,7 @@ import { WriteSender } from '@/sync/write-sender';
 
 import { monitorApi } from './monitored-api';
 import { SessionManager } from './session-manager';
+import { SignOutQueue } from './sign-out-queue';
 
 interface RuntimeOptions {
   api: ApiClient;
@@ -19,10 +20,11 @@ export function createRuntime(options: RuntimeOptions) {
   const { services } = options;
   const api = monitorApi(options.api, (token) => void session.expire(token));
   const queryClient = createQueryClient();
-  const session: SessionManager = new SessionManager(api, services, queryClient);
+  const signOutQueue = new SignOutQueue(options.api, services.secureStorage);
+  const session: SessionManager = new SessionManager(api, services, queryClient, signOutQueue);
   const refresher = new QueryRefresher(queryClient);
   const writeSender = new WriteSender(api, refresher, options.onBackgroundWriteFailure);
-  return { api, services, queryClient, session, refresher, writeSender };
+  return { api, services, queryClient, session, signOutQueue, refresher, writeSender };
 }
 
 export type Runtime = ReturnType<typeof createRuntime>;

@@ -1,7 +1,7 @@
 import { replaceEqualDeep, type QueryClient } from '@tanstack/react-query';
 
 import { ApiError } from '@/api/api-error';
-import { getHealth, getProfile, signIn, signOut } from '@/api/auth';
+import { getHealth, getProfile, signIn } from '@/api/auth';
 import type { ApiClient } from '@/api/request';
 import type { SignInInput, Profile } from '@/api/schema.gen';
 import type { DeviceServices } from '@/services/types';
@@ -9,6 +9,8 @@ import { useSelectedSiteStore } from '@/store/selected-site';
 import { useSessionStore } from '@/store/session';
 import { loadWrites, unloadWrites } from '@/store/write-queue';
 import { QueryPersister } from '@/sync/query-persister';
+
+import type { SignOutQueue } from './sign-out-queue';
 
 const TOKEN_STORAGE_KEY = 'session-token';
 
@@ -32,6 +34,7 @@ export class SessionManager {
     private readonly api: ApiClient,
     private readonly services: DeviceServices,
     private readonly queryClient: QueryClient,
+    private readonly signOutQueue: SignOutQueue,
   ) {
     this.persister = new QueryPersister(queryClient);
   }
@@ -43,6 +46,7 @@ export class SessionManager {
       this.services.secureStorage.getItem(TOKEN_STORAGE_KEY).catch(() => null),
       useSessionStore.persist.rehydrate(),
       useSelectedSiteStore.persist.rehydrate(),
+      this.signOutQueue.restore(),
     ]);
     const { profile, serverUrl } = useSessionStore.getState();
     if (token && profile) return this.start(token, profile);
@@ -83,10 +87,11 @@ export class SessionManager {
     }
   }
 
-  /** Works offline too: without its push token, the phone gets no more of this user's alerts. */
+  /** Works offline too: the server is told once it can be reached. */
   async signOut(): Promise<void> {
+    const { serverUrl, token } = useSessionStore.getState();
     void Promise.allSettled([
-      this.api.send(signOut()),
+      this.signOutQueue.submit({ serverUrl, token }),
       this.services.notifications.deletePushToken(),
     ]);
     await this.end('signedOut');

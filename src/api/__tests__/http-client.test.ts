@@ -40,6 +40,17 @@ test("users' text is escaped in the path and query", async () => {
   );
 });
 
+test("a request's own credentials replace the session's", async () => {
+  const { api, requests, credentials } = await startServer();
+  const earlierCredentials = { ...credentials, token: 'earlier' };
+  credentials.serverUrl += '/other';
+
+  await api.send({ ...GET_DOORS, credentials: earlierCredentials });
+
+  expect(requests[0].url).toBe('/doors');
+  expect(requests[0].headers.authorization).toBe('Bearer earlier');
+});
+
 test('a request keeps its token when the session ends right after it', async () => {
   const { api, requests, credentials } = await startServer();
 

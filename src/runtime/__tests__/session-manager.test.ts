@@ -102,6 +102,45 @@ test('signing out offline deletes the push token', async () => {
   expect(app.device.hasDeletedPushToken).toBe(true);
 });
 
+describe('after signing out offline and restarting', () => {
+  async function restartSignedOut() {
+    const app = await startUsedSession();
+    await app.session.signOut();
+    return restartApp(app);
+  }
+
+  test('the earlier session is ended once', async () => {
+    const app = await restartSignedOut();
+    app.api.respond('post', '/auth/logout');
+
+    await app.signOutQueue.flush();
+    await app.signOutQueue.flush();
+
+    expect(app.api.listRequests('post', '/auth/logout')).toMatchObject([
+      { credentials: { serverUrl: TEST_SERVER_URL, token: 'token-of-operator' } },
+    ]);
+  });
+
+  test("an expired session's token is deleted", async () => {
+    const app = await restartSignedOut();
+    app.api.refuse('post', '/auth/logout', { status: 401 });
+
+    await app.signOutQueue.flush();
+
+    expect(await app.services.secureStorage.getItem('unsent-sign-outs')).toBe('[]');
+  });
+
+  test("a 401 for the earlier session leaves the next user's", async () => {
+    const app = await restartSignedOut();
+    await signIn(app, 'hr');
+    app.api.refuse('post', '/auth/logout', { status: 401 });
+
+    await app.signOutQueue.flush();
+
+    expect(getStatus()).toBe('signedIn');
+  });
+});
+
 test('a 401 ends the session', async () => {
   const app = await startUsedSession();
 
