@@ -47,7 +47,7 @@ export class FakeDevice implements DeviceSettings {
     name: 'photo.jpg',
     type: 'image/jpeg',
   };
-  /** The data of a tapped notification that launched the app. */
+  /** The data of a notification that launched the app or was tapped while signed out. */
   launchNotification: NotificationData | null = null;
 
   readonly printedDocuments: PrintDocument[] = [];
@@ -84,6 +84,7 @@ export class FakeDevice implements DeviceSettings {
   }
 
   tapNotification(data: NotificationData): void {
-    this.notificationTaps.emit(data);
+    if (this.notificationTaps.hasListeners) this.notificationTaps.emit(data);
+    else this.launchNotification = data;
   }
 }

@@ -41,7 +41,8 @@ export function RootNavigator() {
         <BottomSheetModalProvider>
           <StripContainer strips={user ? STRIPS : []}>
             <Stack.Navigator
-              screenOptions={{ headerShown: false }}
+              // iOS 26 goes back on a swipe anywhere by default, which would take the date strip's.
+              screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
               screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
             >
               {/* A change of user closes every screen, including the public ones. */}

@@ -1,8 +1,9 @@
-import type { LinkingOptions } from '@react-navigation/native';
-import { createURL } from 'expo-linking';
+import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
+import { createURL, getLinkingURL } from 'expo-linking';
 
 import type { Role } from '@/api/schema.gen';
 
+import { deferLink } from './pending-link';
 import { isTab } from './tabs';
 import type { AppParamList, RegisteredRoute } from './types';
 
@@ -19,6 +20,13 @@ export function buildLinking(
   const stackRoutes = routes.filter((route) => !tabRoutes.includes(route));
   return {
     prefixes: ['lintel://', createURL('/')],
+    // React Navigation's default drops the link if a slow start delays it by 150 ms.
+    getInitialURL: getLinkingURL,
+    getStateFromPath(path, config) {
+      const state = getStateFromPath(path, config);
+      if (!state && !role) deferLink(path);
+      return state;
+    },
     config: {
       initialRouteName: role ? 'Tabs' : 'SignIn',
       screens: {

@@ -4,6 +4,7 @@ import { ALL_ROLES } from '@/lib/roles';
 import { MoreScreen } from '@/screens/more/MoreScreen';
 import { PendingWritesScreen } from '@/screens/pending-writes/PendingWritesScreen';
 
+import { PendingLinkOpener } from '../pending-link';
 import type { Feature } from '../types';
 
 export type CoreParamList = {
@@ -18,4 +19,5 @@ export const coreFeature: Feature<CoreParamList> = {
     More: { component: MoreScreen, roles: ALL_ROLES, path: 'more' },
     PendingWrites: { component: PendingWritesScreen, roles: ALL_ROLES, path: 'pending-actions' },
   },
+  overlays: [PendingLinkOpener],
 };
