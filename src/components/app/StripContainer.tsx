@@ -1,6 +1,7 @@
 import type { ComponentType, ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { AccessibilityLayer } from '@/components/shared/AccessibilityLayer';
 import { Box } from '@/components/shared/Box';
 
 interface StripContainerProps {
@@ -14,7 +15,7 @@ export function StripContainer({ strips, children }: StripContainerProps) {
 
   return (
     // zIndex 0 keeps the strips' own zIndex from lifting them over sheets and overlays.
-    <Box flex={1} zIndex={0}>
+    <AccessibilityLayer flex={1} zIndex={0}>
       {/* The offset overlaps only the empty top inset that every screen keeps. */}
       <Box top={insets.top} zIndex={1}>
         {strips.map((Strip, index) => (
@@ -22,6 +23,6 @@ export function StripContainer({ strips, children }: StripContainerProps) {
         ))}
       </Box>
       {children}
-    </Box>
+    </AccessibilityLayer>
   );
 }

@@ -6,6 +6,7 @@ import { Box, Text } from '@/components/shared';
 import { useNow } from '@/hooks/use-now';
 import { formatCount, joinParts } from '@/lib/format-text';
 import { formatAge, formatCompactTime } from '@/lib/recent-time';
+import { useAlertRegistration } from '@/store/modals';
 
 import { FireActions } from './FireActions';
 import { FireBackground, FireBeacon } from './FireArtwork';
@@ -26,6 +27,7 @@ export function FireBanner({ alarm, otherFireCount }: FireBannerProps) {
   const { height } = useWindowDimensions();
   const nowMs = useNow(1_000);
   const location = joinParts(alarm.siteName, alarm.doorName);
+  useAlertRegistration();
   useFireAlert(`Fire alarm at ${location}`);
 
   return (

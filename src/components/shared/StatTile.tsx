@@ -65,7 +65,9 @@ function estimateMinWidth(label: string, value: string, fontScale: number): numb
     longestWordLength * LABEL_CHARACTER_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
   const valueWidth =
     value.length * VALUE_CHARACTER_WIDTH * Math.min(fontScale, MAX_VALUE_FONT_SCALE);
-  return Math.max(labelWidth, valueWidth) + TILE_CHROME_WIDTH;
+  // Yoga grows each tile from its minimum, so columns are equal only where the minimums are.
+  const commonWidth = MIN_COLUMN_WIDTH * Math.min(fontScale, MAX_FONT_SCALE) - theme.spacing.s;
+  return Math.max(commonWidth, Math.max(labelWidth, valueWidth) + TILE_CHROME_WIDTH);
 }
 
 /** Lays StatTiles out in equal columns, on as many evenly filled lines as the width needs. */

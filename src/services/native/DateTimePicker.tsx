@@ -88,7 +88,7 @@ export function DateTimePicker(props: DateTimePickerProps) {
   if (Platform.OS === 'android') return <AndroidDialog {...props} />;
 
   return (
-    <Sheet isOpen={props.isOpen} onClose={props.onClose} title={props.title}>
+    <Sheet isOpen={props.isOpen} onClose={props.onClose} title={props.title} hasDraggableContent>
       <IosSheetContent {...props} />
     </Sheet>
   );

@@ -1,6 +1,8 @@
+import { useWindowDimensions } from 'react-native';
+
 import { toggleValue } from '@/lib/toggle-value';
 import { WEEKDAYS } from '@/lib/weekdays';
-import { sizes } from '@/theme/theme';
+import { NARROW_WINDOW_WIDTH, sizes } from '@/theme/theme';
 
 import { Box } from '../Box';
 import { PressableBox } from '../PressableBox';
@@ -17,9 +19,11 @@ interface WeekdaysFieldProps {
 /** Seven toggles bound to the field `name`, a sorted array of day numbers where 0 is Sunday. */
 export function WeekdaysField({ name, label, hint }: WeekdaysFieldProps) {
   const { value: days, error, setValue } = useFormField<number[]>(name);
+  // Seven 44-point targets do not fit a narrow window, so the weekend moves to a second line.
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   return (
     <FieldFrame label={label} hint={hint} error={error}>
-      <Box role="group" aria-label={label} flexDirection="row" gap="xs">
+      <Box role="group" aria-label={label} flexDirection="row" flexWrap="wrap" gap="xs">
         {WEEKDAYS.map((weekday) => {
           const isSelected = days.includes(weekday.value);
           return (
@@ -30,7 +34,7 @@ export function WeekdaysField({ name, label, hint }: WeekdaysFieldProps) {
               aria-checked={isSelected}
               onPress={() => setValue(toggleValue(days, weekday.value).sort())}
               hitSlop={2}
-              flex={1}
+              {...(isNarrow ? { width: '18.8%' } : { flex: 1 })}
               alignItems="center"
               justifyContent="center"
               minHeight={sizes.touchTarget + 4}

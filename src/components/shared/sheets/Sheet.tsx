@@ -1,21 +1,20 @@
-import {
-  BottomSheetModal,
-  BottomSheetScrollView,
-  type BottomSheetBackdropProps,
-} from '@gorhom/bottom-sheet';
+import { BottomSheetModal, type BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
 import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
 import { useCallback, useContext, type ReactNode } from 'react';
 import { Easing } from 'react-native-reanimated';
-import { initialWindowMetrics, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useSheetRegistration } from '@/store/modals';
 import { theme } from '@/theme/theme';
 
+import { AccessibilityLayer } from '../AccessibilityLayer';
 import { Box } from '../Box';
 import { IconButton } from '../IconButton';
 import { HasFooterContext } from '../screen-insets';
 import { Text } from '../Text';
 import { IsInSheetContext } from './sheet-context';
-import { SheetBackdrop, SheetBackground, SheetContainer, SheetHandle } from './SheetChrome';
+import { SheetBackdrop, SheetBackground, SheetHandle } from './SheetChrome';
+import { SheetScrollView } from './SheetScrollView';
 import { useSheetPresentation } from './use-sheet-presentation';
 
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
@@ -31,6 +30,8 @@ export interface SheetProps {
   /** Fills the screen and leaves scrolling to the content, for example a PagedList. */
   isFullHeight?: boolean;
   canDragToClose?: boolean;
+  /** Leaves vertical drags to the content, for example a picker wheel. */
+  hasDraggableContent?: boolean;
   /** Buttons under the content. */
   footer?: ReactNode;
   children: ReactNode;
@@ -47,10 +48,10 @@ export function Sheet({ isOpen, ...props }: SheetProps) {
 type PresentedSheetProps = Omit<SheetProps, 'isOpen'>;
 
 function PresentedSheet(props: PresentedSheetProps) {
-  const { onClose, isFullHeight = false, canDragToClose = true } = props;
+  const { onClose, isFullHeight = false, canDragToClose = true, hasDraggableContent } = props;
+  const sheetId = useSheetRegistration();
   const { modalRef, requestClose, isClosing } = useSheetPresentation(onClose);
-  // A screen below an app-wide strip has a top inset of 0, but the sheet covers the whole window.
-  const safeAreaTop = Math.max(useSafeAreaInsets().top, initialWindowMetrics?.insets.top ?? 0);
+  const insets = useSafeAreaInsets();
   const navigation = useContext(NavigationContext);
   const route = useContext(NavigationRouteContext);
 
@@ -65,7 +66,9 @@ function PresentedSheet(props: PresentedSheetProps) {
     <NavigationContext value={navigation}>
       <NavigationRouteContext value={route}>
         <IsInSheetContext value>
-          <SheetContent {...props} isClosing={isClosing} />
+          <AccessibilityLayer sheetId={sheetId} flex={isFullHeight ? 1 : undefined}>
+            <SheetContent {...props} isClosing={isClosing} />
+          </AccessibilityLayer>
         </IsInSheetContext>
       </NavigationRouteContext>
     </NavigationContext>
@@ -76,10 +79,10 @@ function PresentedSheet(props: PresentedSheetProps) {
       ref={modalRef}
       onDismiss={requestClose}
       stackBehavior="push"
-      topInset={safeAreaTop + theme.spacing.l}
+      topInset={insets.top + theme.spacing.l}
       snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
       enableDynamicSizing={!isFullHeight}
-      enableContentPanningGesture={!isFullHeight}
+      enableContentPanningGesture={!isFullHeight && !hasDraggableContent}
       enablePanDownToClose={canDragToClose}
       keyboardBehavior={isFullHeight ? 'extend' : 'interactive'}
       keyboardBlurBehavior="restore"
@@ -87,17 +90,12 @@ function PresentedSheet(props: PresentedSheetProps) {
       backdropComponent={renderBackdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
-      containerComponent={SheetContainer}
       // By default the whole sheet is one "adjustable" element, which hides its controls.
       accessible={false}
       accessibilityRole="none"
       accessibilityLabel={null}
     >
-      {isFullHeight ? (
-        content
-      ) : (
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">{content}</BottomSheetScrollView>
-      )}
+      {isFullHeight ? content : <SheetScrollView>{content}</SheetScrollView>}
     </BottomSheetModal>
   );
 }

@@ -1,24 +1,10 @@
 import type { BottomSheetBackdropProps, BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
-import type { PropsWithChildren } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
 
 import { theme } from '@/theme/theme';
 
 import { Box } from '../Box';
-
-/** Confines VoiceOver to the sheet; the flag only hides siblings, so it is set at the portal root. */
-export function SheetContainer({ children }: PropsWithChildren) {
-  return (
-    <Box
-      accessibilityViewIsModal
-      collapsable={false}
-      style={[StyleSheet.absoluteFill, styles.container]}
-    >
-      {children}
-    </Box>
-  );
-}
 
 /** Dims the screen behind a sheet. Screen readers close the sheet by its own controls instead. */
 export function SheetBackdrop({
@@ -58,6 +44,5 @@ export function SheetHandle() {
 }
 
 const styles = StyleSheet.create({
-  container: { pointerEvents: 'box-none' },
   backdrop: { flex: 1, backgroundColor: theme.colors.backdrop },
 });
