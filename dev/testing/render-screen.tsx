@@ -1,8 +1,7 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { notifyManager } from '@tanstack/react-query';
-import { act, configure, renderAsync } from '@testing-library/react-native';
+import { act, renderAsync } from '@testing-library/react-native';
 import type { ComponentType } from 'react';
 
 import type { Profile, Role } from '@/api/schema.gen';
@@ -17,10 +16,6 @@ import { loadWrites } from '@/store/write-queue';
 
 import { buildProfile } from './build-profile';
 import { createTestRuntime, TEST_SERVER_URL, type TestRuntimeOptions } from './test-runtime';
-
-configure({ asyncUtilTimeout: 15_000 });
-// By default React Query notifies from a timer, which would fire outside act().
-notifyManager.setScheduler((notify) => void Promise.resolve().then(notify));
 
 const Stack = createNativeStackNavigator();
 

@@ -4,8 +4,6 @@ import { buildLinking } from '../linking';
 import { buildMoreMenu } from '../more-menu';
 import { isRouteAllowed } from '../route-access';
 
-jest.mock('expo-linking', () => ({ createURL: () => 'lintel:///' }));
-
 test.each([
   ['a listed role', { roles: ['hr'] }, { role: 'hr' }, true],
   ['another role', { roles: ['hr'] }, { role: 'operator' }, false],

@@ -1,5 +1,9 @@
 /* global jest */
+import { notifyManager } from '@tanstack/react-query';
+import { configure } from '@testing-library/react-native';
 import 'react-native-gesture-handler/jestSetup';
+
+import './setup-logic';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('@gorhom/bottom-sheet', () => ({
@@ -13,9 +17,10 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
-jest.mock('@react-native-async-storage/async-storage', () =>
-  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
-);
-jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+jest.mock('expo-linking', () => ({ createURL: () => 'lintel://', getLinkingURL: jest.fn() }));
 // An icon whose font is not loaded yet would update its state after the test has ended.
 jest.mock('expo-font', () => ({ isLoaded: () => true, useFonts: () => [true, null] }));
+
+configure({ asyncUtilTimeout: 15_000 });
+// By default React Query notifies from a timer, which would fire outside act().
+notifyManager.setScheduler((notify) => void Promise.resolve().then(notify));
