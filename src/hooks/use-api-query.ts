@@ -13,8 +13,9 @@ import type { ApiError } from '@/api/api-error';
 import type { ApiRequest, Page } from '@/api/request';
 import type { LiveTopic } from '@/api/schema.gen';
 import { useRuntime } from '@/runtime/context';
+import { selectIsOnline, useConnectionStore } from '@/store/connection';
 import { findCachedRow } from '@/sync/find-cached-row';
-import type { Persistence, QueryDescriptor } from '@/sync/query-client';
+import { keepFirstPage, type Persistence, type QueryDescriptor } from '@/sync/query-client';
 
 const UNSTORED_QUERY_LIFETIME_MS = 30 * 60_000;
 
@@ -79,9 +80,10 @@ export function usePagedQuery<Response extends Page>(
   request: ApiRequest<Response> | null,
   options: QueryOptions = {},
 ) {
-  const { api } = useRuntime();
+  const { api, queryClient } = useRuntime();
+  const commonOptions = useCommonOptions(topics, request, options, true);
   const query = useInfiniteQuery<Response, ApiError, InfiniteData<Response>, QueryKey, string>({
-    ...useCommonOptions(topics, request, options, true),
+    ...commonOptions,
     queryFn: ({ pageParam }) =>
       api.send({ ...request!, query: { ...request?.query, cursor: pageParam || undefined } }),
     initialPageParam: '',
@@ -93,7 +95,18 @@ export function usePagedQuery<Response extends Page>(
     [pages],
   );
 
-  return { ...query, items, firstPage: pages?.[0] };
+  /** Makes each refetch one request again. Offline the pages stay, since they cannot be reloaded. */
+  function dropLaterPages() {
+    const isOnline = selectIsOnline(useConnectionStore.getState());
+    if (!isOnline || !query.data || query.data.pages.length === 1) return;
+    queryClient.setQueryData(commonOptions.queryKey, keepFirstPage(query.data), {
+      updatedAt: query.dataUpdatedAt,
+    });
+    // This replaces a refetch in flight, which would bring the pages back.
+    void query.refetch();
+  }
+
+  return { ...query, items, firstPage: pages?.[0], dropLaterPages };
 }
 
 export type PagedQuery<Response extends Page> = ReturnType<typeof usePagedQuery<Response>>;

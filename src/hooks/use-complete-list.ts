@@ -23,5 +23,5 @@ export function useCompleteList<Response extends Page>(
     if (shouldFetchNextPage) void fetchNextPage({ cancelRefetch: false });
   }, [shouldFetchNextPage, fetchNextPage, data]);
 
-  return query;
+  return { ...query, dropLaterPages: undefined };
 }

@@ -1,4 +1,4 @@
-import { QueryClient, type Query } from '@tanstack/react-query';
+import { QueryClient, type InfiniteData, type Query } from '@tanstack/react-query';
 
 import type { ApiRequest } from '@/api/request';
 import type { LiveTopic } from '@/api/schema.gen';
@@ -15,6 +15,10 @@ export interface QueryDescriptor {
 
 export function getQueryDescriptor(query: Pick<Query, 'queryKey'>): QueryDescriptor {
   return query.queryKey[0] as QueryDescriptor;
+}
+
+export function keepFirstPage<Page>({ pages, pageParams }: InfiniteData<Page>): InfiniteData<Page> {
+  return { pages: pages.slice(0, 1), pageParams: pageParams.slice(0, 1) };
 }
 
 export function createQueryClient(): QueryClient {

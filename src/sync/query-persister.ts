@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { InfiniteData, Query, QueryClient, QueryKey } from '@tanstack/react-query';
 
-import { getQueryDescriptor } from './query-client';
+import { getQueryDescriptor, keepFirstPage } from './query-client';
 
 const KEY_NAMESPACE = 'query:';
 /** Increment when a stored response would no longer fit the API's types. */
@@ -28,10 +28,7 @@ function countBytes(text: string): number {
 function serializeQuery(query: Query): string {
   const { isPaged, persistence } = getQueryDescriptor(query);
   let { data } = query.state;
-  if (isPaged && persistence !== 'keep') {
-    const { pages, pageParams } = data as InfiniteData<unknown>;
-    data = { pages: pages.slice(0, 1), pageParams: pageParams.slice(0, 1) };
-  }
+  if (isPaged && persistence !== 'keep') data = keepFirstPage(data as InfiniteData<unknown>);
   const { queryKey, state } = query;
   return JSON.stringify({ queryKey, data, updatedAt: state.dataUpdatedAt } satisfies StoredQuery);
 }

@@ -1,13 +1,25 @@
-import type { Query, QueryClient } from '@tanstack/react-query';
+import type { InfiniteData, Query, QueryClient } from '@tanstack/react-query';
 
 import type { LiveTopic } from '@/api/schema.gen';
 
 import { getQueryDescriptor } from './query-client';
 
-const MIN_REFETCH_INTERVAL_MS = 1_000;
+const COOLDOWN_PER_PAGE_MS = 1_000;
 
 function hasAnyTopic(query: Query, topics: LiveTopic[]): boolean {
   return getQueryDescriptor(query).topics.some((topic) => topics.includes(topic));
+}
+
+function countPages(query: Query): number {
+  const data = query.state.data as InfiniteData<unknown> | undefined;
+  return getQueryDescriptor(query).isPaged && data ? data.pages.length : 1;
+}
+
+/** A refetch requests every loaded page. Pages that are dropped meanwhile shorten the wait. */
+async function waitForCooldown(query: Query): Promise<void> {
+  for (let pageIndex = 0; pageIndex < countPages(query); pageIndex++) {
+    await new Promise((resolve) => setTimeout(resolve, COOLDOWN_PER_PAGE_MS));
+  }
 }
 
 /** Refetches visible queries by topic. A hidden query is marked stale and refetches on focus. */
@@ -23,8 +35,8 @@ export class QueryRefresher {
   }
 
   /**
-   * Refetches each query at most once a second, and resolves when all of them have current data.
-   * Without `topics` it applies to every query.
+   * Refetches each query at an average of at most one request a second, and resolves when all of
+   * them have current data. Without `topics` it applies to every query.
    */
   async scheduleRefetch(topics?: LiveTopic[]): Promise<void> {
     const queries = this.queryClient
@@ -45,10 +57,7 @@ export class QueryRefresher {
     // A fetch in flight may predate the change, and cancelling it would starve a slow query.
     await query.promise?.catch(() => {});
     this.scheduledRefetches.delete(query);
-    this.cooldowns.set(
-      query,
-      new Promise((resolve) => setTimeout(resolve, MIN_REFETCH_INTERVAL_MS)),
-    );
+    this.cooldowns.set(query, waitForCooldown(query));
     await this.queryClient.invalidateQueries({ queryKey: query.queryKey, exact: true });
   }
 }

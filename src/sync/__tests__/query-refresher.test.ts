@@ -1,4 +1,4 @@
-import { QueryObserver } from '@tanstack/react-query';
+import { InfiniteQueryObserver, QueryObserver } from '@tanstack/react-query';
 
 import { createQueryClient } from '../query-client';
 import { QueryRefresher } from '../query-refresher';
@@ -79,4 +79,24 @@ test('a hidden query is not refetched', async () => {
   await publishChanges(1, 2_000);
 
   expect(server.fetchCount).toBe(1);
+});
+
+test('100 changes a second cost a list of 20 pages one request a second', async () => {
+  const queryClient = createQueryClient();
+  const refresher = new QueryRefresher(queryClient);
+  const queryFn = jest.fn(() => 'page');
+  new InfiniteQueryObserver(queryClient, {
+    queryKey: [{ topics: ['alarms'], isPaged: true }],
+    queryFn,
+    getNextPageParam: () => 'cursor',
+    initialData: { pages: Array(20).fill('page'), pageParams: Array(20).fill('cursor') },
+    refetchOnMount: false,
+  }).subscribe(() => {});
+
+  for (let elapsedMs = 0; elapsedMs < 39_000; elapsedMs += 10) {
+    refresher.scheduleRefetch(['alarms']);
+    await jest.advanceTimersByTimeAsync(10);
+  }
+
+  expect(queryFn).toHaveBeenCalledTimes(40);
 });

@@ -23,6 +23,7 @@ export interface CardListProps<Item> {
   /** Shown in place of the items when there are none. */
   placeholder?: ReactElement;
   onRefresh?: () => unknown;
+  onStartReached?: () => void;
   onEndReached?: () => void;
   testID?: string;
 }
@@ -37,6 +38,7 @@ export function CardList<Item>({
   footer,
   placeholder,
   onRefresh,
+  onStartReached,
   onEndReached,
   testID,
 }: CardListProps<Item>) {
@@ -71,6 +73,7 @@ export function CardList<Item>({
         ListEmptyComponent={placeholder}
         ListFooterComponent={footer ? <Box gap="sm">{footer}</Box> : null}
         refreshControl={refreshControl}
+        onStartReached={onStartReached}
         onEndReached={onEndReached}
         onEndReachedThreshold={1}
         keyboardDismissMode="on-drag"

@@ -18,11 +18,13 @@ export interface PagedListQuery<Item> extends Pick<
   data: { pages: { items: readonly Item[] }[] } | undefined;
   refetch: () => unknown;
   fetchNextPage: (options: FetchNextPageOptions) => Promise<unknown>;
+  /** Called when the list is back at its top. */
+  dropLaterPages?: () => void;
 }
 
 export interface PagedListProps<Item> extends Omit<
   CardListProps<Item>,
-  'items' | 'placeholder' | 'onEndReached'
+  'items' | 'placeholder' | 'onStartReached' | 'onEndReached'
 > {
   query: PagedListQuery<Item>;
   /** Replaces the query's items, for example to add rows for queued writes. */
@@ -87,6 +89,7 @@ export function PagedList<Item>({
         placeholder={renderPlaceholder()}
         footer={renderFooter()}
         onRefresh={onRefresh}
+        onStartReached={query.dropLaterPages}
         onEndReached={requestNextPage}
       />
     </>
