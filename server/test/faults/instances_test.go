@@ -5,6 +5,7 @@ import (
 	"net/http"
 	"net/http/httptest"
 	"sync/atomic"
+	"syscall"
 	"testing"
 	"time"
 
@@ -28,7 +29,7 @@ func (d *deployment) startInstancePair(extraEnvironment ...string) instancePair 
 // stop lets the jobs and sends in progress finish, so that counts are final.
 func (pair instancePair) stop(t *testing.T) {
 	for _, server := range pair {
-		server.sendSIGTERM()
+		server.sendSignal(syscall.SIGTERM)
 		require.NoError(t, server.waitForExit())
 	}
 }
@@ -133,4 +134,23 @@ func TestSignOutClosesASocketOnAnotherInstance(t *testing.T) {
 	d.Admin.WithBaseURL(servers[0].url).Post("/auth/logout", nil).RequireStatus(http.StatusNoContent)
 
 	assert.True(t, websocket.IsCloseError(socket.WaitForTopic(api.LiveTopicAlarms), live.CloseSessionEnded))
+}
+
+// To PostgreSQL a stopped process looks like a machine that has lost power: its connections stay open.
+func TestFrozenInstanceKeepsNoLock(t *testing.T) {
+	d := createDeployment(t)
+	d.createDoor("lobby")
+	servers := d.startInstancePair()
+	releaseDoor := d.LockRows("door_states")
+	batch := object{"events": []object{d.buildEvent("lobby", "fire")}}
+	go func() {
+		_, _ = d.gateway.WithBaseURL(servers[0].url).TrySend(http.MethodPost, "/gateway/events", batch)
+	}()
+	d.WaitForBlockedQuery()
+	servers[0].sendSignal(syscall.SIGSTOP)
+	releaseDoor()
+
+	d.gateway.WithBaseURL(servers[1].url).Post("/gateway/events", batch).RequireStatus(http.StatusOK)
+
+	assert.Equal(t, 1, d.CountRows("alarms WHERE type = 'fire'"))
 }

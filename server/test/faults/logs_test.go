@@ -31,7 +31,7 @@ var linkTokenPattern = regexp.MustCompile(`\w+$`)
 
 // issuedSecrets are the secrets that the server generates.
 type issuedSecrets struct {
-	sessionToken, passwordToken, gatewayKey, pin string
+	sessionToken, passwordToken, gatewayKey, pin, webTicket string
 }
 
 func (d *deployment) assertLogHoldsNoSecret(p *process, otherSecrets ...string) {
@@ -58,6 +58,7 @@ func (d *deployment) issueSecrets(server *instance, credentialsPath string) issu
 		sessionToken:  readField("token", admin.Post("/auth/login", object{"email": admin.Email, "password": servertest.Password})),
 		passwordToken: linkTokenPattern.FindString(readField("url", admin.Post(linkPath, nil))),
 		gatewayKey:    readField("gatewayKey", admin.Post("/gateways", object{"siteId": d.SiteID, "name": "Spare"})),
+		webTicket:     readField("ticket", admin.Post("/web-tickets", nil)),
 		pin:           readField("pin", admin.Post(credentialsPath, object{"kind": "pin"})),
 	}
 }
@@ -78,6 +79,7 @@ func (d *deployment) sendSecrets(server *instance, credentialsPath, deviceLoginP
 	admin.Get(fmt.Sprint("/people?search=", knownCardNumber))
 	admin.Get("/people/" + submittedSecret)
 	admin.Get("/" + issued.passwordToken + "?token=" + issued.sessionToken)
+	admin.Get("/web/enter?ticket=" + issued.webTicket)
 	d.NewClient(submittedSecret).WithBaseURL(server.url).Get("/me")
 	d.NewClient(issued.gatewayKey).WithBaseURL(server.url).Get("/gateway/snapshot")
 	servertest.OpenSocket(d.t, server.url, issued.sessionToken)
@@ -112,7 +114,7 @@ func TestServerLogHoldsNoSecretOfARequest(t *testing.T) {
 	d.sendSecrets(server, credentialsPath, deviceLoginPath, issued)
 
 	server.waitForLog("request failed.*injected_failure")
-	d.assertLogHoldsNoSecret(server.process, issued.sessionToken, issued.passwordToken, issued.gatewayKey, issued.pin)
+	d.assertLogHoldsNoSecret(server.process, issued.sessionToken, issued.passwordToken, issued.gatewayKey, issued.pin, issued.webTicket)
 }
 
 // startFailingProvider returns a loopback port that closes each connection without an answer.

@@ -6,7 +6,6 @@ import (
 	"path/filepath"
 	"regexp"
 	"sync"
-	"syscall"
 	"testing"
 
 	"github.com/stretchr/testify/require"
@@ -68,6 +67,6 @@ func (p *process) kill() {
 	require.Error(p.t, p.waitForExit())
 }
 
-func (p *process) sendSIGTERM() {
-	require.NoError(p.t, p.command.Process.Signal(syscall.SIGTERM))
+func (p *process) sendSignal(signal os.Signal) {
+	require.NoError(p.t, p.command.Process.Signal(signal))
 }

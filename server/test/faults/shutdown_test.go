@@ -5,6 +5,7 @@ import (
 	"net/http"
 	"strings"
 	"sync"
+	"syscall"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -23,7 +24,7 @@ func (d *deployment) swipeDuringShutdown(server *instance) (result api.GatewayEv
 	request.Go(func() { result = d.postEvents(server, d.buildSwipe("lobby", "1001", "in"))[0] })
 	d.WaitForBlockedQuery()
 
-	server.sendSIGTERM()
+	server.sendSignal(syscall.SIGTERM)
 	servertest.WaitUntil(d.t, "the server refuses connections", func() bool {
 		_, err := d.NewClient("").WithBaseURL(server.url).TrySend(http.MethodGet, "/healthz", nil)
 		return err != nil
@@ -63,7 +64,7 @@ func TestShutdownWaitsForNoSocketOrIdleConnection(t *testing.T) {
 	d.Admin.WithBaseURL(server.url).Get("/alarms").RequireStatus(http.StatusOK)
 	servertest.OpenSocket(t, server.url, d.Admin.Token)
 
-	server.sendSIGTERM()
+	server.sendSignal(syscall.SIGTERM)
 
 	assert.NoError(t, server.waitForExit())
 }

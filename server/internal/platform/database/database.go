@@ -30,6 +30,13 @@ func init() {
 	gormlogger.RecorderParamsFilter = func(context.Context, string, ...any) (string, []any) { return "", nil }
 }
 
+// PostgreSQL ends a transaction that has been idle this long. An instance that loses power or its
+// network would otherwise keep its row locks for hours. A report export may idle for a minute.
+const (
+	generalIdleTimeout  = "75s"
+	priorityIdleTimeout = "5s"
+)
+
 // DB holds the general connection pool and the one that WithPriority selects.
 type DB struct {
 	general    pool
@@ -53,6 +60,7 @@ func Open(ctx context.Context, cfg config.Database) (*DB, error) {
 	connConfig.RuntimeParams["timezone"] = "UTC"
 	// JIT compilation takes longer than any query of this server runs.
 	connConfig.RuntimeParams["jit"] = "off"
+	connConfig.RuntimeParams["idle_in_transaction_session_timeout"] = generalIdleTimeout
 
 	general, err := openPool(connConfig, cfg.MaxConnections)
 	if err != nil {
@@ -60,6 +68,7 @@ func Open(ctx context.Context, cfg config.Database) (*DB, error) {
 	}
 	priorityConfig := connConfig.Copy()
 	maps.Copy(priorityConfig.RuntimeParams, priorityPlannerSettings)
+	priorityConfig.RuntimeParams["idle_in_transaction_session_timeout"] = priorityIdleTimeout
 	priority, err := openPool(priorityConfig, cfg.MaxPriorityConnections)
 	if err != nil {
 		return nil, errors.Join(err, general.connections.Close())

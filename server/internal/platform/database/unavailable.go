@@ -16,6 +16,7 @@ import (
 var transientCodePrefixes = []string{
 	"08",    // connection_exception
 	"25006", // read_only_sql_transaction, during a failover
+	"25P03", // idle_in_transaction_session_timeout
 	"40",    // transaction_rollback
 	"53",    // insufficient_resources
 	"57",    // operator_intervention
