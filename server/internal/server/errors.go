@@ -3,6 +3,8 @@ package server
 import (
 	"errors"
 	"log/slog"
+	"regexp"
+	"strings"
 
 	"github.com/gofiber/fiber/v2"
 
@@ -10,6 +12,9 @@ import (
 	"lintel/server/internal/platform/apperror"
 	"lintel/server/internal/platform/database"
 )
+
+// parameterErrorPattern matches the errors of the generated routes, which go on to quote raw input.
+var parameterErrorPattern = regexp.MustCompile(`^Invalid format for parameter (\w+):`)
 
 var statusByKind = map[apperror.Kind]int{
 	apperror.KindInvalid:         fiber.StatusUnprocessableEntity,
@@ -52,12 +57,16 @@ func describeError(err error) (int, api.ErrorBody) {
 }
 
 func describeHTTPError(httpError *fiber.Error) api.ErrorBody {
+	if match := parameterErrorPattern.FindStringSubmatch(httpError.Message); match != nil {
+		const problem = "This is missing or has the wrong format."
+		return api.ErrorBody{Code: "malformedRequest", Message: match[1] + ": " + problem, FieldErrors: &map[string]string{match[1]: problem}}
+	}
 	switch httpError.Code {
 	case fiber.StatusNotFound:
 		return api.ErrorBody{Code: "notFound", Message: "There is nothing at this address."}
 	case fiber.StatusRequestEntityTooLarge:
 		return api.ErrorBody{Code: "tooLarge", Message: "The upload is too large for this server."}
 	default:
-		return api.ErrorBody{Code: "malformedRequest", Message: httpError.Message}
+		return api.ErrorBody{Code: "malformedRequest", Message: strings.ToValidUTF8(httpError.Message, "\uFFFD")}
 	}
 }

@@ -61,10 +61,17 @@ func prepareJSONBody(c *fiber.Ctx) error {
 	return c.Next()
 }
 
-// validateRequest checks the Params and JSON Body fields of a generated request object.
+// validateRequest checks the path parameters, Params and JSON Body of a generated request object.
 func validateRequest(next api.StrictHandlerFunc, _ string) api.StrictHandlerFunc {
 	return func(c *fiber.Ctx, request any) (any, error) {
 		fields := reflect.ValueOf(request)
+		for field, value := range fields.Fields() {
+			if name := field.Tag.Get("json"); name != "" {
+				if err := validation.ValidatePathParameter(name, value.Interface()); err != nil {
+					return nil, err
+				}
+			}
+		}
 		if params := fields.FieldByName("Params"); params.IsValid() {
 			if err := validation.ValidateStruct(params.Interface()); err != nil {
 				return nil, err

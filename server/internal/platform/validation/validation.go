@@ -11,6 +11,7 @@ import (
 	"strings"
 
 	"github.com/go-playground/validator/v10"
+	"github.com/oapi-codegen/runtime/types"
 
 	"lintel/server/internal/platform/apperror"
 )
@@ -40,6 +41,21 @@ func ValidateBody(value any, data []byte) error {
 	}
 	collectMissingFields(fieldErrors, "", reflect.TypeOf(value), data)
 	return newRefusal(fieldErrors)
+}
+
+// ValidatePathParameter checks a date or an enum in a path, whose generated field has no validate tag.
+func ValidatePathParameter(name string, value any) error {
+	switch typed := value.(type) {
+	case types.Date:
+		if structValidator.Var(typed, "calendar_year") != nil {
+			return newRefusal(map[string]string{name: messagesByTag["calendar_year"]})
+		}
+	case interface{ Valid() bool }:
+		if !typed.Valid() {
+			return newRefusal(map[string]string{name: "This isn't one of the allowed values."})
+		}
+	}
+	return nil
 }
 
 // IsEmail reports whether address would pass as a property with `format: email`.
