@@ -5,9 +5,11 @@ import { enableScreens } from 'react-native-screens';
 
 import { createHttpClient } from '@/api/http-client';
 import { App } from '@/App';
+import { ROUTES } from '@/navigation/features';
 import { useSessionStore } from '@/store/session';
 
 import { createBrowserServices } from './browser/browser-services';
+import { installFontScale } from './browser/font-scale';
 import { FakeDevice } from './stand-ins/fake-device';
 
 // BottomSheetTextInput calls this, which react-native-web has only under its former name.
@@ -16,6 +18,9 @@ Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentl
 // Hides inactive tabs, as a phone does.
 enableScreens();
 
+installFontScale();
+
+window.routeNames = ROUTES.map(({ name }) => name);
 window.fakeDevice = new FakeDevice({
   // A token belongs to one session, so two previews must not share one.
   pushToken: { platform: 'android', token: `preview-${Math.random()}` },

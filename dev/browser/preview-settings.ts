@@ -11,5 +11,9 @@ declare global {
     previewSettings?: PreviewSettings;
     /** The stand-in phone, for end-to-end tests and the browser's console. */
     fakeDevice: FakeDevice;
+    /** Sets the system text size: 2 is 200%. */
+    setFontScale: (fontScale: number) => void;
+    /** The registered routes, which the screenshots must all cover. */
+    routeNames: string[];
   }
 }

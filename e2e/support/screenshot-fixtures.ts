@@ -1,7 +1,8 @@
+import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { AxeBuilder } from '@axe-core/playwright';
-import type { Page } from '@playwright/test';
+import type { CDPSession, Page } from '@playwright/test';
 
 import type { Role } from '@/api/schema.gen';
 
@@ -20,18 +21,31 @@ const VIEWPORTS = [
   { width: 430, height: 932 },
   { width: 390, height: 844 },
 ];
+/** SCREENSHOT_WIDTH selects one viewport, for a quicker run. */
+const SELECTED_VIEWPORTS = VIEWPORTS.filter(
+  ({ width }) => width === Number(process.env.SCREENSHOT_WIDTH ?? width),
+);
 const MAX_CAPTURE_ATTEMPTS = 6;
+const LAYOUT_FRAME_COUNT = 8;
 /** This rule is about a desktop browser's Tab key. */
 const DISABLED_AXE_RULES = ['scrollable-region-focusable'];
 
 /** Captures until two frames match, so that sheets and layout have settled. */
-async function captureSettledFrame(page: Page, file: string): Promise<void> {
-  let previousFrame: Buffer | undefined;
+async function captureSettledFrame(devTools: CDPSession): Promise<Buffer> {
+  let frame = '';
   for (let attempt = 0; attempt < MAX_CAPTURE_ATTEMPTS; attempt++) {
-    const frame = await page.screenshot({ path: file });
-    if (previousFrame?.equals(frame)) return;
-    previousFrame = frame;
+    const { data } = await devTools.send('Page.captureScreenshot', { optimizeForSpeed: true });
+    if (data === frame) break;
+    frame = data;
   }
+  return Buffer.from(frame, 'base64');
+}
+
+/** After a resize, a sheet measures its window, content and footer in turn, without repainting. */
+function waitForLayout(page: Page): Promise<void> {
+  return page.evaluate(async (frameCount) => {
+    for (let index = 0; index < frameCount; index++) await new Promise(requestAnimationFrame);
+  }, LAYOUT_FRAME_COUNT);
 }
 
 async function listAccessibilityViolations(page: Page): Promise<string[]> {
@@ -54,6 +68,9 @@ interface ScreenshotFixtures {
 
 export const test = base.extend<ScreenshotFixtures>({
   startTime: SAMPLE_COMPANY_TIME,
+
+  // Sheets are then in place at once, and skeletons do not pulse.
+  contextOptions: { reducedMotion: 'reduce' },
 
   server: [
     async ({}, provide) => {
@@ -80,10 +97,12 @@ export const test = base.extend<ScreenshotFixtures>({
     await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
 
     await provide(async (name) => {
-      for (const viewport of VIEWPORTS) {
+      for (const viewport of SELECTED_VIEWPORTS) {
         await page.setViewportSize(viewport);
-        const file = path.join(ROOT_DIRECTORY, `screenshots/${viewport.width}/${name}.png`);
-        await captureSettledFrame(page, file);
+        await waitForLayout(page);
+        const directory = path.join(ROOT_DIRECTORY, `screenshots/${viewport.width}`);
+        await mkdir(directory, { recursive: true });
+        await writeFile(path.join(directory, `${name}.png`), await captureSettledFrame(devTools));
       }
       expect.soft(await listAccessibilityViolations(page), `accessibility of ${name}`).toEqual([]);
     });
