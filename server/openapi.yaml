@@ -1784,7 +1784,7 @@ paths:
         - $ref: '#/components/parameters/SiteFilter'
         - name: status
           in: query
-          description: Selects rows. The summary still covers every day.
+          description: Lists only the days with this status, without a summary.
           schema: {$ref: '#/components/schemas/AttendanceStatus'}
           x-oapi-codegen-extra-tags: {validate: 'omitnil,oneof=present absent leave weekOff holiday incomplete'}
         - $ref: '#/components/parameters/ReportFormatChoice'
@@ -4721,7 +4721,7 @@ components:
         leaveByType:
           type: array
           items: {$ref: '#/components/schemas/ReportLeave'}
-          x-oapi-codegen-extra-tags: {gorm: '-'}
+          x-oapi-codegen-extra-tags: {gorm: 'serializer:json'}
     AttendanceDayReportRow:
       type: object
       required:

@@ -30,7 +30,7 @@ paths:
         - $ref: '#/components/parameters/SiteFilter'
         - name: status
           in: query
-          description: Selects rows. The summary still covers every day.
+          description: Lists only the days with this status, without a summary.
           schema: { $ref: '#/components/schemas/AttendanceStatus' }
         - $ref: '#/components/parameters/ReportFormatChoice'
         - $ref: '#/components/parameters/Limit'
@@ -253,7 +253,7 @@ components:
         leaveByType:
           type: array
           items: { $ref: '#/components/schemas/ReportLeave' }
-          x-oapi-codegen-extra-tags: { gorm: '-' }
+          x-oapi-codegen-extra-tags: { gorm: 'serializer:json' }
     AttendanceDayReportRow:
       type: object
       required:

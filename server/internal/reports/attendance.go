@@ -34,117 +34,50 @@ const attendanceTotalColumns = `
 	sum(worked_min) AS worked_min, sum(late_min) AS late_min, sum(early_min) AS early_min,
 	sum(overtime_min) AS overtime_min, sum(approved_overtime_min) AS approved_overtime_min`
 
-type person struct {
-	ID           uuid.UUID
-	SearchKey    string
-	FullName     string
-	EmployeeCode string
+type personTotals struct {
+	Row       api.AttendanceReportRow `gorm:"embedded"`
+	SearchKey string
 }
 
 func queryAttendanceFigures(db *gorm.DB, selection selection) *gorm.DB {
-	return db.Table("list_attendance_figures(?, ?, ?, ?) AS days",
+	return db.Table("list_attendance_figures(?, ?, ?, ?)",
 		database.NewArray(selection.siteIDs), selection.From, selection.To, selection.readAt)
 }
 
-// queryPeople selects everyone who can have a day in the selection.
-func queryPeople(db *gorm.DB, selection selection) *gorm.DB {
-	siteIDs := database.NewArray(selection.siteIDs)
-	return db.Table("people").Where("org_id = ?", selection.user.OrgID).Where(`site_id = ANY(?) OR id IN (
-		SELECT person_id FROM past_attendance_settings WHERE site_id = ANY(?) AND upper(dates) > ?)`,
-		siteIDs, siteIDs, selection.From)
-}
-
-// findPersonTotals sums only the days of the next people by name. Some of them, such as former
-// employees, have no day in the selection, so it can take several batches to reach limit.
 func findPersonTotals(db *gorm.DB, selection selection, after *sortKey, limit int) ([]keyedRow[api.AttendanceReportRow], error) {
-	var rows []keyedRow[api.AttendanceReportRow]
-	for batchSize := limit; len(rows) < limit; batchSize = min(2*batchSize, exportBatchSize) {
-		query := queryPeople(db, selection).Select("id, search_key, full_name, employee_code")
-		if after != nil {
-			query = query.Where("(search_key, id) > (?, ?)", after.Name, after.ID)
-		}
-		var people []person
-		if err := query.Order("search_key, id").Limit(batchSize).Scan(&people).Error; err != nil {
-			return nil, fmt.Errorf("find people: %w", err)
-		}
-		batch, err := sumPeople(db, selection, people)
-		if err != nil {
-			return nil, err
-		}
-		rows = append(rows, batch...)
-		if len(people) < batchSize {
-			break
-		}
-		last := people[len(people)-1]
-		after = &sortKey{Name: last.SearchKey, ID: last.ID}
+	people := queryPeople(db, selection)
+	if after != nil {
+		people = people.Where("(search_key, id) > (?, ?)", after.Name, after.ID)
 	}
-	return rows[:min(limit, len(rows))], nil
+	return findRowsByPerson(people, limit, 1, func(personIDs []uuid.UUID) ([]keyedRow[api.AttendanceReportRow], error) {
+		return sumPeople(db, selection, personIDs)
+	})
 }
 
-// sumPeople returns a row for each of people who has a day in the selection.
-func sumPeople(db *gorm.DB, selection selection, people []person) ([]keyedRow[api.AttendanceReportRow], error) {
-	personIDs := make([]uuid.UUID, len(people))
-	for index, person := range people {
-		personIDs[index] = person.ID
-	}
-	var totals []api.AttendanceReportRow
-	err := queryAttendanceFigures(db, selection).
-		Select(`person_id, (SELECT string_agg(name, ', ' ORDER BY name) FROM sites
-			WHERE id = ANY (array_agg(DISTINCT days.site_id))) AS site_name,`+attendanceTotalColumns).
-		Where("person_id = ANY(?)", database.NewArray(personIDs)).Group("person_id").Scan(&totals).Error
+// sumPeople groups leave by the type's name, so a deleted type and its replacement share a column.
+func sumPeople(db *gorm.DB, selection selection, personIDs []uuid.UUID) ([]keyedRow[api.AttendanceReportRow], error) {
+	sums := queryAttendanceFigures(db, selection).Where("person_id = people.id").Group("person_id").
+		Select(`person_id, array_agg(DISTINCT site_id) AS site_ids,
+			array_agg(date) FILTER (WHERE leave_days > 0) AS leave_dates,` + attendanceTotalColumns)
+	var totals []personTotals
+	err := queryEachPerson(db, personIDs, sums).Select(`days.*, search_key, full_name AS person_name, employee_code,
+		(SELECT string_agg(name, ', ' ORDER BY name) FROM sites WHERE id = ANY (site_ids)) AS site_name,
+		(SELECT json_agg(leave) FROM (
+			SELECT name AS "leaveTypeName", sum(CASE WHEN half_day IS NULL THEN 1 ELSE 0.5 END) AS days
+			FROM leave_requests
+			JOIN leave_types ON leave_types.id = leave_type_id
+			JOIN unnest(leave_dates) leave_date ON leave_date BETWEEN from_date AND to_date
+			WHERE person_id = people.id AND state = 'approved' AND to_date >= ?
+			GROUP BY name ORDER BY name
+		) leave) AS leave_by_type`, selection.From).Scan(&totals).Error
 	if err != nil {
 		return nil, fmt.Errorf("sum attendance by person: %w", err)
 	}
-	leaveByPersonID, err := sumLeaveByType(db, selection, totals)
-	if err != nil {
-		return nil, err
-	}
-	totalsByPersonID := make(map[uuid.UUID]api.AttendanceReportRow, len(totals))
-	for _, row := range totals {
-		totalsByPersonID[row.PersonID] = row
-	}
-
-	var rows []keyedRow[api.AttendanceReportRow]
-	for _, person := range people {
-		if row, found := totalsByPersonID[person.ID]; found {
-			row.PersonName, row.EmployeeCode, row.LeaveByType = person.FullName, person.EmployeeCode, leaveByPersonID[person.ID]
-			rows = append(rows, keyedRow[api.AttendanceReportRow]{sortKey{Name: person.SearchKey, ID: person.ID}, row})
-		}
+	rows := make([]keyedRow[api.AttendanceReportRow], len(totals))
+	for index, person := range totals {
+		rows[index] = keyedRow[api.AttendanceReportRow]{sortKey{Name: person.SearchKey, ID: person.Row.PersonID}, person.Row}
 	}
 	return rows, nil
-}
-
-// sumLeaveByType groups by name, so a deleted type and its replacement share a column.
-func sumLeaveByType(db *gorm.DB, selection selection, totals []api.AttendanceReportRow) (map[uuid.UUID][]api.ReportLeave, error) {
-	var personIDs []uuid.UUID
-	for _, row := range totals {
-		if row.LeaveDays > 0 {
-			personIDs = append(personIDs, row.PersonID)
-		}
-	}
-	if len(personIDs) == 0 {
-		return nil, nil
-	}
-	var sums []struct {
-		PersonID uuid.UUID
-		api.ReportLeave
-	}
-	err := queryAttendanceFigures(db, selection).
-		Select(`days.person_id, leave_types.name AS leave_type_name,
-			sum(CASE WHEN half_day IS NULL THEN 1 ELSE 0.5 END) AS days`).
-		Joins(`JOIN leave_requests request ON request.person_id = days.person_id AND request.state = 'approved'
-			AND date BETWEEN from_date AND to_date AND to_date >= ? AND from_date <= ?`, selection.From, selection.To).
-		Joins("JOIN leave_types ON leave_types.id = leave_type_id").
-		Where("leave_days > 0 AND days.person_id = ANY(?)", database.NewArray(personIDs)).
-		Group("days.person_id, leave_types.name").Order("leave_types.name").Scan(&sums).Error
-	if err != nil {
-		return nil, fmt.Errorf("sum leave by type: %w", err)
-	}
-	leaveByPersonID := map[uuid.UUID][]api.ReportLeave{}
-	for _, sum := range sums {
-		leaveByPersonID[sum.PersonID] = append(leaveByPersonID[sum.PersonID], sum.ReportLeave)
-	}
-	return leaveByPersonID, nil
 }
 
 // listAttendanceColumns puts the leave types last, so that a new type moves no fixed column.

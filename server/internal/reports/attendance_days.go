@@ -32,28 +32,41 @@ type attendanceDay struct {
 }
 
 func findAttendanceDays(db *gorm.DB, selection selection, after *sortKey, limit int) ([]keyedRow[api.AttendanceDayReportRow], error) {
-	// The organisation's index on people returns them in page order.
-	query := db.Table("list_attendance_days(?, ?, ?, ?) AS days",
-		database.NewArray(selection.siteIDs), selection.From, selection.To, selection.readAt).
-		Where("org_id = ?", selection.user.OrgID)
-	if selection.Status != nil {
-		query = query.Where("status = ?", *selection.Status)
-	}
+	people := queryPeople(db, selection)
+	days := db.Table("list_attendance_days(?, ?, ?, ?)",
+		database.NewArray(selection.siteIDs), selection.From, selection.To, selection.readAt).Where("person_id = people.id")
 	if after != nil {
-		// The first condition is the one that the index on people can use.
-		query = query.Where(`search_key COLLATE "C" >= ? AND (search_key COLLATE "C", person_id, date) > (?, ?, ?)`,
-			after.Name, after.Name, after.ID, after.At)
+		people = people.Where("(search_key, id) >= (?, ?)", after.Name, after.ID)
+		days = days.Where("person_id <> ? OR date > ?", after.ID, after.At)
 	}
+	if selection.Status != nil {
+		days = days.Where("status = ?", *selection.Status)
+		if *selection.Status == api.AttendanceStatusIncomplete {
+			// Few people have such a day, and the others' days need not be derived.
+			people = people.Where("id IN (?)", queryIncompleteDays(db, selection).Select("person_id"))
+		}
+	}
+	return findRowsByPerson(people, limit, selection.countDays(), func(personIDs []uuid.UUID) ([]keyedRow[api.AttendanceDayReportRow], error) {
+		return scanAttendanceDays(queryEachPerson(db, personIDs, days), selection)
+	})
+}
+
+func queryIncompleteDays(db *gorm.DB, selection selection) *gorm.DB {
+	return db.Table("attendance_days").
+		Where("site_id = ANY(?) AND date BETWEEN ? AND ?", database.NewArray(selection.siteIDs), selection.From, selection.To).
+		Where("get_punched_day_status(incomplete_at, ?) = 'incomplete'", selection.readAt)
+}
+
+func scanAttendanceDays(query *gorm.DB, selection selection) ([]keyedRow[api.AttendanceDayReportRow], error) {
 	var days []attendanceDay
-	err := query.Select(`person_id, search_key, full_name AS person_name, employee_code, date, site_id, timezone, status,
-			first_in, last_out, worked_min, late_min, early_min, overtime_min, overtime_state, approved_overtime_min,
-			leave_days, ` + absentDaysColumn + ` AS absent_days,
-			(SELECT name FROM shifts WHERE id = shift_id) AS shift_name,
-			CASE WHEN leave_days > 0 THEN (
-				SELECT string_agg(DISTINCT name, ', ') FROM leave_requests JOIN leave_types ON leave_types.id = leave_type_id
-				WHERE person_id = days.person_id AND state = 'approved' AND date BETWEEN from_date AND to_date
-			) END AS leave_type_name`).
-		Order(`search_key COLLATE "C", person_id, date`).Limit(limit).Scan(&days).Error
+	err := query.Select(`person_id, days.search_key, days.full_name AS person_name, days.employee_code, date, days.site_id,
+		timezone, status, first_in, last_out, worked_min, late_min, early_min, overtime_min, overtime_state,
+		approved_overtime_min, leave_days, ` + absentDaysColumn + ` AS absent_days,
+		(SELECT name FROM shifts WHERE id = shift_id) AS shift_name,
+		CASE WHEN leave_days > 0 THEN (
+			SELECT string_agg(DISTINCT name, ', ') FROM leave_requests JOIN leave_types ON leave_types.id = leave_type_id
+			WHERE person_id = people.id AND state = 'approved' AND date BETWEEN from_date AND to_date
+		) END AS leave_type_name`).Order("date").Scan(&days).Error
 	if err != nil {
 		return nil, fmt.Errorf("find attendance days: %w", err)
 	}

@@ -149,6 +149,27 @@ func TestPagesSkipPeopleWithoutADayInTheRange(t *testing.T) {
 	assert.Equal(t, []string{"Ana", "Yuri", "Zoe"}, names)
 }
 
+func TestDayPagesContinueInsideAPerson(t *testing.T) {
+	org := newOrganisation(t)
+	insertPeople(org, 5)
+
+	expectedDays := getReport[api.AttendanceDayReportRow](org.Admin, "attendance-days"+firstWeek).Items
+
+	require.Len(t, expectedDays, 35)
+	assert.Equal(t, expectedDays, listAllRows[api.AttendanceDayReportRow](org.Admin, "attendance-days"+firstWeek+"&limit=4"))
+}
+
+func TestStatusFilterFindsADayBeyondTheFirstBatchOfPeople(t *testing.T) {
+	office := newOffice(t)
+	insertPeople(office.Organisation, 40)
+	recordWeek(office)
+
+	days := getReport[api.AttendanceDayReportRow](office.Admin, "attendance-days"+firstWeek+"&status=leave").Items
+
+	require.Len(t, days, 1)
+	assert.Equal(t, "2027-03-04", days[0].Date.String())
+}
+
 func TestMovedPersonsDaysStayAtTheirFormerSite(t *testing.T) {
 	office := newOffice(t)
 	newSiteID := office.CreateSite(object{"name": "Westgate"})

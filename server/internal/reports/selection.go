@@ -21,7 +21,7 @@ type Filter struct {
 	To   time.Time
 	// SiteID is nil for all the user's sites.
 	SiteID *uuid.UUID
-	// Status applies only to the rows of AttendanceDays.
+	// Status is only for AttendanceDays.
 	Status *api.AttendanceStatus
 }
 

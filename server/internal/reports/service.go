@@ -51,7 +51,7 @@ type Report[Row any] struct {
 	listColumns func(db *gorm.DB, selection selection) ([]column[Row], error)
 }
 
-// Page is one page of a report. Only the first has a Summary.
+// Page is one page of a report. Only the first has a Summary, and only without a status filter.
 type Page[Row any] struct {
 	Items      []Row
 	NextCursor *string
@@ -94,7 +94,7 @@ func (r Report[Row]) ReadPage(ctx context.Context, s *Service, user identity.Use
 
 	var rows []keyedRow[Row]
 	err = s.runInSnapshot(ctx, func(db *gorm.DB) error {
-		if request.After == nil {
+		if request.After == nil && filter.Status == nil {
 			summary, err := r.summarise(db, selection)
 			if err != nil {
 				return err

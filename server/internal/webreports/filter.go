@@ -65,12 +65,12 @@ func (f pageFilter) getLocation(user identity.User) *time.Location {
 }
 
 // parseFilter defaults to this month at all sites. With an error, the filter can still fill the form.
-func parseFilter(c *fiber.Ctx, user identity.User, now time.Time) (pageFilter, error) {
+func parseFilter(c *fiber.Ctx, kind api.ReportKind, user identity.User, now time.Time) (pageFilter, error) {
 	filter := pageFilter{PageSize: pageSizes[0]}
 	if pageSize := c.QueryInt("limit"); slices.Contains(pageSizes, pageSize) {
 		filter.PageSize = pageSize
 	}
-	if status := api.AttendanceStatus(c.Query("status")); status.Valid() {
+	if status := api.AttendanceStatus(c.Query("status")); status.Valid() && kind == api.ReportKindAttendanceDays {
 		filter.Status = &status
 	}
 	if c.Query("siteId") != "" {

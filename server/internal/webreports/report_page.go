@@ -69,7 +69,7 @@ func (p *pages) newReportHandler(report reportPage) fiber.Handler {
 		if !reports.CanRead(user, report.kind) {
 			return apperror.NewForbidden()
 		}
-		filter, err := parseFilter(c, user, p.Clock.Now())
+		filter, err := parseFilter(c, report.kind, user, p.Clock.Now())
 		view := p.buildReportView(c, report, filter)
 		if err == nil {
 			view.Table, err = report.readTable(c.UserContext(), p.reports, user, filter, position.getCursor())
@@ -90,7 +90,7 @@ func (p *pages) newReportHandler(report reportPage) fiber.Handler {
 func (p *pages) newExportHandler(report reportPage) fiber.Handler {
 	return func(c *fiber.Ctx) error {
 		user := getViewer(c).User
-		filter, err := parseFilter(c, user, p.Clock.Now())
+		filter, err := parseFilter(c, report.kind, user, p.Clock.Now())
 		if err != nil {
 			return err
 		}

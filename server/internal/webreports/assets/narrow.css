@@ -11,6 +11,9 @@ body { padding: 0 16px 32px; }
 .filters form > * { flex: 1 1 40%; min-width: 0; }
 .filters select { min-width: 0; max-width: none; }
 
+.notice a { display: block; padding: 10px 0 14px; }
+.notice p:last-child a { margin-bottom: -10px; }
+
 .figures .card { flex-basis: 40%; min-width: 0; padding: 12px; }
 .figures dd { font-size: 1.375rem; }
 .chart svg { width: calc(100% - 40px); height: 140px; margin-left: 36px; }
@@ -24,20 +27,20 @@ thead { display: none; }
 tbody { display: grid; gap: 8px; }
 tr {
   display: grid;
-  grid-template-columns: repeat(4, minmax(0, 1fr));
-  grid-auto-flow: dense;
-  gap: 10px 6px;
+  grid-template-columns: repeat(3, minmax(0, 1fr));
+  gap: 10px 8px;
   padding: 14px;
   border: 1px solid var(--raised);
   border-radius: 18px;
   background: var(--card);
 }
-tr td[class] { min-width: 0; max-width: none; width: auto; padding: 0; border: 0; text-align: left; }
+tr td[class] { min-width: 0; max-width: none; padding: 0; border: 0; text-align: left; }
 td.time, td.number, td.text { font-size: 0.8125rem; white-space: normal; }
 td.time::before, td.number::before, td.text::before { content: attr(data-label); display: block; color: var(--text-secondary); font-size: 0.6875rem; }
 td.title { grid-area: 1 / 1 / 2 / -1; font-size: 1rem; }
 td.title:has(~ .status) { padding-right: 116px; }
 tr td.status { grid-area: 1 / 1 / 2 / -1; justify-self: end; max-width: 110px; text-align: right; }
-td.text { grid-column: span 2; }
+td.text:last-child { grid-column: 1 / -1; }
 td.blank { display: none; }
-.sites tr { grid-template-columns: repeat(3, minmax(0, 1fr)); }
+.sites td.title { width: auto; }
+.sites tr:not(:has(td:nth-child(6))) { grid-template-columns: repeat(2, minmax(0, 1fr)); }

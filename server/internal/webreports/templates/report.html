@@ -20,10 +20,11 @@
   {{else}}
     {{with .Table.Summary}}
       {{with .OpenItems}}{{template "open-items" $}}{{end}}
-      {{if and $.Table.Rows (not $.Filter.Status)}}{{template "summary" .}}{{end}}
+      {{if $.Table.Rows}}{{template "summary" .}}{{end}}
     {{end}}
     {{if .Table.Rows}}
-      {{with .Variants}}<nav class="segments variants" aria-label="Rows">{{template "links" .}}</nav>{{end}}
+      {{with .Variants}}<nav class="segments variants" aria-label="Rows">{{template "links" .}}</nav>
+      {{else}}<h2>Newest first</h2>{{end}}
       {{template "rows" .}}
     {{else}}
       <div class="state">
@@ -32,7 +33,7 @@
         <p>Nothing matches on these dates. Choose other dates or filters above.</p>
       </div>
     {{end}}
-    <p class="hint">As of {{.ReadAt.Format "2 Jan 2006, 15:04"}}. Dates and times are each site's own.</p>
+    <p class="hint">As of {{.ReadAt.Format "2 Jan 2006, 15:04"}}. Times are each site's own.</p>
   {{end}}
 </main>
 {{template "bottom"}}

@@ -14,6 +14,6 @@
     {{with .ErrorMessage}}<p class="notice danger" role="alert">{{.}}</p>{{end}}
     <button class="button primary">Sign in</button>
   </form>
-  <p class="hint">Forgot your password? Reset it from the app's sign-in screen.</p>
+  <p class="hint">Forgot your password? Reset it in the app.</p>
 </main>
 {{template "bottom"}}
