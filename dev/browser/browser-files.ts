@@ -31,8 +31,16 @@ export function createBrowserFiles(device: FakeDevice, fakeFiles: FileService): 
       device.downloadedUrls.push(uri);
       const response = await fetch(uri, { headers, signal }).catch(throwNetworkError);
       if (!response.ok) throw createStatusError(response.status);
-      const blob = await response.blob().catch(throwNetworkError);
-      onProgress?.({ bytesWritten: blob.size, totalBytes: blob.size });
+      let bytesWritten = 0;
+      const byteCounter = new TransformStream<Uint8Array, Uint8Array>({
+        transform(chunk, controller) {
+          bytesWritten += chunk.length;
+          onProgress?.({ bytesWritten });
+          controller.enqueue(chunk);
+        },
+      });
+      const countedResponse = new Response(response.body?.pipeThrough(byteCounter));
+      const blob = await countedResponse.blob().catch(throwNetworkError);
       return convertToLocalFile(new File([blob], name, { type }));
     },
 

@@ -47,7 +47,8 @@ function startExpo() {
   startChild(process.execPath, [EXPO_CLI, 'start', '--port', PREVIEW_PORT, '--localhost'], {
     cwd: 'dev',
     stdio: ['ignore', 'ignore', 'inherit'],
-    env: { ...env, EXPO_PUBLIC_SERVER_URL: `http://${LOOPBACK_ADDRESS}:${SERVER_PORT}` },
+    // The web reports' SameSite cookie reaches their iframe only under the preview's host name.
+    env: { ...env, EXPO_PUBLIC_SERVER_URL: `http://localhost:${SERVER_PORT}` },
   });
   console.log(`Browser preview: http://localhost:${PREVIEW_PORT} (test logins: dev/README.md)`);
   console.log(`Phone, in Expo Go: exp://${host}:${EXPO_PORT}`);

@@ -18,6 +18,7 @@ const ICONS_BY_ENTITY_TYPE: Record<string, IconName> = {
   overtime: 'timer',
   person: 'person',
   policy: 'options',
+  report: 'bar-chart',
   rollCall: 'megaphone',
   shift: 'time',
   site: 'business',

@@ -20,6 +20,8 @@ interface BarChartProps {
   highlightIndex?: number;
   /** Draws a line at the highest bar, labelled by `formatValue`. */
   hasScale?: boolean;
+  /** Defaults to true for several series. */
+  hasLegend?: boolean;
   formatValue?: (value: number) => string;
   height?: number;
 }
@@ -32,6 +34,7 @@ export function BarChart({
   axisLabels = [],
   highlightIndex,
   hasScale = false,
+  hasLegend = series.length > 1,
   formatValue = formatNumber,
   height = 120,
 }: BarChartProps) {
@@ -95,7 +98,7 @@ export function BarChart({
           </Text>
         ))}
       </Box>
-      {series.length > 1 && (
+      {hasLegend && (
         <Box marginTop="s">
           <Legend items={series} />
         </Box>
