@@ -62,8 +62,11 @@ async function listAccessibilityViolations(page: Page): Promise<string[]> {
 interface ScreenshotFixtures {
   /** The sample company's user of each role. */
   logins: Record<Role, TestUser>;
-  /** Writes screenshots/<width>/<name>.png at each width, and checks the screen with axe. */
-  captureScreen: (name: string) => Promise<void>;
+  /**
+   * Writes screenshots/<width>/<name>.png at each width, and checks the screen with axe.
+   * `heightScale` lengthens the window, to show content that would need scrolling.
+   */
+  captureScreen: (name: string, options?: { heightScale?: number }) => Promise<void>;
 }
 
 export const test = base.extend<ScreenshotFixtures>({
@@ -96,9 +99,9 @@ export const test = base.extend<ScreenshotFixtures>({
     const devTools = await context.newCDPSession(page);
     await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
 
-    await provide(async (name) => {
+    await provide(async (name, { heightScale = 1 } = {}) => {
       for (const viewport of SELECTED_VIEWPORTS) {
-        await page.setViewportSize(viewport);
+        await page.setViewportSize({ ...viewport, height: viewport.height * heightScale });
         await waitForLayout(page);
         const directory = path.join(ROOT_DIRECTORY, `screenshots/${viewport.width}`);
         await mkdir(directory, { recursive: true });
