@@ -16,11 +16,6 @@ import { FakeWebSocket } from '@dev/testing/fake-web-socket';
 import { renderScreen } from '@dev/testing/render-screen';
 import { createTestRuntime, terminateApp, TEST_SERVER_URL } from '@dev/testing/test-runtime';
 
-jest.mock('expo-linking', () => ({
-  ...jest.requireActual('expo-linking'),
-  createURL: () => 'lintel://',
-}));
-
 afterEach(() => jest.restoreAllMocks());
 
 function buildEvent(personName) {
