@@ -6,6 +6,7 @@ import (
 	"log/slog"
 	"net"
 	"os"
+	"runtime/debug"
 
 	"github.com/caarlos0/env/v11"
 	"github.com/jonboulle/clockwork"
@@ -17,6 +18,11 @@ import (
 	"lintel/server/internal/platform/messaging"
 	"lintel/server/internal/server"
 	"lintel/server/migrations"
+)
+
+const (
+	defaultGCPercent        = 400
+	defaultMemoryLimitBytes = 128 << 20
 )
 
 func newServeCommand() *cobra.Command {
@@ -33,6 +39,7 @@ func runServer(ctx context.Context) error {
 	if err != nil {
 		return err
 	}
+	tuneGarbageCollector()
 	logger := slog.New(slog.NewJSONHandler(os.Stdout, &slog.HandlerOptions{Level: cfg.LogLevel}))
 	db, err := database.Open(ctx, cfg.Database)
 	if err != nil {
@@ -53,4 +60,12 @@ func runServer(ctx context.Context) error {
 	}
 	logger.Info("listening", "address", listener.Addr().String())
 	return server.New(deps).Run(ctx, listener)
+}
+
+// tuneGarbageCollector collects rarely while the heap is small, and more often near a soft limit.
+func tuneGarbageCollector() {
+	if os.Getenv("GOGC") == "" && os.Getenv("GOMEMLIMIT") == "" {
+		debug.SetGCPercent(defaultGCPercent)
+		debug.SetMemoryLimit(defaultMemoryLimitBytes)
+	}
 }
