@@ -225,15 +225,15 @@ CREATE FUNCTION list_attendance_figures(site_ids uuid[], first_date date, last_d
 RETURNS TABLE (
     person_id uuid, date date, site_id uuid, status text, shift_id uuid, leave_days double precision,
     worked_min integer, late_min integer, early_min integer, overtime_min integer, overtime_state text,
-    approved_overtime_min integer, has_punches_during_leave boolean)
+    approved_overtime_min integer, has_punches_during_leave boolean, has_punches boolean)
 LANGUAGE sql STABLE PARALLEL SAFE
 AS $$
     SELECT person_id, date, site_id, get_punched_day_status(incomplete_at, read_at), NULL::uuid,
         leave_days::double precision, worked_min, late_min, early_min, overtime_min, overtime_state,
-        approved_overtime_min, has_punches_during_leave
+        approved_overtime_min, has_punches_during_leave, true
     FROM attendance_days WHERE site_id = ANY (site_ids) AND date BETWEEN first_date AND last_date
     UNION ALL
-    SELECT person_id, date, site_id, status, shift_id, leave_days, 0, 0, 0, 0, NULL::text, 0, false
+    SELECT person_id, date, site_id, status, shift_id, leave_days, 0, 0, 0, 0, NULL::text, 0, false, false
     FROM list_attendance_days(site_ids, first_date, last_date, read_at) WHERE NOT has_punches
 $$;
 -- +goose StatementEnd

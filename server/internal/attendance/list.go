@@ -10,6 +10,7 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/oapi-codegen/runtime/types"
+	"gorm.io/gorm"
 	"gorm.io/gorm/schema"
 
 	"lintel/server/internal/api"
@@ -22,17 +23,19 @@ import (
 )
 
 // conditionsByFilter serves both the list and the totals, so a total always counts its filter's rows.
+// has_punches lets PostgreSQL skip half of list_attendance_figures, and the CASE keeps it from starting
+// at every shift assignment in the database.
 var conditionsByFilter = map[api.AttendanceFilter]string{
-	api.AttendanceFilterPresent:            "status = 'present'",
-	api.AttendanceFilterAbsent:             "status = 'absent'",
-	api.AttendanceFilterLeave:              "status = 'leave'",
-	api.AttendanceFilterWeekOff:            "status = 'weekOff'",
-	api.AttendanceFilterHoliday:            "status = 'holiday'",
-	api.AttendanceFilterIncomplete:         "status = 'incomplete'",
+	api.AttendanceFilterPresent:            "has_punches AND status = 'present'",
+	api.AttendanceFilterAbsent:             "NOT has_punches AND status = 'absent'",
+	api.AttendanceFilterLeave:              "NOT has_punches AND status = 'leave'",
+	api.AttendanceFilterWeekOff:            "NOT has_punches AND status = 'weekOff'",
+	api.AttendanceFilterHoliday:            "NOT has_punches AND status = 'holiday'",
+	api.AttendanceFilterIncomplete:         "has_punches AND status = 'incomplete'",
 	api.AttendanceFilterLate:               "late_min > 0",
 	api.AttendanceFilterEarly:              "early_min > 0",
 	api.AttendanceFilterOvertime:           "overtime_min > 0",
-	api.AttendanceFilterNotInYet:           "status IS NULL AND shift_id IS NOT NULL",
+	api.AttendanceFilterNotInYet:           "NOT has_punches AND CASE WHEN status IS NULL THEN shift_id IS NOT NULL END",
 	api.AttendanceFilterPunchedDuringLeave: "has_punches_during_leave",
 }
 
@@ -88,9 +91,13 @@ func (s *Service) ListDays(ctx context.Context, user identity.User, params api.L
 		return list, err
 	}
 	// The organisation's index on people returns them in page order.
-	query = query.Where("org_id = ?", user.OrgID)
-	if params.Search != nil {
-		query = query.Where(`search_key COLLATE "C" LIKE ?`, database.BuildContainsPattern(textnorm.Fold(*params.Search)))
+	query = filterBySearch(query.Where("org_id = ?", user.OrgID), params.Search)
+	if params.Status != nil && *params.Status != api.AttendanceFilterAll && !selection.isOnePerson(user) {
+		people, err := s.queryMatchingPeople(ctx, user, selection, condition, page)
+		if err != nil {
+			return list, err
+		}
+		query = query.Where("person_id = ANY(ARRAY(?))", filterBySearch(people, params.Search))
 	}
 	if after := page.After; after != nil {
 		// The first condition is the one that the index on people can use.
@@ -113,6 +120,32 @@ func (s *Service) ListDays(ctx context.Context, user identity.User, params api.L
 		}
 	}
 	return list, nil
+}
+
+// queryMatchingPeople selects enough people with a day that meets condition to fill page. The planner
+// cannot tell how rare a status is on a date, and would otherwise derive the days person by person.
+func (s *Service) queryMatchingPeople(
+	ctx context.Context, user identity.User, selection Selection, condition string, page pagination.Request[dayKey],
+) (*gorm.DB, error) {
+	days, err := s.queryDays(ctx, dayFigures, user, selection)
+	if err != nil {
+		return nil, err
+	}
+	// IS TRUE makes the subquery run once into a hash table.
+	people := s.DB.WithContext(ctx).Table("people").Select("id").
+		Where("org_id = ? AND (id IN (?)) IS TRUE", user.OrgID, days.Distinct("person_id").Where(condition))
+	if after := page.After; after != nil {
+		people = people.Where("(search_key, id) >= (?, ?)", after.SearchKey, after.PersonID)
+	}
+	// The cursor's own person may have no day left.
+	return people.Order("search_key, id").Limit(page.QueryLimit() + 1), nil
+}
+
+func filterBySearch(query *gorm.DB, search *string) *gorm.DB {
+	if search == nil {
+		return query
+	}
+	return query.Where(`search_key COLLATE "C" LIKE ?`, database.BuildContainsPattern(textnorm.Fold(*search)))
 }
 
 // GetTotals counts and sums the selected days.

@@ -60,19 +60,30 @@ func TestTotalsCountEachFilter(t *testing.T) {
 	assert.Equal(t, api.AttendanceTotals{Present: 2, Late: 1, LateMin: 15, Leave: 1, LeaveDays: 1, NotInYet: 1}, actual)
 }
 
+func (w *workplace) listAllPages(path string) (days []api.AttendanceDay) {
+	for cursor := new(""); cursor != nil; {
+		page := servertest.DecodeBody[api.AttendanceDayList](w.Admin.Get(path + "&cursor=" + *cursor))
+		days, cursor = append(days, page.Items...), page.NextCursor
+	}
+	return days
+}
+
 func TestPagesCoverEveryDayOnce(t *testing.T) {
 	w, _ := createTeam(t)
 	const path = "/attendance-days?from=2027-02-25&to=2027-03-01"
 	expected := servertest.DecodeBody[api.AttendanceDayList](w.Admin.Get(path)).Items
 
-	var actual []api.AttendanceDay
-	for cursor := new(""); cursor != nil; {
-		page := servertest.DecodeBody[api.AttendanceDayList](w.Admin.Get(path + "&limit=3&cursor=" + *cursor))
-		actual, cursor = append(actual, page.Items...), page.NextCursor
-	}
-
 	require.Len(t, expected, 19)
-	assert.Equal(t, expected, actual)
+	assert.Equal(t, expected, w.listAllPages(path+"&limit=3"))
+}
+
+func TestFilteredPagesCoverEveryMatchOnce(t *testing.T) {
+	w, _ := createTeam(t)
+	const path = "/attendance-days?from=2027-02-26&to=2027-02-26&status=absent"
+	expected := servertest.DecodeBody[api.AttendanceDayList](w.Admin.Get(path)).Items
+
+	require.Greater(t, len(expected), 2)
+	assert.Equal(t, expected, w.listAllPages(path+"&limit=1"))
 }
 
 func TestInvalidRangeIsRefused(t *testing.T) {

@@ -47,9 +47,13 @@ func (s Selection) validateRange(dayLimit int) error {
 	return nil
 }
 
+func (s Selection) isOnePerson(user identity.User) bool {
+	return s.PersonID != nil || user.HasRole(api.RoleHost)
+}
+
 // getScanDayLimit returns the longest range of a request that reads every selected day.
 func (s Selection) getScanDayLimit(user identity.User) int {
-	if s.PersonID != nil || user.HasRole(api.RoleHost) {
+	if s.isOnePerson(user) {
 		return maxDayCount
 	}
 	return maxScannedDayCount

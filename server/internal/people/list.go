@@ -40,6 +40,10 @@ func (s *Service) ListPeople(ctx context.Context, user identity.User, filter Fil
 		}
 		list.TotalCount = new(int(totalCount))
 	}
+	if filter.ShiftID != nil || (filter.HasCard != nil && !*filter.HasCard) {
+		// These can match very few. OFFSET 0 finds them in one join, not with a lookup for each name.
+		query = s.DB.WithContext(ctx).Table("(? OFFSET 0) AS matches", query.Select("search_key", "id"))
+	}
 	var keys []sortKey
 	if err := query.Select("search_key", "id").Order("search_key, id").Limit(page.QueryLimit()).Scan(&keys).Error; err != nil {
 		return list, fmt.Errorf("list people org_id=%s: %w", user.OrgID, err)

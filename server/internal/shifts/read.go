@@ -68,10 +68,12 @@ func (s *Service) getShiftRow(ctx context.Context, orgID, shiftID uuid.UUID) (sh
 
 // queryCurrentAssignments selects today's assignments of the active people whom user may read.
 func (s *Service) queryCurrentAssignments(ctx context.Context, user identity.User) *gorm.DB {
+	// The planner expects a bare @> to match 1 row in 1,000, and would then sort everyone to count them.
 	query := s.DB.WithContext(ctx).Table("shift_assignments").
 		Joins("JOIN people ON people.id = person_id").
-		Joins("JOIN sites ON sites.id = people.site_id").
-		Where("people.active AND dates @> (?::timestamptz AT TIME ZONE sites.timezone)::date", s.Clock.Now())
+		Joins(`JOIN (SELECT id, (?::timestamptz AT TIME ZONE timezone)::date AS today FROM sites WHERE org_id = ? OFFSET 0)
+			AS sites ON sites.id = people.site_id`, s.Clock.Now(), user.OrgID).
+		Where("people.active AND coalesce(dates @> today, false)")
 	if user.HasRole(api.RoleHost) {
 		return query.Where("people.id = ?", user.PersonID)
 	}

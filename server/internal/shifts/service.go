@@ -15,7 +15,7 @@ import (
 	"lintel/server/internal/platform/apperror"
 )
 
-// maxBackdatedPersonDays is a month for 5,000 people. Their swipes wait while the days are recomputed.
+// maxBackdatedPersonDays is a month for 5,000 people. It bounds the recompute that one change queues.
 const maxBackdatedPersonDays = 160_000
 
 // Service manages shifts, their assignments, holidays and the organisation's policy.
