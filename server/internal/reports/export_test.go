@@ -4,6 +4,7 @@ import (
 	"context"
 	"io"
 	"net/http"
+	"syscall"
 	"testing"
 	"time"
 
@@ -89,7 +90,7 @@ func TestExportThatFailsMidwayIsAnErrorAtTheClient(t *testing.T) {
 
 	assert.Equal(t, http.StatusOK, response.StatusCode)
 	assert.NotEmpty(t, content)
-	assert.ErrorIs(t, err, io.ErrUnexpectedEOF)
+	assert.ErrorIs(t, err, syscall.ECONNRESET)
 }
 
 func TestExportThatFailsAtOnceIsAServerError(t *testing.T) {

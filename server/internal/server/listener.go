@@ -29,3 +29,11 @@ func (c *trackedConnection) Read(buffer []byte) (int, error) {
 	defer c.cancelClose()
 	return c.Conn.Read(buffer)
 }
+
+// SetLinger lets a handler end a failed stream with a TCP reset.
+func (c *trackedConnection) SetLinger(seconds int) error {
+	if connection, isTCP := c.Conn.(*net.TCPConn); isTCP {
+		return connection.SetLinger(seconds)
+	}
+	return nil
+}
