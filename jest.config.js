@@ -19,6 +19,8 @@ function createPhoneProject(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: [COMPONENT_TESTS, NATIVE_SERVICE_TESTS],
     setupFilesAfterEnv: ['<rootDir>/dev/testing/setup-phone.js'],
+    // Time passes only while a test waits, so no result depends on the clock or the machine's speed.
+    fakeTimers: { enableGlobally: true, now: Date.parse('2027-03-01T10:00:00-06:00') },
   });
 }
 
@@ -33,6 +35,6 @@ module.exports = {
   projects: [logicProject, createPhoneProject('ios'), createPhoneProject('android')],
   // The default leaves one core idle, which is half of a small machine.
   maxWorkers: '100%',
-  // With a cold cache, a file's first test also pays for transforming React Native.
-  testTimeout: 60_000,
+  // Only a guard against hangs: with a cold cache, a file's first test transforms React Native.
+  testTimeout: 600_000,
 };

@@ -21,6 +21,8 @@ jest.mock('expo-linking', () => ({ createURL: () => 'lintel://', getLinkingURL: 
 // An icon whose font is not loaded yet would update its state after the test has ended.
 jest.mock('expo-font', () => ({ isLoaded: () => true, useFonts: () => [true, null] }));
 
-configure({ asyncUtilTimeout: 15_000 });
+// React records a stack for each element that it creates, and Jest's limit of 100 makes that slow.
+Error.stackTraceLimit = 10;
+configure({ asyncUtilTimeout: 5_000 });
 // By default React Query notifies from a timer, which would fire outside act().
 notifyManager.setScheduler((notify) => void Promise.resolve().then(notify));

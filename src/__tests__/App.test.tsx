@@ -21,7 +21,6 @@ jest.mock('@gorhom/bottom-sheet', () => {
 const appStateListeners = new Set();
 
 beforeEach(() => {
-  jest.useFakeTimers();
   FakeWebSocket.install();
   getLinkingURL.mockReturnValue(null);
   AppState.currentState = 'active';

@@ -2,9 +2,6 @@ import { act, renderHook } from '@testing-library/react-native';
 
 import { useDebouncedValue } from '../use-debounced-value';
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 function renderDebouncedValue() {
   return renderHook((value) => useDebouncedValue(value, 200), { initialProps: '' });
 }

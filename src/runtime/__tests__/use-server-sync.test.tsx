@@ -13,7 +13,6 @@ import { useServerSync } from '../use-server-sync';
 const WRITE = { request: { method: 'post', path: '/doors' }, topics: [], entityId: 'door-1' };
 
 beforeEach(() => {
-  jest.useFakeTimers();
   FakeWebSocket.install();
   AppState.currentState = 'active';
 });

@@ -18,8 +18,6 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   DateTimePickerAndroid: { open: jest.fn() },
 }));
 
-beforeEach(() => jest.useFakeTimers());
-
 describe('BarcodeScanner', () => {
   function detectCode(data, delayMs = 0) {
     jest.advanceTimersByTime(delayMs);

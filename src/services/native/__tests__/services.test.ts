@@ -55,8 +55,6 @@ const GRANTED = { status: 'granted', granted: true };
 const DENIED = { status: 'denied', granted: false };
 const CANCELLED = { canceled: true, assets: null };
 
-beforeEach(() => jest.useFakeTimers());
-
 describe('a permission', () => {
   /** What Android 13 reports for notifications both before the first prompt and after a refusal. */
   const getAskableDenial = async () => ({ ...DENIED, canAskAgain: true });
