@@ -1,4 +1,5 @@
 import { BadgeScanner } from '@/components/scanner/BadgeScanner';
+import { WedgeInput } from '@/components/scanner/WedgeInput';
 import { Banner, Button, Sheet, type BannerProps } from '@/components/shared';
 import { formatNumber } from '@/lib/format-text';
 import type { Occupant } from '@/lib/roster';
@@ -42,6 +43,7 @@ function BadgeScan({ siteId, occupants }: BadgeScanProps) {
   const { handleScan, result = READY_BANNER } = useBadgeMarking(siteId, occupants);
   return (
     <>
+      <WedgeInput onScan={handleScan} />
       <BadgeScanner
         prompt="Hold the badge on the line"
         fallbackMessage="Search for each name and tap it instead."

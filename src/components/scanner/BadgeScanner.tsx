@@ -7,7 +7,6 @@ import { useCameraPermission } from '@/hooks/use-camera-permission';
 import { useDeviceServices } from '@/services/context';
 
 import { AimingGuide } from './AimingGuide';
-import { WedgeInput } from './WedgeInput';
 
 interface BadgeScannerProps {
   /** Shown over the preview, for example "Hold the pass on the line". */
@@ -19,24 +18,9 @@ interface BadgeScannerProps {
   onScan: (code: string) => void;
 }
 
-/** Reads barcodes from the camera and from a keyboard-wedge scanner. */
-export function BadgeScanner(props: BadgeScannerProps) {
+/** Reads barcodes from the camera. A WedgeInput beside it adds hand scanners. */
+export function BadgeScanner({ prompt, fallbackMessage, isPaused, onScan }: BadgeScannerProps) {
   const isFocused = useIsFocused();
-  return (
-    <Box>
-      <WedgeInput isActive={isFocused && !props.isPaused} onScan={props.onScan} />
-      <CameraPreview {...props} isFocused={isFocused} />
-    </Box>
-  );
-}
-
-function CameraPreview({
-  prompt,
-  fallbackMessage,
-  isPaused,
-  isFocused,
-  onScan,
-}: BadgeScannerProps & { isFocused: boolean }) {
   const { BarcodeScanner } = useDeviceServices();
   const permission = useCameraPermission();
   const [isUnavailable, setIsUnavailable] = useState(false);

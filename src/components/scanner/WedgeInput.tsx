@@ -1,13 +1,21 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
-import { Keyboard, StyleSheet, TextInput } from 'react-native';
+import { StyleSheet, TextInput } from 'react-native';
+
+/** Dragging a list blurs every input, and without an on-screen keyboard no event reports that. */
+const FOCUS_CHECK_INTERVAL_MS = 500;
 
 interface WedgeInputProps {
-  isActive: boolean;
+  isPaused?: boolean;
   onScan: (code: string) => void;
 }
 
-/** An unseen input that holds the focus for a scanner that types a code and then Enter. */
-export function WedgeInput({ isActive, onScan }: WedgeInputProps) {
+/**
+ * A hidden input that holds the focus for a scanner that types a code and then Enter. Keep it out
+ * of lists, because a phone scrolls to an input that takes the focus.
+ */
+export function WedgeInput({ isPaused, onScan }: WedgeInputProps) {
+  const isActive = useIsFocused() && !isPaused;
   const inputRef = useRef<TextInput>(null);
 
   useEffect(() => {
@@ -16,8 +24,8 @@ export function WedgeInput({ isActive, onScan }: WedgeInputProps) {
       if (!TextInput.State.currentlyFocusedInput()) inputRef.current?.focus();
     };
     takeUnusedFocus();
-    const subscription = Keyboard.addListener('keyboardDidHide', takeUnusedFocus);
-    return () => subscription.remove();
+    const timer = setInterval(takeUnusedFocus, FOCUS_CHECK_INTERVAL_MS);
+    return () => clearInterval(timer);
   }, [isActive]);
 
   const submitCode = (code: string) => {

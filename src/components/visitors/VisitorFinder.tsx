@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import type { Visitor } from '@/api/schema.gen';
 import { BadgeScanner } from '@/components/scanner/BadgeScanner';
+import { WedgeInput } from '@/components/scanner/WedgeInput';
 import { PagedList, SearchField, Text, type EmptyStateProps } from '@/components/shared';
 import { useNow } from '@/hooks/use-now';
 import { useVisitorList } from '@/hooks/use-visitor-list';
@@ -57,6 +58,7 @@ export function VisitorFinder({
 
   return (
     <>
+      <WedgeInput isPaused={isBusy || isPaused} onScan={onScan} />
       <SearchField
         placeholder={`Name or ${codeHolder} code`}
         value={searchText}
