@@ -1,5 +1,8 @@
+import { minutesInDay } from 'date-fns/constants';
+
 import type { AccessWindow } from '@/api/schema.gen';
 
+import { parseTimeOfDay } from './shift-time';
 import { formatWeekdays, WEEKDAYS } from './weekdays';
 
 export type TimeRange = Pick<AccessWindow, 'from' | 'to'>;
@@ -10,7 +13,6 @@ export interface DaySegment {
   endMinute: number;
 }
 
-export const MINUTES_PER_DAY = 24 * 60;
 export const WHOLE_DAY: TimeRange = { from: '00:00', to: '24:00' };
 
 export function isWholeDay({ from, to }: TimeRange): boolean {
@@ -27,7 +29,7 @@ export function listDayRanges(windows: readonly AccessWindow[], day: number): Ti
   return windows
     .filter((window) => window.day === day)
     .map(({ from, to }) => ({ from, to }))
-    .sort((first, second) => toMinutes(first.from) - toMinutes(second.from));
+    .sort((first, second) => parseTimeOfDay(first.from) - parseTimeOfDay(second.from));
 }
 
 /** Gives each of `days` exactly `ranges`, and keeps the other days. The result is in day order. */
@@ -47,10 +49,10 @@ export function listDaySegments(windows: readonly AccessWindow[], day: number): 
   const previousDay = (day + 6) % 7;
   const overnightSegments = listDayRanges(windows, previousDay)
     .filter(endsNextDay)
-    .map((range) => ({ startMinute: 0, endMinute: toMinutes(range.to) }));
+    .map((range) => ({ startMinute: 0, endMinute: parseTimeOfDay(range.to) }));
   const ownSegments = listDayRanges(windows, day).map((range) => ({
-    startMinute: toMinutes(range.from),
-    endMinute: endsNextDay(range) ? MINUTES_PER_DAY : toMinutes(range.to),
+    startMinute: parseTimeOfDay(range.from),
+    endMinute: endsNextDay(range) ? minutesInDay : parseTimeOfDay(range.to),
   }));
   return [...overnightSegments, ...ownSegments].filter((segment) => segment.endMinute > 0);
 }
@@ -82,8 +84,4 @@ export function formatWeekHours(windows: readonly AccessWindow[]): string {
 function formatRanges(ranges: readonly TimeRange[]): string {
   if (ranges.some(isWholeDay)) return 'All day';
   return ranges.map(({ from, to }) => `${from}–${to}`).join(', ');
-}
-
-function toMinutes(timeOfDay: string): number {
-  return Number(timeOfDay.slice(0, 2)) * 60 + Number(timeOfDay.slice(3));
 }

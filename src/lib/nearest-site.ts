@@ -22,5 +22,5 @@ export function findNearestSite<Site extends Coordinates>(
 ): Site | undefined {
   return sites
     .filter((site) => getDistanceKm(site, position) <= MAX_SITE_DISTANCE_KM)
-    .sort((a, b) => getDistanceKm(a, position) - getDistanceKm(b, position))[0];
+    .sort((first, second) => getDistanceKm(first, position) - getDistanceKm(second, position))[0];
 }

@@ -1,6 +1,8 @@
+import { minutesInDay } from 'date-fns/constants';
+
 import type { AccessWindow } from '@/api/schema.gen';
 import { Box } from '@/components/shared';
-import { listDaySegments, MINUTES_PER_DAY } from '@/lib/access-windows';
+import { listDaySegments } from '@/lib/access-windows';
 
 interface DayTrackProps {
   windows: readonly AccessWindow[];
@@ -16,8 +18,8 @@ export function DayTrack({ windows, day, height }: DayTrackProps) {
         <Box
           key={index}
           position="absolute"
-          left={`${(startMinute / MINUTES_PER_DAY) * 100}%`}
-          width={`${((endMinute - startMinute) / MINUTES_PER_DAY) * 100}%`}
+          left={`${(startMinute / minutesInDay) * 100}%`}
+          width={`${((endMinute - startMinute) / minutesInDay) * 100}%`}
           minWidth={2}
           height="100%"
           borderRadius="pill"

@@ -5,9 +5,8 @@ import type { AttendanceDay } from '@/api/schema.gen';
 import { Avatar, Box, Card, Skeleton, SkeletonGroup, Tag, Text } from '@/components/shared';
 import { isDeepEqual } from '@/lib/is-deep-equal';
 
-import { getDayAppearance, hasPunches } from './day-appearance';
-import { DayFigures } from './DayFigures';
-import { ShiftBar } from './ShiftBar';
+import { getDayAppearance } from './day-appearance';
+import { WorkedTime } from './WorkedTime';
 
 const AVATAR_SIZE = 32;
 
@@ -46,12 +45,7 @@ export const AttendanceRow = memo(function AttendanceRow({ day, today }: Attenda
           <Tag {...appearance} />
         </Box>
       </Box>
-      {hasPunches(day) && (
-        <>
-          <ShiftBar day={day} tone={appearance.tone} />
-          <DayFigures day={day} />
-        </>
-      )}
+      <WorkedTime day={day} tone={appearance.tone} />
       {day.hasPunchesDuringLeave && <Tag icon="flag" label="Punched during leave" tone="violet" />}
     </Card>
   );

@@ -3,9 +3,8 @@ import { Avatar, Box, Card, Tag, Text } from '@/components/shared';
 import { useSiteToday } from '@/hooks/use-selected-site';
 import { joinParts } from '@/lib/format-text';
 
-import { getDayAppearance, hasPunches } from './day-appearance';
-import { DayFigures } from './DayFigures';
-import { ShiftBar } from './ShiftBar';
+import { getDayAppearance } from './day-appearance';
+import { WorkedTime } from './WorkedTime';
 
 /** Whose day it is, with its status, shift and figures. */
 export function DaySummary({ detail: { day, shift, siteName } }: { detail: AttendanceDayDetail }) {
@@ -31,12 +30,7 @@ export function DaySummary({ detail: { day, shift, siteName } }: { detail: Atten
         </Text>
         <Tag {...appearance} />
       </Box>
-      {hasPunches(day) && (
-        <>
-          <ShiftBar day={day} tone={appearance.tone} />
-          <DayFigures day={day} />
-        </>
-      )}
+      <WorkedTime day={day} tone={appearance.tone} />
     </Card>
   );
 }

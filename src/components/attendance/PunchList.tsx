@@ -1,10 +1,10 @@
 import type { AttendanceDayDetail, AttendancePunch } from '@/api/schema.gen';
+import { DIRECTION_LABELS } from '@/components/door-events/door-event-labels';
 import { Section, Text, Timeline, type TimelineItem } from '@/components/shared';
 import { joinParts } from '@/lib/format-text';
 
 import { formatPunchTime } from './explain-figures';
 
-const DIRECTION_LABELS = { in: 'In', out: 'Out' };
 const DIRECTION_TONES = { in: 'success', out: 'info' } as const;
 const IGNORED_LABELS = { repeat: 'Repeat, ignored', corrected: 'Removed' };
 

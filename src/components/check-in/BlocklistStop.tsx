@@ -1,6 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 
-import { getErrorMessage } from '@/api/api-error';
 import type { VisitorScreening } from '@/api/schema.gen';
 import { BlockEntryDetails } from '@/components/blocklist/BlockEntryDetails';
 import {
@@ -9,6 +8,7 @@ import {
   Hero,
   NoteSheet,
   Sheet,
+  showErrorToast,
   showToast,
   useSheet,
 } from '@/components/shared';
@@ -96,7 +96,7 @@ function ReviewSheet({ screening, onOverride, onClose }: BlocklistStopProps) {
       });
       onClose();
     } catch (error) {
-      showToast({ tone: 'danger', title: getErrorMessage(error) });
+      showErrorToast(error);
     }
   };
 

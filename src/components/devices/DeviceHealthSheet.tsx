@@ -24,7 +24,7 @@ export function DeviceHealthSheet({ device, nowMs, isOpen, onClose }: DeviceHeal
   const driver = DRIVERS[device.driver];
   const condition = DEVICE_CONDITIONS[device.condition];
 
-  const formatMoment = (timestamp?: string) =>
+  const formatTimestamp = (timestamp?: string) =>
     timestamp ? formatDayAndTime(timestamp, nowMs) : 'Never';
   const openRoute = (route: 'DoorEvents' | 'DoorEditor') => {
     onClose();
@@ -40,8 +40,8 @@ export function DeviceHealthSheet({ device, nowMs, isOpen, onClose }: DeviceHeal
         <DetailList
           items={[
             { label: 'Status', value: <Tag {...condition} /> },
-            { label: 'Last contact', value: formatMoment(device.lastHeartbeatAt) },
-            { label: 'Last event', value: formatMoment(device.lastEventAt) },
+            { label: 'Last contact', value: formatTimestamp(device.lastHeartbeatAt) },
+            { label: 'Last event', value: formatTimestamp(device.lastEventAt) },
             { label: 'Clock', value: formatClockDrift(device.clockDriftSec) },
             { label: 'Waiting to be sent', value: formatNumber(device.backlogCount) },
             { label: 'Flagged in 7 days', value: formatNumber(device.flaggedCount) },

@@ -1,9 +1,10 @@
+import { secondsInDay } from 'date-fns/constants';
+
 import type { DeviceCondition, DeviceFault, DeviceHealth, DeviceWarning } from '@/api/schema.gen';
 import { formatCount } from '@/lib/format-text';
 import { formatSeconds } from '@/lib/format-time';
 import type { Tone } from '@/theme/theme';
 
-const SECONDS_PER_DAY = 86_400;
 // Devices report whole seconds, so a smaller drift is rounding.
 const MAX_NEGLIGIBLE_DRIFT_SEC = 3;
 
@@ -84,9 +85,9 @@ export function formatClockDrift(clockDriftSec: number | undefined): string {
   const seconds = Math.abs(clockDriftSec);
   if (seconds <= MAX_NEGLIGIBLE_DRIFT_SEC) return 'On time';
   const amount =
-    seconds < SECONDS_PER_DAY
+    seconds < secondsInDay
       ? formatSeconds(seconds)
-      : formatCount(Math.round(seconds / SECONDS_PER_DAY), 'day');
+      : formatCount(Math.round(seconds / secondsInDay), 'day');
   return `${amount} ${clockDriftSec > 0 ? 'fast' : 'slow'}`;
 }
 

@@ -1,7 +1,7 @@
 import type { AccessResult } from '@/api/schema.gen';
 import { DoorPickerSheet } from '@/components/doors/DoorPickerSheet';
 import { PersonPickerSheet } from '@/components/people/PersonPickerSheet';
-import { ChipRow, DateRangeSheet, OptionSheet, PickerChip, useSheet } from '@/components/shared';
+import { ChipRow, DateRangeSheet, OptionChip, PickerChip, useSheet } from '@/components/shared';
 import { useDoorNames } from '@/hooks/use-doors';
 import { usePerson } from '@/hooks/use-people';
 import { useSelectedSite, useSiteToday } from '@/hooks/use-selected-site';
@@ -62,7 +62,6 @@ export function DoorEventFilterChips({ filters, onChange }: DoorEventFilterChips
   const person = usePerson(personId).data;
   const doorSheet = useSheet();
   const personSheet = useSheet();
-  const resultSheet = useSheet();
   const datesSheet = useSheet();
   const changeFilters = (changes: DoorEventFilters) => onChange({ ...filters, ...changes });
 
@@ -81,11 +80,11 @@ export function DoorEventFilterChips({ filters, onChange }: DoorEventFilterChips
           onPress={personSheet.open}
           onClear={() => changeFilters({ personId: undefined })}
         />
-        <PickerChip
+        <OptionChip
           label="Result"
-          value={RESULT_OPTIONS.find((option) => option.value === result)?.label}
-          onPress={resultSheet.open}
-          onClear={() => changeFilters({ result: undefined })}
+          options={RESULT_OPTIONS}
+          value={result}
+          onChange={(value) => changeFilters({ result: value })}
         />
         <PickerChip
           label="Dates"
@@ -105,13 +104,6 @@ export function DoorEventFilterChips({ filters, onChange }: DoorEventFilterChips
         filter={{}}
         selectedId={personId}
         onSelect={({ id }) => changeFilters({ personId: id })}
-      />
-      <OptionSheet
-        {...resultSheet.props}
-        title="Result"
-        options={RESULT_OPTIONS}
-        value={result}
-        onSelect={(value) => changeFilters({ result: value })}
       />
       <DateRangeSheet
         {...datesSheet.props}

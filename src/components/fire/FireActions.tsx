@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { getErrorMessage } from '@/api/api-error';
 import type { Alarm } from '@/api/schema.gen';
-import { Box, Button, showToast } from '@/components/shared';
+import { Box, Button, showErrorToast } from '@/components/shared';
 import { useUpdateAlarmFeed } from '@/hooks/use-alarm-feed';
 import { useAcknowledgeAlarm } from '@/hooks/use-alarms';
 import { useRoster } from '@/hooks/use-roster';
@@ -21,7 +20,7 @@ export function FireActions({ alarm }: { alarm: Alarm }) {
       const result = await acknowledgeAlarm.submit(alarm);
       if (result.status === 'sent') updateAlarmFeed(result.data);
     } catch (error) {
-      showToast({ tone: 'danger', title: getErrorMessage(error) });
+      showErrorToast(error);
     }
   }
 

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { getErrorMessage } from '@/api/api-error';
 import {
   Banner,
   Button,
@@ -8,7 +7,7 @@ import {
   Hero,
   ScreenHeader,
   ScrollScreen,
-  showToast,
+  showErrorToast,
   Text,
 } from '@/components/shared';
 import { useIsSignedIn, useServerUrl, useSessionManager } from '@/hooks/use-session';
@@ -26,7 +25,7 @@ export function ServerConfirmation({ serverUrl, token }: { serverUrl: string; to
     try {
       await session.changeServer(serverUrl);
     } catch (error) {
-      showToast({ tone: 'danger', title: getErrorMessage(error) });
+      showErrorToast(error);
     }
     // Signing out has closed this screen.
     if (isSignedIn) navigationRef.navigate('SetPassword', { token, server: serverUrl });

@@ -1,6 +1,5 @@
 import { useMemo, useState } from 'react';
 
-import { getErrorMessage } from '@/api/api-error';
 import type { PeopleFilter } from '@/api/people';
 import type { PersonSummary } from '@/api/schema.gen';
 import {
@@ -8,7 +7,7 @@ import {
   OptionRow,
   PagedList,
   SearchField,
-  showToast,
+  showErrorToast,
   Text,
   TextLink,
 } from '@/components/shared';
@@ -53,7 +52,7 @@ export function PeopleSelector({
       const { items } = await listSummaries.submit({ ...filter, search: searchText.trim() });
       onChange([...selectedPeople, ...items.filter(({ id }) => !selectedIds.has(id))]);
     } catch (error) {
-      showToast({ tone: 'danger', title: getErrorMessage(error) });
+      showErrorToast(error);
     }
   };
 

@@ -2,17 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 
 import type { Person } from '@/api/schema.gen';
 import { DetailList, Section } from '@/components/shared';
+import { useContactActions } from '@/hooks/use-contact-actions';
 import { useRole } from '@/hooks/use-session';
 import { formatDateWithYear } from '@/lib/format-time';
 import { useCanOpenRoute } from '@/navigation/route-access';
-import { useDeviceServices } from '@/services/context';
 
 export function PersonDetailList({ person }: { person: Person }) {
   const navigation = useNavigation();
   const canOpenRoute = useCanOpenRoute();
-  const { system } = useDeviceServices();
+  const { callPhone, composeEmail } = useContactActions();
   const role = useRole();
-  const { accessGroupId } = person;
+  const { accessGroupId, email = '', phone = '' } = person;
 
   const openAccessGroup =
     accessGroupId && canOpenRoute('AccessGroupEditor')
@@ -37,13 +37,13 @@ export function PersonDetailList({ person }: { person: Person }) {
           { label: 'Start date', value: formatDateWithYear(person.startDate) },
           {
             label: 'E-mail',
-            value: person.email,
-            onPress: () => system.openUrl(`mailto:${encodeURIComponent(person.email ?? '')}`),
+            value: email,
+            onPress: () => composeEmail(email),
           },
           {
             label: 'Phone',
             value: person.formattedPhone,
-            onPress: () => system.openUrl(`tel:${person.phone}`),
+            onPress: () => callPhone(phone),
           },
         ]}
       />

@@ -1,10 +1,10 @@
 import { ConfirmSheet } from '@/components/shared';
-import { useLeaveConfirmation } from '@/hooks/use-leave-confirmation';
+import { useExitConfirmation } from '@/hooks/use-exit-confirmation';
 import { formatCount } from '@/lib/format-text';
 
 /** Asks before a registration is left half done. */
 export function StopGuard({ remainingCount }: { remainingCount: number }) {
-  const { sheetProps, leaveScreen } = useLeaveConfirmation(true);
+  const { sheetProps, exitScreen } = useExitConfirmation(true);
   return (
     <ConfirmSheet
       {...sheetProps}
@@ -13,7 +13,7 @@ export function StopGuard({ remainingCount }: { remainingCount: number }) {
       message={`${formatCount(remainingCount, 'person is', 'people are')} still waiting for a card. The cards you registered are saved.`}
       confirmLabel="Stop"
       cancelLabel="Keep going"
-      onConfirm={leaveScreen}
+      onConfirm={exitScreen}
     />
   );
 }

@@ -1,13 +1,13 @@
-import { ActionSheet, showToast } from '@/components/shared';
+import { ActionSheet } from '@/components/shared';
+import { useContactActions } from '@/hooks/use-contact-actions';
 import { joinParts } from '@/lib/format-text';
 import type { Occupant } from '@/lib/roster';
-import { useDeviceServices } from '@/services/context';
 
 export type Contact = Pick<Occupant, 'fullName' | 'phone' | 'hostName' | 'hostPhone'>;
 
 /** Shows the numbers of an occupant and their host, and calls the chosen one. Mount it to open it. */
 export function CallSheet({ contact, onClose }: { contact: Contact; onClose: () => void }) {
-  const { system } = useDeviceServices();
+  const { callPhone } = useContactActions();
 
   function buildCallAction(name: string | undefined, phone: string | undefined, role?: string) {
     if (!phone) return false;
@@ -15,10 +15,7 @@ export function CallSheet({ contact, onClose }: { contact: Contact; onClose: () 
       label: `Call ${name}`,
       icon: 'call-outline' as const,
       description: joinParts(role, phone),
-      onPress: () =>
-        system
-          .openUrl(`tel:${phone}`)
-          .catch(() => showToast({ tone: 'danger', title: "This device can't make calls." })),
+      onPress: () => callPhone(phone),
     };
   }
 

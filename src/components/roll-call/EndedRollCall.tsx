@@ -11,6 +11,7 @@ import {
   MenuRow,
   ScreenHeader,
   ScrollScreen,
+  showErrorToast,
   useSheet,
 } from '@/components/shared';
 import { useNow } from '@/hooks/use-now';
@@ -20,7 +21,6 @@ import { joinParts } from '@/lib/format-text';
 import { getRollCallTitle, isIdle } from '@/lib/roll-call';
 
 import { formatSiteTime } from './format-site-time';
-import { showErrorToast } from './show-error-toast';
 import { TotalsRow } from './TotalsRow';
 
 interface EndedRollCallProps {

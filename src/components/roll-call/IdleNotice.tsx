@@ -1,10 +1,8 @@
 import type { RollCallProgress } from '@/api/schema.gen';
-import { Banner } from '@/components/shared';
+import { Banner, showErrorToast } from '@/components/shared';
 import { useNow } from '@/hooks/use-now';
 import { useRollCallEditor } from '@/hooks/use-roll-call';
 import { isIdle } from '@/lib/roll-call';
-
-import { showErrorToast } from './show-error-toast';
 
 /** Keeps an operator from trusting the marks of a roll call that nobody ended. */
 export function IdleNotice({ siteId, rollCall }: { siteId: string; rollCall: RollCallProgress }) {

@@ -1,7 +1,7 @@
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 
 import type { OccupantStatus, ProfileSite } from '@/api/schema.gen';
-import { CardList } from '@/components/shared';
+import { CardList, showErrorToast } from '@/components/shared';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import { useNow } from '@/hooks/use-now';
 import { useRollCallEditor } from '@/hooks/use-roll-call';
@@ -14,7 +14,6 @@ import { CallSheet } from './CallSheet';
 import { formatSiteTime } from './format-site-time';
 import { OCCUPANT_STATUSES, STATUSES_BY_URGENCY } from './occupant-statuses';
 import { OccupantRow } from './OccupantRow';
-import { showErrorToast } from './show-error-toast';
 
 /** A row that moved at once would put the next person under the finger that marked it. */
 const REGROUP_DELAY_MS = 3_000;

@@ -1,11 +1,9 @@
 import { exportRollCall } from '@/api/roll-calls';
 import type { RollCall } from '@/api/schema.gen';
-import { Button, FieldRow } from '@/components/shared';
+import { Button, FieldRow, showErrorToast } from '@/components/shared';
 import { useDownload } from '@/hooks/use-download';
 import { usePrintRollCall } from '@/hooks/use-roll-call-reports';
 import { getDatePart } from '@/lib/site-time';
-
-import { showErrorToast } from './show-error-toast';
 
 export function ReportExportButtons({ rollCall }: { rollCall: RollCall }) {
   const download = useDownload();

@@ -2,14 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 
 import type { ProfileSite } from '@/api/schema.gen';
 import { ResetAntiPassbackSheet } from '@/components/door-control/ResetAntiPassbackSheet';
-import { ActionCard, MenuGroup, MenuRow, useSheet } from '@/components/shared';
+import { ActionCard, MenuGroup, MenuRow, showErrorToast, useSheet } from '@/components/shared';
 import { useNow } from '@/hooks/use-now';
 import { useRollCall, useRollCallEditor } from '@/hooks/use-roll-call';
 import { getRollCallTitle, isIdle } from '@/lib/roll-call';
 
 import { formatSiteTime } from './format-site-time';
 import { RosterSummary } from './RosterSummary';
-import { showErrorToast } from './show-error-toast';
 
 /** Starts or opens a site's roll call. None of it needs a connection. */
 export function RollCallActions({ site }: { site: ProfileSite }) {

@@ -1,14 +1,13 @@
 import { useState } from 'react';
 import { Platform } from 'react-native';
 
-import { getErrorMessage } from '@/api/api-error';
 import type {
   NotificationChannel,
   NotificationSettings,
   NotificationSettingsInput,
 } from '@/api/schema.gen';
 import { CHANNELS } from '@/components/notifications/channels';
-import { MenuGroup, showToast, SwitchRow } from '@/components/shared';
+import { MenuGroup, showErrorToast, SwitchRow } from '@/components/shared';
 import { useUpdateNotificationSettings } from '@/hooks/use-notifications';
 import { useSessionUser } from '@/hooks/use-session';
 import { useCanOpenRoute } from '@/navigation/route-access';
@@ -46,7 +45,7 @@ export function ChannelSwitches({ settings }: { settings: NotificationSettings }
       await updateSettings.submit(shownSettings, { [channel]: isOn });
     } catch (error) {
       setChoices((current) => ({ ...current, [channel]: !isOn }));
-      showToast({ tone: 'danger', title: getErrorMessage(error) });
+      showErrorToast(error);
     }
   };
 

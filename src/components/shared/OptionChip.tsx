@@ -1,4 +1,4 @@
-import { PickerChip } from './FilterChip';
+import { PickerChip } from './PickerChip';
 import type { Option } from './sheets/OptionRow';
 import { OptionSheet } from './sheets/OptionSheet';
 import { useSheet } from './sheets/use-sheet';

@@ -2,6 +2,7 @@ import { AccessibilityInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
+import { getErrorMessage } from '@/api/api-error';
 import { theme, type Tone } from '@/theme/theme';
 
 import { Box } from './Box';
@@ -35,6 +36,10 @@ export function showToast(options: ToastOptions): void {
     visibilityTime: needsAttention(options) ? LONG_DURATION_MS : SHORT_DURATION_MS,
   });
   AccessibilityInfo.announceForAccessibility(message ? `${title}. ${message}` : title);
+}
+
+export function showErrorToast(error: unknown): void {
+  showToast({ tone: 'danger', title: getErrorMessage(error) });
 }
 
 /** Hides the toast that `options` showed, unless another has replaced it. */

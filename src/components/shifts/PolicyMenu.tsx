@@ -7,7 +7,8 @@ import { useSessionUser } from '@/hooks/use-session';
 import { formatCount } from '@/lib/format-text';
 import { useCanOpenRoute } from '@/navigation/route-access';
 
-import { AntiPassbackResetSheet, WORKED_TIME_OPTIONS, WorkedTimeSheet } from './PolicySheets';
+import { AntiPassbackPolicySheet } from './AntiPassbackPolicySheet';
+import { WORKED_TIME_OPTIONS, WorkedTimeSheet } from './WorkedTimeSheet';
 
 export function PolicyMenu({ policy }: { policy: Policy }) {
   const navigation = useNavigation();
@@ -53,7 +54,7 @@ export function PolicyMenu({ policy }: { policy: Policy }) {
         />
       </MenuGroup>
       <WorkedTimeSheet {...workedTimeSheet.props} policy={policy} />
-      <AntiPassbackResetSheet {...resetSheet.props} policy={policy} />
+      <AntiPassbackPolicySheet {...resetSheet.props} policy={policy} />
     </>
   );
 }

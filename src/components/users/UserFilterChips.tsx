@@ -1,7 +1,6 @@
 import type { UserStatus } from '@/api/schema.gen';
 import type { UserFilter } from '@/api/users';
-import { ChipRow, FilterChip, OptionSheet, PickerChip, useSheet } from '@/components/shared';
-import { ROLE_LABELS } from '@/lib/roles';
+import { ChipRow, FilterChip, OptionChip } from '@/components/shared';
 
 import { ROLE_OPTIONS, USER_STATUS_LABELS } from './user-appearance';
 
@@ -13,35 +12,25 @@ interface UserFilterChipsProps {
 }
 
 export function UserFilterChips({ filter, onChange }: UserFilterChipsProps) {
-  const roleSheet = useSheet();
   const toggleStatus = (status: UserStatus) =>
     onChange({ ...filter, status: status === filter.status ? undefined : status });
 
   return (
-    <>
-      <ChipRow>
-        <PickerChip
-          label="Role"
-          value={filter.role && ROLE_LABELS[filter.role]}
-          onPress={roleSheet.open}
-          onClear={() => onChange({ ...filter, role: undefined })}
-        />
-        {STATUSES.map((status) => (
-          <FilterChip
-            key={status}
-            label={USER_STATUS_LABELS[status]}
-            isSelected={status === filter.status}
-            onPress={() => toggleStatus(status)}
-          />
-        ))}
-      </ChipRow>
-      <OptionSheet
-        {...roleSheet.props}
-        title="Role"
+    <ChipRow>
+      <OptionChip
+        label="Role"
         options={ROLE_OPTIONS}
         value={filter.role}
-        onSelect={(role) => onChange({ ...filter, role })}
+        onChange={(role) => onChange({ ...filter, role })}
       />
-    </>
+      {STATUSES.map((status) => (
+        <FilterChip
+          key={status}
+          label={USER_STATUS_LABELS[status]}
+          isSelected={status === filter.status}
+          onPress={() => toggleStatus(status)}
+        />
+      ))}
+    </ChipRow>
   );
 }

@@ -1,25 +1,21 @@
 import type { Visitor } from '@/api/schema.gen';
 import { useWriteTag } from '@/components/offline/WriteStatusTag';
-import { Banner, DetailList, Hero, showToast } from '@/components/shared';
+import { Banner, DetailList, Hero } from '@/components/shared';
+import { useContactActions } from '@/hooks/use-contact-actions';
 import { useNow } from '@/hooks/use-now';
 import { formatDateWithYear, formatDayAndTime } from '@/lib/format-time';
 import { isOverdue } from '@/lib/visitor-text';
-import { useDeviceServices } from '@/services/context';
 
 import { getStateTag, getWarningTag } from './visitor-appearance';
 import { VisitorAvatar } from './VisitorAvatar';
 
 /** Who the visitor is, the state of their visit and how to reach them. */
 export function VisitorSummary({ visitor }: { visitor: Visitor }) {
-  const { system } = useDeviceServices();
+  const { callPhone, composeEmail } = useContactActions();
+  const { phone = '', email = '' } = visitor;
   const nowMs = useNow();
   const writeTag = useWriteTag(visitor.id);
   const tags = [getStateTag(visitor), getWarningTag(visitor, nowMs), writeTag];
-
-  const openUrl = (url: string) =>
-    system
-      .openUrl(url)
-      .catch(() => showToast({ tone: 'danger', title: 'No app on this phone can open that.' }));
 
   return (
     <>
@@ -48,9 +44,9 @@ export function VisitorSummary({ visitor }: { visitor: Visitor }) {
           {
             label: 'Phone',
             value: visitor.formattedPhone,
-            onPress: () => openUrl(`tel:${visitor.phone}`),
+            onPress: () => callPhone(phone),
           },
-          { label: 'E-mail', value: visitor.email, onPress: () => openUrl(buildMailUrl(visitor)) },
+          { label: 'E-mail', value: email, onPress: () => composeEmail(email) },
         ]}
       />
       {visitor.erasedAt ? (
@@ -62,9 +58,4 @@ export function VisitorSummary({ visitor }: { visitor: Visitor }) {
       ) : null}
     </>
   );
-}
-
-/** An address can hold "?" and "&", which would otherwise add headers to the draft. */
-function buildMailUrl({ email = '' }: Visitor): string {
-  return `mailto:${email.split('@').map(encodeURIComponent).join('@')}`;
 }

@@ -40,8 +40,7 @@ export function DoorsScreen({ navigation }: ScreenProps<'Doors'>) {
   const counts = useDoorStateCounts(site?.id).data;
 
   const addDoor = () => navigation.navigate('DoorEditor');
-  const doorRoute = canOpenRoute('DoorDetail') ? 'DoorDetail' : 'DoorEditor';
-  const openDoor = (door: Door) => navigation.navigate(doorRoute, { doorId: door.id });
+  const openDoor = (door: Door) => navigation.navigate('DoorDetail', { doorId: door.id });
 
   const getEmptyState = (): Omit<EmptyStateProps, 'illustration'> => {
     if (!canEdit) {
@@ -102,12 +101,7 @@ export function DoorsScreen({ navigation }: ScreenProps<'Doors'>) {
       <PagedList
         query={query}
         items={query.items}
-        renderItem={(door) => (
-          <DoorRow
-            door={door}
-            onPress={canOpenRoute(doorRoute) ? () => openDoor(door) : undefined}
-          />
-        )}
+        renderItem={(door) => <DoorRow door={door} onPress={() => openDoor(door)} />}
         empty={{ illustration: 'doors', ...getEmptyState() }}
         isFiltered={isFiltered}
         onClearFilters={() => {

@@ -1,8 +1,7 @@
-import { getErrorMessage } from '@/api/api-error';
 import type { FailedDelivery } from '@/api/schema.gen';
 import { FailedDeliveryRow } from '@/components/notifications/FailedDeliveryRow';
 import { MissingChannelsBanner } from '@/components/notifications/MissingChannelsBanner';
-import { PagedList, Screen, ScreenHeader, showToast } from '@/components/shared';
+import { PagedList, Screen, ScreenHeader, showErrorToast, showToast } from '@/components/shared';
 import { useFailedDeliveries, useRetryDelivery } from '@/hooks/use-notifications';
 import { useNow } from '@/hooks/use-now';
 
@@ -16,7 +15,7 @@ export function FailedDeliveriesScreen() {
       await retryDelivery.submit(id);
       showToast({ tone: 'info', icon: 'refresh', title: 'Sending again' });
     } catch (error) {
-      showToast({ tone: 'danger', title: getErrorMessage(error) });
+      showErrorToast(error);
     }
   };
 

@@ -13,8 +13,7 @@ import { useRouteBadgeStore } from '@/navigation/route-badges';
 import type { ScreenProps } from '@/navigation/types';
 
 export function MoreScreen({ navigation }: ScreenProps<'More'>) {
-  const canOpenRoute = useCanOpenRoute();
-  const menu = buildMoreMenu(useRole(), canOpenRoute);
+  const menu = buildMoreMenu(useRole(), useCanOpenRoute());
   const badgeCounts = useRouteBadgeStore();
   const { queuedCount, failedCount, refusedCount } = usePendingWriteCounts();
 
@@ -40,14 +39,12 @@ export function MoreScreen({ navigation }: ScreenProps<'More'>) {
         </MenuGroup>
       ))}
       <MenuGroup title="Account">
-        {canOpenRoute('Settings') && (
-          <MenuRow
-            icon="settings"
-            tone="neutral"
-            label="Settings"
-            onPress={() => navigation.navigate('Settings')}
-          />
-        )}
+        <MenuRow
+          icon="settings"
+          tone="neutral"
+          label="Settings"
+          onPress={() => navigation.navigate('Settings')}
+        />
         <MenuRow
           icon="sync"
           tone="neutral"

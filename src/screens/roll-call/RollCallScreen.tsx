@@ -2,8 +2,13 @@ import { useEffect } from 'react';
 
 import { EndedRollCall } from '@/components/roll-call/EndedRollCall';
 import { RunningRollCall } from '@/components/roll-call/RunningRollCall';
-import { showErrorToast } from '@/components/roll-call/show-error-toast';
-import { EmptyState, ListSkeleton, Screen, ScreenHeader } from '@/components/shared';
+import {
+  EmptyState,
+  ListSkeleton,
+  Screen,
+  ScreenHeader,
+  showErrorToast,
+} from '@/components/shared';
 import { NoSiteScreen } from '@/components/site-selector/NoSiteScreen';
 import { useRollCall, useRollCallEditor } from '@/hooks/use-roll-call';
 import { useUserSites } from '@/hooks/use-session';

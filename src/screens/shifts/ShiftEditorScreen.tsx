@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { minutesInDay } from 'date-fns/constants';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
-import { number, object, ref, string } from 'yup';
+import { string } from 'yup';
 
 import type { Shift } from '@/api/schema.gen';
 import { showWriteToast } from '@/components/offline/write-toasts';
@@ -19,6 +18,7 @@ import {
   WeekdaysField,
 } from '@/components/shared';
 import { EffectiveDateField } from '@/components/shifts/EffectiveDateField';
+import { NEW_SHIFT, shiftSchema } from '@/components/shifts/shift-form';
 import { findNextChangeDate } from '@/components/shifts/shift-text';
 import { ShiftHistory } from '@/components/shifts/ShiftHistory';
 import { useSiteToday } from '@/hooks/use-selected-site';
@@ -33,27 +33,6 @@ import { formatCount } from '@/lib/format-text';
 import { formatDateWithYear, formatDuration } from '@/lib/format-time';
 import { getShiftLength } from '@/lib/shift-time';
 import type { ScreenProps } from '@/navigation/types';
-
-const NEW_SHIFT = {
-  name: '',
-  start: '09:00',
-  end: '17:00',
-  graceMin: 10,
-  overtimeAfterMin: 30,
-  weekOff: [0, 6],
-  version: 1,
-};
-
-const minutesSchema = number()
-  .required('Enter the minutes, or 0 for none.')
-  .max(minutesInDay, 'Enter at most 1,440 minutes.');
-
-const shiftSchema = object({
-  name: string().trim().required("Enter the shift's name."),
-  end: string().notOneOf([ref('start')], 'Choose an end that differs from the start.'),
-  graceMin: minutesSchema,
-  overtimeAfterMin: minutesSchema,
-});
 
 export function ShiftEditorScreen({ route }: ScreenProps<'ShiftEditor'>) {
   const shiftId = route.params?.shiftId;
@@ -75,7 +54,7 @@ function describeLength({ start, end }: ShiftValues): string {
     : `${length} a day.`;
 }
 
-function describeReach(shift: Shift, effectiveFrom: string): string {
+function describeEffectivePeriod(shift: Shift, effectiveFrom: string): string {
   const nextChangeDate = findNextChangeDate(shift, effectiveFrom);
   return nextChangeDate
     ? `These values last until the change on ${formatDateWithYear(nextChangeDate)}.`
@@ -141,7 +120,7 @@ function ShiftForm({ shift }: { shift?: Shift }) {
           <WeekdaysField name="weekOff" label="Week-off days" />
           {shift && (
             <>
-              <EffectiveDateField hint={describeReach(shift, values.effectiveFrom)} />
+              <EffectiveDateField hint={describeEffectivePeriod(shift, values.effectiveFrom)} />
               <ShiftHistory shift={shift} />
             </>
           )}

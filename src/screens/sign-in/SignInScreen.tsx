@@ -18,7 +18,6 @@ import { ServerSheet } from '@/components/sign-in/ServerSheet';
 import { SignInGlow } from '@/components/sign-in/SignInGlow';
 import { useServerUrl, useSessionManager } from '@/hooks/use-session';
 import { formatServerUrl } from '@/lib/server-url';
-import { useCanOpenRoute } from '@/navigation/route-access';
 import type { ScreenProps } from '@/navigation/types';
 import { useConnectionStore } from '@/store/connection';
 import { useSessionStore } from '@/store/session';
@@ -30,7 +29,6 @@ const signInSchema = object({
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const session = useSessionManager();
-  const canOpenRoute = useCanOpenRoute();
   const hasNetwork = useConnectionStore((state) => state.hasNetwork);
   const expiredEmail = useSessionStore(({ status, profile }) =>
     status === 'expired' ? profile?.user.email : undefined,
@@ -69,13 +67,11 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
           <TextField name="email" label="Work e-mail" kind="email" autoComplete="username" />
           <TextField name="password" label="Password" kind="password" shouldSubmitOnReturn />
           {hasNetwork && <FormError />}
-          {canOpenRoute('ForgotPassword') && (
-            <TextLink
-              label="Forgot password?"
-              alignSelf="flex-end"
-              onPress={() => navigation.navigate('ForgotPassword', { email: values.email.trim() })}
-            />
-          )}
+          <TextLink
+            label="Forgot password?"
+            alignSelf="flex-end"
+            onPress={() => navigation.navigate('ForgotPassword', { email: values.email.trim() })}
+          />
         </ScrollScreen>
       )}
     </Form>

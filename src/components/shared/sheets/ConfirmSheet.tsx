@@ -7,7 +7,7 @@ import { Box } from '../Box';
 import { Button } from '../Button';
 import { Hero } from '../Hero';
 import type { IconName } from '../Icon';
-import { showToast } from '../Toast';
+import { showErrorToast } from '../Toast';
 import { useIsMounted } from '../use-is-mounted';
 import { Sheet } from './Sheet';
 
@@ -58,7 +58,7 @@ function Confirmation({
       await onConfirm();
       if (isMounted()) onClose();
     } catch (error) {
-      if (!isMounted()) showToast({ tone: 'danger', title: getErrorMessage(error) });
+      if (!isMounted()) showErrorToast(error);
       setErrorMessage(getErrorMessage(error));
       setIsConfirming(false);
     }

@@ -1,8 +1,8 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState } from 'react';
 
-/** While `isActive`, holds back an attempt to leave the screen until `leaveScreen` is called. */
-export function useLeaveConfirmation(isActive: boolean) {
+/** While `isActive`, holds back an attempt to leave the screen until `exitScreen` is called. */
+export function useExitConfirmation(isActive: boolean) {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
 
@@ -10,6 +10,6 @@ export function useLeaveConfirmation(isActive: boolean) {
 
   return {
     sheetProps: { isOpen: blockedAction !== undefined, onClose: () => setBlockedAction(undefined) },
-    leaveScreen: () => blockedAction && navigation.dispatch(blockedAction),
+    exitScreen: () => blockedAction && navigation.dispatch(blockedAction),
   };
 }
