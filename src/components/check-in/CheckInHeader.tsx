@@ -6,14 +6,13 @@ const STEP_COUNT = 4;
 interface CheckInHeaderProps {
   stepNumber: number;
   errorMessage?: string;
-  onBack?: () => void;
 }
 
 /** The title and progress of every step, with the reason why the last action failed. */
-export function CheckInHeader({ stepNumber, errorMessage, onBack }: CheckInHeaderProps) {
+export function CheckInHeader({ stepNumber, errorMessage }: CheckInHeaderProps) {
   return (
     <>
-      <ScreenHeader title="Check in" onBack={onBack} />
+      <ScreenHeader title="Check in" />
       <Box gap="sm" paddingHorizontal="m" paddingBottom="m">
         <StepProgress step={stepNumber} stepCount={STEP_COUNT} />
         {errorMessage ? <Banner tone="danger" message={errorMessage} /> : null}

@@ -23,9 +23,7 @@ export function ConfirmStep({ flow, visitor, nearestSite }: ConfirmStepProps) {
 
   return (
     <ScrollScreen
-      header={
-        <CheckInHeader stepNumber={3} errorMessage={flow.errorMessage} onBack={flow.restart} />
-      }
+      header={<CheckInHeader stepNumber={3} errorMessage={flow.errorMessage} />}
       footer={
         <Button
           icon="checkmark"

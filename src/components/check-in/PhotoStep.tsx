@@ -9,9 +9,7 @@ import type { CheckInFlow } from './use-check-in-flow';
 export function PhotoStep({ flow, visitor }: { flow: CheckInFlow; visitor: Visitor }) {
   return (
     <ScrollScreen
-      header={
-        <CheckInHeader stepNumber={2} errorMessage={flow.errorMessage} onBack={flow.restart} />
-      }
+      header={<CheckInHeader stepNumber={2} errorMessage={flow.errorMessage} />}
       footer={
         <>
           <Button

@@ -16,8 +16,6 @@ interface ScreenHeaderProps {
   actions?: ReactNode;
   /** Replaces the title on a tab, for example with the site switcher. */
   leading?: ReactNode;
-  /** Overrides the back button of a pushed screen, for example to return to a previous step. */
-  onBack?: () => void;
 }
 
 /** A large title on a tab; a back button and a centred title on a pushed screen. */
@@ -45,18 +43,13 @@ function TabHeader({ title, subtitle, actions, leading }: ScreenHeaderProps) {
   );
 }
 
-function StackHeader({ title, subtitle, actions, onBack }: ScreenHeaderProps) {
+function StackHeader({ title, subtitle, actions }: ScreenHeaderProps) {
   const navigation = useNavigation();
   const [actionsWidth, setActionsWidth] = useState(0);
   const isNarrow = useScaledWindowWidth() < NARROW_WINDOW_WIDTH;
   return (
     <Box flexDirection="row" alignItems="center" paddingHorizontal="xs" paddingBottom="sm">
-      <IconButton
-        icon="chevron-back"
-        label="Back"
-        variant="plain"
-        onPress={onBack ?? navigation.goBack}
-      />
+      <IconButton icon="chevron-back" label="Back" variant="plain" onPress={navigation.goBack} />
       {/* Mirrors the width of the actions so that the title is centred. */}
       {!isNarrow && <Box width={Math.max(0, actionsWidth - sizes.touchTarget)} />}
       <Box flex={1} paddingHorizontal="xs">

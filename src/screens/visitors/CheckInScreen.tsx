@@ -6,6 +6,7 @@ import { FindStep } from '@/components/check-in/FindStep';
 import { PhotoStep } from '@/components/check-in/PhotoStep';
 import { useCheckInFlow } from '@/components/check-in/use-check-in-flow';
 import { useNearestSite } from '@/hooks/use-nearest-site';
+import { useStepBack } from '@/hooks/use-step-back';
 import { hasBadgeCode } from '@/lib/visitor-text';
 import type { ScreenProps } from '@/navigation/types';
 
@@ -14,6 +15,7 @@ export function CheckInScreen({ route }: ScreenProps<'CheckIn'>) {
   const nearestSite = useNearestSite();
   const flow = useCheckInFlow(nearestSite.site?.id);
   const { state } = flow;
+  useStepBack(state.step === 'photo' || state.step === 'confirm', flow.restart);
 
   const selectVisitor = useEffectEvent(flow.selectVisitor);
   useEffect(() => {

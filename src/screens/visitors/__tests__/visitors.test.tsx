@@ -1,5 +1,8 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { StackActions } from '@react-navigation/native';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { TextInput } from 'react-native';
 
+import { navigationRef } from '@/navigation/navigation-ref';
 import { useWriteQueueStore } from '@/store/write-queue';
 import { FakeApi } from '@dev/fakeApi';
 import { buildVisitor } from '@dev/testing/build-visitor';
@@ -19,19 +22,41 @@ const entry = {
 };
 
 function buildApi(screening: object = {}) {
-  return new FakeApi()
-    .setRows('/visitors', [visitor])
-    .respond('post', '/visitors/{id}/screen', {
-      outcome: 'clear',
-      matches: [],
-      visitor,
-      ...screening,
-    });
+  return new FakeApi().setRows('/visitors', [visitor]).respond('post', '/visitors/{id}/screen', {
+    outcome: 'clear',
+    matches: [],
+    visitor,
+    ...screening,
+  });
 }
 
 async function pressButton(name: string) {
   await fireEventAsync.press(await screen.findByRole('button', { name }));
 }
+
+test('a hand scanner gets the focus back after every input has lost it', async () => {
+  await renderScreen(CheckInScreen, { api: buildApi(), role: 'operator' });
+  await screen.findByText(visitor.fullName);
+  TextInput.prototype.focus.mockClear();
+
+  await act(() => jest.advanceTimersByTimeAsync(500));
+
+  const focusedLabels = TextInput.prototype.focus.mock.contexts.map(
+    ({ props }) => props['aria-label'],
+  );
+  expect(focusedLabels).toEqual(['Hand scanner input']);
+});
+
+test("the system's Back returns from the photo to the first step", async () => {
+  await renderScreen(CheckInScreen, { api: buildApi(), role: 'operator' });
+  await act(async () => navigationRef.dispatch(StackActions.push('ScreenUnderTest', params)));
+  await screen.findByText('Take a photo');
+
+  await act(async () => navigationRef.goBack());
+
+  expect(screen.queryByText('Take a photo')).toBeNull();
+  expect(navigationRef.getCurrentRoute().params).toEqual(params);
+});
 
 test('an offline check-in fails with its message and is not queued', async () => {
   const { goOffline } = await renderScreen(CheckInScreen, {
