@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { isRunningInExpoGo } from 'expo';
 import * as DocumentPicker from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
@@ -19,7 +20,7 @@ import { printer } from '../printer';
 jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
-jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: jest.fn() }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-image', () => ({ Image: { clearDiskCache() {}, clearMemoryCache() {} } }));
 jest.mock('expo-print', () => ({ printAsync: jest.fn() }));
@@ -46,6 +47,7 @@ jest.mock('expo-notifications', () => ({
   getPermissionsAsync: async () => ({ status: 'undetermined' }),
   requestPermissionsAsync: jest.fn(),
   getDevicePushTokenAsync: jest.fn(),
+  addPushTokenListener: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
   addNotificationResponseReceivedListener: () => ({ remove() {} }),
@@ -232,6 +234,22 @@ describe('notifications', () => {
     Notifications.getDevicePushTokenAsync.mockRejectedValue(new Error('FirebaseApp is missing'));
 
     expect(await notifications.getPushToken()).toBeNull();
+  });
+
+  describe('in Expo Go, where the push functions throw on Android', () => {
+    beforeEach(() => isRunningInExpoGo.mockReturnValueOnce(true));
+
+    test('there is no token', async () => {
+      Notifications.getDevicePushTokenAsync.mockResolvedValue({ type: Platform.OS, data: 'abc' });
+
+      expect(await notifications.getPushToken()).toBeNull();
+    });
+
+    test('no token listener is added', () => {
+      notifications.subscribeToPushToken(() => {});
+
+      expect(Notifications.addPushTokenListener).not.toHaveBeenCalled();
+    });
   });
 
   test('the tap that launched the app is reported once', () => {
