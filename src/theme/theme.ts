@@ -6,6 +6,7 @@ const colors = {
   raised: '#262626',
   control: '#2C2C2E',
   border: '#333333',
+  skeleton: '#3E3E42',
   muted: '#5A5A5E',
   outline: '#707075',
 
@@ -51,6 +52,7 @@ const colors = {
   scrim: '#00000040',
   backdrop: '#000000B3',
   backgroundClear: '#12121200',
+  cardClear: '#1C1C1C00',
   tabBar: '#202022F0',
   highlight: '#FFFFFF12',
   white: '#FFFFFF',

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { theme } from '@/theme/theme';
 
 import { Box } from './Box';
+import { FooterFade } from './FooterFade';
 import { HasFooterContext, useBottomPadding } from './screen-insets';
 
 export interface ScreenProps {
@@ -42,6 +43,7 @@ export function Screen({
         {footer ? (
           <KeyboardStickyView offset={{ opened: bottomPadding - theme.spacing.sm }}>
             <Box backgroundColor="background" style={{ paddingBottom: bottomPadding }}>
+              <FooterFade surface="background" />
               <Box
                 gap="s"
                 paddingHorizontal="m"

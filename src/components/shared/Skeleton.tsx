@@ -13,7 +13,7 @@ const TITLE_WIDTHS = ['55%', '70%', '45%'] as const;
 
 /** A grey block in the place of a text or picture that is loading. */
 export function Skeleton(props: BoxProps) {
-  return <Box height={12} borderRadius="pill" backgroundColor="control" {...props} />;
+  return <Box height={12} borderRadius="pill" backgroundColor="skeleton" {...props} />;
 }
 
 /** Pulses the Skeletons inside it and announces them as one loading indicator. */
@@ -84,7 +84,7 @@ export function FormSkeleton({ fieldCount = 4 }: { fieldCount?: number }) {
       {Array.from({ length: fieldCount }, (_, index) => (
         <Box key={index} gap="sm" marginBottom="sm">
           <Skeleton width="30%" />
-          <Skeleton height={56} borderRadius="input" backgroundColor="card" />
+          <Skeleton height={56} borderRadius="input" backgroundColor="raised" />
         </Box>
       ))}
     </SkeletonGroup>
