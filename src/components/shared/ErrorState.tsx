@@ -1,3 +1,5 @@
+import { useQueryClient } from '@tanstack/react-query';
+
 import { ApiError, getErrorMessage } from '@/api/api-error';
 
 import { EmptyState } from './EmptyState';
@@ -12,12 +14,28 @@ interface ErrorStateProps {
 /** Says why nothing could be loaded, telling no connection from a refusal, and offers Retry. */
 export function ErrorState({ error, onRetry, isRetrying, isCompact }: ErrorStateProps) {
   const isNetworkError = error instanceof ApiError && error.isNetworkError;
+  const queryClient = useQueryClient();
+
+  // The rest of the screen usually failed for the same reason.
+  const retryFailedQueries = () => {
+    onRetry();
+    void queryClient.refetchQueries(
+      { type: 'active', predicate: (query) => query.state.status === 'error' },
+      { cancelRefetch: false },
+    );
+  };
+
   return (
     <EmptyState
       illustration={isNetworkError ? 'offline' : 'error'}
       title={isNetworkError ? 'No connection' : "Couldn't load this"}
       message={getErrorMessage(error)}
-      action={{ label: 'Retry', icon: 'refresh', onPress: onRetry, isLoading: isRetrying }}
+      action={{
+        label: 'Retry',
+        icon: 'refresh',
+        onPress: retryFailedQueries,
+        isLoading: isRetrying,
+      }}
       isCompact={isCompact}
     />
   );
