@@ -11,6 +11,7 @@ import {
   Section,
   Text,
   useFormField,
+  useIsLargeText,
 } from '@/components/shared';
 import {
   formatDayHours,
@@ -42,6 +43,7 @@ const PRESETS = [
 export function WeekField({ name }: { name: string }) {
   const { value: windows, setValue } = useFormField<AccessWindow[]>(name);
   const [editedWeekday, setEditedWeekday] = useState<(typeof WEEKDAYS)[number]>();
+  const isLargeText = useIsLargeText();
   const summary = formatWeekHours(windows);
 
   return (
@@ -78,13 +80,15 @@ export function WeekField({ name }: { name: string }) {
               minHeight={sizes.touchTarget}
               paddingVertical="xs"
             >
-              <Box flexDirection="row" alignItems="center" gap="xs">
-                <Text variant="labelStrong">{weekday.label}</Text>
+              <Box flexDirection="row" flexWrap="wrap" alignItems="center" gap="xs">
+                <Text variant="labelStrong" width={isLargeText ? '100%' : undefined}>
+                  {weekday.label}
+                </Text>
                 <Text
                   variant="bodySmall"
                   color={hasOwnHours ? 'textPrimary' : 'textSecondary'}
                   isTabular
-                  textAlign="right"
+                  textAlign={isLargeText ? 'left' : 'right'}
                   flex={1}
                 >
                   {hours}

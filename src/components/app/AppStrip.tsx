@@ -20,15 +20,15 @@ export function AppStrip({ icon, title, message, tone = 'danger', onPress }: App
         onPress={() => onPress()}
         flexDirection="row"
         alignItems="center"
-        gap="s"
+        gap="sm"
         minHeight={sizes.touchTarget}
         paddingHorizontal="sm"
-        paddingVertical="xs"
+        paddingVertical="s"
         borderRadius="input"
         backgroundColor={tone}
       >
         <Icon name={icon} size={20} color="black" />
-        <Box flex={1}>
+        <Box flex={1} gap="xxs">
           <Text variant="rowTitle" color="black" numberOfLines={1} maxFontSizeMultiplier={1.3}>
             {title}
           </Text>

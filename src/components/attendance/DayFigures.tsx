@@ -7,12 +7,13 @@ import { formatDuration, formatTime } from '@/lib/format-time';
 const CHARACTER_WIDTH = 7.5;
 const MIN_VALUE_WIDTH = 28;
 const MARGINS_AND_GAPS_WIDTH = 104;
+const MIN_WIDTH_FOR_THREE_COLUMNS = 240;
 
 function formatMinutes(minutes: number): string | undefined {
   return minutes > 0 ? formatDuration(minutes) : undefined;
 }
 
-/** A day's times and minutes in six columns, or in two lines of three where they would not fit. */
+/** A day's times and minutes in six columns, or in three or two where they would not fit. */
 export function DayFigures({ day }: { day: AttendanceDay }) {
   const figures = [
     { label: 'In', value: day.firstIn && formatTime(day.firstIn), minWidth: '17%' },
@@ -26,7 +27,9 @@ export function DayFigures({ day }: { day: AttendanceDay }) {
     (width, { value = '' }) => width + Math.max(MIN_VALUE_WIDTH, value.length * CHARACTER_WIDTH),
     MARGINS_AND_GAPS_WIDTH,
   );
-  const fitsOneLine = requiredWidth <= useScaledWindowWidth();
+  const scaledWidth = useScaledWindowWidth();
+  const fitsOneLine = requiredWidth <= scaledWidth;
+  const wrappedWidth = scaledWidth < MIN_WIDTH_FOR_THREE_COLUMNS ? '50%' : '33%';
 
   return (
     <Box flexDirection="row" flexWrap="wrap" rowGap="s">
@@ -34,7 +37,7 @@ export function DayFigures({ day }: { day: AttendanceDay }) {
         <Box
           key={label}
           gap="xxs"
-          minWidth={fitsOneLine ? minWidth : '33%'}
+          minWidth={fitsOneLine ? minWidth : wrappedWidth}
           paddingRight={index < figures.length - 1 ? 's' : 'none'}
         >
           <Text variant="micro">{label}</Text>

@@ -30,7 +30,7 @@ export function DeviceHealthRow({ device, nowMs, onPress }: DeviceHealthRowProps
         <Figure
           label="Last event"
           value={device.lastEventAt && formatRelativeTime(device.lastEventAt, nowMs)}
-          width="29%"
+          width="30%"
         />
         <Figure
           label="Clock"
@@ -68,13 +68,14 @@ interface FigureProps {
   width?: `${number}%`;
 }
 
-function Figure({ label, value, hasWarning, width = '19%' }: FigureProps) {
+function Figure({ label, value, hasWarning, width = '18.5%' }: FigureProps) {
   const isLargeText = useIsLargeText();
   return (
     <Box width={isLargeText ? '50%' : width}>
       <Text variant="micro">{label}</Text>
       <Text
         variant="labelStrong"
+        fontSize={13}
         color={hasWarning ? 'accent' : 'textPrimary'}
         marginRight="xs"
         isTabular

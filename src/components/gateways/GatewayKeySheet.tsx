@@ -59,12 +59,12 @@ export function GatewayKeySheet({ gatewayKey, onClose }: GatewayKeySheetProps) {
           title="This key is shown only once"
           message="Keep it like a password. Anyone who has it can send events for this site."
         />
-        <Card gap="m" backgroundColor="background">
+        <Card gap="m" paddingHorizontal="s" backgroundColor="background">
           <Text
             testID="gateway-key"
             selectable
-            isTabular
             variant="labelStrong"
+            fontSize={13}
 
             textAlign="center"
           >

@@ -2,6 +2,7 @@ import { Box } from './Box';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { useHasRoomForPicture } from './use-is-large-text';
 
 interface ActionCardProps {
   icon: IconName;
@@ -12,6 +13,7 @@ interface ActionCardProps {
 
 /** The solid amber card for the main action of a list screen. */
 export function ActionCard({ icon, title, subtitle, onPress }: ActionCardProps) {
+  const hasRoomForPicture = useHasRoomForPicture();
   return (
     <Card
       onPress={onPress}
@@ -21,7 +23,7 @@ export function ActionCard({ icon, title, subtitle, onPress }: ActionCardProps) 
       backgroundColor="accent"
       borderColor="accent"
     >
-      <Icon name={icon} size={30} color="onAccent" />
+      {hasRoomForPicture && <Icon name={icon} size={30} color="onAccent" />}
       <Box flex={1} gap="xxs">
         <Text variant="subheading" color="onAccent">
           {title}

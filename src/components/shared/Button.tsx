@@ -63,6 +63,7 @@ export function Button({
         color={labelColor}
         textAlign="center"
         flexShrink={1}
+        maxFontSizeMultiplier={1.5}
       >
         {label}
       </Text>

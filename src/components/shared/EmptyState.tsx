@@ -1,7 +1,12 @@
+import { useWindowDimensions } from 'react-native';
+
 import { Box } from './Box';
 import { Button, type ButtonProps } from './Button';
 import { Illustration, type IllustrationName } from './illustrations/Illustration';
 import { Text } from './Text';
+
+// In a shorter window, a full-size illustration pushes the action out of view.
+const MIN_TALL_WINDOW_HEIGHT = 760;
 
 export interface EmptyStateProps {
   illustration: IllustrationName;
@@ -15,16 +20,18 @@ export interface EmptyStateProps {
 
 /** An illustration, one sentence and the next action, centred in the available space. */
 export function EmptyState({ illustration, title, message, action, isCompact }: EmptyStateProps) {
+  const { height, fontScale } = useWindowDimensions();
+  const isSmall = isCompact || height / fontScale < MIN_TALL_WINDOW_HEIGHT;
   return (
     <Box
       flexGrow={isCompact ? 0 : 1}
       alignItems="center"
       justifyContent="center"
-      gap={isCompact ? 's' : 'm'}
+      gap={isSmall ? 's' : 'm'}
       paddingHorizontal="m"
-      paddingVertical={isCompact ? 'm' : 'xl'}
+      paddingVertical={isSmall ? 'm' : 'xl'}
     >
-      <Illustration name={illustration} width={isCompact ? 112 : 200} />
+      <Illustration name={illustration} width={isSmall ? 112 : 200} />
       <Box width="100%" maxWidth={310} gap={isCompact ? 'xxs' : 's'}>
         <Text role="heading" variant={isCompact ? 'rowTitle' : 'heading'} textAlign="center">
           {title}

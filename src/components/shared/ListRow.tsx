@@ -9,7 +9,7 @@ import { PressableBox } from './PressableBox';
 import { SelectionMark } from './SelectionMark';
 import { Tag, type TagProps } from './Tag';
 import { Text } from './Text';
-import { useIsLargeText, useScaledWindowWidth } from './use-is-large-text';
+import { useHasRoomForPicture, useIsLargeText, useScaledWindowWidth } from './use-is-large-text';
 
 // The window width that each character of the title and tag needs for them to sit side by side.
 const WIDTH_PER_CHARACTER = 10;
@@ -106,6 +106,7 @@ function RowSummary({
   hasChevron,
   isSelected,
 }: ListRowProps) {
+  const hasRoomForPicture = useHasRoomForPicture();
   const scaledWidth = useScaledWindowWidth();
   const isCrowded = (title.length + (tag?.label.length ?? 0)) * WIDTH_PER_CHARACTER >= scaledWidth;
   const isStacked = useIsLargeText() || isCrowded;
@@ -126,7 +127,7 @@ function RowSummary({
       minHeight={sizes.touchTarget}
       paddingHorizontal="xxs"
     >
-      {leading}
+      {hasRoomForPicture && leading}
       <Box flex={1} gap="xxs">
         <Text variant="rowTitle">{title}</Text>
         {subtitle ? (

@@ -9,6 +9,7 @@ import { Icon, type IconName } from './Icon';
 import { IconBadge } from './IconBadge';
 import { PressableBox } from './PressableBox';
 import { Text } from './Text';
+import { useHasRoomForPicture } from './use-is-large-text';
 
 interface MenuGroupProps {
   title?: string;
@@ -66,6 +67,7 @@ export function MenuRow({
   onPress,
   hasChevron = Boolean(onPress) && !isDestructive,
 }: MenuRowProps) {
+  const hasRoomForPicture = useHasRoomForPicture();
   const content = (
     <Box
       flexDirection="row"
@@ -74,7 +76,9 @@ export function MenuRow({
       minHeight={sizes.input}
       paddingVertical="s"
     >
-      {icon && <IconBadge icon={icon} tone={isDestructive ? 'danger' : tone} size={36} />}
+      {icon && hasRoomForPicture && (
+        <IconBadge icon={icon} tone={isDestructive ? 'danger' : tone} size={36} />
+      )}
       <Box flex={1}>
         <Box
           flexDirection="row"

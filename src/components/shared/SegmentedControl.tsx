@@ -6,7 +6,10 @@ import { PressableBox } from './PressableBox';
 import { SlidingIndicator } from './SlidingIndicator';
 import { Text } from './Text';
 import type { Choice } from './types';
-import { useIsLargeText } from './use-is-large-text';
+import { useIsLargeText, useScaledWindowWidth } from './use-is-large-text';
+
+// The window width that each character of the longest label needs, in each segment.
+const WIDTH_PER_CHARACTER = 8.75;
 
 interface SegmentedControlProps<Value> {
   options: readonly Choice<Value>[];
@@ -28,6 +31,9 @@ export function SegmentedControl<Value>({
 }: SegmentedControlProps<Value>) {
   const isStacked = useIsLargeText();
   const selectedIndex = options.findIndex((option) => option.value === value);
+  const labels = options.map(({ label, count }) => formatLabelWithCount(label, count));
+  const maxLabelLength = Math.max(...labels.map((label) => label.length));
+  const isCrowded = maxLabelLength * options.length * WIDTH_PER_CHARACTER > useScaledWindowWidth();
   return (
     <Box
       paddingHorizontal="xs"
@@ -57,16 +63,17 @@ export function SegmentedControl<Value>({
               flex={isStacked ? undefined : 1}
               minHeight={sizes.touchTarget}
               justifyContent="center"
-              padding="xs"
+              paddingVertical="xs"
+              paddingHorizontal="xxs"
               borderRadius="pill"
               backgroundColor={isStacked && isSelected ? 'border' : 'transparent'}
             >
               <Text
-                variant="labelStrong"
+                variant={isCrowded && !isStacked ? 'tag' : 'labelStrong'}
                 color={isSelected ? 'textPrimary' : 'textSecondary'}
                 textAlign="center"
               >
-                {formatLabelWithCount(option.label, option.count)}
+                {labels[index]}
               </Text>
             </PressableBox>
           );

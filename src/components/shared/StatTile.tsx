@@ -26,6 +26,7 @@ interface StatTileProps {
 /** A figure above its label. With `onPress` it opens or filters the list behind the figure. */
 export function StatTile({ label, value, tone, isSelected = false, onPress }: StatTileProps) {
   const { fontScale } = useWindowDimensions();
+  const minColumnWidth = useMinColumnWidth();
   const text = typeof value === 'number' ? formatNumber(value) : value;
   return (
     <Card
@@ -37,7 +38,11 @@ export function StatTile({ label, value, tone, isSelected = false, onPress }: St
       borderColor={isSelected ? (tone ?? 'accent') : 'raised'}
       flexGrow={1}
       flexBasis={0}
-      minWidth={estimateMinWidth(label, text, fontScale)}
+      // Yoga grows each tile from its minimum, so columns are equal only where the minimums are.
+      minWidth={Math.max(
+        minColumnWidth - theme.spacing.s,
+        estimateMinWidth(label, text, fontScale),
+      )}
       minHeight={68}
       paddingLeft="sm"
       paddingRight="xs"
@@ -65,16 +70,21 @@ function estimateMinWidth(label: string, value: string, fontScale: number): numb
     longestWordLength * LABEL_CHARACTER_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
   const valueWidth =
     value.length * VALUE_CHARACTER_WIDTH * Math.min(fontScale, MAX_VALUE_FONT_SCALE);
-  // Yoga grows each tile from its minimum, so columns are equal only where the minimums are.
-  const commonWidth = MIN_COLUMN_WIDTH * Math.min(fontScale, MAX_FONT_SCALE) - theme.spacing.s;
-  return Math.max(commonWidth, Math.max(labelWidth, valueWidth) + TILE_CHROME_WIDTH);
+  return Math.max(labelWidth, valueWidth) + TILE_CHROME_WIDTH;
+}
+
+/** At the normal text size, four columns fit even a narrow phone. */
+function useMinColumnWidth(): number {
+  const { width, fontScale } = useWindowDimensions();
+  const quarterWidth = Math.floor((width - 2 * theme.spacing.m) / 4);
+  return Math.min(MIN_COLUMN_WIDTH, quarterWidth) * Math.min(fontScale, MAX_FONT_SCALE);
 }
 
 /** Lays StatTiles out in equal columns, on as many evenly filled lines as the width needs. */
 export function StatRow({ children, maxColumns = 4 }: PropsWithChildren<{ maxColumns?: number }>) {
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
   const tiles = Children.toArray(children);
-  const fittingCount = Math.floor((width - 2 * theme.spacing.m) / (MIN_COLUMN_WIDTH * fontScale));
+  const fittingCount = Math.floor((width - 2 * theme.spacing.m) / useMinColumnWidth());
   const lineCount = Math.ceil(tiles.length / Math.min(maxColumns, Math.max(1, fittingCount)));
   const columnCount = Math.ceil(tiles.length / lineCount);
 

@@ -8,6 +8,7 @@ import type { IconName } from './Icon';
 import { IconBadge } from './IconBadge';
 import { PressableBox } from './PressableBox';
 import { Text } from './Text';
+import { useHasRoomForPicture } from './use-is-large-text';
 
 const TRACK_WIDTH = 50;
 const THUMB_SIZE = 26;
@@ -31,6 +32,7 @@ export function SwitchRow({
   onChange,
   isDisabled,
 }: SwitchRowProps) {
+  const hasRoomForPicture = useHasRoomForPicture();
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: 160 }) }],
   }));
@@ -48,7 +50,9 @@ export function SwitchRow({
       minHeight={sizes.input}
       paddingVertical="sm"
     >
-      {icon && <IconBadge icon={icon} tone={isDisabled ? 'neutral' : 'accent'} size={36} />}
+      {icon && hasRoomForPicture && (
+        <IconBadge icon={icon} tone={isDisabled ? 'neutral' : 'accent'} size={36} />
+      )}
       <Box flex={1}>
         <Text variant="rowTitle" color={isDisabled ? 'textSecondary' : 'textPrimary'}>
           {label}

@@ -39,7 +39,7 @@ export function VisitorFields({ isWalkIn }: { isWalkIn: boolean }) {
       {!isHost && <PersonField name="hostPersonId" label="Host" filter={{ active: true }} />}
       {hasSiteChoice && <SiteField name="siteId" />}
       {!isWalkIn && (
-        <FieldRow>
+        <FieldRow hasDate>
           <DateField name="expectedDate" label="Date" />
           <TimeField name="expectedTime" label="Time" />
         </FieldRow>

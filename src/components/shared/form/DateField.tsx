@@ -31,6 +31,7 @@ export function DateInput({
   return (
     <>
       <PickerField
+        placeholder="Choose a date"
         {...fieldProps}
         icon="calendar-outline"
         value={value && formatDateWithYear(value)}

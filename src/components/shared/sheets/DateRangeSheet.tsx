@@ -82,7 +82,7 @@ function DateRangeEditor({ today, value, maxDayCount = Infinity, onSelect }: Dat
         hint={formatCount(countDays(range), 'day')}
         error={isTooLong ? `Choose at most ${formatCount(maxDayCount, 'day')}.` : undefined}
       >
-        <FieldRow>
+        <FieldRow hasDate>
           <DateInput label="From" value={range.from} onChange={setFrom} />
           <DateInput label="To" value={range.to} onChange={setTo} />
         </FieldRow>
