@@ -44,12 +44,13 @@ const MORE_MENU: MoreMenuGroup[] = [
     title: 'Time and attendance',
     tone: 'success',
     entries: [
-      { route: 'MyTime', label: 'My time', icon: 'time' },
-      { route: 'Attendance', label: 'Attendance', icon: 'calendar' },
+      { route: 'MyTime', label: 'My time', icon: 'calendar' },
+      { route: 'Attendance', label: 'Attendance', icon: 'time' },
       { route: 'Approvals', label: 'Approvals', icon: 'checkmark-done-circle' },
       { route: 'LateArrivals', label: 'Late arrivals', icon: 'alarm' },
       { route: 'AssignShift', label: 'Assign a shift', icon: 'repeat' },
       { route: 'ShiftsAndPolicies', label: 'Shifts & policies', icon: 'options' },
+      { route: 'LeaveTypes', label: 'Leave types', icon: 'airplane' },
     ],
   },
   {

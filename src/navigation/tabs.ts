@@ -10,10 +10,10 @@ export const TAB_OPTIONS = {
   Doors: { title: 'Doors', tabBarIcon: createTabIcon('lock-closed') },
   DoorEvents: { title: 'Events', tabBarIcon: createTabIcon('swap-horizontal') },
   Visitors: { title: 'Visitors', tabBarIcon: createTabIcon('id-card') },
-  Attendance: { title: 'Attendance', tabBarIcon: createTabIcon('calendar') },
+  Attendance: { title: 'Attendance', tabBarIcon: createTabIcon('time') },
   Approvals: { title: 'Approvals', tabBarIcon: createTabIcon('checkmark-done-circle') },
   Reports: { title: 'Reports', tabBarIcon: createTabIcon('bar-chart') },
-  MyTime: { title: 'My time', tabBarIcon: createTabIcon('time') },
+  MyTime: { title: 'My time', tabBarIcon: createTabIcon('calendar') },
   More: { title: 'More', tabBarIcon: createTabIcon('grid') },
 };
 

@@ -1,9 +1,12 @@
+import { useNavigation } from '@react-navigation/native';
+
 import type { AccessGroup } from '@/api/schema.gen';
 import { PagedOptionSheet, type SheetProps } from '@/components/shared';
 import { useAccessGroups } from '@/hooks/use-access-groups';
 import { formatWeekHours } from '@/lib/access-windows';
 import { formatCount, joinParts } from '@/lib/format-text';
 import { matchesSearch } from '@/lib/matches-search';
+import { useCanOpenRoute } from '@/navigation/route-access';
 
 interface AccessGroupPickerSheetProps extends Pick<SheetProps, 'isOpen' | 'onClose'> {
   /** The ID of the selected group. */
@@ -19,6 +22,12 @@ function useMatchingGroups(search: string) {
 
 /** Picks one access group and closes. For admins and operators. */
 export function AccessGroupPickerSheet({ value, ...props }: AccessGroupPickerSheetProps) {
+  const navigation = useNavigation();
+  const canOpenRoute = useCanOpenRoute();
+  const addGroup = () => {
+    props.onClose();
+    navigation.navigate('AccessGroupEditor');
+  };
   return (
     <PagedOptionSheet
       {...props}
@@ -37,7 +46,10 @@ export function AccessGroupPickerSheet({ value, ...props }: AccessGroupPickerShe
       empty={{
         illustration: 'calendar',
         title: 'No access groups yet',
-        message: 'An administrator adds them under More, Access groups.',
+        message: 'A group says which doors its people can open, and when.',
+        action: canOpenRoute('AccessGroupEditor')
+          ? { label: 'Add an access group', onPress: addGroup }
+          : undefined,
       }}
     />
   );

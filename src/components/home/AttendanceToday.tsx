@@ -16,7 +16,7 @@ export function AttendanceToday({ siteId }: { siteId: string }) {
   return (
     <Section
       title="Attendance today"
-      action={{ label: 'See everyone', onPress: () => openGrid('all') }}
+      action={{ label: 'View all', onPress: () => openGrid('all') }}
     >
       <StatRow>
         {TOTAL_TILES.map(({ filter, label, tone }) => (

@@ -6,7 +6,7 @@ export function SiteActivity({ siteId }: { siteId: string }) {
     <RecentDoorEvents
       title="Recent activity"
       filter={{ siteId }}
-      emptyMessage="They appear here as people badge in and out."
+      emptyMessage="They appear here as people swipe in and out."
     />
   );
 }
@@ -19,7 +19,7 @@ export function OwnPunches() {
       title="Your recent punches"
       filter={{}}
       omittedName="person"
-      emptyMessage="They appear here when you badge in or out."
+      emptyMessage="They appear here when you swipe in or out."
     />
   );
 }

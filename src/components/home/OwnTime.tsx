@@ -31,7 +31,7 @@ export function OwnDay() {
     <Banner
       tone="info"
       icon="person-circle"
-      title="Your login isn't linked to a person yet"
+      title="Your account isn't linked to a person yet"
       message="Ask an administrator to link it. Your punches and leave then appear here."
     />
   );

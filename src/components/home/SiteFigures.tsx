@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import type { HomeSummary } from '@/api/schema.gen';
+import { ConnectionBanner } from '@/components/offline/ConnectionBanner';
 import {
   Card,
   QueryContent,
@@ -15,11 +16,16 @@ import { useCanOpenRoute } from '@/navigation/route-access';
 
 import { OccupancyCard } from './OccupancyCard';
 
-/** The figures that the server gives the user's role, with the screen's connection banner. */
+/** Says when Home's figures are out of date. */
+export function HomeConnectionBanner({ siteId }: { siteId: string }) {
+  return <ConnectionBanner query={useHomeSummary(siteId)} />;
+}
+
+/** The figures that the server gives the user's role. */
 export function SiteFigures({ siteId }: { siteId: string }) {
   const query = useHomeSummary(siteId);
   return (
-    <QueryContent query={query} skeleton={<FiguresSkeleton />}>
+    <QueryContent isSection query={query} skeleton={<FiguresSkeleton />}>
       {(summary) => (
         <>
           {summary.occupancy && <OccupancyCard occupancy={summary.occupancy} />}

@@ -5,12 +5,10 @@ import { TerminalsNotice } from '@/components/devices/TerminalsNotice';
 import { showWriteToast } from '@/components/offline/write-toasts';
 import { Banner, ConfirmSheet, MenuGroup, MenuRow, Section, useSheet } from '@/components/shared';
 import { useSetPersonActive } from '@/hooks/use-person-writes';
-import { useCanOpenRoute } from '@/navigation/route-access';
 
 /** What only an administrator does with a person: their history, sign-in and deactivation. */
 export function PersonAdminMenu({ person }: { person: Person }) {
   const navigation = useNavigation();
-  const canOpenRoute = useCanOpenRoute();
   const setPersonActive = useSetPersonActive();
   const deactivateSheet = useSheet();
   const reactivateSheet = useSheet();
@@ -30,12 +28,20 @@ export function PersonAdminMenu({ person }: { person: Person }) {
           label="History of changes"
           onPress={() => navigation.navigate('AuditLog', { entityId: id, entityName: fullName })}
         />
-        {userId && canOpenRoute('UserEditor') && (
+        {userId && (
           <MenuRow
             icon="person-circle"
             tone="info"
             label="Sign-in and role"
             onPress={() => navigation.navigate('UserEditor', { userId })}
+          />
+        )}
+        {!userId && person.active && (
+          <MenuRow
+            icon="mail"
+            tone="info"
+            label="Invite to Lintel"
+            onPress={() => navigation.navigate('UserEditor', { personId: id })}
           />
         )}
         {person.active ? (

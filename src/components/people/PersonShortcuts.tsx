@@ -22,7 +22,7 @@ export function PersonShortcuts({ person }: { person: Person }) {
       {canOpenRoute('PersonMonth') && (
         <QuickAction
           icon="calendar-outline"
-          label="Month"
+          label="Calendar"
           onPress={() => navigate('PersonMonth', { personId })}
         />
       )}

@@ -7,7 +7,7 @@ export const personSchema = object({
   fullName: string().trim().required('Enter their full name.'),
   employeeCode: string().trim().required('Enter an employee code.'),
   siteId: string().required('Choose a site.'),
-  email: string().trim().email('Enter a valid e-mail address.'),
+  email: string().trim().email('Enter an address such as sam@example.com.'),
 });
 
 export type PersonFormValues = ReturnType<typeof buildFormValues>;

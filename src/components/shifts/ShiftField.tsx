@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+
 import {
   PagedOptionSheet,
   PickerField,
@@ -7,6 +9,7 @@ import {
 } from '@/components/shared';
 import { useShifts } from '@/hooks/use-shifts';
 import { matchesSearch } from '@/lib/matches-search';
+import { useCanOpenRoute } from '@/navigation/route-access';
 
 import { describeShiftHours } from './shift-text';
 
@@ -30,6 +33,12 @@ export function ShiftField({
   const { value, error, setValue } = useFormField<string | null>(name);
   const selectedShift = useShifts().items.find(({ id }) => id === value);
   const sheet = useSheet();
+  const navigation = useNavigation();
+  const canAddShift = useCanOpenRoute()('ShiftEditor');
+  const addShift = () => {
+    sheet.close();
+    navigation.navigate('ShiftEditor');
+  };
 
   return (
     <>
@@ -57,7 +66,10 @@ export function ShiftField({
         empty={{
           illustration: 'calendar',
           title: 'No shifts yet',
-          message: 'An administrator adds them under Shifts & policies.',
+          message: canAddShift
+            ? 'A shift sets the working hours for attendance.'
+            : 'Shifts appear here once an administrator adds them.',
+          action: canAddShift ? { label: 'Add a shift', onPress: addShift } : undefined,
         }}
       />
     </>

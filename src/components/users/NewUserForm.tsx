@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { string } from 'yup';
 
-import type { User } from '@/api/schema.gen';
+import type { Person, User } from '@/api/schema.gen';
 import { NEW_PASSWORD_HINT, newPasswordSchema } from '@/components/passwords/password-rules';
 import { Banner, FormScreen, showToast, SwitchField, TextField } from '@/components/shared';
 import { useIsOnline } from '@/hooks/use-connection';
@@ -23,19 +23,20 @@ const newUserSchema = userSchema.shape({
 });
 
 /** The whole screen that adds a user and then offers their invitation for sharing. */
-export function NewUserForm() {
+export function NewUserForm({ person }: { person?: Person }) {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
-  const site = useSelectedSite();
+  const selectedSite = useSelectedSite();
+  const siteId = person?.siteId ?? selectedSite?.id;
   const createUser = useCreateUser();
   const [invitedUser, setInvitedUser] = useState<User>();
   const initialValues: NewUserValues = {
-    displayName: '',
-    email: '',
+    displayName: person?.fullName ?? '',
+    email: person?.email ?? '',
     phone: '',
     role: 'host',
-    siteIds: site ? [site.id] : [],
-    personId: null,
+    siteIds: siteId ? [siteId] : [],
+    personId: person ? { id: person.id, fullName: person.fullName } : null,
     shouldInvite: true,
     password: '',
   };
@@ -70,7 +71,7 @@ export function NewUserForm() {
               message="Adding a user needs a connection."
             />
           )}
-          <UserFields />
+          <UserFields initialPerson={person} />
           <SwitchField
             name="shouldInvite"
             label="Send an invitation"

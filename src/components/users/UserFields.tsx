@@ -10,12 +10,15 @@ import { useUserSites } from '@/hooks/use-session';
 import { ROLE_OPTIONS } from './user-appearance';
 import type { UserFormValues } from './user-form';
 
-/** The fields that adding and editing a user share. */
-export function UserFields() {
+/** The fields that adding and editing a user share. `initialPerson` has prefilled them. */
+export function UserFields({ initialPerson }: { initialPerson?: Person }) {
   const { values, setValues } = useFormikContext<UserFormValues>();
   const personField = useFormField<PersonChoice | null>('personId');
   const siteOptions = useUserSites().map(({ id, name }) => ({ value: id, label: name }));
-  const [filledValues, setFilledValues] = useState({ displayName: '', email: '' });
+  const [filledValues, setFilledValues] = useState({
+    displayName: initialPerson?.fullName ?? '',
+    email: initialPerson?.email ?? '',
+  });
 
   // What an earlier choice filled in is replaced, so that its e-mail address gets no invitation.
   const fillFromPerson = ({ id, fullName, email = '', siteId }: Person) => {

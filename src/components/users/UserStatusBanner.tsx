@@ -10,7 +10,7 @@ export function UserStatusBanner({ user: { status, invitationExpiresAt } }: { us
       <Banner
         tone="neutral"
         icon="person-remove-outline"
-        title="Deactivated"
+        title="This user is inactive"
         message="They can't sign in and get no alerts."
       />
     );

@@ -25,5 +25,5 @@ export const ROLE_TAGS: Record<Role, TagProps> = {
 export const USER_STATUS_LABELS: Record<UserStatus, string> = {
   active: 'Active',
   invited: 'Invited',
-  deactivated: 'Deactivated',
+  deactivated: 'Inactive',
 };

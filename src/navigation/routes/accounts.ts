@@ -13,7 +13,8 @@ import type { Feature } from '../types';
 
 export type AccountsParamList = {
   Users: undefined;
-  UserEditor: { userId?: string } | undefined;
+  /** `userId` edits that user. A new one can start from `personId`'s details. */
+  UserEditor: { userId?: string; personId?: string } | undefined;
   InviteHosts: undefined;
   ForgotPassword: { email?: string } | undefined;
   /** A link that was cut short can lack either value. */

@@ -7,7 +7,7 @@ import { PersonEditorScreen } from '@/screens/people/PersonEditorScreen';
 import type { Feature } from '../types';
 
 export type PeopleParamList = {
-  People: undefined;
+  People: { shouldFocusSearch?: boolean } | undefined;
   PersonDetail: { personId: string };
   PersonEditor: { personId?: string } | undefined;
   AccessCheck: { personId?: string; doorId?: string } | undefined;

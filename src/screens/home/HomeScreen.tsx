@@ -9,7 +9,7 @@ import { HomeQuickActions } from '@/components/home/HomeQuickActions';
 import { NoSiteState } from '@/components/home/NoSiteState';
 import { OwnDay, OwnLeave } from '@/components/home/OwnTime';
 import { PendingApprovals } from '@/components/home/PendingApprovals';
-import { SiteFigures } from '@/components/home/SiteFigures';
+import { HomeConnectionBanner, SiteFigures } from '@/components/home/SiteFigures';
 import { NotificationsDeniedBanner } from '@/components/notifications/NotificationsDeniedBanner';
 import { SetupChecklist } from '@/components/organisation/SetupChecklist';
 import { IconButton, ScreenHeader, ScrollScreen } from '@/components/shared';
@@ -23,7 +23,7 @@ import type { ScreenProps } from '@/navigation/types';
 const SECTIONS_BY_ROLE: Record<Role, ComponentType<{ siteId: string }>[]> = {
   admin: [SiteFigures, HomeQuickActions, SiteActivity],
   operator: [SiteFigures, HomeQuickActions, SiteActivity],
-  hr: [SiteFigures, PendingApprovals, AttendanceToday, HomeQuickActions, SiteActivity],
+  hr: [AttendanceToday, PendingApprovals, HomeQuickActions, SiteFigures, SiteActivity],
   host: [Greeting, OwnDay, SiteFigures, HomeQuickActions, NextVisitors, OwnLeave, OwnPunches],
 };
 
@@ -34,7 +34,11 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
   const queryClient = useQueryClient();
 
   const searchButton = canOpenRoute('People') && (
-    <IconButton icon="search" label="Search people" onPress={() => navigation.navigate('People')} />
+    <IconButton
+      icon="search"
+      label="Search people"
+      onPress={() => navigation.navigate('People', { shouldFocusSearch: true })}
+    />
   );
 
   return (
@@ -42,6 +46,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
       header={<ScreenHeader title="Home" leading={<SiteSelector />} actions={searchButton} />}
       onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
     >
+      {site && <HomeConnectionBanner siteId={site.id} />}
       <NotificationsDeniedBanner />
       <SetupChecklist />
       {site &&

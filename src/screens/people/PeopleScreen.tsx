@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
+import type { TextInput } from 'react-native';
 
 import type { PeopleFilter } from '@/api/people';
 import type { Person } from '@/api/schema.gen';
@@ -18,6 +19,7 @@ import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import { useItemsWithQueuedRows } from '@/hooks/use-pending-writes';
 import { usePeople } from '@/hooks/use-people';
 import { useRole, useUserSites } from '@/hooks/use-session';
+import { useSiteNames } from '@/hooks/use-sites';
 import { formatCount } from '@/lib/format-text';
 import { isNarrowed, matchesPeopleFilter } from '@/lib/people-filter';
 import { useCanOpenRoute } from '@/navigation/route-access';
@@ -25,10 +27,11 @@ import type { ScreenProps } from '@/navigation/types';
 
 const DEFAULT_FILTER: PeopleFilter = { active: true };
 
-export function PeopleScreen({ navigation }: ScreenProps<'People'>) {
+export function PeopleScreen({ route, navigation }: ScreenProps<'People'>) {
   const canOpenRoute = useCanOpenRoute();
   const canSearchCards = useRole() !== 'hr';
   const hasSeveralSites = useUserSites().length > 1;
+  const hasSite = useSiteNames().size > 0;
   const [chipFilter, setChipFilter] = useState(DEFAULT_FILTER);
   const [searchText, setSearchText] = useState('');
   const filter = { ...chipFilter, search: useDebouncedValue(searchText.trim()) };
@@ -39,6 +42,14 @@ export function PeopleScreen({ navigation }: ScreenProps<'People'>) {
 
   const emptyState = useEmptyPeopleState();
   const totalCount = query.firstPage?.totalCount;
+  const searchRef = useRef<TextInput>(null);
+  const shouldFocusSearch = route.params?.shouldFocusSearch;
+  useEffect(() => {
+    if (!shouldFocusSearch) return;
+    searchRef.current?.focus();
+    navigation.setParams({ shouldFocusSearch: undefined });
+  }, [shouldFocusSearch, navigation]);
+
   const addPerson = () => navigation.navigate('PersonEditor');
   const openPerson = ({ id }: Person) => navigation.navigate('PersonDetail', { personId: id });
   const clearFilters = () => {
@@ -46,7 +57,7 @@ export function PeopleScreen({ navigation }: ScreenProps<'People'>) {
     setChipFilter(DEFAULT_FILTER);
   };
 
-  const headerActions = (
+  const headerActions = hasSite && (
     <>
       {canOpenRoute('Imports') && <BulkActionsButton />}
       {canOpenRoute('PersonEditor') && (
@@ -58,6 +69,7 @@ export function PeopleScreen({ navigation }: ScreenProps<'People'>) {
   return (
     <Screen header={<ScreenHeader title="People" actions={headerActions} />}>
       <SearchField
+        ref={searchRef}
         value={searchText}
         onChangeText={setSearchText}
         placeholder={canSearchCards ? 'Name, code or card number' : 'Name or employee code'}

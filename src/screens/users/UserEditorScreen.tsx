@@ -14,12 +14,22 @@ import {
 import { UserActions } from '@/components/users/UserActions';
 import { UserFields } from '@/components/users/UserFields';
 import { UserStatusBanner } from '@/components/users/UserStatusBanner';
+import { usePerson } from '@/hooks/use-people';
 import { useUpdateUser, useUser } from '@/hooks/use-users';
 import type { ScreenProps } from '@/navigation/types';
 
 export function UserEditorScreen({ route }: ScreenProps<'UserEditor'>) {
-  const userId = route.params?.userId;
-  return userId ? <ExistingUserForm userId={userId} /> : <NewUserForm />;
+  const { userId, personId } = route.params ?? {};
+  if (userId) return <ExistingUserForm userId={userId} />;
+  return personId ? <LinkedUserForm personId={personId} /> : <NewUserForm />;
+}
+
+function LinkedUserForm({ personId }: { personId: string }) {
+  return (
+    <FormLoader title="New user" query={usePerson(personId)}>
+      {(person) => <NewUserForm person={person} />}
+    </FormLoader>
+  );
 }
 
 function ExistingUserForm({ userId }: { userId: string }) {
