@@ -1,3 +1,4 @@
+import { createOffice } from '../support/office';
 import { test } from '../support/screenshot-fixtures';
 
 const LONG_PERSON_NAME = 'Maria de los Ángeles Featherstonehaugh-Wolfeschlegelstein Jr';
@@ -26,7 +27,7 @@ test('attendance', async ({ page, phone, logins, captureScreen }) => {
   await page.getByText('How it adds up').waitFor();
   await captureScreen('attendance-day');
 
-  await page.getByRole('button', { name: 'See the month' }).click();
+  await page.getByRole('button', { name: 'View the month' }).click();
   await page.getByText('Approved overtime').waitFor();
   await captureScreen('attendance-month');
 
@@ -55,6 +56,45 @@ test('an incomplete night with long names', async ({ page, phone, org, captureSc
   await page.getByText(LONG_PERSON_NAME).click();
   await page.getByText('No out punch').waitFor();
   await captureScreen('attendance-day-incomplete');
+});
+
+test('days with leave or a correction', async ({ page, phone, org, captureScreen }) => {
+  const { person, hr, postPunch } = await createOffice(org, { startDate: '2027-01-11' });
+  const [leaveType] = (await hr.get('/leave-types')).items;
+  const recordLeave = (date: string, halfDay?: string) =>
+    hr.post('/leave-requests', {
+      personId: person.id,
+      leaveTypeId: leaveType.id,
+      from: date,
+      to: date,
+      halfDay,
+      reason: '',
+    });
+  await recordLeave('2027-01-11');
+  await recordLeave('2027-01-12', 'firstHalf');
+  await postPunch('in', '01-12T13:20');
+  await postPunch('out', '01-12T17:05');
+  await recordLeave('2027-01-13');
+  await postPunch('in', '01-13T10:00');
+  await postPunch('out', '01-13T11:15');
+  await postPunch('in', '01-14T08:55');
+  await hr.post('/punch-corrections', {
+    personId: person.id,
+    date: '2027-01-14',
+    time: '18:10',
+    direction: 'out',
+    reason: 'Left by the loading dock',
+  });
+
+  await phone.signIn(hr, `/attendance/${person.id}`);
+  await page.getByText('Month totals').waitFor();
+  await captureScreen('attendance-month-leave', { heightScale: 2 });
+  const days = { leave: 11, 'half-day': 12, 'punched-on-leave': 13, corrected: 14 };
+  for (const [name, dayOfMonth] of Object.entries(days)) {
+    await phone.open(`/attendance/${person.id}/2027-01-${dayOfMonth}`);
+    await page.getByRole('button', { name: 'Correct a punch' }).waitFor();
+    await captureScreen(`attendance-day-${name}`, { heightScale: 2 });
+  }
 });
 
 test('shifts', async ({ page, phone, logins, captureScreen }) => {

@@ -67,6 +67,7 @@ export const ROUTE_CASES: Partial<Record<RouteName, RouteCase>> = {
   ImportDetail: { role: 'admin', path: '/imports/{importId}' },
   Imports: { role: 'admin', path: '/imports' },
   ImportWizard: { role: 'admin', path: '/import-wizard/people', isStatic: true },
+  IncompleteDays: { role: 'hr', path: '/incomplete-days/2027-01-01/2027-01-19' },
   InviteHosts: { role: 'admin', path: '/invite-hosts' },
   LateArrivals: { role: 'hr', path: '/late-arrivals' },
   LeaveForm: { role: 'host', path: '/request-leave' },
@@ -83,6 +84,8 @@ export const ROUTE_CASES: Partial<Record<RouteName, RouteCase>> = {
   PersonEditor: { role: 'admin', path: '/person-editor?personId={personId}' },
   PersonMonth: { role: 'hr', path: '/attendance/{personId}' },
   RecordLeave: { role: 'hr', path: '/record-leave/{personId}' },
+  Report: { role: 'hr', path: '/reports/attendance' },
+  Reports: { role: 'hr', path: '/reports', isStatic: true },
   RequestHistory: { role: 'host', path: '/requests/{personId}' },
   RollCall: { role: 'operator', path: '/sites/{siteId}/roll-call' },
   RollCallReport: { role: 'operator', path: '/roll-calls/{rollCallId}' },
@@ -98,6 +101,7 @@ export const ROUTE_CASES: Partial<Record<RouteName, RouteCase>> = {
   VisitorDetail: { role: 'operator', path: '/visitors/{visitorId}' },
   VisitorForm: { role: 'operator', path: '/visitor-form?visitorId={visitorId}' },
   Visitors: { role: 'operator', path: '/visitors' },
+  WebReport: { role: 'hr', path: '/web-reports/attendance' },
 };
 
 /** Routes that another role sees as a different screen. */

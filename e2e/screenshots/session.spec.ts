@@ -85,3 +85,12 @@ test('pending actions', async ({ page, phone, org, captureScreen }) => {
   await page.getByText("1 action wasn't saved").waitFor();
   await captureScreen('more-unsaved-action');
 });
+
+test('a screen that fails to render', async ({ page, phone, server, org, captureScreen }) => {
+  await page.route(`${server.serverUrl}/organisation`, (route) =>
+    route.fulfill({ json: { name: {} }, headers: { 'Access-Control-Allow-Origin': '*' } }),
+  );
+  await phone.signIn(org.admin, '/organisation');
+  await page.getByText("Lintel couldn't show this screen").waitFor();
+  await captureScreen('error-boundary');
+});
