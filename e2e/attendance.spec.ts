@@ -73,7 +73,7 @@ test("the calendar leads to a day, and the day to the person's month", async ({
   await page.getByRole('button', { name: 'Previous month' }).click();
   await page.getByRole('button', { name: 'Thu 25 Feb' }).click();
   await page.getByRole('button', { name: /Priya Nair Incomplete/ }).click();
-  await page.getByRole('button', { name: 'See the month' }).click();
+  await page.getByRole('button', { name: 'View the month' }).click();
 
   await expect(page.getByRole('button', { name: 'Fri 26 Feb, Absent' })).toBeVisible();
   await expect(page.getByText('No out punch on 25 Feb')).toBeVisible();

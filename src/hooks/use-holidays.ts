@@ -24,7 +24,7 @@ export const useDeleteHoliday = () =>
   useQueuedWrite((holiday: Holiday) => ({
     request: deleteHoliday(holiday.id),
     topics: ['shifts', 'attendance'],
-    label: `Remove ${holiday.name} at ${holiday.siteName}`,
+    label: `Delete ${holiday.name} at ${holiday.siteName}`,
     entityId: holiday.id,
-    tagLabel: 'Removal queued',
+    tagLabel: 'Delete queued',
   }));

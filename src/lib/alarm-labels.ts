@@ -26,7 +26,7 @@ export function describeAlarmCause({ type, onsetAt }: Alarm): string {
     case 'fire':
       return 'The fire panel sent an alarm signal';
     case 'doorForced':
-      return 'Opened with no badge in the last 5 seconds';
+      return 'Opened with no swipe in the last 5 seconds';
     case 'doorHeld':
       return onsetAt
         ? `Opened at ${formatTimeWithSeconds(onsetAt)} and not closed in time`

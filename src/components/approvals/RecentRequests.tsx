@@ -26,7 +26,7 @@ export function RecentRequests({ personId, kind, items }: RecentRequestsProps) {
       ))}
       {items.length > MAX_ROW_COUNT && (
         <Button
-          label={kind === 'leave' ? 'See all leave' : 'See all corrections'}
+          label={kind === 'leave' ? 'View all leave' : 'View all corrections'}
           variant="secondary"
           size="small"
           onPress={() => navigation.navigate('RequestHistory', { personId, kind })}

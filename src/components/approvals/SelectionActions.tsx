@@ -26,7 +26,7 @@ export function SelectionActions({ selection, onDecide }: SelectionActionsProps)
           {selectedCount} selected
         </Text>
         <TextLink
-          label={isComplete ? 'Select none' : 'Select all'}
+          label={isComplete ? 'Clear' : 'Select all'}
           onPress={() => selectItems(isComplete ? [] : selectableItems)}
         />
       </Box>

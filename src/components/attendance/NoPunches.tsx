@@ -11,7 +11,7 @@ function describeDay({ day, duty, leaveTypeNames }: AttendanceDayDetail): string
     case 'holiday':
       return `The day is a holiday: ${day.holidayName}.`;
     case 'weekOff':
-      return "The day is one of the shift's weekly days off.";
+      return "The day is one of the shift's week-off days.";
     default:
       return duty
         ? `Without a punch by ${formatTime(duty.end)}, the day will count as absent.`

@@ -64,7 +64,7 @@ export function CorrectionFields({
           </Card>
           <SegmentedField
             name="action"
-            label="A punch is"
+            label="The punch is"
             hint={ACTION_HINTS[values.action]}
             options={ACTION_OPTIONS}
           />

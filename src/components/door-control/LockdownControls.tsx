@@ -47,7 +47,7 @@ export function LockdownControls({ site, isLockedDown }: LockdownControlsProps) 
       <NoteSheet
         {...startSheet.props}
         title={`Lock down ${site.name}?`}
-        subtitle="Nobody can badge in until it is lifted."
+        subtitle="Nobody can swipe in until it is lifted."
         label="Reason"
         placeholder="What other operators need to know"
         requiredMessage="Give a reason for the lockdown."
@@ -59,7 +59,7 @@ export function LockdownControls({ site, isLockedDown }: LockdownControlsProps) 
         {...liftSheet.props}
         icon="lock-open"
         title="Lift the lockdown?"
-        message={`People can badge in to ${site.name} again.`}
+        message={`People can swipe in to ${site.name} again.`}
         confirmLabel="Lift lockdown"
         onConfirm={handleLift}
       />

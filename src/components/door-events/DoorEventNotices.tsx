@@ -12,7 +12,7 @@ export function DoorEventNotices({ event }: { event: DoorEvent }) {
       {event.warning && (
         <Banner
           title="Anti-passback warning"
-          message="This person badged the same way twice in a row. This door allows it."
+          message="This person swiped the same way twice in a row. This door allows it."
         />
       )}
       {event.clockFlag && (

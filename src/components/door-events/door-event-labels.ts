@@ -46,11 +46,11 @@ export const DENIAL_REASONS: Record<DenialReason, { label: string; explanation: 
   },
   alreadyInside: {
     label: 'Already inside',
-    explanation: "This person hadn't badged out since their last entry.",
+    explanation: "This person hadn't swiped out since their last entry.",
   },
   alreadyOutside: {
     label: 'Already outside',
-    explanation: "This person hadn't badged in since their last exit.",
+    explanation: "This person hadn't swiped in since their last exit.",
   },
   partnerDoorOpen: {
     label: 'Partner door open',
@@ -62,7 +62,7 @@ export const DENIAL_REASONS: Record<DenialReason, { label: string; explanation: 
   },
   notUnlocked: {
     label: "Door didn't unlock",
-    explanation: "The door wasn't released in time. Badging again usually works.",
+    explanation: "The door wasn't released in time. Swiping again usually works.",
   },
   pinOffline: {
     label: 'PIN used offline',

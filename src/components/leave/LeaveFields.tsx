@@ -51,7 +51,7 @@ export function LeaveFields({
 
   return (
     <>
-      <SelectField name="leaveTypeId" label="Type of leave" options={balances.map(toTypeOption)} />
+      <SelectField name="leaveTypeId" label="Leave type" options={balances.map(toTypeOption)} />
       <DateInput
         label="First day"
         value={values.from}

@@ -11,7 +11,7 @@ export interface LeaveFormValues {
 }
 
 export const leaveFormSchema = object({
-  leaveTypeId: string().required('Choose a type of leave.'),
+  leaveTypeId: string().required('Choose a leave type.'),
   from: string().required('Choose the first day.'),
   to: string().required('Choose the last day.'),
 });

@@ -69,7 +69,7 @@ export function RunningRollCall({ site, rollCall }: RunningRollCallProps) {
       <EmptyState
         illustration="people"
         title="Nobody is recorded inside"
-        message="Anyone who came in without badging or checking in isn't on this list."
+        message="Anyone who came in without swiping or checking in isn't on this list."
       />
     );
 

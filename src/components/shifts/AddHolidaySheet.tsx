@@ -58,11 +58,12 @@ export function AddHolidaySheet(sheetProps: Pick<SheetProps, 'isOpen' | 'onClose
       {({ values }) => (
         <>
           <TextField name="name" label="Name" placeholder="New Year's Day" maxLength={100} />
-          <DateField name="date" label="Date" placeholder="Choose a date" initialDate={today} />
+          <DateField name="date" label="Date" initialDate={today} />
           {sites.length !== 1 && (
             <MultiSelectField
               name="siteIds"
               label="Sites"
+              emptyMessage="Add a site first."
               options={sites.map((site) => ({ value: site.id, label: site.name }))}
             />
           )}

@@ -19,10 +19,10 @@ import { formatDate, formatDateWithYear } from '@/lib/format-time';
 interface HolidayRowProps {
   holiday: Holiday;
   isPast: boolean;
-  onRemove: (holiday: Holiday) => void;
+  onDelete: (holiday: Holiday) => void;
 }
 
-function HolidayRow({ holiday, isPast, onRemove }: HolidayRowProps) {
+function HolidayRow({ holiday, isPast, onDelete }: HolidayRowProps) {
   return (
     <ListRow
       leading={<IconBadge icon="calendar-clear" tone={isPast ? 'neutral' : 'violet'} />}
@@ -32,10 +32,10 @@ function HolidayRow({ holiday, isPast, onRemove }: HolidayRowProps) {
       accessory={
         <IconButton
           icon="trash-outline"
-          label={`Remove ${holiday.name}`}
+          label={`Delete ${holiday.name}`}
           variant="plain"
           color="textSecondary"
-          onPress={() => onRemove(holiday)}
+          onPress={() => onDelete(holiday)}
         />
       }
     />
@@ -48,7 +48,7 @@ export function HolidayList({ onAdd }: { onAdd: () => void }) {
   const siteId = useSelectedSite()?.id;
   const today = useSiteToday();
   const deleteHoliday = useDeleteHoliday();
-  const [holidayToRemove, setHolidayToRemove] = useState<Holiday>();
+  const [holidayToDelete, setHolidayToDelete] = useState<Holiday>();
   const isPast = (holiday: Holiday) => holiday.date < today;
   const holidays = query.items
     .filter((holiday) => holiday.siteId === siteId)
@@ -69,7 +69,7 @@ export function HolidayList({ onAdd }: { onAdd: () => void }) {
         }
         getSectionTitle={(holiday) => (isPast(holiday) ? 'Past' : 'Coming up')}
         renderItem={(holiday) => (
-          <HolidayRow holiday={holiday} isPast={isPast(holiday)} onRemove={setHolidayToRemove} />
+          <HolidayRow holiday={holiday} isPast={isPast(holiday)} onDelete={setHolidayToDelete} />
         )}
         empty={{
           illustration: 'calendar',
@@ -78,17 +78,17 @@ export function HolidayList({ onAdd }: { onAdd: () => void }) {
           action: { label: 'Add a holiday', onPress: onAdd },
         }}
       />
-      {holidayToRemove && (
+      {holidayToDelete && (
         <ConfirmSheet
           isOpen
-          onClose={() => setHolidayToRemove(undefined)}
+          onClose={() => setHolidayToDelete(undefined)}
           icon="trash"
-          title={`Remove ${holidayToRemove.name}?`}
-          message={`${formatDateWithYear(holidayToRemove.date)} becomes an ordinary day at ${holidayToRemove.siteName}. Anyone due at work without a punch counts as absent.`}
-          confirmLabel="Remove holiday"
+          title={`Delete ${holidayToDelete.name}?`}
+          message={`${formatDateWithYear(holidayToDelete.date)} becomes an ordinary day at ${holidayToDelete.siteName}. Anyone due at work without a punch counts as absent.`}
+          confirmLabel="Delete holiday"
           isDestructive
           onConfirm={async () =>
-            showWriteToast(await deleteHoliday.submit(holidayToRemove), 'Holiday removed')
+            showWriteToast(await deleteHoliday.submit(holidayToDelete), 'Holiday deleted')
           }
         />
       )}

@@ -45,7 +45,7 @@ export function buildVisitorSchema(
 
   return object({
     fullName: string().trim().required("Enter the visitor's full name."),
-    email: string().trim().email('Enter a valid e-mail address.'),
+    email: string().trim().email('Enter an address such as sam@example.com.'),
     siteId: string().required('Choose a site.'),
     hostPersonId: mixed().required('Choose who they are visiting.'),
     expectedTime: string().test('upcoming', 'That time has passed.', (_, { parent }) =>

@@ -71,7 +71,7 @@ export function AlarmDetailScreen({ route }: ScreenProps<'AlarmDetail'>) {
                 title="At this door"
                 filter={{ doorId: alarm.doorId, until: alarm.raisedAt, limit: DOOR_EVENT_COUNT }}
                 omittedName="door"
-                emptyMessage="Nobody badged here before the alarm."
+                emptyMessage="Nobody swiped here before the alarm."
               />
             )}
             <AcknowledgeSheet {...acknowledgeSheet.props} alarm={alarm} />

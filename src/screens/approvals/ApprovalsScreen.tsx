@@ -105,7 +105,7 @@ export function ApprovalsScreen({ route, navigation }: ScreenProps<'Approvals'>)
         empty={{
           ...EMPTY_TEXTS[kind],
           illustration: 'approvals',
-          action: { label: 'See past decisions', onPress: openPastDecisions },
+          action: { label: 'View past decisions', onPress: openPastDecisions },
         }}
       />
       <ApprovalSheet {...sheet.props} />

@@ -1,3 +1,4 @@
+import { AttendanceRowsSkeleton } from '@/components/attendance/AttendanceRow';
 import { hasPunches } from '@/components/attendance/day-appearance';
 import { DayNotices } from '@/components/attendance/DayNotices';
 import { DaySummary } from '@/components/attendance/DaySummary';
@@ -26,7 +27,7 @@ export function AttendanceDayScreen({ route, navigation }: ScreenProps<'Attendan
   const monthButton = canOpenRoute('PersonMonth') && (
     <IconButton
       icon="calendar-outline"
-      label="See the month"
+      label="View the month"
       onPress={() =>
         navigation.navigate('PersonMonth', { personId, month: getMonthPart(date) }, { pop: true })
       }
@@ -34,7 +35,7 @@ export function AttendanceDayScreen({ route, navigation }: ScreenProps<'Attendan
   );
   const correctionButton = hasDayStarted && canOpenRoute('CorrectionForm') && (
     <Button
-      label={isOwnDay ? 'Ask for a correction' : 'Correct a punch'}
+      label={isOwnDay ? 'Request a correction' : 'Correct a punch'}
       variant={query.data?.day.status === 'incomplete' ? 'primary' : 'secondary'}
       onPress={() => navigation.navigate('CorrectionForm', { personId, date })}
     />
@@ -46,7 +47,7 @@ export function AttendanceDayScreen({ route, navigation }: ScreenProps<'Attendan
       footer={correctionButton}
       onRefresh={query.refetch}
     >
-      <QueryContent query={query}>
+      <QueryContent query={query} skeleton={<AttendanceRowsSkeleton />}>
         {(detail) => (
           <>
             <DaySummary detail={detail} />

@@ -1,3 +1,5 @@
+import { useQueryClient } from '@tanstack/react-query';
+
 import { DaysToReview } from '@/components/attendance/DaysToReview';
 import { MonthCalendar } from '@/components/attendance/MonthCalendar';
 import { MonthTotals } from '@/components/attendance/MonthTotals';
@@ -17,6 +19,7 @@ import { getMonthPart } from '@/lib/calendar';
 import type { ScreenProps } from '@/navigation/types';
 
 export function PersonMonthScreen({ route, navigation }: ScreenProps<'PersonMonth'>) {
+  const queryClient = useQueryClient();
   const today = useSiteToday();
   const { personId, month = getMonthPart(today) } = route.params;
   const query = usePersonMonth(personId, month);
@@ -25,7 +28,7 @@ export function PersonMonthScreen({ route, navigation }: ScreenProps<'PersonMont
   return (
     <ScrollScreen
       header={<ScreenHeader title={personName ?? 'Attendance'} />}
-      onRefresh={query.refetch}
+      onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
     >
       <MonthCalendar
         month={month}

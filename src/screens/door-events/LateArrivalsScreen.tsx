@@ -48,7 +48,7 @@ export function LateArrivalsScreen() {
         empty={{
           illustration: 'calendar',
           title: 'Nobody is late today',
-          message: "People who badge in after their shift's grace period appear here.",
+          message: "People who swipe in after their shift's grace period appear here.",
         }}
       />
     </Screen>

@@ -48,7 +48,7 @@ export function PeopleOnSiteScreen() {
       <SearchField
         value={searchText}
         onChangeText={setSearchText}
-        placeholder="Search by name or code"
+        placeholder="Name or employee code"
       />
       <PagedList
         query={query}
@@ -59,7 +59,7 @@ export function PeopleOnSiteScreen() {
         empty={{
           illustration: 'people',
           title: 'Nobody is on site',
-          message: 'People appear here from badging in until they badge out.',
+          message: 'People appear here from swiping in until they swipe out.',
         }}
         isFiltered={search !== ''}
         onClearFilters={() => setSearchText('')}

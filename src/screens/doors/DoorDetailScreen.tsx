@@ -76,7 +76,7 @@ export function DoorDetailScreen({ route, navigation }: ScreenProps<'DoorDetail'
                 title="Recent events"
                 filter={{ doorId }}
                 omittedName="door"
-                emptyMessage="Nobody has badged at this door yet."
+                emptyMessage="Nobody has swiped at this door yet."
               />
             </>
           );

@@ -22,7 +22,7 @@ import { formatDate } from '@/lib/format-time';
 import type { ScreenProps } from '@/navigation/types';
 
 const REQUEST_TEXTS = {
-  title: 'Ask for a correction',
+  title: 'Request a correction',
   submitLabel: 'Send request',
   toast: 'Request sent',
 };

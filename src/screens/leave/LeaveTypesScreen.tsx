@@ -41,7 +41,7 @@ export function LeaveTypesScreen() {
         empty={{
           illustration: 'calendar',
           title: 'No leave types yet',
-          message: 'Add a type, such as Annual or Sick, so that people can ask for leave.',
+          message: 'Add a type, such as Annual or Sick, so that people can request leave.',
           action: { label: 'Add a leave type', onPress: addSheet.open },
         }}
       />
@@ -55,7 +55,7 @@ export function LeaveTypesScreen() {
           onClose={() => setTypeToDelete(undefined)}
           icon="trash"
           title={`Delete ${typeToDelete.name}?`}
-          message="Nobody can ask for it any more. Leave already taken keeps its name."
+          message="Nobody can request it any more. Leave already taken keeps its name."
           confirmLabel="Delete leave type"
           isDestructive
           onConfirm={async () =>
@@ -85,6 +85,7 @@ function LeaveTypeRow({ leaveType, onEdit, onDelete }: LeaveTypeRowProps) {
         <IconButton
           icon="trash-outline"
           variant="plain"
+          color="textSecondary"
           label={`Delete ${leaveType.name}`}
           onPress={onDelete}
         />

@@ -91,12 +91,12 @@ export function AssignShiftScreen({ route, navigation }: ScreenProps<'AssignShif
             <PeopleField name="people" label="People" />
           )}
           {!values.hasNoShift && <ShiftField name="shiftId" />}
-          <EffectiveDateField hint="Earlier days stay as they are, and so does any assignment with a later date." />
           <SwitchField
             name="hasNoShift"
             label="No shift"
             description="Worked time still counts, but never lateness, overtime or absence."
           />
+          <EffectiveDateField hint="Earlier days stay as they are, and so does any assignment with a later date." />
         </>
       )}
     </FormScreen>

@@ -39,7 +39,7 @@ export function SitesScreen({ navigation }: ScreenProps<'Sites'>) {
               title="You have reached your site limit"
               message={describeSiteLimit(organisation)}
               action={{
-                label: 'See your edition',
+                label: 'View your edition',
                 onPress: () => navigation.navigate('Organisation'),
               }}
             />

@@ -35,7 +35,7 @@ export function VisitorFormScreen(props: ScreenProps<'VisitorForm'>) {
       <ScrollScreen header={<ScreenHeader title="Invite a visitor" />}>
         <EmptyState
           illustration="people"
-          title="Your login isn't linked to a person"
+          title="Your account isn't linked to a person"
           message="Ask an administrator to link it, so that visitors can name you as their host."
         />
       </ScrollScreen>
@@ -59,7 +59,7 @@ export function VisitorFormScreen(props: ScreenProps<'VisitorForm'>) {
 }
 
 const TEXTS_BY_MODE = {
-  edit: { title: 'Edit visit', submitLabel: 'Save changes', savedTitle: 'Changes saved' },
+  edit: { title: 'Edit visit', submitLabel: 'Save changes', savedTitle: 'Visit saved' },
   walkIn: {
     title: 'Walk-in',
     submitLabel: 'Continue to check-in',
