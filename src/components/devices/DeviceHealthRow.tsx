@@ -36,7 +36,7 @@ export function DeviceHealthRow({ device, nowMs, onPress }: DeviceHealthRowProps
           label="Clock"
           value={device.clockDriftSec !== undefined && formatClockDrift(device.clockDriftSec)}
           hasWarning={hasWarning('clockDrift')}
-          width="33%"
+          width="32.5%"
         />
         <Figure
           label="Waiting"
