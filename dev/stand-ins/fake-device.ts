@@ -9,7 +9,7 @@ import type {
 
 type Permission = 'camera' | 'location' | 'notifications';
 
-export interface DeviceSettings {
+interface DeviceSettings {
   /** The permissions that the user denies. Every other one is granted. */
   deniedPermissions: Permission[];
   /** Null when the phone has no position fix. */

@@ -3,7 +3,7 @@ import type { RouteName } from '@/navigation/types';
 
 import type { TestUser } from '../support/api-caller';
 
-export interface RouteCase {
+interface RouteCase {
   role: Role;
   /** `{name}` stands for the value of that name in PARAM_LOADERS. */
   path: string;

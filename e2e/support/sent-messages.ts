@@ -20,7 +20,7 @@ interface InlineImage {
   png: string;
 }
 
-export type SentEmail = SentMessages['emails'][number];
+type SentEmail = SentMessages['emails'][number];
 
 /** Waits until the dev server's recording sender has a matching message, and returns the latest. */
 export async function waitForMessage<Channel extends keyof SentMessages>(

@@ -19,7 +19,7 @@ import { keepFirstPage, type Persistence, type QueryDescriptor } from '@/sync/qu
 
 const UNSTORED_QUERY_LIFETIME_MS = 30 * 60_000;
 
-export interface QueryOptions {
+interface QueryOptions {
   /** `keep` for what an emergency needs offline; `never` for searches and secrets. */
   persistence?: Persistence;
   /** Polls while the screen is focused and the app is in the foreground. */
@@ -108,5 +108,3 @@ export function usePagedQuery<Response extends Page>(
 
   return { ...query, items, firstPage: pages?.[0], dropLaterPages };
 }
-
-export type PagedQuery<Response extends Page> = ReturnType<typeof usePagedQuery<Response>>;

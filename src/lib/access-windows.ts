@@ -8,7 +8,7 @@ import { formatWeekdays, WEEKDAYS } from './weekdays';
 export type TimeRange = Pick<AccessWindow, 'from' | 'to'>;
 
 /** The part of one day that a window covers, in minutes since midnight. */
-export interface DaySegment {
+interface DaySegment {
   startMinute: number;
   endMinute: number;
 }

@@ -19,7 +19,7 @@ const STOP = 106;
 const CHECKSUM_MODULUS = 103;
 const QUIET_ZONE_MODULES = 10;
 
-export interface BarcodeDrawing {
+interface BarcodeDrawing {
   /** The width, with both quiet zones. */
   moduleCount: number;
   /** SVG path data for the bars, in a view box that is `moduleCount` wide and 1 high. */

@@ -1,7 +1,7 @@
 import type { ReportFilter } from '@/api/reports';
 import type { ReportKind } from '@/api/schema.gen';
 
-export type WebReportLink =
+type WebReportLink =
   | { type: 'export'; kind: ReportKind; filter: ReportFilter }
   | { type: 'approvals' | 'signIn' | 'page' };
 

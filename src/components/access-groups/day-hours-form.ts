@@ -4,7 +4,7 @@ import { isWholeDay, WHOLE_DAY, type TimeRange } from '@/lib/access-windows';
 
 const DEFAULT_RANGE: TimeRange = { from: '08:00', to: '18:00' };
 
-export interface DayHoursValues {
+interface DayHoursValues {
   mode: 'none' | 'ranges' | 'wholeDay';
   /** A time picker has no 24:00, so here a range that ends at midnight ends at 00:00. */
   ranges: TimeRange[];

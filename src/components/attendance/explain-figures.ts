@@ -6,7 +6,7 @@ import { formatCount } from '@/lib/format-text';
 import { formatDuration, formatShortDate, formatTime } from '@/lib/format-time';
 import { getDatePart } from '@/lib/site-time';
 
-export interface FigureExplanation {
+interface FigureExplanation {
   label: 'Worked' | 'Late' | 'Left early' | 'Overtime';
   minutes: number;
   text: string;

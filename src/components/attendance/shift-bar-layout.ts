@@ -15,7 +15,7 @@ interface Span {
   end: number;
 }
 
-export interface BarSegment {
+interface BarSegment {
   left: `${number}%`;
   width: `${number}%`;
 }

@@ -17,7 +17,7 @@ const OFFLINE_MESSAGE =
 
 const BLOCKLIST_ERROR_CODES = ['blocklistDenied', 'blocklistReview'];
 
-export type CheckInState =
+type CheckInState =
   | { step: 'find' }
   | { step: 'stopped'; screening: VisitorScreening }
   | { step: 'alreadyOnSite' | 'photo' | 'confirm' | 'badge'; visitor: Visitor };

@@ -8,7 +8,7 @@ import type { Tone } from '@/theme/theme';
 // Devices report whole seconds, so a smaller drift is rounding.
 const MAX_NEGLIGIBLE_DRIFT_SEC = 3;
 
-export interface DeviceProblem {
+interface DeviceProblem {
   title: string;
   message: string;
 }

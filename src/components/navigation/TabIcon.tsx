@@ -3,7 +3,7 @@ import { Icon, type IconName } from '@/components/shared/Icon';
 type FilledName<Name> = Name extends `${infer Filled extends IconName}-outline` ? Filled : never;
 
 /** An Ionicons glyph that has an outline form. */
-export type TabIconName = FilledName<IconName>;
+type TabIconName = FilledName<IconName>;
 
 /** Returns a `tabBarIcon` option that is filled while its tab is focused and outlined otherwise. */
 export function createTabIcon(name: TabIconName) {

@@ -4,7 +4,7 @@ import type { Tone } from '@/theme/theme';
 
 const MIN_FOUR_COLUMN_WIDTH = 320;
 
-export interface GridFigure {
+interface GridFigure {
   label: string;
   /** Shown as a dash when undefined. */
   value?: string;

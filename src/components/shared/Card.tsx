@@ -7,7 +7,7 @@ import type { Theme, Tone } from '@/theme/theme';
 import { Box } from './Box';
 import { PressableBox } from './PressableBox';
 
-export interface CardProps extends BoxProps<Theme>, AccessibilityProps {
+interface CardProps extends BoxProps<Theme>, AccessibilityProps {
   tone?: Tone;
   onPress?: () => void;
   testID?: string;

@@ -8,7 +8,7 @@ export const MAX_FONT_SCALE = 2;
 
 const ThemedText = createText<Theme>();
 
-export type TextProps = ComponentProps<typeof ThemedText> & {
+type TextProps = ComponentProps<typeof ThemedText> & {
   /** Gives every digit the same width, for figures in columns. */
   isTabular?: boolean;
 };

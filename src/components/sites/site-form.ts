@@ -4,7 +4,7 @@ import type { Site } from '@/api/schema.gen';
 import { formatCoordinates, isLink, parseCoordinates } from '@/lib/coordinates';
 import { findCountryCode } from '@/lib/time-zones';
 
-export interface SiteValues {
+interface SiteValues {
   name: string;
   timezone: string;
   countryCode: string | null;

@@ -22,6 +22,7 @@ import {
 import { useReport } from '@/hooks/use-reports';
 import { useSelectedSite, useSiteToday } from '@/hooks/use-selected-site';
 import { useRole, useUserSites } from '@/hooks/use-session';
+import { getMonthPart } from '@/lib/calendar';
 import { formatDateRange } from '@/lib/format-time';
 import type { ScreenProps } from '@/navigation/types';
 
@@ -91,7 +92,7 @@ function Report({ kind }: { kind: MainReportKind }) {
           <ReportRow
             row={row}
             showsSite={!filter.siteId}
-            month={filter.to.slice(0, 'YYYY-MM'.length)}
+            month={getMonthPart(filter.to)}
             onPressEvent={setOpenEvent}
           />
         )}

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Box } from '../Box';
 import { Text } from '../Text';
 
-export interface FieldFrameProps {
+interface FieldFrameProps {
   label?: string;
   hint?: string;
   /** Replaces `hint` while present. */

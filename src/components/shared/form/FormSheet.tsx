@@ -9,7 +9,7 @@ import { Form, renderFormChildren, type FormProps } from './Form';
 import { FormError } from './FormError';
 import { SubmitButton } from './SubmitButton';
 
-export interface FormSheetProps<Values extends FormikValues>
+interface FormSheetProps<Values extends FormikValues>
   extends FormProps<Values>, Pick<SheetProps, 'isOpen' | 'onClose' | 'title' | 'subtitle'> {
   submitLabel: string;
   isDestructive?: boolean;

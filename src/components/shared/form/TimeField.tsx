@@ -14,7 +14,7 @@ interface TimeInputProps extends PickerAppearance {
 }
 
 /** Picks a time with the system picker. An optional one can be cleared, to an empty string. */
-export function TimeInput({ value, onChange, ...fieldProps }: TimeInputProps) {
+function TimeInput({ value, onChange, ...fieldProps }: TimeInputProps) {
   const { DateTimePicker } = useDeviceServices();
   const picker = useSheet();
   return (

@@ -22,7 +22,7 @@ export interface PagedListQuery<Item> extends Pick<
   dropLaterPages?: () => void;
 }
 
-export interface PagedListProps<Item> extends Omit<
+interface PagedListProps<Item> extends Omit<
   CardListProps<Item>,
   'items' | 'placeholder' | 'onStartReached' | 'onEndReached'
 > {

@@ -2,7 +2,7 @@ import { Box } from '../Box';
 import { MenuRow, type MenuRowProps } from '../Menu';
 import { Sheet, type SheetProps } from './Sheet';
 
-export interface SheetAction extends Pick<
+interface SheetAction extends Pick<
   MenuRowProps,
   'label' | 'description' | 'icon' | 'tone' | 'isDestructive'
 > {
