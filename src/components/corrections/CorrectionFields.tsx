@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import type { AttendanceDayDetail } from '@/api/schema.gen';
 import { DayFigures } from '@/components/attendance/DayFigures';
 import { formatPunchTime } from '@/components/attendance/explain-figures';
+import { DIRECTION_LABELS } from '@/components/door-events/door-event-labels';
 import {
   Card,
   SegmentedField,
@@ -16,7 +17,6 @@ import {
 import { toPunchChange, type CorrectionFormValues } from './correction-form';
 import { DraftCorrectionEffect } from './CorrectionEffectCard';
 
-const DIRECTION_LABELS = { in: 'In', out: 'Out' };
 const DIRECTION_OPTIONS = Object.entries(DIRECTION_LABELS).map(([value, label]) => ({
   value,
   label,

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 
 import type { AttendanceDayDetail } from '@/api/schema.gen';
-import { getDayAppearance, hasPunches } from '@/components/attendance/day-appearance';
-import { DayFigures } from '@/components/attendance/DayFigures';
+import { getDayAppearance } from '@/components/attendance/day-appearance';
 import { formatPunchTime } from '@/components/attendance/explain-figures';
-import { ShiftBar } from '@/components/attendance/ShiftBar';
+import { WorkedTime } from '@/components/attendance/WorkedTime';
+import { DIRECTION_LABELS } from '@/components/door-events/door-event-labels';
 import { LeaveBalances } from '@/components/leave/LeaveBalances';
 import {
   Banner,
@@ -98,17 +98,12 @@ function DayCard({
         </Box>
         <Text variant="title" maxFontSizeMultiplier={1.4}>
           {lastPunch
-            ? `${lastPunch.direction === 'in' ? 'In' : 'Out'} at ${formatPunchTime(lastPunch.at, today)}`
+            ? `${DIRECTION_LABELS[lastPunch.direction]} at ${formatPunchTime(lastPunch.at, today)}`
             : 'No punches yet'}
         </Text>
         {lastPunch?.doorName ? <Text variant="caption">{lastPunch.doorName}</Text> : null}
       </Box>
-      {hasPunches(day) && (
-        <>
-          <ShiftBar day={day} tone={appearance.tone} />
-          <DayFigures day={day} />
-        </>
-      )}
+      <WorkedTime day={day} tone={appearance.tone} />
     </Card>
   );
 }

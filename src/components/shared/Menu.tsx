@@ -18,7 +18,7 @@ interface MenuGroupProps {
   children: ReactNode;
 }
 
-/** One card of MenuRows, SwitchRows or Checkboxes, with dividers between them. */
+/** One card of MenuRows or SwitchRows, with dividers between them. */
 export function MenuGroup({ title, hint, children }: MenuGroupProps) {
   return (
     <Box gap="s">

@@ -21,7 +21,8 @@ interface ShiftFieldProps extends Partial<PickerAppearance> {
 
 function useMatchingShifts(search: string) {
   const query = useShifts();
-  return { ...query, items: query.items.filter((shift) => matchesSearch(shift.name, search)) };
+  const items = query.items.filter((shift) => matchesSearch(shift.name, search));
+  return { ...query, data: query.data && { pages: [{ items }] } };
 }
 
 /** Picks a shift. The field's value is its ID; an optional field clears to `null`. */

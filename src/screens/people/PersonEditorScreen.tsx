@@ -27,19 +27,17 @@ export function PersonEditorScreen({ route, navigation }: ScreenProps<'PersonEdi
   }
   return (
     <FormLoader title="Edit person" query={query}>
-      {(person) => <PersonForm initialPerson={person} onSaved={() => navigation.goBack()} />}
+      {(person) => <PersonForm person={person} onSaved={() => navigation.goBack()} />}
     </FormLoader>
   );
 }
 
 interface PersonFormProps {
-  initialPerson?: Person;
+  person?: Person;
   onSaved: (personId: string) => void;
 }
 
-function PersonForm({ initialPerson, onSaved }: PersonFormProps) {
-  // A refetch must not replace the version that the form's values came from.
-  const [person] = useState(initialPerson);
+function PersonForm({ person, onSaved }: PersonFormProps) {
   const [personId] = useState(() => person?.id ?? randomUUID());
   const defaults = { siteId: useSelectedSite()?.id, startDate: useSiteToday() };
   const savePerson = useSavePerson(person);

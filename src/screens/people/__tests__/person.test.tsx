@@ -1,10 +1,11 @@
 import { FakeApi } from '@dev/fakeApi';
 import { renderScreen } from '@dev/testing/render-screen';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import type { Person } from '@/api/schema.gen';
 
 import { PersonDetailScreen } from '../PersonDetailScreen';
+import { PersonEditorScreen } from '../PersonEditorScreen';
 
 const CREATED_AT = '2027-01-04T09:00:00-06:00';
 const PERSON: Person = {
@@ -46,7 +47,7 @@ function renderPerson(options = {}) {
 }
 
 async function pressText(text: string) {
-  fireEvent.press(await screen.findByText(text));
+  await fireEventAsync.press(await screen.findByText(text));
 }
 
 async function openCardSheet() {
@@ -111,4 +112,48 @@ test('a refused card number stays in the form with the reason', async () => {
 
   expect((await screen.findAllByText(message))[0]).toBeOnTheScreen();
   expect(screen.getByLabelText('Card number')).toHaveDisplayValue('2002');
+});
+
+test('an e-mail address says so when the phone has no mail app', async () => {
+  const api = buildApi().setRows('/people', [{ ...PERSON, email: 'priya@example.com' }]);
+  const openUrl = jest.fn().mockRejectedValue(new Error('Unable to open URL'));
+  await renderPerson({ api, services: { system: { openUrl } } });
+
+  await pressText('priya@example.com');
+
+  expect(openUrl).toHaveBeenCalledWith('mailto:priya@example.com');
+  expect(await screen.findByText('This device has no e-mail app.')).toBeOnTheScreen();
+});
+
+describe('the editor', () => {
+  const renderEditor = (api) =>
+    renderScreen(PersonEditorScreen, { api, params: { personId: PERSON.id } });
+
+  test('saves on the version that arrived before the first edit', async () => {
+    const { api, refetchQueries } = await renderEditor(buildApi());
+    await screen.findByLabelText('Full name');
+    api.setRows('/people', [{ ...PERSON, employeeCode: 'E-2', version: 2 }]);
+    await refetchQueries();
+    await fireEventAsync.changeText(screen.getByLabelText('Full name'), 'Priya Shah');
+
+    await pressText('Save changes');
+
+    await screen.findByText('Changes saved');
+    expect(api.listRequests('put', '/people/{id}')).toMatchObject([
+      { body: { fullName: 'Priya Shah', employeeCode: 'E-2', version: 2 } },
+    ]);
+  });
+
+  test('finds a shift by its name', async () => {
+    const hours = { start: '09:00', end: '17:00', weekOff: [] };
+    const shifts = ['Office', 'Warehouse'].map((name) => ({ ...hours, id: name, name }));
+    await renderEditor(buildApi().setRows('/shifts', shifts));
+    await pressText('Choose a shift');
+    await screen.findByText('Office');
+
+    await fireEventAsync.changeText(screen.getByLabelText('Search shifts'), 'ware');
+
+    await waitFor(() => expect(screen.queryByText('Office')).not.toBeOnTheScreen());
+    expect(screen.getByText('Warehouse')).toBeOnTheScreen();
+  });
 });
