@@ -9,6 +9,7 @@ import (
 	"net/url"
 	"os"
 	"strings"
+	"time"
 
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgconn"
@@ -20,6 +21,7 @@ const (
 	defaultURL = "postgres://postgres:postgres@localhost:5432/lintel_dev"
 	// invalidCatalogName is PostgreSQL's error code for a database that does not exist.
 	invalidCatalogName = "3D000"
+	connectTimeout     = 10 * time.Second
 )
 
 // GetURL returns DATABASE_URL, or the development default.
@@ -52,7 +54,13 @@ func CreateDatabase(ctx context.Context, databaseURL *url.URL) error {
 	if postgresError, found := errors.AsType[*pgconn.PgError](err); found && postgresError.Code == invalidCatalogName {
 		return executeOnServer(ctx, databaseURL, "CREATE DATABASE "+quoteDatabaseName(databaseURL))
 	}
-	return fmt.Errorf("cannot connect to PostgreSQL at %s: start it, or set DATABASE_URL", databaseURL.Redacted())
+	return newConnectionError(databaseURL, err)
+}
+
+// RenameDatabase renames databaseURL's database, which must have no connections.
+func RenameDatabase(ctx context.Context, databaseURL *url.URL, newName string) error {
+	return executeOnServer(ctx, databaseURL,
+		"ALTER DATABASE "+quoteDatabaseName(databaseURL)+" RENAME TO "+pgx.Identifier{newName}.Sanitize())
 }
 
 // DropDatabase drops databaseURL's database and ends its connections.
@@ -60,12 +68,31 @@ func DropDatabase(ctx context.Context, databaseURL *url.URL) error {
 	return executeOnServer(ctx, databaseURL, "DROP DATABASE IF EXISTS "+quoteDatabaseName(databaseURL)+" WITH (FORCE)")
 }
 
+// ConnectToServer connects to the maintenance database of databaseURL's server.
+func ConnectToServer(ctx context.Context, databaseURL *url.URL) (*pgx.Conn, error) {
+	ctx, cancel := context.WithTimeout(ctx, connectTimeout)
+	defer cancel()
+	connection, err := pgx.Connect(ctx, ReplaceDatabaseName(databaseURL, "postgres").String())
+	if err != nil {
+		return nil, newConnectionError(databaseURL, err)
+	}
+	return connection, nil
+}
+
+// newConnectionError fits on one line, where cause has a line for each address that was tried.
+func newConnectionError(databaseURL *url.URL, cause error) error {
+	if refusal, found := errors.AsType[*pgconn.PgError](cause); found {
+		return fmt.Errorf("cannot connect to PostgreSQL at %s: %s; check DATABASE_URL", databaseURL.Redacted(), refusal.Message)
+	}
+	return fmt.Errorf("cannot connect to PostgreSQL at %s: start it, or set DATABASE_URL", databaseURL.Redacted())
+}
+
 func quoteDatabaseName(databaseURL *url.URL) string {
 	return pgx.Identifier{strings.TrimPrefix(databaseURL.Path, "/")}.Sanitize()
 }
 
 func executeOnServer(ctx context.Context, databaseURL *url.URL, statement string) error {
-	connection, err := pgx.Connect(ctx, ReplaceDatabaseName(databaseURL, "postgres").String())
+	connection, err := ConnectToServer(ctx, databaseURL)
 	if err != nil {
 		return err
 	}

@@ -129,16 +129,19 @@ func TestCommitPublishesALiveUpdate(t *testing.T) {
 }
 
 func TestStatementCountDoesNotGrowWithRows(t *testing.T) {
-	countStatements := func(rowCount int) (statementCount int) {
-		org := newOrganisation(t)
+	server := servertest.NewServer(t)
+	var statementCount int
+	increment := func(*gorm.DB) { statementCount++ }
+	callbacks := server.Deps.DB.WithContext(t.Context()).Callback()
+	for _, register := range []func(string, func(*gorm.DB)) error{
+		callbacks.Create().Register, callbacks.Query().Register, callbacks.Update().Register, callbacks.Row().Register, callbacks.Raw().Register,
+	} {
+		require.NoError(t, register("countStatement", increment))
+	}
+	countStatements := func(rowCount int) int {
+		org := createOrganisation(server)
 		createStaffGroupAndDayShift(org)
-		increment := func(*gorm.DB) { statementCount++ }
-		callbacks := org.Deps.DB.WithContext(t.Context()).Callback()
-		for _, register := range []func(string, func(*gorm.DB)) error{
-			callbacks.Create().Register, callbacks.Query().Register, callbacks.Update().Register, callbacks.Row().Register, callbacks.Raw().Register,
-		} {
-			require.NoError(t, register("countStatement", increment))
-		}
+		statementCount = 0
 		require.Equal(t, rowCount, commitJob(org, previewPeople(t, org, buildFileWithEveryColumn(rowCount))).Imported)
 		require.Equal(t, rowCount, commitJob(org, previewCredentials(t, org, credentialsHeader+buildRows("E-%[1]d,face,%[1]d", rowCount))).Imported)
 		return statementCount

@@ -77,7 +77,7 @@ func TestEveryTemplateColumnMapsItself(t *testing.T) {
 	for kind, expectedCount := range map[string]int{"people": 8, "credentials": 3} {
 		template := string(org.Admin.Get("/import-templates/" + kind).Body)
 
-		layout := readLayout(t, kind, template+"a,b,c")
+		layout := readLayout(t, org, kind, template+"a,b,c")
 
 		assert.Len(t, layout.SuggestedMapping, expectedCount)
 	}

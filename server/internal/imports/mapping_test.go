@@ -11,12 +11,12 @@ import (
 
 const germanFile = "Mitarbeiter, Januar\nNummer;Vorname;Nachname;Standort\n007;Zoë;Müller;Riverside HQ\n"
 
-func readLayout(t *testing.T, kind, content string) api.ImportLayout {
-	return servertest.DecodeBody[api.ImportLayout](uploadFile(t, newOrganisation(t).Admin, "/imports/columns", content, formFields{"kind": kind}))
+func readLayout(t *testing.T, org *servertest.Organisation, kind, content string) api.ImportLayout {
+	return servertest.DecodeBody[api.ImportLayout](uploadFile(t, org.Admin, "/imports/columns", content, formFields{"kind": kind}))
 }
 
 func TestLayoutListsUniqueColumnNamesWithSamples(t *testing.T) {
-	layout := readLayout(t, "people", "Code,Name,Name,,\n1,Ana,A,x,\n2,Ben,A,,\n")
+	layout := readLayout(t, newOrganisation(t), "people", "Code,Name,Name,,\n1,Ana,A,x,\n2,Ben,A,,\n")
 
 	assert.Equal(t, []api.ImportColumn{
 		{Name: "Code", Samples: []string{"1", "2"}},
@@ -27,7 +27,7 @@ func TestLayoutListsUniqueColumnNamesWithSamples(t *testing.T) {
 }
 
 func TestMostSpecificHeaderIsSuggested(t *testing.T) {
-	layout := readLayout(t, "people", "ID,Employee ID,First name,Last name,Full name\n1,E-1,Ana,Cruz,Ana Cruz\n")
+	layout := readLayout(t, newOrganisation(t), "people", "ID,Employee ID,First name,Last name,Full name\n1,E-1,Ana,Cruz,Ana Cruz\n")
 
 	assert.Equal(t, api.ImportTextByField{"employeeCode": "Employee ID", "fullName": "Full name"}, layout.SuggestedMapping)
 }
@@ -55,13 +55,13 @@ func TestMappingToAnAbsentColumnIsRefused(t *testing.T) {
 }
 
 func TestPINColumnHasNoSamples(t *testing.T) {
-	layout := readLayout(t, "people", "Code,Name,Door PIN\n1,Ana,482913\n")
+	layout := readLayout(t, newOrganisation(t), "people", "Code,Name,Door PIN\n1,Ana,482913\n")
 
 	assert.Equal(t, api.ImportColumn{Name: "Door PIN", Samples: []string{}, IsPIN: true}, layout.Columns[2])
 }
 
 func TestPINRowIsNotSampled(t *testing.T) {
-	layout := readLayout(t, "credentials", credentialsHeader+"1,pin,482913\n2,card,1001\n")
+	layout := readLayout(t, newOrganisation(t), "credentials", credentialsHeader+"1,pin,482913\n2,card,1001\n")
 
 	assert.Equal(t, []string{"1001"}, layout.Columns[2].Samples)
 }

@@ -6,6 +6,7 @@ import (
 	"io"
 	"log/slog"
 	"net"
+	"strconv"
 	"testing"
 	"time"
 
@@ -42,9 +43,9 @@ type Option func(*platform.Dependencies)
 func NewServer(t testing.TB, options ...Option) *Server {
 	t.Helper()
 	cfg, err := config.Parse(map[string]string{
-		"DATABASE_URL":                      CreateTestDatabase(t),
-		"DATABASE_MAX_CONNECTIONS":          "8",
-		"DATABASE_MAX_PRIORITY_CONNECTIONS": "8",
+		"DATABASE_URL":                      acquireDatabase(t),
+		"DATABASE_MAX_CONNECTIONS":          strconv.Itoa(maxPoolConnections),
+		"DATABASE_MAX_PRIORITY_CONNECTIONS": strconv.Itoa(maxPoolConnections),
 		"PUBLIC_URL":                        "https://lintel.example.com",
 		"JWT_SECRET":                        "test-only-session-signing-secret",
 		"CREDENTIAL_HMAC_KEY":               "test-only-credential-hmac-secret",

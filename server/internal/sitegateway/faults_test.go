@@ -35,8 +35,12 @@ type workload struct {
 
 func TestTenThousandEventsAreStoredExactlyOnceDespiteFaults(t *testing.T) {
 	t.Parallel()
-	undisturbed := startWorkload(t)
-	undisturbed.runDays(dayCount)
+	var expectedEvents, expectedAttendance []string
+	t.Run("without faults", func(t *testing.T) {
+		undisturbed := startWorkload(t)
+		undisturbed.runDays(dayCount)
+		expectedEvents, expectedAttendance = undisturbed.listEvents(), undisturbed.listAttendance()
+	})
 
 	w := startWorkload(t)
 	w.runDays(3)
@@ -76,9 +80,9 @@ func TestTenThousandEventsAreStoredExactlyOnceDespiteFaults(t *testing.T) {
 	w.runDays(3)
 
 	require.Len(t, w.listEvents(), totalEventCount)
-	require.Equal(t, undisturbed.listEvents(), w.listEvents())
+	require.Equal(t, expectedEvents, w.listEvents())
 	require.Len(t, w.listAttendance(), dayCount*workerCount)
-	require.Equal(t, undisturbed.listAttendance(), w.listAttendance())
+	require.Equal(t, expectedAttendance, w.listAttendance())
 }
 
 func startWorkload(t *testing.T) *workload {
