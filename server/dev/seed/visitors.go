@@ -116,7 +116,7 @@ func (c *company) replayVisit(ctx context.Context, index int, visit sampleVisit)
 	case api.VisitorStateCancelled:
 		_, err = service.CancelVisitor(ctx, registrar, created.ID)
 	case api.VisitorStateDenied:
-		err = c.turnAway(ctx, deps, created)
+		err = c.denyEntry(ctx, deps, created)
 	default:
 		_, err = service.CheckInVisitor(ctx, operator, created.ID, api.VisitorCheckInInput{IDConfirmed: true})
 	}
@@ -127,8 +127,8 @@ func (c *company) replayVisit(ctx context.Context, index int, visit sampleVisit)
 	return err
 }
 
-// turnAway stops a blocked visitor and resolves the alarm that this raises.
-func (c *company) turnAway(ctx context.Context, deps platform.Dependencies, visit api.Visitor) error {
+// denyEntry stops a blocked visitor and resolves the alarm that this raises.
+func (c *company) denyEntry(ctx context.Context, deps platform.Dependencies, visit api.Visitor) error {
 	operator := c.usersByRole[api.RoleOperator]
 	if _, err := visitors.NewService(deps).ScreenVisitor(ctx, operator, visit.ID, nil); err != nil {
 		return err

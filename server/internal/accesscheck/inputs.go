@@ -2,12 +2,10 @@ package accesscheck
 
 import (
 	"context"
-	"fmt"
 
 	"github.com/google/uuid"
 
 	"lintel/server/internal/api"
-	"lintel/server/internal/platform/apperror"
 	"lintel/server/internal/platform/database"
 	"lintel/server/internal/platform/identity"
 	"lintel/server/internal/rules"
@@ -43,7 +41,7 @@ type checkedPerson struct {
 
 func (s *Service) loadDoor(ctx context.Context, user identity.User, doorID uuid.UUID) (checkedDoor, error) {
 	var door checkedDoor
-	result := s.DB.WithContext(ctx).Raw(`
+	err := s.DB.WithContext(ctx).Raw(`
 		SELECT doors.name, doors.site_id, sites.name AS site_name, doors.driver, doors.anti_passback,
 			organisations.anti_passback_reset_hours, sites.lockdown_at IS NOT NULL AS is_locked_down,
 			(SELECT json_agg(json_build_object('Name', partner.name, 'IsClosed', state = 'closed', 'ReservedAt', reserved_at)
@@ -55,19 +53,13 @@ func (s *Service) loadDoor(ctx context.Context, user identity.User, doorID uuid.
 		JOIN sites ON sites.id = doors.site_id
 		JOIN organisations ON organisations.id = doors.org_id
 		WHERE doors.id = ? AND doors.site_id = ANY(?) AND doors.deleted_at IS NULL`,
-		doorID, database.NewArray(user.SiteIDs())).Scan(&door)
-	if result.Error != nil {
-		return door, fmt.Errorf("load door_id=%s: %w", doorID, result.Error)
-	}
-	if result.RowsAffected == 0 {
-		return door, apperror.NewNotFound("door")
-	}
-	return door, nil
+		doorID, database.NewArray(user.SiteIDs())).Take(&door).Error
+	return door, database.TranslateError(err, "door", doorID)
 }
 
 func (s *Service) loadPerson(ctx context.Context, user identity.User, personID, doorID, doorSiteID uuid.UUID) (checkedPerson, error) {
 	var person checkedPerson
-	result := s.DB.WithContext(ctx).Raw(`
+	err := s.DB.WithContext(ctx).Raw(`
 		SELECT people.full_name, people.active, access_groups.name AS access_group_name, access_groups.windows,
 			credential.kind AS credential_kind, credential.status AS credential_status,
 			EXISTS (SELECT FROM access_group_doors WHERE access_group_id = access_groups.id AND door_id = @doorID) AS is_door_in_group,
@@ -81,12 +73,6 @@ func (s *Service) loadPerson(ctx context.Context, user identity.User, personID, 
 		) AS credential ON true
 		WHERE people.id = @personID AND people.site_id = ANY(@siteIDs)`,
 		map[string]any{"personID": personID, "doorID": doorID, "doorSiteID": doorSiteID, "siteIDs": database.NewArray(user.SiteIDs())},
-	).Scan(&person)
-	if result.Error != nil {
-		return person, fmt.Errorf("load person_id=%s: %w", personID, result.Error)
-	}
-	if result.RowsAffected == 0 {
-		return person, apperror.NewNotFound("person")
-	}
-	return person, nil
+	).Take(&person).Error
+	return person, database.TranslateError(err, "person", personID)
 }

@@ -5,7 +5,6 @@ import (
 	"time"
 
 	"lintel/server/internal/api"
-	"lintel/server/internal/devices"
 	"lintel/server/internal/platform"
 	"lintel/server/internal/platform/identity"
 	"lintel/server/internal/platform/sitetime"
@@ -44,7 +43,7 @@ func (s *Service) CheckAccess(ctx context.Context, user identity.User, params ap
 		AccessGroupName:   person.AccessGroupName,
 		IsLockedDown:      door.IsLockedDown,
 		AntiPassback:      api.AntiPassbackMode(door.AntiPassback),
-		IsDecidedByDevice: devices.IsStandalone(door.Driver),
+		IsDecidedByDevice: door.Driver.IsStandalone(),
 	}
 	for _, window := range person.Windows {
 		check.Windows = append(check.Windows, api.AccessWindow{Day: int(window.Day), From: window.From, To: window.To})

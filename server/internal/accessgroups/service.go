@@ -2,7 +2,6 @@ package accessgroups
 
 import (
 	"context"
-	"errors"
 	"fmt"
 
 	"github.com/google/uuid"
@@ -67,14 +66,8 @@ func (s *Service) queryGroups(ctx context.Context, user identity.User) *gorm.DB 
 }
 
 func translateError(err error, groupID uuid.UUID) error {
-	switch {
-	case err == nil:
-		return nil
-	case errors.Is(err, gorm.ErrRecordNotFound):
-		return apperror.NewNotFound("access group")
-	case database.GetViolatedConstraint(err) == "access_groups_name_key":
+	if database.GetViolatedConstraint(err) == "access_groups_name_key" {
 		return apperror.NewFieldError("nameInUse", "name", "Another access group already has this name.")
-	default:
-		return fmt.Errorf("query access group id=%s: %w", groupID, err)
 	}
+	return database.TranslateError(err, "access group", groupID)
 }

@@ -16,6 +16,7 @@ import (
 	"lintel/server/internal/platform/apperror"
 	"lintel/server/internal/platform/database"
 	"lintel/server/internal/platform/identity"
+	"lintel/server/internal/platform/textnorm"
 )
 
 type auditValues struct {
@@ -30,10 +31,7 @@ func (s *Service) AcknowledgeAlarm(ctx context.Context, user identity.User, alar
 		if err != nil || alarm.State != api.AlarmStateOpen {
 			return err
 		}
-		changes := Alarm{State: api.AlarmStateAcknowledged, AckBy: &user.ID, AckAt: new(s.Clock.Now())}
-		if note != nil && strings.TrimSpace(*note) != "" {
-			changes.AckNote = new(strings.TrimSpace(*note))
-		}
+		changes := Alarm{State: api.AlarmStateAcknowledged, AckBy: &user.ID, AckAt: new(s.Clock.Now()), AckNote: textnorm.TrimOptional(note)}
 		return s.changeState(ctx, user, alarm, changes)
 	})
 	if err != nil {

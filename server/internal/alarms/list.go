@@ -12,6 +12,7 @@ import (
 
 	"lintel/server/internal/api"
 	"lintel/server/internal/platform/apperror"
+	"lintel/server/internal/platform/database"
 	"lintel/server/internal/platform/identity"
 	"lintel/server/internal/platform/pagination"
 	"lintel/server/internal/platform/siterange"
@@ -21,7 +22,6 @@ const (
 	// pollOverlap covers a resolution that commits after a poll with a later serverTime.
 	pollOverlap      = time.Minute
 	defaultPollLimit = 500
-	noLimit          = -1
 )
 
 var stateOrder = []api.AlarmState{api.AlarmStateOpen, api.AlarmStateAcknowledged, api.AlarmStateResolved}
@@ -122,10 +122,10 @@ func (s *Service) findPollPage(ctx context.Context, filter listFilter) ([]alarmR
 	}
 	var open, acknowledged []alarmRow
 	if page.After == nil {
-		if open, err = s.findInState(ctx, filter, api.AlarmStateOpen, nil, noLimit); err != nil {
+		if open, err = s.findInState(ctx, filter, api.AlarmStateOpen, nil, database.NoLimit); err != nil {
 			return nil, nil, err
 		}
-		if acknowledged, err = s.findInState(ctx, filter, api.AlarmStateAcknowledged, nil, noLimit); err != nil {
+		if acknowledged, err = s.findInState(ctx, filter, api.AlarmStateAcknowledged, nil, database.NoLimit); err != nil {
 			return nil, nil, err
 		}
 	}

@@ -30,3 +30,12 @@ func (o Operation) AllowsCaller(caller string) bool {
 
 // IsEnvelope tells the JSON decoder that a malformed event must not fail the whole batch.
 func (*GatewayEventBatch) IsEnvelope() {}
+
+// StandaloneDrivers are those of terminals that decide by themselves, from their own user list.
+var StandaloneDrivers = []Driver{DriverZktecoAdms, DriverHikvisionIsapi}
+
+// IsStandalone reports whether the driver's devices decide by themselves, so that access groups,
+// anti-passback, interlock, lockdown and remote unlock do not reach them.
+func (e Driver) IsStandalone() bool {
+	return slices.Contains(StandaloneDrivers, e)
+}

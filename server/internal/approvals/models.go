@@ -13,6 +13,7 @@ import (
 	"lintel/server/internal/api"
 	"lintel/server/internal/platform/apperror"
 	"lintel/server/internal/platform/identity"
+	"lintel/server/internal/platform/wording"
 	"lintel/server/internal/review"
 )
 
@@ -86,20 +87,8 @@ func (o overtime) buildEvent(decision review.Decision) review.Event {
 	date := o.Date.Format(time.DateOnly)
 	return review.Event{
 		Kind: api.ApprovalKindOvertime, ItemID: o.ID, Person: o.Person, Decision: decision,
-		Summary:     review.FormatDate(o.Date) + ", " + formatDuration(o.OvertimeMin),
-		AuditValues: map[string]any{"date": date, "overtime": formatDuration(o.OvertimeMin)},
+		Summary:     wording.FormatDate(o.Date) + ", " + wording.FormatMinutes(o.OvertimeMin),
+		AuditValues: map[string]any{"date": date, "overtime": wording.FormatMinutes(o.OvertimeMin)},
 		Path:        fmt.Sprintf("attendance/%s/%s", o.Person.ID, date),
-	}
-}
-
-// formatDuration returns text such as "35m", "2h" or "1h 5m".
-func formatDuration(minutes int) string {
-	switch {
-	case minutes < 60:
-		return fmt.Sprintf("%dm", minutes)
-	case minutes%60 == 0:
-		return fmt.Sprintf("%dh", minutes/60)
-	default:
-		return fmt.Sprintf("%dh %dm", minutes/60, minutes%60)
 	}
 }

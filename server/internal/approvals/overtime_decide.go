@@ -8,9 +8,11 @@ import (
 	"gorm.io/gorm"
 
 	"lintel/server/internal/api"
+	"lintel/server/internal/attendance"
 	"lintel/server/internal/platform/apperror"
 	"lintel/server/internal/platform/database"
 	"lintel/server/internal/platform/identity"
+	"lintel/server/internal/platform/wording"
 	"lintel/server/internal/review"
 )
 
@@ -23,7 +25,7 @@ func (s *Service) decideOvertime(ctx context.Context, user identity.User, ids []
 		personIDs[index] = keys[index].personID
 	}
 	return s.DB.RunInTransaction(ctx, func(ctx context.Context) error {
-		if err := s.review.LockPeople(ctx, personIDs...); err != nil {
+		if err := attendance.NewService(s.Dependencies).LockPeople(ctx, personIDs...); err != nil {
 			return err
 		}
 		for _, key := range keys {
@@ -41,11 +43,11 @@ func (s *Service) decideDay(ctx context.Context, user identity.User, key overtim
 	if err != nil {
 		return err
 	}
-	subject := fmt.Sprintf("%s's overtime on %s", row.Person.Name, review.FormatDate(row.Date))
+	subject := fmt.Sprintf("%s's overtime on %s", row.Person.Name, wording.FormatDate(row.Date))
 	switch {
 	case row.OvertimeMin != key.overtimeMin || row.OvertimeMin == 0:
 		return apperror.New(apperror.KindConflict, "overtimeChanged", fmt.Sprintf("%s has changed from %s to %s. Review it again.",
-			subject, formatDuration(key.overtimeMin), formatDuration(row.OvertimeMin)))
+			subject, wording.FormatMinutes(key.overtimeMin), wording.FormatMinutes(row.OvertimeMin)))
 	case row.State == decision.State:
 		return nil
 	case row.State != api.ApprovalStatePending:
@@ -73,7 +75,7 @@ func (s *Service) CancelOvertimeDecision(ctx context.Context, user identity.User
 		if err := cancellation.RequireNote(); err != nil {
 			return err
 		}
-		if err := s.review.LockPeople(ctx, row.Person.ID); err != nil {
+		if err := attendance.NewService(s.Dependencies).LockPeople(ctx, row.Person.ID); err != nil {
 			return err
 		}
 		// The previous holder of the lock may have changed the day.

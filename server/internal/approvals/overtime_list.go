@@ -25,7 +25,7 @@ const (
 
 // ListOvertime returns a page of the overtime that waits for user's decision, or of past decisions.
 func (s *Service) ListOvertime(ctx context.Context, user identity.User, params api.ListOvertimeApprovalsParams) (list api.OvertimeApprovalList, err error) {
-	page, err := pagination.ParseRequest[review.SortKey](params.Limit, params.Cursor)
+	page, err := pagination.ParseRequest[pagination.TimeKey](params.Limit, params.Cursor)
 	if err != nil {
 		return list, err
 	}
@@ -41,19 +41,19 @@ func (s *Service) ListOvertime(ctx context.Context, user identity.User, params a
 	return list, err
 }
 
-func (s *Service) listPendingOvertime(ctx context.Context, user identity.User, page pagination.Request[review.SortKey]) ([]overtime, *string, error) {
+func (s *Service) listPendingOvertime(ctx context.Context, user identity.User, page pagination.Request[pagination.TimeKey]) ([]overtime, *string, error) {
 	siteQuery := review.StartAfter(s.queryPendingDays(ctx, user), "(date, person_id) > (?, ?)", page).Limit(page.QueryLimit())
 	rows, err := scanOvertime(
 		s.review.QueryEachSite(ctx, user, siteQuery).Order("request.date, request.person_id").Limit(page.QueryLimit()), dayColumns)
 	if err != nil {
 		return nil, nil, err
 	}
-	return pagination.TrimPage(page, rows, func(row overtime) review.SortKey {
-		return review.SortKey{At: row.Date, ID: row.Person.ID}
+	return pagination.TrimPage(page, rows, func(row overtime) pagination.TimeKey {
+		return pagination.TimeKey{At: row.Date, ID: row.Person.ID}
 	})
 }
 
-func (s *Service) listOvertimeDecisions(ctx context.Context, user identity.User, page pagination.Request[review.SortKey]) ([]overtime, *string, error) {
+func (s *Service) listOvertimeDecisions(ctx context.Context, user identity.User, page pagination.Request[pagination.TimeKey]) ([]overtime, *string, error) {
 	siteQuery := review.StartAfter(s.DB.WithContext(ctx).Table("overtime_decisions"), "(decided_at, id) < (?, ?)", page).
 		Where("overtime_decisions.site_id = scope.site_id").Order("decided_at DESC, id DESC").Limit(page.QueryLimit())
 	rows, err := scanOvertime(
@@ -61,8 +61,8 @@ func (s *Service) listOvertimeDecisions(ctx context.Context, user identity.User,
 	if err != nil {
 		return nil, nil, err
 	}
-	return pagination.TrimPage(page, rows, func(row overtime) review.SortKey {
-		return review.SortKey{At: row.DecidedAt, ID: row.ID}
+	return pagination.TrimPage(page, rows, func(row overtime) pagination.TimeKey {
+		return pagination.TimeKey{At: row.DecidedAt, ID: row.ID}
 	})
 }
 

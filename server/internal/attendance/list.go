@@ -19,6 +19,7 @@ import (
 	"lintel/server/internal/platform/pagination"
 	"lintel/server/internal/platform/sitetime"
 	"lintel/server/internal/platform/textnorm"
+	"lintel/server/internal/platform/validation"
 	"lintel/server/internal/rules"
 )
 
@@ -79,7 +80,7 @@ func (s *Service) ListDays(ctx context.Context, user identity.User, params api.L
 	} else if params.Status != nil {
 		condition, dayLimit = conditionsByFilter[*params.Status], selection.getScanDayLimit(user)
 	}
-	if err := selection.validateRange(dayLimit); err != nil {
+	if err := validation.ValidateDateRange(selection.From, selection.To, dayLimit); err != nil {
 		return list, err
 	}
 	page, err := pagination.ParseRequest[dayKey](params.Limit, params.Cursor)
@@ -150,7 +151,7 @@ func filterBySearch(query *gorm.DB, search *string) *gorm.DB {
 
 // GetTotals counts and sums the selected days.
 func (s *Service) GetTotals(ctx context.Context, user identity.User, selection Selection) (totals api.AttendanceTotals, err error) {
-	if err := selection.validateRange(selection.getScanDayLimit(user)); err != nil {
+	if err := validation.ValidateDateRange(selection.From, selection.To, selection.getScanDayLimit(user)); err != nil {
 		return totals, err
 	}
 	query, err := s.queryDays(ctx, dayFigures, user, selection)

@@ -37,16 +37,6 @@ type Selection struct {
 	SiteID   *uuid.UUID
 }
 
-func (s Selection) validateRange(dayLimit int) error {
-	if s.To.Before(s.From) {
-		return apperror.NewFieldError("invalidInput", "to", "The last day can't be before the first.")
-	}
-	if s.To.Sub(s.From) >= time.Duration(dayLimit)*oneDay {
-		return apperror.NewFieldError("invalidInput", "to", fmt.Sprintf("Choose at most %d days.", dayLimit))
-	}
-	return nil
-}
-
 func (s Selection) isOnePerson(user identity.User) bool {
 	return s.PersonID != nil || user.HasRole(api.RoleHost)
 }

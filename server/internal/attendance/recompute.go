@@ -88,7 +88,7 @@ func (s *Service) RecomputeDates(ctx context.Context, personIDs []uuid.UUID, fro
 }
 
 func (s *Service) recomputeInterval(ctx context.Context, personIDs []uuid.UUID, changed rules.Interval) error {
-	if err := s.lockPeople(ctx, personIDs); err != nil {
+	if err := s.LockPeople(ctx, personIDs...); err != nil {
 		return err
 	}
 	changes := make(map[uuid.UUID]rules.Interval, len(personIDs))
@@ -107,7 +107,8 @@ func (s *Service) RecomputeFromDate(ctx context.Context, personIDs []uuid.UUID, 
 	return s.RecomputeDates(ctx, personIDs, fromDate, s.Clock.Now())
 }
 
-func (s *Service) lockPeople(ctx context.Context, personIDs []uuid.UUID) error {
+// LockPeople serialises changes to the people's leave and attendance until ctx's transaction ends.
+func (s *Service) LockPeople(ctx context.Context, personIDs ...uuid.UUID) error {
 	err := s.DB.WithContext(ctx).Exec(
 		"SELECT FROM people WHERE id = ANY(?) ORDER BY id FOR NO KEY UPDATE", database.NewArray(personIDs)).Error
 	if err != nil {

@@ -9,18 +9,13 @@ import (
 	"gorm.io/gorm"
 
 	"lintel/server/internal/api"
-	"lintel/server/internal/platform/apperror"
 	"lintel/server/internal/platform/identity"
 	"lintel/server/internal/platform/pagination"
 	"lintel/server/internal/platform/sitetime"
+	"lintel/server/internal/platform/validation"
 )
 
 const newestFirst = "at DESC, id DESC"
-
-type sortKey struct {
-	At time.Time
-	ID uuid.UUID
-}
 
 type listedEntry struct {
 	ID          uuid.UUID
@@ -40,15 +35,15 @@ type listedEntry struct {
 // of different sites read in order.
 func (s *Service) ListEntries(ctx context.Context, admin identity.User, params api.ListAuditEntriesParams) (api.AuditEntryList, error) {
 	var list api.AuditEntryList
-	page, err := pagination.ParseRequest[sortKey](params.Limit, params.Cursor)
+	page, err := pagination.ParseRequest[pagination.TimeKey](params.Limit, params.Cursor)
 	if err != nil {
 		return list, err
 	}
 	if _, err := admin.ResolveSiteFilter(params.SiteID); err != nil {
 		return list, err
 	}
-	if params.From != nil && params.To != nil && params.To.Before(params.From.Time) {
-		return list, apperror.NewFieldError("invalidInput", "to", "The last date can't be before the first.")
+	if err := validation.ValidateDateOrder(params.From, params.To); err != nil {
+		return list, err
 	}
 	location := admin.OrgLocation
 	if params.SiteID != nil {
@@ -63,7 +58,9 @@ func (s *Service) ListEntries(ctx context.Context, admin identity.User, params a
 	if err := s.DB.WithContext(ctx).Table("audit_entries").Where("id IN (?)", pageIDs).Order(newestFirst).Scan(&rows).Error; err != nil {
 		return list, fmt.Errorf("list audit entries org_id=%s: %w", admin.OrgID, err)
 	}
-	rows, list.NextCursor, err = pagination.TrimPage(page, rows, func(row listedEntry) sortKey { return sortKey{row.At, row.ID} })
+	rows, list.NextCursor, err = pagination.TrimPage(page, rows, func(row listedEntry) pagination.TimeKey {
+		return pagination.TimeKey{At: row.At, ID: row.ID}
+	})
 	for _, row := range rows {
 		list.Items = append(list.Items, row.toAPI(admin, location))
 	}

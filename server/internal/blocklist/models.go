@@ -8,6 +8,7 @@ import (
 
 	"lintel/server/internal/api"
 	"lintel/server/internal/platform/identity"
+	"lintel/server/internal/platform/pagination"
 	"lintel/server/internal/platform/phone"
 )
 
@@ -24,13 +25,8 @@ type blockEntry struct {
 	CreatedAt   time.Time
 }
 
-type sortKey struct {
-	SearchKey string
-	ID        uuid.UUID
-}
-
-func (e blockEntry) getSortKey() sortKey {
-	return sortKey{SearchKey: e.SearchKey, ID: e.ID}
+func (e blockEntry) getSortKey() pagination.SearchKey {
+	return pagination.SearchKey{SearchKey: e.SearchKey, ID: e.ID}
 }
 
 func (e blockEntry) describeForAudit() map[string]string {

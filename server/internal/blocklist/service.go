@@ -2,7 +2,6 @@ package blocklist
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"strings"
 
@@ -17,8 +16,8 @@ import (
 	"lintel/server/internal/platform/database"
 	"lintel/server/internal/platform/identity"
 	"lintel/server/internal/platform/pagination"
-	"lintel/server/internal/platform/phone"
 	"lintel/server/internal/platform/textnorm"
+	"lintel/server/internal/sites"
 )
 
 // Service manages the blocklist.
@@ -33,7 +32,7 @@ func NewService(deps platform.Dependencies) *Service {
 
 // ListBlockEntries returns a page of the organisation's entries, in name order.
 func (s *Service) ListBlockEntries(ctx context.Context, user identity.User, params api.ListBlockEntriesParams) (api.BlockEntryList, error) {
-	page, err := pagination.ParseRequest[sortKey](params.Limit, params.Cursor)
+	page, err := pagination.ParseRequest[pagination.SearchKey](params.Limit, params.Cursor)
 	if err != nil {
 		return api.BlockEntryList{}, err
 	}
@@ -64,7 +63,11 @@ func (s *Service) CreateBlockEntry(ctx context.Context, user identity.User, inpu
 	if len(nameKeys) == 0 {
 		return api.BlockEntry{}, apperror.NewFieldError("invalidInput", "fullName", "Enter their full name.")
 	}
-	phoneNumber, err := s.normalisePhone(ctx, user, input)
+	siteIDs, err := user.ResolveSiteFilter(input.PhoneSiteID)
+	if err != nil {
+		return api.BlockEntry{}, err
+	}
+	phoneNumber, err := sites.NewService(s.Dependencies).NormalisePhone(ctx, user.OrgID, siteIDs, input.Phone)
 	if err != nil {
 		return api.BlockEntry{}, err
 	}
@@ -78,7 +81,7 @@ func (s *Service) CreateBlockEntry(ctx context.Context, user identity.User, inpu
 	}
 	err = s.DB.RunInTransaction(ctx, func(ctx context.Context) error {
 		if err := s.DB.WithContext(ctx).Create(&row).Error; err != nil {
-			return translateError(err, row.ID)
+			return database.TranslateError(err, "blocklist entry", row.ID)
 		}
 		return s.recordChange(ctx, user, row, audit.Change{Action: "created", After: row.describeForAudit()})
 	})
@@ -90,33 +93,13 @@ func (s *Service) DeleteBlockEntry(ctx context.Context, user identity.User, entr
 	return s.DB.RunInTransaction(ctx, func(ctx context.Context) error {
 		var row blockEntry
 		if err := s.queryEntries(ctx, user).Take(&row, "id = ?", entryID).Error; err != nil {
-			return translateError(err, entryID)
+			return database.TranslateError(err, "blocklist entry", entryID)
 		}
 		if err := s.DB.WithContext(ctx).Delete(&row).Error; err != nil {
-			return translateError(err, entryID)
+			return database.TranslateError(err, "blocklist entry", entryID)
 		}
 		return s.recordChange(ctx, user, row, audit.Change{Action: "deleted", Before: row.describeForAudit()})
 	})
-}
-
-// normalisePhone accepts a national number only when its country is certain, because a number that
-// is read in the wrong country would never match.
-func (s *Service) normalisePhone(ctx context.Context, user identity.User, input api.BlockEntryInput) (*string, error) {
-	siteIDs, err := user.ResolveSiteFilter(input.PhoneSiteID)
-	if err != nil {
-		return nil, err
-	}
-	var countryCodes []string
-	err = s.DB.WithContext(ctx).Table("sites").
-		Where("id = ANY(?) AND country_code IS NOT NULL AND deleted_at IS NULL", database.NewArray(siteIDs)).
-		Distinct().Pluck("country_code", &countryCodes).Error
-	if err != nil {
-		return nil, fmt.Errorf("list site countries org_id=%s: %w", user.OrgID, err)
-	}
-	if len(countryCodes) != 1 {
-		return phone.NormaliseOptional(input.Phone, "")
-	}
-	return phone.NormaliseOptional(input.Phone, countryCodes[0])
 }
 
 func (s *Service) queryEntries(ctx context.Context, user identity.User) *gorm.DB {
@@ -129,11 +112,4 @@ func (s *Service) recordChange(ctx context.Context, user identity.User, row bloc
 	s.Hub.Publish(ctx, live.Update{OrgID: user.OrgID, Topic: api.LiveTopicBlocklist})
 	change.EntityType, change.EntityID, change.EntityName = "blockEntry", row.ID, row.FullName
 	return audit.NewService(s.Dependencies).RecordChanges(ctx, user, change)
-}
-
-func translateError(err error, entryID uuid.UUID) error {
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return apperror.NewNotFound("blocklist entry")
-	}
-	return fmt.Errorf("query block entry id=%s: %w", entryID, err)
 }

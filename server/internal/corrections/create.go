@@ -30,7 +30,7 @@ func (s *Service) CreateCorrection(ctx context.Context, user identity.User, inpu
 		return created, err
 	}
 	err = s.DB.RunInTransaction(ctx, func(ctx context.Context) error {
-		if err := s.review.LockPeople(ctx, person.ID); err != nil {
+		if err := s.attendance.LockPeople(ctx, person.ID); err != nil {
 			return err
 		}
 		current, err := s.readDay(ctx, person.ID, input.Date.Time)

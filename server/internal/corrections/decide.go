@@ -9,6 +9,7 @@ import (
 	"lintel/server/internal/api"
 	"lintel/server/internal/platform/apperror"
 	"lintel/server/internal/platform/identity"
+	"lintel/server/internal/platform/wording"
 	"lintel/server/internal/review"
 )
 
@@ -39,7 +40,7 @@ func (s *Service) decideCorrection(ctx context.Context, user identity.User, row 
 		}
 		if refusal := current.findRefusal(row); refusal != nil {
 			return apperror.New(refusal.Kind, refusal.Code,
-				fmt.Sprintf("%s, %s: %s", row.Person.Name, review.FormatDate(row.Date), refusal.Message))
+				fmt.Sprintf("%s, %s: %s", row.Person.Name, wording.FormatDate(row.Date), refusal.Message))
 		}
 	}
 	return s.storeDecision(ctx, user, &row, decision)

@@ -9,6 +9,7 @@ import (
 
 	"lintel/server/internal/api"
 	"lintel/server/internal/platform/identity"
+	"lintel/server/internal/platform/wording"
 	"lintel/server/internal/review"
 )
 
@@ -68,7 +69,7 @@ func (c correction) buildEvent() review.Event {
 	return review.Event{
 		Kind: api.ApprovalKindCorrection, ItemID: c.ID, Person: c.Person,
 		Decision:    review.Decision{State: c.State, Note: c.DecisionNote},
-		Summary:     review.FormatDate(c.Date) + ": " + change,
+		Summary:     wording.FormatDate(c.Date) + ": " + change,
 		AuditValues: map[string]any{"date": c.Date.Format(time.DateOnly), "change": change, "reason": c.Reason},
 		Path:        fmt.Sprintf("requests/%s?kind=%s", c.Person.ID, api.ApprovalKindCorrection),
 	}

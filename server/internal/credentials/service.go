@@ -2,14 +2,12 @@ package credentials
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"maps"
 	"slices"
 	"time"
 
 	"github.com/google/uuid"
-	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
 	"lintel/server/internal/api"
@@ -74,11 +72,5 @@ func (s *Service) lockHolder(ctx context.Context, user identity.User, personID u
 	err := s.DB.WithContext(ctx).Table("people").Select("id", "site_id", "full_name").
 		Clauses(clause.Locking{Strength: "NO KEY UPDATE"}).
 		Take(&person, "id = ? AND site_id = ANY(?)", personID, database.NewArray(user.SiteIDs())).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return person, apperror.NewNotFound("person")
-	}
-	if err != nil {
-		return person, fmt.Errorf("lock person_id=%s: %w", personID, err)
-	}
-	return person, nil
+	return person, database.TranslateError(err, "person", personID)
 }

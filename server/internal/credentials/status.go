@@ -2,11 +2,9 @@ package credentials
 
 import (
 	"context"
-	"errors"
 	"fmt"
 
 	"github.com/google/uuid"
-	"gorm.io/gorm"
 
 	"lintel/server/internal/api"
 	"lintel/server/internal/live"
@@ -60,13 +58,7 @@ func (s *Service) loadCredential(ctx context.Context, user identity.User, creden
 	var row credential
 	err := s.DB.WithContext(ctx).Joins("JOIN people ON people.id = credentials.person_id").
 		Take(&row, "credentials.id = ? AND people.site_id = ANY(?)", credentialID, database.NewArray(user.SiteIDs())).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return row, apperror.NewNotFound("credential")
-	}
-	if err != nil {
-		return row, fmt.Errorf("load credential_id=%s: %w", credentialID, err)
-	}
-	return row, nil
+	return row, database.TranslateError(err, "credential", credentialID)
 }
 
 func (s *Service) updateStatus(

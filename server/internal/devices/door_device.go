@@ -1,23 +1,12 @@
 package devices
 
 import (
-	"slices"
-
 	"lintel/server/internal/api"
 	"lintel/server/internal/platform/apperror"
 	"lintel/server/internal/sitegateway/adms"
 	"lintel/server/internal/sitegateway/device"
 	"lintel/server/internal/sitegateway/uhppote"
 )
-
-// standaloneDrivers are those of terminals that decide by themselves, from their own user list.
-var standaloneDrivers = []api.Driver{api.DriverZktecoAdms, api.DriverHikvisionIsapi}
-
-// IsStandalone reports whether the driver's devices decide by themselves, so that access groups,
-// anti-passback, interlock, lockdown and remote unlock do not reach them.
-func IsStandalone(driver api.Driver) bool {
-	return slices.Contains(standaloneDrivers, driver)
-}
 
 // DoorDevice holds the fields of a door whose valid values depend on its driver.
 type DoorDevice struct {
@@ -43,10 +32,10 @@ func ValidateDoorDevice(door DoorDevice) error {
 			return newDeviceError("deviceAddress", "Enter the device's IP address, such as 192.168.1.20.")
 		}
 	}
-	if IsStandalone(door.Driver) && door.AntiPassback != api.AntiPassbackModeOff {
+	if door.Driver.IsStandalone() && door.AntiPassback != api.AntiPassbackModeOff {
 		return newDeviceError("antiPassback", "This terminal decides by itself, so Lintel can't enforce anti-passback on it.")
 	}
-	if IsStandalone(door.Driver) && door.InterlockGroup != nil {
+	if door.Driver.IsStandalone() && door.InterlockGroup != nil {
 		return newDeviceError("interlockGroup", "This terminal decides by itself, so Lintel can't enforce an interlock on it.")
 	}
 	if door.DirectionMode == api.DirectionModeAlternate && door.AntiPassback != api.AntiPassbackModeOff {

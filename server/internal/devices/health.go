@@ -12,6 +12,7 @@ import (
 	"lintel/server/internal/platform/database"
 	"lintel/server/internal/platform/identity"
 	"lintel/server/internal/platform/pagination"
+	"lintel/server/internal/platform/sitetime"
 )
 
 const (
@@ -112,16 +113,13 @@ func (s *Service) ListDeviceHealth(ctx context.Context, user identity.User, para
 }
 
 func (r healthRow) toAPI(user identity.User) api.DeviceHealth {
+	location := user.GetSiteLocation(r.SiteID)
 	health := api.DeviceHealth{
 		DoorID: r.ID, DoorName: r.Name, Driver: r.Driver,
 		Condition: r.Condition, Warnings: r.Warnings, Fault: r.Fault, ClockDriftSec: r.ClockDriftSec,
 		BacklogCount: r.BacklogCount, RejectedCount: r.RejectedCount, FlaggedCount: r.FlaggedCount,
-	}
-	if r.LastHeartbeatAt != nil {
-		health.LastHeartbeatAt = new(r.LastHeartbeatAt.In(user.GetSiteLocation(r.SiteID)))
-	}
-	if r.LastEventAt != nil {
-		health.LastEventAt = new(r.LastEventAt.In(user.GetSiteLocation(r.SiteID)))
+		LastHeartbeatAt: sitetime.ConvertOptional(r.LastHeartbeatAt, location),
+		LastEventAt:     sitetime.ConvertOptional(r.LastEventAt, location),
 	}
 	if user.HasRole(api.RoleAdmin) {
 		health.DeviceUsername = r.Username

@@ -3,19 +3,16 @@ package devices
 import (
 	"context"
 	"crypto/cipher"
-	"errors"
 	"fmt"
 	"maps"
 	"slices"
 
 	"github.com/google/uuid"
-	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
 	"lintel/server/internal/api"
 	"lintel/server/internal/audit"
 	"lintel/server/internal/live"
-	"lintel/server/internal/platform/apperror"
 	"lintel/server/internal/platform/database"
 	"lintel/server/internal/platform/identity"
 	"lintel/server/internal/platform/secret"
@@ -35,11 +32,8 @@ func (s *Service) SetDeviceLogin(ctx context.Context, user identity.User, doorID
 	}
 	err := s.DB.WithContext(ctx).Table("doors").
 		Where("id = ? AND org_id = ? AND deleted_at IS NULL", doorID, user.OrgID).Take(&door).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return apperror.NewNotFound("door")
-	}
 	if err != nil {
-		return fmt.Errorf("read door id=%s: %w", doorID, err)
+		return database.TranslateError(err, "door", doorID)
 	}
 	passwordCipher, err := s.newPasswordCipher()
 	if err != nil {

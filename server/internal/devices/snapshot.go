@@ -49,7 +49,7 @@ func (s *Service) BuildSnapshot(ctx context.Context, gateway identity.Gateway, e
 		return api.Snapshot{}, err
 	}
 	hasController := slices.ContainsFunc(snapshot.Site.Doors, func(door api.SnapshotDoor) bool {
-		return door.Driver != api.DriverAPI && !IsStandalone(door.Driver)
+		return door.Driver != api.DriverAPI && !door.Driver.IsStandalone()
 	})
 	if hasController {
 		if err := s.addChangedPeople(ctx, gateway, previous, &snapshot); err != nil {

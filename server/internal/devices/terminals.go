@@ -2,15 +2,12 @@ package devices
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"time"
 
 	"github.com/google/uuid"
-	"gorm.io/gorm"
 
 	"lintel/server/internal/api"
-	"lintel/server/internal/platform/apperror"
 	"lintel/server/internal/platform/database"
 	"lintel/server/internal/platform/identity"
 )
@@ -27,18 +24,15 @@ func (s *Service) ListPersonTerminals(ctx context.Context, user identity.User, p
 		AccessGroupID *uuid.UUID
 	}
 	err := s.DB.WithContext(ctx).Table("people").Where("id = ? AND site_id = ANY(?)", personID, siteIDs).Take(&person).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return nil, apperror.NewNotFound("person")
-	}
 	if err != nil {
-		return nil, fmt.Errorf("read person id=%s: %w", personID, err)
+		return nil, database.TranslateError(err, "person", personID)
 	}
 
 	var terminals []api.PersonTerminal
 	err = s.DB.WithContext(ctx).Table("doors").
 		Select("doors.id AS door_id, doors.name AS door_name, sites.name AS site_name").
 		Joins("JOIN sites ON sites.id = doors.site_id").
-		Where("doors.site_id = ANY(?) AND doors.driver IN ? AND doors.deleted_at IS NULL", siteIDs, standaloneDrivers).
+		Where("doors.site_id = ANY(?) AND doors.driver IN ? AND doors.deleted_at IS NULL", siteIDs, api.StandaloneDrivers).
 		Where(`(doors.site_id = ?
 			OR doors.id IN (SELECT door_id FROM access_group_doors WHERE access_group_id = ?)
 			OR doors.id IN (SELECT door_id FROM door_events WHERE person_id = ? AND at >= ?))`,

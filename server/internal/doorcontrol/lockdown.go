@@ -9,7 +9,6 @@ import (
 
 	"lintel/server/internal/api"
 	"lintel/server/internal/audit"
-	"lintel/server/internal/devices"
 	"lintel/server/internal/live"
 	"lintel/server/internal/notifications"
 	"lintel/server/internal/platform/database"
@@ -133,7 +132,7 @@ func (s *Service) listUnenforcedDoors(ctx context.Context, siteID uuid.UUID) ([]
 	var unenforced []api.UnenforcedDoor
 	for _, door := range siteDoors {
 		switch {
-		case devices.IsStandalone(door.Driver):
+		case door.Driver.IsStandalone():
 			unenforced = append(unenforced, api.UnenforcedDoor{ID: door.ID, Name: door.Name, Cause: api.UnenforcedCauseStandalone})
 		case door.IsOffline:
 			unenforced = append(unenforced, api.UnenforcedDoor{ID: door.ID, Name: door.Name, Cause: api.UnenforcedCauseOffline})

@@ -2,16 +2,13 @@ package doorcontrol
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"time"
 
 	"github.com/google/uuid"
-	"gorm.io/gorm"
 
 	"lintel/server/internal/api"
 	"lintel/server/internal/audit"
-	"lintel/server/internal/devices"
 	"lintel/server/internal/doors"
 	"lintel/server/internal/platform/apperror"
 	"lintel/server/internal/platform/database"
@@ -42,7 +39,7 @@ func (s *Service) UnlockDoor(ctx context.Context, user identity.User, doorID uui
 	if err != nil {
 		return api.UnlockCommand{}, err
 	}
-	if devices.IsStandalone(door.Driver) {
+	if door.Driver.IsStandalone() {
 		return api.UnlockCommand{}, apperror.New(apperror.KindInvalid, "standaloneDevice",
 			"This terminal decides by itself, so Lintel can't unlock it.")
 	}
@@ -68,11 +65,8 @@ func (s *Service) GetUnlockCommand(ctx context.Context, user identity.User, comm
 	now := s.Clock.Now()
 	var command unlockCommand
 	err := s.DB.WithContext(ctx).Take(&command, "id = ? AND site_id = ANY(?)", commandID, database.NewArray(user.SiteIDs())).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return api.UnlockCommand{}, apperror.NewNotFound("unlock")
-	}
 	if err != nil {
-		return api.UnlockCommand{}, fmt.Errorf("load unlock command id=%s: %w", commandID, err)
+		return api.UnlockCommand{}, database.TranslateError(err, "unlock", commandID)
 	}
 	return command.toAPI(user, now), nil
 }

@@ -2,7 +2,6 @@ package doors
 
 import (
 	"context"
-	"errors"
 	"fmt"
 
 	"github.com/google/uuid"
@@ -114,14 +113,8 @@ func (s *Service) queryDoors(ctx context.Context, orgID uuid.UUID, siteIDs []uui
 }
 
 func translateError(err error, doorID uuid.UUID) error {
-	switch {
-	case err == nil:
-		return nil
-	case errors.Is(err, gorm.ErrRecordNotFound):
-		return apperror.NewNotFound("door")
-	case database.GetViolatedConstraint(err) == "doors_reader_key":
+	if database.GetViolatedConstraint(err) == "doors_reader_key" {
 		return apperror.NewFieldError("readerInUse", "readerId", "Another door at this site already uses this reader.")
-	default:
-		return fmt.Errorf("query door id=%s: %w", doorID, err)
 	}
+	return database.TranslateError(err, "door", doorID)
 }

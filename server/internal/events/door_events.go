@@ -20,7 +20,7 @@ const newestEventFirst = "events.at DESC, events.id DESC"
 
 // ListDoorEvents returns a page of the swipes at user's sites, newest first.
 func (s *Service) ListDoorEvents(ctx context.Context, user identity.User, params api.ListDoorEventsParams) (api.DoorEventList, error) {
-	page, err := pagination.ParseRequest[sortKey](params.Limit, params.Cursor)
+	page, err := pagination.ParseRequest[pagination.TimeKey](params.Limit, params.Cursor)
 	if err != nil {
 		return api.DoorEventList{}, err
 	}
@@ -48,8 +48,8 @@ func (s *Service) ListDoorEvents(ctx context.Context, user identity.User, params
 	if err != nil {
 		return api.DoorEventList{}, fmt.Errorf("list door events user_id=%s: %w", user.ID, err)
 	}
-	events, nextCursor, err := pagination.TrimPage(page, events, func(event api.DoorEvent) sortKey {
-		return sortKey{At: event.At, ID: event.ID}
+	events, nextCursor, err := pagination.TrimPage(page, events, func(event api.DoorEvent) pagination.TimeKey {
+		return pagination.TimeKey{At: event.At, ID: event.ID}
 	})
 	for index, event := range events {
 		events[index] = PresentEvent(event, user)

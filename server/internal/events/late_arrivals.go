@@ -31,7 +31,7 @@ type lateArrivalRow struct {
 // ListLateArrivals returns a page of the people who arrived late today, latest first.
 func (s *Service) ListLateArrivals(ctx context.Context, user identity.User, params api.ListLateArrivalsParams) (api.LateArrivalList, error) {
 	var list api.LateArrivalList
-	page, err := pagination.ParseRequest[sortKey](params.Limit, params.Cursor)
+	page, err := pagination.ParseRequest[pagination.TimeKey](params.Limit, params.Cursor)
 	if err != nil {
 		return list, err
 	}
@@ -55,8 +55,8 @@ func (s *Service) ListLateArrivals(ctx context.Context, user identity.User, para
 	if err != nil {
 		return list, fmt.Errorf("list late arrivals user_id=%s: %w", user.ID, err)
 	}
-	rows, list.NextCursor, err = pagination.TrimPage(page, rows, func(row lateArrivalRow) sortKey {
-		return sortKey{At: row.FirstIn, ID: row.PersonID}
+	rows, list.NextCursor, err = pagination.TrimPage(page, rows, func(row lateArrivalRow) pagination.TimeKey {
+		return pagination.TimeKey{At: row.FirstIn, ID: row.PersonID}
 	})
 	for _, row := range rows {
 		list.Items = append(list.Items, row.toAPI(user))

@@ -18,7 +18,7 @@ import (
 // PresenceLifetime is how long a person counts as on site after an entry with no exit.
 const PresenceLifetime = 24 * time.Hour
 
-// maxSortedPeopleCount is the largest crowd that is read whole and sorted for each page.
+// maxSortedPeopleCount is the most people who are read whole and sorted for each page.
 const maxSortedPeopleCount = 2000
 
 type nameKey struct {
@@ -81,7 +81,7 @@ func (s *Service) findPeoplePage(ctx context.Context, query *gorm.DB, page pagin
 }
 
 // joinPeopleAndPresence fixes the join order by peopleCount, because the planner's statistics lag
-// behind a site that fills and empties every day. In a large crowd most people are inside, so
+// behind a site that fills and empties every day. With a high count most people are inside, so
 // reading people in name order fills a page at once.
 func (s *Service) joinPeopleAndPresence(ctx context.Context, siteIDs []uuid.UUID, peopleCount int) *gorm.DB {
 	presence := s.queryPresence(ctx, siteIDs)

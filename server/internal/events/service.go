@@ -1,8 +1,6 @@
 package events
 
 import (
-	"time"
-
 	"github.com/google/uuid"
 
 	"lintel/server/internal/platform"
@@ -17,12 +15,6 @@ type Service struct {
 // NewService returns a Service on deps.
 func NewService(deps platform.Dependencies) *Service {
 	return &Service{Dependencies: deps}
-}
-
-// sortKey orders a list newest first.
-type sortKey struct {
-	At time.Time
-	ID uuid.UUID
 }
 
 // isPersonInScope reports whether user may read the record of a person who belongs to personSiteID.

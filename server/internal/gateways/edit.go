@@ -33,7 +33,7 @@ func (s *Service) CreateGateway(ctx context.Context, user identity.User, input a
 			return err
 		}
 		if err := s.DB.WithContext(ctx).Create(&row).Error; err != nil {
-			return translateError(err, row.ID)
+			return database.TranslateError(err, "gateway", row.ID)
 		}
 		return s.recordChange(ctx, user, row, audit.Change{
 			Action: "created", After: map[string]string{"name": row.Name, "site": site.Name},
@@ -99,12 +99,12 @@ func (s *Service) lockGateway(ctx context.Context, user identity.User, gatewayID
 	var row gateway
 	err := s.DB.WithContext(ctx).Clauses(clause.Locking{Strength: "NO KEY UPDATE"}).
 		Take(&row, "id = ? AND org_id = ?", gatewayID, user.OrgID).Error
-	return row, translateError(err, gatewayID)
+	return row, database.TranslateError(err, "gateway", gatewayID)
 }
 
 func (s *Service) storeChange(ctx context.Context, user identity.User, row gateway, change audit.Change) error {
 	if err := s.DB.WithContext(ctx).Select("name", "key_hash", "revoked_at", "version").Updates(&row).Error; err != nil {
-		return translateError(err, row.ID)
+		return database.TranslateError(err, "gateway", row.ID)
 	}
 	return s.recordChange(ctx, user, row, change)
 }

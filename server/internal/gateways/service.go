@@ -2,16 +2,13 @@ package gateways
 
 import (
 	"context"
-	"errors"
 	"fmt"
 
 	"github.com/google/uuid"
-	"gorm.io/gorm"
 
 	"lintel/server/internal/api"
 	"lintel/server/internal/live"
 	"lintel/server/internal/platform"
-	"lintel/server/internal/platform/apperror"
 	"lintel/server/internal/platform/database"
 	"lintel/server/internal/platform/identity"
 	"lintel/server/internal/platform/pagination"
@@ -57,25 +54,14 @@ func (s *Service) ListGateways(ctx context.Context, user identity.User, params a
 func (s *Service) GetGateway(ctx context.Context, user identity.User, gatewayID uuid.UUID) (api.Gateway, error) {
 	var row gateway
 	err := s.DB.WithContext(ctx).Take(&row, "id = ? AND org_id = ?", gatewayID, user.OrgID).Error
-	return row.toAPI(user, s.Clock.Now()), translateError(err, gatewayID)
+	return row.toAPI(user, s.Clock.Now()), database.TranslateError(err, "gateway", gatewayID)
 }
 
 // RecordHeartbeat stores the current time as the time at which caller was last seen.
 func (s *Service) RecordHeartbeat(ctx context.Context, caller identity.Gateway) error {
 	if err := s.DB.WithContext(ctx).Model(&gateway{ID: caller.ID}).Update("last_seen_at", s.Clock.Now()).Error; err != nil {
-		return translateError(err, caller.ID)
+		return database.TranslateError(err, "gateway", caller.ID)
 	}
 	s.Hub.Publish(ctx, live.Update{OrgID: caller.OrgID, SiteID: caller.SiteID, Topic: api.LiveTopicGateways})
 	return nil
-}
-
-func translateError(err error, gatewayID uuid.UUID) error {
-	switch {
-	case err == nil:
-		return nil
-	case errors.Is(err, gorm.ErrRecordNotFound):
-		return apperror.NewNotFound("gateway")
-	default:
-		return fmt.Errorf("query gateway id=%s: %w", gatewayID, err)
-	}
 }

@@ -10,6 +10,7 @@ import (
 	"lintel/server/internal/csvexport"
 	"lintel/server/internal/platform"
 	"lintel/server/internal/platform/identity"
+	"lintel/server/internal/platform/optional"
 )
 
 // Handler serves this package's operations.
@@ -51,12 +52,12 @@ func (h *Handler) PreviewImport(ctx context.Context, request api.PreviewImportRe
 }
 
 func (h *Handler) CheckImport(ctx context.Context, request api.CheckImportRequestObject) (api.CheckImportResponseObject, error) {
-	job, err := h.service.CheckImport(ctx, identity.GetUser(ctx), request.ID, getExcludedRows(request.Body))
+	job, err := h.service.CheckImport(ctx, identity.GetUser(ctx), request.ID, optional.GetOrZero(request.Body.ExcludedRows))
 	return api.CheckImport200JSONResponse(job), err
 }
 
 func (h *Handler) CommitImport(ctx context.Context, request api.CommitImportRequestObject) (api.CommitImportResponseObject, error) {
-	job, err := h.service.CommitImport(ctx, identity.GetUser(ctx), request.ID, getExcludedRows(request.Body))
+	job, err := h.service.CommitImport(ctx, identity.GetUser(ctx), request.ID, optional.GetOrZero(request.Body.ExcludedRows))
 	return api.CommitImport200JSONResponse(job), err
 }
 
@@ -74,11 +75,4 @@ func (h *Handler) DownloadImportTemplate(_ context.Context, request api.Download
 	response := api.DownloadImportTemplate200TextCSVResponse{Body: &file, ContentLength: int64(file.Len())}
 	response.Headers.ContentDisposition = csvexport.FormatContentDisposition(fmt.Sprintf("%s-template.csv", request.Kind))
 	return response, err
-}
-
-func getExcludedRows(selection *api.ImportSelection) []int {
-	if selection.ExcludedRows == nil {
-		return nil
-	}
-	return *selection.ExcludedRows
 }

@@ -8,6 +8,7 @@ import (
 	"lintel/server/internal/alarms"
 	"lintel/server/internal/api"
 	"lintel/server/internal/platform/identity"
+	"lintel/server/internal/platform/sitetime"
 	"lintel/server/internal/rules"
 )
 
@@ -75,7 +76,7 @@ func (b *batch) applyEvents() {
 func (b *batch) addEventAlarm(alarmType api.AlarmType, e *event) {
 	b.triggers = append(b.triggers, alarms.Trigger{
 		OrgID: b.gateway.OrgID, SiteID: b.gateway.SiteID, Type: alarmType, DoorID: &e.DoorID,
-		RaisedAt: getEarlier(e.At, b.now),
+		RaisedAt: sitetime.GetEarlier(e.At, b.now),
 	})
 }
 

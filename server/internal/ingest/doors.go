@@ -11,6 +11,7 @@ import (
 
 	"lintel/server/internal/api"
 	"lintel/server/internal/platform/database"
+	"lintel/server/internal/platform/sitetime"
 	"lintel/server/internal/rules"
 )
 
@@ -155,5 +156,5 @@ func (d *lockedDoor) findOpenedAt(at time.Time) time.Time {
 
 func (d *lockedDoor) addReading(at, openedAt time.Time) {
 	d.readings.addValue(at, openedAt)
-	d.SensorChangedAt = getLater(d.SensorChangedAt, at)
+	d.SensorChangedAt = sitetime.GetLater(d.SensorChangedAt, at)
 }

@@ -11,6 +11,8 @@ import (
 	"lintel/server/internal/api"
 	"lintel/server/internal/platform/credentialkey"
 	"lintel/server/internal/platform/database"
+	"lintel/server/internal/platform/optional"
+	"lintel/server/internal/platform/sitetime"
 	"lintel/server/internal/rules"
 )
 
@@ -39,9 +41,9 @@ func newEvent(input *api.GatewayEvent, siteID uuid.UUID, now time.Time, hmacKey 
 	e := &event{input: input, doorEvent: doorEvent{
 		ID:            database.NewID(),
 		SiteID:        siteID,
-		SequenceEpoch: getOrZero(input.SequenceEpoch),
+		SequenceEpoch: optional.GetOrZero(input.SequenceEpoch),
 		DeviceSeq:     input.DeviceSeq,
-		At:            getEarlier(getLater(input.At, minStoredTime), maxStoredTime).UTC().Truncate(time.Microsecond),
+		At:            sitetime.GetEarlier(sitetime.GetLater(input.At, minStoredTime), maxStoredTime).UTC().Truncate(time.Microsecond),
 		ReceivedAt:    now.UTC().Truncate(time.Microsecond),
 		Type:          input.Type,
 		ClockFlag:     rules.CheckEventClock(input.At, now),
@@ -51,8 +53,8 @@ func newEvent(input *api.GatewayEvent, siteID uuid.UUID, now time.Time, hmacKey 
 		e.ReportedAt, e.At = e.At, e.ReceivedAt
 	}
 	if e.isSwipe() {
-		e.CredentialKind = getOrZero(input.CredentialKind)
-		e.matchKey = credentialkey.Build(e.CredentialKind, getOrZero(input.CredentialValue), hmacKey)
+		e.CredentialKind = optional.GetOrZero(input.CredentialKind)
+		e.matchKey = credentialkey.Build(e.CredentialKind, optional.GetOrZero(input.CredentialValue), hmacKey)
 	}
 	return e
 }
@@ -69,7 +71,7 @@ func (e *event) setContext(context *eventContext) {
 	}
 	e.CredentialID, e.PersonID = context.CredentialID, context.PersonID
 	if e.CredentialID == uuid.Nil && e.CredentialKind != api.CredentialKindPIN {
-		e.CredentialValue = strings.TrimSpace(getOrZero(e.input.CredentialValue))
+		e.CredentialValue = strings.TrimSpace(optional.GetOrZero(e.input.CredentialValue))
 	}
 	if context.Driver == api.DriverZktecoAdms {
 		e.RecordKey = e.buildRecordKey()
@@ -81,8 +83,8 @@ func (e *event) setContext(context *eventContext) {
 	if e.input.Result != nil {
 		e.setDecision(e.getEnforcingDecider(), rules.AccessDecision{
 			Result:       rules.AccessResult(*e.input.Result),
-			DenialReason: rules.DenialReason(getOrZero(e.input.DenialReason)),
-			Warning:      rules.AccessWarning(getOrZero(e.input.Warning)),
+			DenialReason: rules.DenialReason(optional.GetOrZero(e.input.DenialReason)),
+			Warning:      rules.AccessWarning(optional.GetOrZero(e.input.Warning)),
 		})
 	}
 }
@@ -103,7 +105,7 @@ func (e *event) getEnforcingDecider() api.AccessDecider {
 	if reported := e.input.DecidedBy; reported != nil && *reported != api.AccessDeciderServer {
 		return *reported
 	}
-	if driver := e.context.Driver; driver == api.DriverZktecoAdms || driver == api.DriverHikvisionIsapi {
+	if e.context.Driver.IsStandalone() {
 		return api.AccessDeciderDevice
 	}
 	return api.AccessDeciderGateway
@@ -156,9 +158,9 @@ func (e *event) buildResult(now time.Time) api.GatewayEventResult {
 		DeviceSeq:    e.DeviceSeq,
 		IsDuplicate:  e.original != nil,
 		ShouldUnlock: e.shouldUnlock(now),
-		Result:       omitZero(api.AccessResult(stored.Result)),
-		DenialReason: omitZero(api.DenialReason(stored.DenialReason)),
-		Warning:      omitZero(api.AccessWarning(stored.Warning)),
-		ClockFlag:    omitZero(api.ClockFlag(stored.ClockFlag)),
+		Result:       optional.OmitZero(api.AccessResult(stored.Result)),
+		DenialReason: optional.OmitZero(api.DenialReason(stored.DenialReason)),
+		Warning:      optional.OmitZero(api.AccessWarning(stored.Warning)),
+		ClockFlag:    optional.OmitZero(api.ClockFlag(stored.ClockFlag)),
 	}
 }

@@ -8,6 +8,7 @@ import (
 
 	"lintel/server/internal/api"
 	"lintel/server/internal/platform/apperror"
+	"lintel/server/internal/platform/optional"
 	"lintel/server/internal/platform/validation"
 )
 
@@ -36,7 +37,7 @@ func parseEvent(data []byte) (api.GatewayEvent, error) {
 	}
 	// A gateway never spools a PIN, so it uploads an offline denial without one.
 	isDecidedPIN := *event.CredentialKind == api.CredentialKindPIN && event.Result != nil
-	if strings.TrimSpace(getOrZero(event.CredentialValue)) == "" && !isDecidedPIN {
+	if strings.TrimSpace(optional.GetOrZero(event.CredentialValue)) == "" && !isDecidedPIN {
 		return event, newMissingFieldError("credentialValue")
 	}
 	return event, nil
@@ -63,20 +64,4 @@ func buildErrorResult(deviceSeq int64, err error) api.GatewayEventResult {
 		body.Code, body.FieldErrors = refusal.Code, &refusal.FieldErrors
 	}
 	return api.GatewayEventResult{DeviceSeq: deviceSeq, Error: &body}
-}
-
-func getOrZero[Value any](pointer *Value) Value {
-	if pointer == nil {
-		var zero Value
-		return zero
-	}
-	return *pointer
-}
-
-func omitZero[Value comparable](value Value) *Value {
-	var zero Value
-	if value == zero {
-		return nil
-	}
-	return new(value)
 }

@@ -6,12 +6,13 @@ import (
 	"github.com/google/uuid"
 
 	"lintel/server/internal/api"
+	"lintel/server/internal/platform/optional"
 	"lintel/server/internal/rules"
 )
 
 func (b *batch) applySwipe(e *event) {
 	// At an alternating terminal this is provisional: see storeDerivedDirections.
-	e.Direction = rules.ResolveDirection(e.context.DirectionMode, rules.Direction(getOrZero(e.input.Direction)), b.findPresence(e))
+	e.Direction = rules.ResolveDirection(e.context.DirectionMode, rules.Direction(optional.GetOrZero(e.input.Direction)), b.findPresence(e))
 	if e.needsDecision() {
 		e.setDecision(api.AccessDeciderServer, rules.DecideAccess(b.buildAccessRequest(e)))
 	}

@@ -32,17 +32,3 @@ func (t *timeline[Value]) findLatest(at time.Time) timedValue[Value] {
 func (t *timeline[Value]) countUntil(at time.Time) int {
 	return sort.Search(len(*t), func(index int) bool { return (*t)[index].at.After(at) })
 }
-
-func getEarlier(first, second time.Time) time.Time {
-	if second.Before(first) {
-		return second
-	}
-	return first
-}
-
-func getLater(first, second time.Time) time.Time {
-	if second.After(first) {
-		return second
-	}
-	return first
-}

@@ -7,6 +7,7 @@ import (
 	"lintel/server/internal/api"
 	"lintel/server/internal/platform/apperror"
 	"lintel/server/internal/platform/identity"
+	"lintel/server/internal/platform/validation"
 )
 
 const (
@@ -15,11 +16,10 @@ const (
 )
 
 func (r leaveRequest) validateDates(now time.Time) error {
+	if err := validation.ValidateDateRange(r.FromDate, r.ToDate, maxRequestDayCount); err != nil {
+		return err
+	}
 	switch {
-	case r.ToDate.Before(r.FromDate):
-		return apperror.NewFieldError("invalidInput", "to", "The last day can't be before the first.")
-	case !r.ToDate.Before(r.FromDate.AddDate(0, 0, maxRequestDayCount)):
-		return apperror.NewFieldError("invalidInput", "to", fmt.Sprintf("Choose at most %d days.", maxRequestDayCount))
 	case r.ToDate.After(now.AddDate(maxYearsAhead, 0, 0)):
 		return apperror.NewFieldError("invalidInput", "to", fmt.Sprintf("Choose dates within the next %d years.", maxYearsAhead))
 	case r.FromDate.Before(r.Person.StartDate):

@@ -35,7 +35,7 @@ func (s *Service) CreateRequest(ctx context.Context, user identity.User, input a
 		return created, err
 	}
 	err = s.DB.RunInTransaction(ctx, func(ctx context.Context) error {
-		if err := s.review.LockPeople(ctx, person.ID); err != nil {
+		if err := s.attendance.LockPeople(ctx, person.ID); err != nil {
 			return err
 		}
 		request, usage, err := s.prepareRequest(ctx, user, input)

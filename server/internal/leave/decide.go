@@ -41,7 +41,7 @@ func (s *Service) decideRequest(ctx context.Context, user identity.User, request
 	return s.storeDecision(ctx, user, &request, decision)
 }
 
-// checkApproval weighs request against approved leave only. If the quota no longer covers all of a
+// checkApproval checks request against approved leave only. If the quota no longer covers all of a
 // person's pending requests, the approver chooses which of them it goes to.
 func (s *Service) checkApproval(ctx context.Context, user identity.User, request countedRequest) error {
 	usage, err := s.readQuotaUsage(ctx, request.Person.ID, request.FromDate.Year(), request.ToDate.Year())

@@ -7,6 +7,7 @@ import (
 	"github.com/google/uuid"
 
 	"lintel/server/internal/api"
+	"lintel/server/internal/platform/wording"
 	"lintel/server/internal/review"
 	"lintel/server/internal/rules"
 )
@@ -58,9 +59,9 @@ func (r leaveRequest) hasStarted(now time.Time) bool {
 
 func (r leaveRequest) formatDates() string {
 	if r.FromDate.Equal(r.ToDate) {
-		return review.FormatDate(r.FromDate)
+		return wording.FormatDate(r.FromDate)
 	}
-	return review.FormatDate(r.FromDate) + " to " + review.FormatDate(r.ToDate)
+	return wording.FormatDate(r.FromDate) + " to " + wording.FormatDate(r.ToDate)
 }
 
 func formatDays(days float64) string {

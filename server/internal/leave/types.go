@@ -128,14 +128,8 @@ func (s *Service) listTypeRows(ctx context.Context, orgID uuid.UUID) ([]leaveTyp
 // lockType reads a type that is not deleted. A request's share lock holds off its deletion.
 func (s *Service) lockType(ctx context.Context, orgID, typeID uuid.UUID, strength string) (leaveType, error) {
 	var row leaveType
-	result := s.queryTypes(ctx, orgID).Clauses(clause.Locking{Strength: strength}).Where("id = ?", typeID).Find(&row)
-	if result.Error != nil {
-		return row, fmt.Errorf("lock leave type id=%s: %w", typeID, result.Error)
-	}
-	if result.RowsAffected == 0 {
-		return row, apperror.NewNotFound("leave type")
-	}
-	return row, nil
+	err := s.queryTypes(ctx, orgID).Clauses(clause.Locking{Strength: strength}).Where("id = ?", typeID).Take(&row).Error
+	return row, database.TranslateError(err, "leave type", typeID)
 }
 
 func (s *Service) announceTypeChange(ctx context.Context, user identity.User, row leaveType, change audit.Change) error {

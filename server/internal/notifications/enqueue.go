@@ -4,7 +4,6 @@ import (
 	"context"
 	"fmt"
 	"slices"
-	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -12,6 +11,7 @@ import (
 	"lintel/server/internal/api"
 	"lintel/server/internal/live"
 	"lintel/server/internal/platform/database"
+	"lintel/server/internal/platform/textnorm"
 )
 
 // Priority orders the deliveries of one transport, highest first.
@@ -143,7 +143,7 @@ func (s *Service) insertRows(ctx context.Context, rows []notification, deliverie
 
 // formatLine returns text on one line of at most maxLength characters.
 func formatLine(text string, maxLength int) string {
-	characters := []rune(strings.Join(strings.Fields(text), " "))
+	characters := []rune(textnorm.CollapseWhiteSpace(text))
 	if len(characters) > maxLength {
 		return string(characters[:maxLength-1]) + "…"
 	}

@@ -2,7 +2,6 @@ package notifications
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"time"
 
@@ -13,6 +12,7 @@ import (
 	"lintel/server/internal/audit"
 	"lintel/server/internal/live"
 	"lintel/server/internal/platform/apperror"
+	"lintel/server/internal/platform/database"
 	"lintel/server/internal/platform/identity"
 	"lintel/server/internal/platform/pagination"
 	"lintel/server/internal/platform/phone"
@@ -51,11 +51,8 @@ func (s *Service) ListFailedDeliveries(ctx context.Context, admin identity.User,
 func (s *Service) RetryDelivery(ctx context.Context, admin identity.User, deliveryID uuid.UUID) (api.FailedDelivery, error) {
 	var row failedDelivery
 	err := s.queryFailedDeliveries(ctx, admin.OrgID).Take(&row, "deliveries.id = ?", deliveryID).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return api.FailedDelivery{}, apperror.NewNotFound("message")
-	}
 	if err != nil {
-		return api.FailedDelivery{}, fmt.Errorf("read delivery id=%s: %w", deliveryID, err)
+		return api.FailedDelivery{}, database.TranslateError(err, "message", deliveryID)
 	}
 	now := s.Clock.Now()
 	if row.getStatus(now) == api.FailedDeliveryStatusExpired {

@@ -2,12 +2,10 @@ package organisations
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"strings"
 
 	"github.com/google/uuid"
-	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
 	"lintel/server/internal/api"
@@ -15,6 +13,7 @@ import (
 	"lintel/server/internal/live"
 	"lintel/server/internal/platform"
 	"lintel/server/internal/platform/apperror"
+	"lintel/server/internal/platform/database"
 	"lintel/server/internal/platform/identity"
 )
 
@@ -99,13 +98,7 @@ func (s *Service) GetSetupProgress(ctx context.Context, orgID uuid.UUID) (api.Se
 func (s *Service) LockOrganisation(ctx context.Context, orgID uuid.UUID) (Organisation, error) {
 	var organisation Organisation
 	err := s.DB.WithContext(ctx).Clauses(clause.Locking{Strength: "NO KEY UPDATE"}).Take(&organisation, "id = ?", orgID).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return organisation, apperror.NewNotFound("organisation")
-	}
-	if err != nil {
-		return organisation, fmt.Errorf("lock organisation id=%s: %w", orgID, err)
-	}
-	return organisation, nil
+	return organisation, database.TranslateError(err, "organisation", orgID)
 }
 
 func (s *Service) storeOrganisation(ctx context.Context, organisation Organisation) error {

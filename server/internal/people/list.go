@@ -15,15 +15,10 @@ import (
 
 const maxSummaryCount = 5000
 
-type sortKey struct {
-	SearchKey string
-	ID        uuid.UUID
-}
-
 // ListPeople returns one page of the people who match filter, in name order.
 func (s *Service) ListPeople(ctx context.Context, user identity.User, filter Filter, limit *int, cursor *string) (api.PersonList, error) {
 	var list api.PersonList
-	page, err := pagination.ParseRequest[sortKey](limit, cursor)
+	page, err := pagination.ParseRequest[pagination.SearchKey](limit, cursor)
 	if err != nil {
 		return list, err
 	}
@@ -44,11 +39,11 @@ func (s *Service) ListPeople(ctx context.Context, user identity.User, filter Fil
 		// These can match very few. OFFSET 0 finds them in one join, not with a lookup for each name.
 		query = s.DB.WithContext(ctx).Table("(? OFFSET 0) AS matches", query.Select("search_key", "id"))
 	}
-	var keys []sortKey
+	var keys []pagination.SearchKey
 	if err := query.Select("search_key", "id").Order("search_key, id").Limit(page.QueryLimit()).Scan(&keys).Error; err != nil {
 		return list, fmt.Errorf("list people org_id=%s: %w", user.OrgID, err)
 	}
-	if keys, list.NextCursor, err = pagination.TrimPage(page, keys, func(key sortKey) sortKey { return key }); err != nil {
+	if keys, list.NextCursor, err = pagination.TrimPage(page, keys, func(key pagination.SearchKey) pagination.SearchKey { return key }); err != nil {
 		return list, err
 	}
 	personIDs := make([]uuid.UUID, len(keys))

@@ -27,7 +27,7 @@ type person struct {
 }
 
 func (p *person) setNameAndCode(fullName, employeeCode string) {
-	p.FullName = strings.Join(strings.Fields(fullName), " ")
+	p.FullName = textnorm.CollapseWhiteSpace(fullName)
 	p.EmployeeCode = strings.TrimSpace(employeeCode)
 	p.SearchKey = textnorm.Fold(p.FullName + " " + p.EmployeeCode)
 }

@@ -13,6 +13,7 @@ import (
 	"lintel/server/internal/credentials"
 	"lintel/server/internal/platform/apperror"
 	"lintel/server/internal/platform/identity"
+	"lintel/server/internal/platform/optional"
 )
 
 const maxSkippedNumberCount = 1000
@@ -31,7 +32,7 @@ func (s *Service) PreviewCardRange(ctx context.Context, admin identity.User, inp
 		return preview, err
 	}
 	skipLimit := 0
-	if input.SkipsUsedNumbers != nil && *input.SkipsUsedNumbers {
+	if optional.GetOrZero(input.SkipsUsedNumbers) {
 		skipLimit = maxSkippedNumberCount
 	}
 	cards := buildConsecutiveCards(firstNumber, len(input.PersonIDs)+skipLimit)

@@ -4,7 +4,6 @@ import (
 	"context"
 	"fmt"
 	"maps"
-	"time"
 
 	"github.com/google/uuid"
 
@@ -15,7 +14,7 @@ import (
 	"lintel/server/internal/platform/identity"
 )
 
-var namesByKind = map[api.ApprovalKind]struct{ entityType, title, requestedThing string }{
+var namesByKind = map[api.ApprovalKind]struct{ entityType, title, objectPhrase string }{
 	api.ApprovalKindLeave:      {"leaveRequest", "Leave", "leave"},
 	api.ApprovalKindCorrection: {"correction", "Punch correction", "a punch correction"},
 	api.ApprovalKindOvertime:   {"overtime", "Overtime", "overtime"},
@@ -71,7 +70,7 @@ func (s *Service) notifyApprovers(ctx context.Context, user identity.User, event
 	return notifications.NewService(s.Dependencies).EnqueueNotification(ctx, notifications.Notification{
 		OrgID: user.OrgID, Kind: "approvalRequested", ReferenceID: event.ItemID,
 		Audience: notifications.Audience{Roles: approverRoles, SiteID: event.Person.SiteID, ExcludedUserID: user.ID},
-		Title:    fmt.Sprintf("%s %s %s", event.Person.Name, verb, namesByKind[event.Kind].requestedThing),
+		Title:    fmt.Sprintf("%s %s %s", event.Person.Name, verb, namesByKind[event.Kind].objectPhrase),
 		Body:     event.Summary,
 		Path:     event.getApproverScreen() + "?kind=" + string(event.Kind),
 	})
@@ -109,9 +108,4 @@ func (e Event) formatOutcome() string {
 		return "Overtime is being reviewed again"
 	}
 	return fmt.Sprintf("%s %s", namesByKind[e.Kind].title, e.State)
-}
-
-// FormatDate returns text such as "Mon 1 Mar".
-func FormatDate(date time.Time) string {
-	return date.Format("Mon 2 Jan")
 }

@@ -9,7 +9,6 @@ import (
 
 	"lintel/server/internal/api"
 	"lintel/server/internal/platform/apperror"
-	"lintel/server/internal/platform/database"
 	"lintel/server/internal/platform/identity"
 	"lintel/server/internal/platform/sitetime"
 )
@@ -74,14 +73,4 @@ func (s *Service) GetPerson(ctx context.Context, user identity.User, personID *u
 		return Person{}, apperror.NewNotFound("person")
 	}
 	return rows[0].Person, nil
-}
-
-// LockPeople serialises changes to the people's leave and attendance until ctx's transaction ends.
-func (s *Service) LockPeople(ctx context.Context, personIDs ...uuid.UUID) error {
-	err := s.DB.WithContext(ctx).Exec(
-		"SELECT FROM people WHERE id = ANY(?) ORDER BY id FOR NO KEY UPDATE", database.NewArray(personIDs)).Error
-	if err != nil {
-		return fmt.Errorf("lock people person_count=%d: %w", len(personIDs), err)
-	}
-	return nil
 }

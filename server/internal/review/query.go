@@ -3,12 +3,12 @@ package review
 import (
 	"context"
 	"fmt"
-	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"lintel/server/internal/api"
+	"lintel/server/internal/attendance"
 	"lintel/server/internal/platform/apperror"
 	"lintel/server/internal/platform/database"
 	"lintel/server/internal/platform/identity"
@@ -29,19 +29,13 @@ type Filter struct {
 	Cursor   *string
 }
 
-// SortKey is the position of an item in a list.
-type SortKey struct {
-	At time.Time
-	ID uuid.UUID
-}
-
 func (f Filter) hasView(view api.ApprovalView) bool {
 	return f.View != nil && *f.View == view
 }
 
 // ListRequests returns a page of the rows that user may see, and the cursor of the next page.
 func ListRequests[R Row](ctx context.Context, s *Service, user identity.User, filter Filter) ([]R, *string, error) {
-	page, err := pagination.ParseRequest[SortKey](filter.Limit, filter.Cursor)
+	page, err := pagination.ParseRequest[pagination.TimeKey](filter.Limit, filter.Cursor)
 	if err != nil {
 		return nil, nil, err
 	}
@@ -72,12 +66,12 @@ func ListRequests[R Row](ctx context.Context, s *Service, user identity.User, fi
 	if err != nil {
 		return nil, nil, err
 	}
-	return pagination.TrimPage(page, rows, func(row R) SortKey {
+	return pagination.TrimPage(page, rows, func(row R) pagination.TimeKey {
 		request := row.GetRequest()
 		if filter.hasView(api.ApprovalViewDecided) {
-			return SortKey{At: *request.DecidedAt, ID: request.ID}
+			return pagination.TimeKey{At: *request.DecidedAt, ID: request.ID}
 		}
-		return SortKey{At: request.CreatedAt, ID: request.ID}
+		return pagination.TimeKey{At: request.CreatedAt, ID: request.ID}
 	})
 }
 
@@ -101,7 +95,7 @@ func LockRequests[R Row](ctx context.Context, s *Service, user identity.User, id
 	for index, row := range rows {
 		personIDs[index] = row.GetRequest().Person.ID
 	}
-	if err := s.LockPeople(ctx, personIDs...); err != nil {
+	if err := attendance.NewService(s.Dependencies).LockPeople(ctx, personIDs...); err != nil {
 		return nil, err
 	}
 	// The previous holder of a lock may have changed the rows.
@@ -115,8 +109,8 @@ func (s *Service) QueryPending(ctx context.Context, user identity.User, table st
 		Order("request.created_at, request.id")
 }
 
-// StartAfter adds condition, which compares two columns with a SortKey, on any page but the first.
-func StartAfter(query *gorm.DB, condition string, page pagination.Request[SortKey]) *gorm.DB {
+// StartAfter adds condition, which compares two columns with a pagination.TimeKey, on any page but the first.
+func StartAfter(query *gorm.DB, condition string, page pagination.Request[pagination.TimeKey]) *gorm.DB {
 	if page.After == nil {
 		return query
 	}
@@ -130,7 +124,7 @@ func (s *Service) QueryEachSite(ctx context.Context, user identity.User, siteQue
 		database.NewArray(user.SiteIDs()), siteQuery)
 }
 
-func (s *Service) queryDecided(ctx context.Context, user identity.User, table string, page pagination.Request[SortKey]) *gorm.DB {
+func (s *Service) queryDecided(ctx context.Context, user identity.User, table string, page pagination.Request[pagination.TimeKey]) *gorm.DB {
 	siteQuery := s.DB.WithContext(ctx).Table(table).Where("decided_site_id = scope.site_id").
 		Order("decided_at DESC, id DESC").Limit(page.QueryLimit())
 	return s.QueryEachSite(ctx, user, StartAfter(siteQuery, "(decided_at, id) < (?, ?)", page)).

@@ -12,6 +12,7 @@ import (
 	"lintel/server/internal/platform/apperror"
 	"lintel/server/internal/platform/database"
 	"lintel/server/internal/platform/identity"
+	"lintel/server/internal/platform/textnorm"
 )
 
 // Request holds the columns that the tables leave_requests and punch_corrections share.
@@ -39,10 +40,7 @@ type Decision struct {
 
 // NewDecision trims note, and drops a blank one.
 func NewDecision(state api.ApprovalState, note *string) Decision {
-	if note == nil || strings.TrimSpace(*note) == "" {
-		return Decision{State: state}
-	}
-	return Decision{State: state, Note: new(strings.TrimSpace(*note))}
+	return Decision{State: state, Note: textnorm.TrimOptional(note)}
 }
 
 // RequireNote refuses a decision that has no note.

@@ -12,11 +12,9 @@ import (
 
 	"lintel/server/internal/api"
 	"lintel/server/internal/csvexport"
+	"lintel/server/internal/platform/database"
 	"lintel/server/internal/platform/identity"
 )
-
-// noLimit is GORM's value for a query without LIMIT.
-const noLimit = -1
 
 var (
 	//go:embed printout.html
@@ -86,7 +84,7 @@ func (s *Service) buildReportTable(ctx context.Context, user identity.User, alia
 	if err != nil {
 		return reportTable{}, err
 	}
-	entries, err := s.listEntries(ctx, user, row, nil, noLimit)
+	entries, err := s.listEntries(ctx, user, row, nil, database.NoLimit)
 	return reportTable{
 		RollCall: row.toAPI(user), Title: row.getTitle(), ColumnTitles: columnTitles, Entries: entries,
 	}, err

@@ -8,6 +8,7 @@ import (
 
 	"lintel/server/internal/api"
 	"lintel/server/internal/platform/identity"
+	"lintel/server/internal/platform/sitetime"
 )
 
 const (
@@ -63,7 +64,7 @@ func (r *rollCall) mergeFrom(other *rollCall) {
 	if other.StartedAt.Before(r.StartedAt) {
 		r.StartedAt, r.StartedBy = other.StartedAt, other.StartedBy
 	}
-	r.LastActivityAt = getLater(r.LastActivityAt, other.LastActivityAt)
+	r.LastActivityAt = sitetime.GetLater(r.LastActivityAt, other.LastActivityAt)
 }
 
 // acceptsEnd prefers the first end after which nobody went on counting. An earlier one would stop
@@ -103,18 +104,4 @@ func (r *rollCall) toAPI(user identity.User) api.RollCall {
 		summary.EndedAt, summary.EndedByName, summary.Totals = new(r.EndedAt.In(site.Location)), r.EndedByName, &r.Totals
 	}
 	return summary
-}
-
-func getLater(first, second time.Time) time.Time {
-	if second.After(first) {
-		return second
-	}
-	return first
-}
-
-func getEarlier(first, second time.Time) time.Time {
-	if second.Before(first) {
-		return second
-	}
-	return first
 }

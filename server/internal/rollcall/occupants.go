@@ -9,6 +9,7 @@ import (
 
 	"lintel/server/internal/api"
 	"lintel/server/internal/events"
+	"lintel/server/internal/platform/sitetime"
 )
 
 // occupantsSQL lists who was inside at @until, who left since @since, and who is marked safe.
@@ -109,7 +110,7 @@ func (s *Service) getEvacuationStart(ctx context.Context, row *rollCall) (time.T
 	if err := s.DB.WithContext(ctx).Table("alarms").Select("raised_at").Where("id = ?", row.AlarmID).Scan(&raisedAt).Error; err != nil {
 		return raisedAt, fmt.Errorf("load alarm id=%s: %w", row.AlarmID, err)
 	}
-	return getLater(getEarlier(raisedAt, row.StartedAt), row.StartedAt.Add(-idleTimeout)), nil
+	return sitetime.GetLater(sitetime.GetEarlier(raisedAt, row.StartedAt), row.StartedAt.Add(-idleTimeout)), nil
 }
 
 // getStatus has a counterpart in the app, which must work it out offline.

@@ -12,6 +12,7 @@ import (
 	"lintel/server/internal/api"
 	"lintel/server/internal/platform/credentialkey"
 	"lintel/server/internal/platform/identity"
+	"lintel/server/internal/platform/optional"
 )
 
 const badgeDigestBytes = 6
@@ -47,14 +48,10 @@ func appendPerson(roster *api.Roster, siteID uuid.UUID, person occupant) {
 		doorIndex = len(roster.DoorNames)
 		roster.DoorNames = append(roster.DoorNames, person.LastDoorName)
 	}
-	var phone string
-	if person.Phone != nil {
-		phone = *person.Phone
-	}
 	columns := &roster.People
 	columns.IDs = append(columns.IDs, person.ID)
 	columns.FullNames = append(columns.FullNames, person.FullName)
-	columns.Phones = append(columns.Phones, phone)
+	columns.Phones = append(columns.Phones, optional.GetOrZero(person.Phone))
 	columns.BadgeDigests = append(columns.BadgeDigests, buildBadgeDigests(siteID, person.BadgeCodes))
 	columns.LastDoorIndexes = append(columns.LastDoorIndexes, doorIndex)
 	columns.LastAtMs = append(columns.LastAtMs, person.LastAt.UnixMilli())

@@ -3,7 +3,6 @@ package rollcall
 import (
 	"context"
 	"fmt"
-	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -28,15 +27,10 @@ func NewService(deps platform.Dependencies) *Service {
 	return &Service{Dependencies: deps}
 }
 
-type startKey struct {
-	StartedAt time.Time
-	ID        uuid.UUID
-}
-
 // ListRollCalls returns a page of the roll calls at user's sites, newest first.
 func (s *Service) ListRollCalls(ctx context.Context, user identity.User, params api.ListRollCallsParams) (api.RollCallList, error) {
 	var list api.RollCallList
-	page, err := pagination.ParseRequest[startKey](params.Limit, params.Cursor)
+	page, err := pagination.ParseRequest[pagination.TimeKey](params.Limit, params.Cursor)
 	if err != nil {
 		return list, err
 	}
@@ -51,14 +45,14 @@ func (s *Service) ListRollCalls(ctx context.Context, user identity.User, params 
 		query = query.Where("ended_at IS NOT NULL")
 	}
 	if page.After != nil {
-		query = query.Where("(started_at, id) < (?, ?)", page.After.StartedAt, page.After.ID)
+		query = query.Where("(started_at, id) < (?, ?)", page.After.At, page.After.ID)
 	}
 	var rows []*rollCall
 	if err := query.Order(newestFirst).Limit(page.QueryLimit()).Find(&rows).Error; err != nil {
 		return list, fmt.Errorf("list roll calls user_id=%s: %w", user.ID, err)
 	}
-	rows, list.NextCursor, err = pagination.TrimPage(page, rows, func(row *rollCall) startKey {
-		return startKey{StartedAt: row.StartedAt, ID: row.ID}
+	rows, list.NextCursor, err = pagination.TrimPage(page, rows, func(row *rollCall) pagination.TimeKey {
+		return pagination.TimeKey{At: row.StartedAt, ID: row.ID}
 	})
 	for _, row := range rows {
 		list.Items = append(list.Items, row.toAPI(user))

@@ -6,6 +6,7 @@ import (
 	"github.com/google/uuid"
 
 	"lintel/server/internal/api"
+	"lintel/server/internal/platform/sitetime"
 )
 
 // maxMarkLead lets a mark follow an entry that a reader's fast clock stamped in the future.
@@ -20,25 +21,25 @@ type submission struct {
 
 func newSubmission(aliasID, userID uuid.UUID, changes api.RollCallChanges, now time.Time) *submission {
 	// Phones send startedAt back with every change, at millisecond precision.
-	startedAt := getEarlier(changes.StartedAt, now).Truncate(time.Millisecond)
+	startedAt := sitetime.GetEarlier(changes.StartedAt, now).Truncate(time.Millisecond)
 	submitted := &submission{rollCall: rollCall{
 		ID: aliasID, SiteID: changes.SiteID, AlarmID: changes.AlarmID, IsDrill: changes.IsDrill,
 		StartedAt: startedAt, StartedBy: userID,
 	}}
 	lastActivityAt := startedAt
 	for _, mark := range changes.Marks {
-		markedAt := getEarlier(time.UnixMilli(mark.AtMs), now.Add(maxMarkLead))
+		markedAt := sitetime.GetEarlier(time.UnixMilli(mark.AtMs), now.Add(maxMarkLead))
 		submitted.marks = append(submitted.marks,
 			rollCallMark{OccupantID: mark.OccupantID, IsSafe: mark.IsSafe, MarkedAt: markedAt, MarkedBy: userID})
-		lastActivityAt = getLater(lastActivityAt, markedAt)
+		lastActivityAt = sitetime.GetLater(lastActivityAt, markedAt)
 	}
 	if changes.ResumedAt != nil {
 		submitted.resumedAt = changes.ResumedAt
-		lastActivityAt = getLater(lastActivityAt, *changes.ResumedAt)
+		lastActivityAt = sitetime.GetLater(lastActivityAt, *changes.ResumedAt)
 	}
-	submitted.LastActivityAt = getEarlier(lastActivityAt, now)
+	submitted.LastActivityAt = sitetime.GetEarlier(lastActivityAt, now)
 	if changes.EndedAt != nil {
-		submitted.EndedAt, submitted.EndedBy = new(getLater(startedAt, getEarlier(*changes.EndedAt, now))), &userID
+		submitted.EndedAt, submitted.EndedBy = new(sitetime.GetLater(startedAt, sitetime.GetEarlier(*changes.EndedAt, now))), &userID
 	}
 	return submitted
 }

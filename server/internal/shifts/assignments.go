@@ -13,6 +13,7 @@ import (
 	"lintel/server/internal/platform/apperror"
 	"lintel/server/internal/platform/database"
 	"lintel/server/internal/platform/identity"
+	"lintel/server/internal/platform/optional"
 )
 
 // Assignment gives people a shift from a date until each one's next dated assignment.
@@ -159,7 +160,7 @@ func (s *Service) applyAssignment(ctx context.Context, assignment Assignment, pe
 	var changedPeople []assignee
 	peopleByDate := map[time.Time][]assignee{}
 	for _, person := range people {
-		if getValueOrZero(person.ShiftID) != getValueOrZero(assignment.ShiftID) {
+		if optional.GetOrZero(person.ShiftID) != optional.GetOrZero(assignment.ShiftID) {
 			changedPeople = append(changedPeople, person)
 			peopleByDate[person.FromDate] = append(peopleByDate[person.FromDate], person)
 		}

@@ -13,14 +13,15 @@ import (
 	"lintel/server/internal/platform/apperror"
 	"lintel/server/internal/platform/database"
 	"lintel/server/internal/platform/identity"
+	"lintel/server/internal/platform/optional"
 	"lintel/server/internal/rules"
 )
 
 // CreateShift adds a shift whose values apply to every date.
 func (s *Service) CreateShift(ctx context.Context, user identity.User, input api.ShiftInput) (api.Shift, error) {
 	values, err := parseShiftValues(api.ShiftPeriod{
-		Start: input.Start, End: input.End, GraceMin: getValueOrZero(input.GraceMin),
-		OvertimeAfterMin: getValueOrZero(input.OvertimeAfterMin), WeekOff: getValueOrZero(input.WeekOff),
+		Start: input.Start, End: input.End, GraceMin: optional.GetOrZero(input.GraceMin),
+		OvertimeAfterMin: optional.GetOrZero(input.OvertimeAfterMin), WeekOff: optional.GetOrZero(input.WeekOff),
 	})
 	if err != nil {
 		return api.Shift{}, err
@@ -146,70 +147,9 @@ func (s *Service) endPeriodsAt(ctx context.Context, table, ownerColumn string, o
 	return nil
 }
 
-// DeleteShift hides a shift that no active person works today or later.
-func (s *Service) DeleteShift(ctx context.Context, user identity.User, shiftID uuid.UUID) error {
-	return s.runScheduleChange(ctx, user.OrgID, func(ctx context.Context) error {
-		row, err := s.getShiftRow(ctx, user.OrgID, shiftID)
-		if err != nil {
-			return err
-		}
-		today := s.getToday(user)
-		if err := s.requireUnusedShift(ctx, row, today); err != nil {
-			return err
-		}
-		// Only deactivated people remain; if they return, it is without a shift.
-		err = s.DB.WithContext(ctx).Exec(`
-			WITH deleted AS (DELETE FROM shift_assignments WHERE shift_id = @shiftID AND lower(dates) >= @today),
-			ended AS (
-				UPDATE shift_assignments SET dates = daterange(lower(dates), @today)
-				WHERE shift_id = @shiftID AND CAST(@today AS date) <@ dates AND lower(dates) IS DISTINCT FROM @today)
-			UPDATE shifts SET deleted_at = @now WHERE id = @shiftID`,
-			map[string]any{"shiftID": shiftID, "today": today, "now": s.Clock.Now()}).Error
-		if err != nil {
-			return fmt.Errorf("delete shift id=%s: %w", shiftID, err)
-		}
-		return s.audit.RecordChanges(ctx, user, audit.Change{
-			Action: "deleted", EntityType: "shift", EntityID: shiftID, EntityName: row.Name,
-		})
-	})
-}
-
-func (s *Service) requireUnusedShift(ctx context.Context, row shift, today time.Time) error {
-	var usage struct {
-		PersonCount int
-		FirstName   string
-	}
-	err := s.DB.WithContext(ctx).Raw(`
-		SELECT count(DISTINCT people.id) AS person_count, min(full_name) AS first_name
-		FROM shift_assignments JOIN people ON people.id = person_id
-		WHERE shift_id = ? AND active AND dates && daterange(?::date, NULL)`, row.ID, today).Scan(&usage).Error
-	if err != nil {
-		return fmt.Errorf("count people shift_id=%s: %w", row.ID, err)
-	}
-	people := usage.FirstName
-	switch usage.PersonCount {
-	case 0:
-		return nil
-	case 1:
-	case 2:
-		people += " and 1 other person"
-	default:
-		people += fmt.Sprintf(" and %d other people", usage.PersonCount-1)
-	}
-	return apperror.New(apperror.KindConflict, "inUse",
-		fmt.Sprintf("%s is assigned to %s. Give them another shift first.", row.Name, people))
-}
-
 func translateShiftError(err error, shiftID uuid.UUID) error {
 	if database.GetViolatedConstraint(err) == "shifts_name_key" {
 		return apperror.NewFieldError("duplicateName", "name", "Another shift has this name.")
 	}
 	return fmt.Errorf("store shift id=%s: %w", shiftID, err)
-}
-
-func getValueOrZero[Value any](optional *Value) (value Value) {
-	if optional != nil {
-		value = *optional
-	}
-	return value
 }

@@ -9,7 +9,6 @@ import (
 	"gorm.io/gorm"
 
 	"lintel/server/internal/api"
-	"lintel/server/internal/platform/apperror"
 	"lintel/server/internal/platform/database"
 	"lintel/server/internal/platform/identity"
 	"lintel/server/internal/platform/pagination"
@@ -56,14 +55,8 @@ func (s *Service) queryShifts(ctx context.Context, orgID uuid.UUID) *gorm.DB {
 
 func (s *Service) getShiftRow(ctx context.Context, orgID, shiftID uuid.UUID) (shift, error) {
 	var row shift
-	result := s.queryShifts(ctx, orgID).Where("id = ?", shiftID).Find(&row)
-	if result.Error != nil {
-		return row, fmt.Errorf("read shift id=%s: %w", shiftID, result.Error)
-	}
-	if result.RowsAffected == 0 {
-		return row, apperror.NewNotFound("shift")
-	}
-	return row, nil
+	err := s.queryShifts(ctx, orgID).Where("id = ?", shiftID).Take(&row).Error
+	return row, database.TranslateError(err, "shift", shiftID)
 }
 
 // queryCurrentAssignments selects today's assignments of the active people whom user may read.

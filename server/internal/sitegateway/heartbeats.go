@@ -5,6 +5,7 @@ import (
 	"time"
 
 	"lintel/server/internal/api"
+	"lintel/server/internal/platform/optional"
 )
 
 func (g *gateway) sendHeartbeat(ctx context.Context) error {
@@ -16,7 +17,7 @@ func (g *gateway) sendHeartbeat(ctx context.Context) error {
 			reader := api.ReaderHeartbeat{
 				ReaderID:      door.ReaderID,
 				IsOnline:      new(health.isOnline()),
-				Fault:         toOptional(api.DeviceFault(health.fault)),
+				Fault:         optional.OmitZero(api.DeviceFault(health.fault)),
 				BacklogCount:  new(countsByDoor[door.ID].Backlog),
 				RejectedCount: new(countsByDoor[door.ID].Rejected + health.badRecordCount),
 			}

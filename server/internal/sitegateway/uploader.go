@@ -6,6 +6,7 @@ import (
 	"time"
 
 	"lintel/server/internal/api"
+	"lintel/server/internal/platform/optional"
 	"lintel/server/internal/sitegateway/device"
 	"lintel/server/internal/sitegateway/spool"
 )
@@ -119,12 +120,12 @@ func encodeEvent(entry spool.Entry, readerID string) api.GatewayEvent {
 		DeviceSeq:       entry.Sequence,
 		At:              entry.At.UTC().Truncate(time.Microsecond),
 		Type:            api.DoorEventType(entry.Type),
-		Direction:       toOptional(api.Direction(entry.Direction)),
-		CredentialKind:  toOptional(api.CredentialKind(entry.CredentialKind)),
-		CredentialValue: toOptional(entry.CredentialValue),
-		Result:          toOptional(api.AccessResult(entry.Result)),
-		DenialReason:    toOptional(api.DenialReason(entry.DenialReason)),
-		Warning:         toOptional(api.AccessWarning(entry.Warning)),
+		Direction:       optional.OmitZero(api.Direction(entry.Direction)),
+		CredentialKind:  optional.OmitZero(api.CredentialKind(entry.CredentialKind)),
+		CredentialValue: optional.OmitZero(entry.CredentialValue),
+		Result:          optional.OmitZero(api.AccessResult(entry.Result)),
+		DenialReason:    optional.OmitZero(api.DenialReason(entry.DenialReason)),
+		Warning:         optional.OmitZero(api.AccessWarning(entry.Warning)),
 	}
 	if entry.IsDecidedByGateway {
 		event.DecidedBy = new(api.AccessDeciderGateway)
@@ -136,11 +137,4 @@ func encodeEvent(entry spool.Entry, readerID string) api.GatewayEvent {
 		}
 	}
 	return event
-}
-
-func toOptional[Text ~string](value Text) *Text {
-	if value == "" {
-		return nil
-	}
-	return &value
 }

@@ -2,7 +2,6 @@ package sites
 
 import (
 	"context"
-	"errors"
 	"fmt"
 
 	"github.com/google/uuid"
@@ -74,14 +73,8 @@ func (s *Service) lockSite(ctx context.Context, orgID, siteID uuid.UUID, strengt
 }
 
 func translateError(err error, siteID uuid.UUID) error {
-	switch {
-	case err == nil:
-		return nil
-	case errors.Is(err, gorm.ErrRecordNotFound):
-		return apperror.NewNotFound("site")
-	case database.GetViolatedConstraint(err) == "sites_name_key":
+	if database.GetViolatedConstraint(err) == "sites_name_key" {
 		return apperror.NewFieldError("nameInUse", "name", "Another site already has this name.")
-	default:
-		return fmt.Errorf("query site id=%s: %w", siteID, err)
 	}
+	return database.TranslateError(err, "site", siteID)
 }

@@ -12,6 +12,7 @@ import (
 	"lintel/server/internal/platform/apperror"
 	"lintel/server/internal/platform/database"
 	"lintel/server/internal/platform/identity"
+	"lintel/server/internal/platform/optional"
 )
 
 // CreateUser adds a user. Without a password, the result holds their invitation.
@@ -26,7 +27,7 @@ func (s *Service) CreateUser(ctx context.Context, admin identity.User, input api
 	}
 	fields := api.UserUpdate{
 		Email: input.Email, Role: input.Role, PersonID: input.PersonID, Phone: input.Phone,
-		DisplayName: *cmp.Or(input.DisplayName, new("")), SiteIDs: *cmp.Or(input.SiteIDs, &api.UserSiteIDs{}),
+		DisplayName: optional.GetOrZero(input.DisplayName), SiteIDs: *cmp.Or(input.SiteIDs, &api.UserSiteIDs{}),
 	}
 
 	var created api.User
@@ -128,7 +129,7 @@ func (s *Service) UpdateOwnPhone(ctx context.Context, caller identity.User, phon
 			return err
 		}
 		row := before.User
-		if row.Phone, err = s.normalisePhone(ctx, row, before.SiteIDs, &phoneText); err != nil {
+		if row.Phone, err = s.normalisePhone(ctx, caller, row, before.SiteIDs, &phoneText); err != nil {
 			return err
 		}
 		row.Version++

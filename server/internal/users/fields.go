@@ -3,19 +3,15 @@ package users
 import (
 	"cmp"
 	"context"
-	"errors"
-	"fmt"
 	"strings"
 
 	"github.com/google/uuid"
-	"gorm.io/gorm"
 
 	"lintel/server/internal/api"
 	"lintel/server/internal/auth"
 	"lintel/server/internal/platform/apperror"
 	"lintel/server/internal/platform/database"
 	"lintel/server/internal/platform/identity"
-	"lintel/server/internal/platform/phone"
 	"lintel/server/internal/sites"
 )
 
@@ -44,7 +40,7 @@ func (s *Service) applyFields(ctx context.Context, admin identity.User, row user
 		details.PersonName, defaultName = &person.FullName, person.FullName
 	}
 	row.Role, row.PersonID = fields.Role, fields.PersonID
-	phoneNumber, err := s.normalisePhone(ctx, row, details.SiteIDs, fields.Phone)
+	phoneNumber, err := s.normalisePhone(ctx, admin, row, details.SiteIDs, fields.Phone)
 	if err != nil {
 		return userDetails{}, err
 	}
@@ -58,30 +54,16 @@ func (s *Service) applyFields(ctx context.Context, admin identity.User, row user
 func (s *Service) getLinkedPerson(ctx context.Context, orgID, personID uuid.UUID) (linkedPerson, error) {
 	var person linkedPerson
 	err := s.DB.WithContext(ctx).Table("people").Take(&person, "id = ? AND org_id = ?", personID, orgID).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return person, apperror.NewNotFound("person")
-	}
-	if err != nil {
-		return person, fmt.Errorf("read person id=%s: %w", personID, err)
-	}
-	return person, nil
+	return person, database.TranslateError(err, "person", personID)
 }
 
-// normalisePhone reads a local number in the country of the user's sites. If those are in several
-// countries, the number needs its country code.
-func (s *Service) normalisePhone(ctx context.Context, row user, siteIDs []uuid.UUID, text *string) (*string, error) {
-	query := s.DB.WithContext(ctx).Table("sites").Where("org_id = ? AND deleted_at IS NULL AND country_code IS NOT NULL", row.OrgID)
-	if row.Role != api.RoleAdmin {
-		query = query.Where("id = ANY(?)", database.NewArray(siteIDs))
+// normalisePhone reads a national number in the country of row's sites.
+func (s *Service) normalisePhone(ctx context.Context, caller identity.User, row user, siteIDs []uuid.UUID, text *string) (*string, error) {
+	if row.Role == api.RoleAdmin {
+		// Only an admin edits an admin, and both have every site.
+		siteIDs = caller.SiteIDs()
 	}
-	var countryCodes []string
-	if err := query.Distinct().Pluck("country_code", &countryCodes).Error; err != nil {
-		return nil, fmt.Errorf("list site countries org_id=%s: %w", row.OrgID, err)
-	}
-	if len(countryCodes) != 1 {
-		return phone.NormaliseOptional(text, "")
-	}
-	return phone.NormaliseOptional(text, countryCodes[0])
+	return sites.NewService(s.Dependencies).NormalisePhone(ctx, row.OrgID, siteIDs, text)
 }
 
 func (s *Service) replaceSites(ctx context.Context, details userDetails) error {

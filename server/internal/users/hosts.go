@@ -13,6 +13,7 @@ import (
 	"lintel/server/internal/platform/apperror"
 	"lintel/server/internal/platform/database"
 	"lintel/server/internal/platform/identity"
+	"lintel/server/internal/platform/optional"
 	"lintel/server/internal/platform/pagination"
 )
 
@@ -28,7 +29,7 @@ type hostCandidate struct {
 
 // ListHostCandidates returns a page of the people whom InviteHosts can invite.
 func (s *Service) ListHostCandidates(ctx context.Context, admin identity.User, params api.ListHostCandidatesParams) (api.HostCandidateList, error) {
-	request, err := pagination.ParseRequest[sortKey](params.Limit, params.Cursor)
+	request, err := pagination.ParseRequest[pagination.SearchKey](params.Limit, params.Cursor)
 	if err != nil {
 		return api.HostCandidateList{}, err
 	}
@@ -48,8 +49,8 @@ func (s *Service) ListHostCandidates(ctx context.Context, admin identity.User, p
 	if err := selectPage(s.queryCandidates(ctx, admin.OrgID, siteIDs), params.Search, request).Find(&rows).Error; err != nil {
 		return page, fmt.Errorf("list host candidates org_id=%s: %w", admin.OrgID, err)
 	}
-	rows, page.NextCursor, err = pagination.TrimPage(request, rows, func(row hostCandidate) sortKey {
-		return sortKey{SearchKey: row.SearchKey, ID: row.ID}
+	rows, page.NextCursor, err = pagination.TrimPage(request, rows, func(row hostCandidate) pagination.SearchKey {
+		return pagination.SearchKey{SearchKey: row.SearchKey, ID: row.ID}
 	})
 	for _, row := range rows {
 		page.Items = append(page.Items, api.HostCandidate{ID: row.ID, FullName: row.FullName, Email: row.Email})
@@ -60,7 +61,7 @@ func (s *Service) ListHostCandidates(ctx context.Context, admin identity.User, p
 // InviteHosts adds a host at their own site for each selected candidate, and e-mails the invitations.
 func (s *Service) InviteHosts(ctx context.Context, admin identity.User, input api.HostInvitationInput) (api.HostInvitationResult, error) {
 	var result api.HostInvitationResult
-	if includesEveryone := input.IncludesEveryone != nil && *input.IncludesEveryone; includesEveryone == (input.PersonIDs != nil) {
+	if optional.GetOrZero(input.IncludesEveryone) == (input.PersonIDs != nil) {
 		return result, apperror.NewFieldError("invalidInput", "personIds", "Send either personIds or includesEveryone.")
 	}
 	if !s.notifications.CanSendEmail() {

@@ -23,7 +23,7 @@ var conditionsByStatus = map[api.UserStatus]string{
 
 // ListUsers returns a page of the organisation's users by name.
 func (s *Service) ListUsers(ctx context.Context, admin identity.User, params api.ListUsersParams) (api.UserList, error) {
-	request, err := pagination.ParseRequest[sortKey](params.Limit, params.Cursor)
+	request, err := pagination.ParseRequest[pagination.SearchKey](params.Limit, params.Cursor)
 	if err != nil {
 		return api.UserList{}, err
 	}
@@ -38,8 +38,8 @@ func (s *Service) ListUsers(ctx context.Context, admin identity.User, params api
 	if err := selectPage(query, params.Search, request).Find(&rows).Error; err != nil {
 		return api.UserList{}, fmt.Errorf("list users org_id=%s: %w", admin.OrgID, err)
 	}
-	rows, nextCursor, err := pagination.TrimPage(request, rows, func(row userDetails) sortKey {
-		return sortKey{SearchKey: row.User.SearchKey, ID: row.User.ID}
+	rows, nextCursor, err := pagination.TrimPage(request, rows, func(row userDetails) pagination.SearchKey {
+		return pagination.SearchKey{SearchKey: row.User.SearchKey, ID: row.User.ID}
 	})
 	items := make([]api.User, len(rows))
 	for index, row := range rows {
@@ -70,7 +70,7 @@ func (s *Service) queryDetails(ctx context.Context, orgID uuid.UUID) *gorm.DB {
 }
 
 // selectPage narrows a query on users or people to one page of the rows with every word of search.
-func selectPage(query *gorm.DB, search *string, request pagination.Request[sortKey]) *gorm.DB {
+func selectPage(query *gorm.DB, search *string, request pagination.Request[pagination.SearchKey]) *gorm.DB {
 	if search != nil {
 		for word := range strings.FieldsSeq(textnorm.Fold(*search)) {
 			// IS TRUE keeps a cached plan on the index that has the list's order.

@@ -52,11 +52,6 @@ type passwordToken struct {
 	ExpiresAt time.Time
 }
 
-type sortKey struct {
-	SearchKey string    `json:"searchKey"`
-	ID        uuid.UUID `json:"id"`
-}
-
 func (u user) getStatus() api.UserStatus {
 	switch {
 	case !u.Active:

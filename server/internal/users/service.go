@@ -2,11 +2,8 @@ package users
 
 import (
 	"context"
-	"errors"
-	"fmt"
 
 	"github.com/google/uuid"
-	"gorm.io/gorm"
 
 	"lintel/server/internal/api"
 	"lintel/server/internal/audit"
@@ -71,16 +68,12 @@ func (s *Service) publishChange(ctx context.Context, orgID uuid.UUID) {
 }
 
 func translateError(err error, userID uuid.UUID) error {
-	switch constraint := database.GetViolatedConstraint(err); {
-	case err == nil:
-		return nil
-	case errors.Is(err, gorm.ErrRecordNotFound):
-		return apperror.NewNotFound("user")
-	case constraint == "users_email_key":
+	switch database.GetViolatedConstraint(err) {
+	case "users_email_key":
 		return apperror.NewFieldError("emailInUse", "email", "A user with this e-mail address already exists.")
-	case constraint == "users_person_id_key":
+	case "users_person_id_key":
 		return apperror.NewFieldError("personInUse", "personId", "This person is already linked to another user.")
 	default:
-		return fmt.Errorf("query user id=%s: %w", userID, err)
+		return database.TranslateError(err, "user", userID)
 	}
 }

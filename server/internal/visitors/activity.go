@@ -66,17 +66,17 @@ func (s *Service) GetVisitActivity(ctx context.Context, user identity.User, visi
 }
 
 // recordAction adds to row's timeline and to the audit log.
-func (s *Service) recordAction(ctx context.Context, user identity.User, row *visitor, done action) error {
+func (s *Service) recordAction(ctx context.Context, user identity.User, row *visitor, performed action) error {
 	event := visitEvent{
-		ID: database.NewID(), VisitorID: row.ID, Kind: done.kind, At: s.Clock.Now(), ActorName: &user.DisplayName, Note: done.note,
+		ID: database.NewID(), VisitorID: row.ID, Kind: performed.kind, At: s.Clock.Now(), ActorName: &user.DisplayName, Note: performed.note,
 	}
-	if done.at != nil {
-		event.At = *done.at
+	if performed.at != nil {
+		event.At = *performed.at
 	}
 	if err := s.DB.WithContext(ctx).Create(&event).Error; err != nil {
-		return fmt.Errorf("insert visit event kind=%s visitor_id=%s: %w", done.kind, row.ID, err)
+		return fmt.Errorf("insert visit event kind=%s visitor_id=%s: %w", performed.kind, row.ID, err)
 	}
-	return s.auditChange(ctx, user, row, audit.Change{Action: string(done.kind), Before: done.before, After: done.after})
+	return s.auditChange(ctx, user, row, audit.Change{Action: string(performed.kind), Before: performed.before, After: performed.after})
 }
 
 func (s *Service) auditChange(ctx context.Context, user identity.User, row *visitor, change audit.Change) error {

@@ -5,7 +5,6 @@ import (
 	"context"
 	"errors"
 	"fmt"
-	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -14,7 +13,7 @@ import (
 	"lintel/server/internal/api"
 	"lintel/server/internal/platform/apperror"
 	"lintel/server/internal/platform/identity"
-	"lintel/server/internal/platform/phone"
+	"lintel/server/internal/platform/optional"
 	"lintel/server/internal/platform/textnorm"
 	"lintel/server/internal/rules"
 	"lintel/server/internal/sites"
@@ -35,12 +34,12 @@ func (s *Service) applyInput(ctx context.Context, user identity.User, row *visit
 	if row.ExpectedAt, err = resolveExpectedAt(row, input); err != nil {
 		return err
 	}
-	if row.Phone, err = s.normalisePhone(ctx, input.Phone, row.SiteID); err != nil {
+	if row.Phone, err = sites.NewService(s.Dependencies).NormalisePhone(ctx, row.OrgID, []uuid.UUID{row.SiteID}, input.Phone); err != nil {
 		return err
 	}
-	row.FullName = collapseWhiteSpace(&input.FullName)
-	row.Company = textnorm.TrimOptional(new(collapseWhiteSpace(input.Company)))
-	row.Purpose = collapseWhiteSpace(input.Purpose)
+	row.FullName = textnorm.CollapseWhiteSpace(input.FullName)
+	row.Company = optional.OmitZero(textnorm.CollapseWhiteSpace(optional.GetOrZero(input.Company)))
+	row.Purpose = textnorm.CollapseWhiteSpace(optional.GetOrZero(input.Purpose))
 	row.Email = textnorm.TrimOptional(input.Email)
 	row.SearchKey = buildSearchKey(row.FullName, row.Company)
 	row.ErasedAt = nil
@@ -107,15 +106,6 @@ func (s *Service) assignSite(ctx context.Context, user identity.User, row *visit
 	return sites.NewService(s.Dependencies).RetainSite(ctx, user.OrgID, siteID)
 }
 
-func (s *Service) normalisePhone(ctx context.Context, text *string, siteID uuid.UUID) (*string, error) {
-	var countryCode string
-	err := s.DB.WithContext(ctx).Table("sites").Select("coalesce(country_code, '')").Where("id = ?", siteID).Scan(&countryCode).Error
-	if err != nil {
-		return nil, fmt.Errorf("read country site_id=%s: %w", siteID, err)
-	}
-	return phone.NormaliseOptional(text, countryCode)
-}
-
 func resolveExpectedAt(row *visitor, input api.VisitorInput) (time.Time, error) {
 	hasDate, hasTime := input.ExpectedDate != nil, input.ExpectedTime != nil
 	switch {
@@ -130,12 +120,4 @@ func resolveExpectedAt(row *visitor, input api.VisitorInput) (time.Time, error) 
 	default:
 		return time.Time{}, apperror.NewFieldError("invalidInput", "expectedAt", "Choose when they are expected.")
 	}
-}
-
-// collapseWhiteSpace puts text on one line. It returns "" for nil.
-func collapseWhiteSpace(text *string) string {
-	if text == nil {
-		return ""
-	}
-	return strings.Join(strings.Fields(*text), " ")
 }

@@ -38,15 +38,10 @@ var (
 	}
 )
 
-type sortKey struct {
-	At time.Time
-	ID uuid.UUID
-}
-
 // ListVisitors returns a page of the visits within user's scope.
 func (s *Service) ListVisitors(ctx context.Context, user identity.User, params api.ListVisitorsParams) (api.VisitorList, error) {
 	var list api.VisitorList
-	page, err := pagination.ParseRequest[sortKey](params.Limit, params.Cursor)
+	page, err := pagination.ParseRequest[pagination.TimeKey](params.Limit, params.Cursor)
 	if err != nil {
 		return list, err
 	}
@@ -65,7 +60,9 @@ func (s *Service) ListVisitors(ctx context.Context, user identity.User, params a
 	if err != nil {
 		return list, fmt.Errorf("list visitors org_id=%s: %w", user.OrgID, err)
 	}
-	rows, list.NextCursor, err = pagination.TrimPage(page, rows, func(row *visitor) sortKey { return sortKey{At: row.StateAt, ID: row.ID} })
+	rows, list.NextCursor, err = pagination.TrimPage(page, rows, func(row *visitor) pagination.TimeKey {
+		return pagination.TimeKey{At: row.StateAt, ID: row.ID}
+	})
 	for _, row := range rows {
 		if err := row.loadLocation(); err != nil {
 			return list, err
@@ -93,7 +90,7 @@ func (s *Service) GetVisitorCounts(ctx context.Context, user identity.User, site
 }
 
 // buildPageQuery reads at most one page from the index range of each site and list, and merges them.
-func (s *Service) buildPageQuery(ctx context.Context, user identity.User, params api.ListVisitorsParams, page pagination.Request[sortKey]) (*gorm.DB, error) {
+func (s *Service) buildPageQuery(ctx context.Context, user identity.User, params api.ListVisitorsParams, page pagination.Request[pagination.TimeKey]) (*gorm.DB, error) {
 	siteIDs, err := s.resolveListSites(ctx, user, params.SiteID)
 	if err != nil {
 		return nil, err

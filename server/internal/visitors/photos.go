@@ -4,7 +4,6 @@ import (
 	"bytes"
 	"context"
 	"encoding/base64"
-	"errors"
 	"fmt"
 	"image"
 	_ "image/jpeg" // Registers the format with package image.
@@ -13,7 +12,6 @@ import (
 	"mime/multipart"
 
 	"github.com/google/uuid"
-	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
 	"lintel/server/internal/api"
@@ -63,13 +61,7 @@ func (s *Service) findPhoto(ctx context.Context, user identity.User, visitorID u
 		return photo, err
 	}
 	err := s.DB.WithContext(ctx).Take(&photo, "visitor_id = ?", visitorID).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return photo, apperror.NewNotFound("photo")
-	}
-	if err != nil {
-		return photo, fmt.Errorf("read photo visitor_id=%s: %w", visitorID, err)
-	}
-	return photo, nil
+	return photo, database.TranslateError(err, "photo", visitorID)
 }
 
 func (p visitorPhoto) encodeDataURI() string {

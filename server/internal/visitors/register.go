@@ -10,6 +10,7 @@ import (
 	"lintel/server/internal/platform/apperror"
 	"lintel/server/internal/platform/database"
 	"lintel/server/internal/platform/identity"
+	"lintel/server/internal/platform/optional"
 )
 
 // CreateVisitor registers a visit. It does not consult the blocklist, so a host learns nothing of it.
@@ -21,7 +22,7 @@ func (s *Service) CreateVisitor(ctx context.Context, user identity.User, input a
 	}
 	row := &visitor{
 		ID: database.ResolveID(input.ID), OrgID: user.OrgID, BadgeCode: badgeCode, Version: 1, CreatedAt: s.Clock.Now(),
-		IsWalkIn: input.IsWalkIn != nil && *input.IsWalkIn,
+		IsWalkIn: optional.GetOrZero(input.IsWalkIn),
 	}
 	if row.IsWalkIn && user.HasRole(api.RoleHost) {
 		return visit, apperror.NewForbidden()

@@ -109,7 +109,7 @@ func (db *DB) OpenConnection(ctx context.Context) (*pgx.Conn, error) {
 	return pgx.ConnectConfig(ctx, db.connConfig)
 }
 
-// Close closes the pool.
+// Close closes both pools.
 func (db *DB) Close() {
 	if err := errors.Join(db.general.connections.Close(), db.priority.connections.Close()); err != nil {
 		slog.Warn("close database pool", "error", err)

@@ -1,13 +1,14 @@
 package database
 
 import (
-	"errors"
 	"strings"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5/pgconn"
 	"github.com/jackc/pgx/v5/pgtype"
 )
+
+// NoLimit is GORM's value for a query without LIMIT.
+const NoLimit = -1
 
 var likeEscaper = strings.NewReplacer(`\`, `\\`, `%`, `\%`, `_`, `\_`)
 
@@ -37,18 +38,4 @@ func NewArray[Element any](elements []Element) pgtype.Array[Element] {
 // BuildContainsPattern returns a LIKE pattern that matches text literally at any position.
 func BuildContainsPattern(text string) string {
 	return "%" + likeEscaper.Replace(text) + "%"
-}
-
-// GetViolatedConstraint returns the name of the constraint or unique index that caused err, or "".
-// GORM's TranslateError stays off because it discards this name.
-func GetViolatedConstraint(err error) string {
-	if postgresError, found := errors.AsType[*pgconn.PgError](err); found {
-		return postgresError.ConstraintName
-	}
-	return ""
-}
-
-// IsDuplicateID reports whether err comes from inserting a client-chosen ID that is already in use.
-func IsDuplicateID(err error) bool {
-	return strings.HasSuffix(GetViolatedConstraint(err), "_pkey")
 }

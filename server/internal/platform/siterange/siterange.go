@@ -16,6 +16,7 @@ import (
 	"lintel/server/internal/platform/database"
 	"lintel/server/internal/platform/identity"
 	"lintel/server/internal/platform/sitetime"
+	"lintel/server/internal/platform/validation"
 )
 
 var maxTime = time.Date(9999, time.December, 31, 0, 0, 0, 0, time.UTC)
@@ -37,8 +38,8 @@ type Ranges struct {
 
 // ResolveFilter returns the ranges that filter selects, and refuses a site or door outside user's scope.
 func ResolveFilter(ctx context.Context, db *database.DB, user identity.User, filter Filter) (Ranges, error) {
-	if filter.From != nil && filter.To != nil && filter.To.Before(filter.From.Time) {
-		return Ranges{}, apperror.NewFieldError("invalidInput", "to", "The last date can't be before the first.")
+	if err := validation.ValidateDateOrder(filter.From, filter.To); err != nil {
+		return Ranges{}, err
 	}
 	siteIDs, err := resolveSiteIDs(ctx, db, user, filter)
 	if err != nil {

@@ -47,3 +47,19 @@ func ConvertOptional(instant *time.Time, location *time.Location) *time.Time {
 	}
 	return new(instant.In(location))
 }
+
+// GetEarlier is min for two instants.
+func GetEarlier(first, second time.Time) time.Time {
+	if second.Before(first) {
+		return second
+	}
+	return first
+}
+
+// GetLater is max for two instants.
+func GetLater(first, second time.Time) time.Time {
+	if second.After(first) {
+		return second
+	}
+	return first
+}

@@ -16,7 +16,7 @@ var letterReplacer = strings.NewReplacer(
 func Fold(text string) string {
 	decomposed := norm.NFKD.String(cases.Fold().String(text))
 	unaccented := letterReplacer.Replace(strings.Map(dropAccent, decomposed))
-	return strings.Join(strings.Fields(norm.NFC.String(unaccented)), " ")
+	return CollapseWhiteSpace(norm.NFC.String(unaccented))
 }
 
 // dropAccent removes only the Combining Diacritical Marks block: the marks of scripts such as
@@ -34,4 +34,9 @@ func TrimOptional(text *string) *string {
 		return nil
 	}
 	return new(strings.TrimSpace(*text))
+}
+
+// CollapseWhiteSpace trims text and puts it on one line, with single spaces between its words.
+func CollapseWhiteSpace(text string) string {
+	return strings.Join(strings.Fields(text), " ")
 }

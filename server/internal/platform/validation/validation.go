@@ -58,11 +58,6 @@ func ValidatePathParameter(name string, value any) error {
 	return nil
 }
 
-// IsEmail reports whether address would pass as a property with `format: email`.
-func IsEmail(address string) bool {
-	return structValidator.Var(address, "max=254,text,email") == nil
-}
-
 func listFieldErrors(value any) (map[string]string, error) {
 	fieldErrors := map[string]string{}
 	err := structValidator.Struct(value)

@@ -1,8 +1,10 @@
-// Package wording formats counts and lists for the messages that users read.
+// Package wording formats counts, lists, durations and dates for the messages that users read.
 package wording
 
 import (
+	"fmt"
 	"strings"
+	"time"
 
 	"golang.org/x/text/language"
 	"golang.org/x/text/message"
@@ -39,4 +41,22 @@ func FormatNames(names []string, totalCount int) string {
 		return FormatList(names)
 	}
 	return strings.Join(names[:MaxNames], ", ") + " and " + FormatCount(totalCount-MaxNames, "other", "others")
+}
+
+// FormatMinutes returns text such as "35m", "2h" or "1h 5m".
+func FormatMinutes(totalMinutes int) string {
+	hours, minutes := totalMinutes/60, totalMinutes%60
+	switch {
+	case hours == 0:
+		return fmt.Sprintf("%dm", minutes)
+	case minutes == 0:
+		return FormatNumber(hours) + "h"
+	default:
+		return fmt.Sprintf("%sh %dm", FormatNumber(hours), minutes)
+	}
+}
+
+// FormatDate returns text such as "Mon 1 Mar".
+func FormatDate(date time.Time) string {
+	return date.Format("Mon 2 Jan")
 }

@@ -1,9 +1,23 @@
 package pagination
 
 import (
+	"time"
+
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 )
+
+// TimeKey is the sort key of a list in chronological order.
+type TimeKey struct {
+	At time.Time
+	ID uuid.UUID
+}
+
+// SearchKey is the sort key of a list in the order of a search_key column.
+type SearchKey struct {
+	SearchKey string
+	ID        uuid.UUID
+}
 
 // NameKey is the sort key of a list in alphabetical order.
 type NameKey struct {
