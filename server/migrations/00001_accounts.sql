@@ -1,6 +1,7 @@
 -- +goose Up
 CREATE EXTENSION IF NOT EXISTS pg_trgm;
 CREATE EXTENSION IF NOT EXISTS btree_gist;
+CREATE EXTENSION IF NOT EXISTS unaccent;
 
 CREATE TABLE organisations (
     id uuid PRIMARY KEY,
@@ -15,24 +16,6 @@ CREATE TABLE organisations (
     version integer NOT NULL DEFAULT 1,
     created_at timestamptz NOT NULL
 );
-
-CREATE TABLE sites (
-    id uuid PRIMARY KEY,
-    org_id uuid NOT NULL REFERENCES organisations,
-    name text NOT NULL,
-    lat double precision NOT NULL CHECK (lat BETWEEN -90 AND 90),
-    lng double precision NOT NULL CHECK (lng BETWEEN -180 AND 180),
-    timezone text NOT NULL,
-    country_code text,
-    lockdown_at timestamptz,
-    lockdown_reason text,
-    version integer NOT NULL DEFAULT 1,
-    created_at timestamptz NOT NULL,
-    -- A deleted row stays, so that history keeps its name.
-    deleted_at timestamptz,
-    UNIQUE (org_id, id)
-);
-CREATE UNIQUE INDEX sites_name_key ON sites (org_id, lower(name)) WHERE deleted_at IS NULL;
 
 CREATE TABLE users (
     id uuid PRIMARY KEY,
@@ -53,6 +36,25 @@ CREATE TABLE users (
 );
 CREATE INDEX users_org_role_index ON users (org_id, role);
 CREATE INDEX users_org_order_index ON users (org_id, search_key, id);
+
+CREATE TABLE sites (
+    id uuid PRIMARY KEY,
+    org_id uuid NOT NULL REFERENCES organisations,
+    name text NOT NULL,
+    lat double precision NOT NULL CHECK (lat BETWEEN -90 AND 90),
+    lng double precision NOT NULL CHECK (lng BETWEEN -180 AND 180),
+    timezone text NOT NULL,
+    country_code text,
+    lockdown_at timestamptz,
+    lockdown_reason text,
+  lockdown_by uuid REFERENCES users,
+    version integer NOT NULL DEFAULT 1,
+    created_at timestamptz NOT NULL,
+    -- A deleted row stays, so that history keeps its name.
+    deleted_at timestamptz,
+    UNIQUE (org_id, id)
+);
+CREATE UNIQUE INDEX sites_name_key ON sites (org_id, lower(name)) WHERE deleted_at IS NULL;
 
 CREATE TABLE user_sites (
     user_id uuid REFERENCES users,

@@ -35,6 +35,7 @@ CREATE TABLE doors (
     CHECK (is_perimeter OR anti_passback = 'off')
 );
 CREATE UNIQUE INDEX doors_reader_key ON doors (site_id, reader_id) WHERE deleted_at IS NULL;
+CREATE INDEX doors_name_index ON doors (org_id, lower(name), id) WHERE deleted_at IS NULL;
 
 -- One row per door, apart from doors so that sensor events never conflict with an admin's edit.
 CREATE TABLE door_states (
@@ -77,3 +78,4 @@ CREATE TABLE access_group_doors (
     door_id uuid REFERENCES doors,
     PRIMARY KEY (access_group_id, door_id)
 );
+CREATE INDEX access_group_doors_door_index ON access_group_doors (door_id);

@@ -32,10 +32,9 @@ CREATE TABLE door_events (
     -- The terminal reports no direction; attendance derives it from the order of the day's punches.
     is_alternating boolean NOT NULL DEFAULT false,
     CONSTRAINT door_events_sequence_key UNIQUE (door_id, sequence_epoch, device_seq)
-);
+)
 -- An index-only scan skips only vacuumed pages, and by default the newest fifth of the table is not.
-ALTER TABLE door_events
-    SET (autovacuum_vacuum_insert_scale_factor = 0, autovacuum_vacuum_insert_threshold = 50000);
+WITH (autovacuum_vacuum_insert_scale_factor = 0, autovacuum_vacuum_insert_threshold = 50000);
 CREATE UNIQUE INDEX door_events_record_key ON door_events (door_id, record_key)
     WHERE record_key IS NOT NULL;
 CREATE INDEX door_events_site_index ON door_events (site_id, at, id) WHERE type = 'swipe';
@@ -48,6 +47,8 @@ CREATE INDEX door_events_denied_index ON door_events (site_id, result, at, id)
     WHERE result <> 'granted';
 CREATE INDEX door_events_door_denied_index ON door_events (door_id, result, at, id)
     WHERE result <> 'granted';
+CREATE INDEX door_events_flagged_index ON door_events (door_id, received_at)
+    WHERE clock_flag IS NOT NULL;
 
 CREATE TABLE presence_states (
     person_id uuid,

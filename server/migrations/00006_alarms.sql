@@ -11,7 +11,8 @@ CREATE TABLE alarms (
     -- When the condition began: the opening of a held door, or a reader's last heartbeat.
     onset_at timestamptz,
     raised_at timestamptz NOT NULL,
-    ack_by uuid REFERENCES users,
+    escalated_at timestamptz,
+  ack_by uuid REFERENCES users,
     ack_at timestamptz,
     ack_note text,
     resolved_by uuid REFERENCES users,
@@ -23,6 +24,8 @@ CREATE INDEX alarms_site_index ON alarms (site_id, state, raised_at, id);
 CREATE INDEX alarms_type_index ON alarms (site_id, type, state, raised_at, id);
 CREATE INDEX alarms_door_index ON alarms (door_id, state, raised_at, id);
 CREATE INDEX alarms_resolved_index ON alarms (site_id, resolved_at, id) WHERE resolved_at IS NOT NULL;
+CREATE INDEX alarms_escalation_index ON alarms (raised_at)
+    WHERE type = 'fire' AND state = 'open' AND escalated_at IS NULL;
 CREATE UNIQUE INDEX alarms_onset_key ON alarms (door_id, type, onset_at) WHERE onset_at IS NOT NULL;
 -- An input that repeats its signal has one open alarm. After an acknowledgement it raises another.
 CREATE UNIQUE INDEX alarms_open_input_key ON alarms (door_id, type)

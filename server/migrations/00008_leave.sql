@@ -31,7 +31,15 @@ CREATE TABLE leave_requests (
     decided_site_id uuid REFERENCES sites,
     decision_note text,
     CHECK (from_date <= to_date),
-    CHECK (half_day IS NULL OR from_date = to_date)
+    CHECK (half_day IS NULL OR from_date = to_date),
+  -- list_attendance_days joins the approved request that covers each half of a day, so there must be
+  -- at most one.
+  CONSTRAINT leave_requests_first_half_overlap
+    EXCLUDE USING gist (daterange(from_date, to_date, '[]') WITH &&, person_id WITH =)
+    WHERE (state = 'approved' AND half_day IS DISTINCT FROM 'secondHalf'),
+  CONSTRAINT leave_requests_second_half_overlap
+    EXCLUDE USING gist (daterange(from_date, to_date, '[]') WITH &&, person_id WITH =)
+    WHERE (state = 'approved' AND half_day IS DISTINCT FROM 'firstHalf')
 );
 CREATE INDEX leave_requests_person_index ON leave_requests (person_id, to_date);
 CREATE INDEX leave_requests_org_index ON leave_requests (org_id, created_at, id);

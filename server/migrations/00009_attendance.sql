@@ -22,6 +22,8 @@ CREATE TABLE attendance_days (
 CREATE INDEX attendance_days_site_index ON attendance_days (site_id, date);
 CREATE INDEX attendance_days_late_index ON attendance_days (site_id, first_in, person_id)
     WHERE late_min > 0;
+CREATE INDEX attendance_days_pending_overtime_index ON attendance_days (site_id, date, person_id)
+    WHERE overtime_state = 'pending';
 
 -- What applied to a person before a move, a new time zone or a new policy. On dates with no row,
 -- the current values of people, sites and organisations apply.
@@ -42,16 +44,6 @@ CREATE TABLE queued_recomputes (
     start_at timestamptz NOT NULL,
     end_at timestamptz NOT NULL
 );
-
--- list_attendance_days joins the approved request that covers each half of a day, so there must be
--- at most one.
-ALTER TABLE leave_requests
-    ADD CONSTRAINT leave_requests_first_half_overlap
-        EXCLUDE USING gist (daterange(from_date, to_date, '[]') WITH &&, person_id WITH =)
-        WHERE (state = 'approved' AND half_day IS DISTINCT FROM 'secondHalf'),
-    ADD CONSTRAINT leave_requests_second_half_overlap
-        EXCLUDE USING gist (daterange(from_date, to_date, '[]') WITH &&, person_id WITH =)
-        WHERE (state = 'approved' AND half_day IS DISTINCT FROM 'firstHalf');
 
 -- Returns, for each person, one JSON document with all that the calculation needs about the time
 -- from from_times[n] to to_times[n]. It is a function for the sake of its planner settings: a plan

@@ -19,9 +19,6 @@ CREATE TRIGGER door_terminal_removed AFTER UPDATE ON doors FOR EACH ROW
     WHEN (NEW.deleted_at IS NOT NULL OR NEW.driver <> 'hikvisionIsapi')
     EXECUTE FUNCTION delete_device_login();
 
-CREATE INDEX door_events_flagged_index ON door_events (door_id, received_at)
-    WHERE clock_flag IS NOT NULL;
-
 -- An operator's remote unlock. A row that is still pending at expires_at has expired.
 CREATE TABLE unlock_commands (
     id uuid PRIMARY KEY,
@@ -31,7 +28,7 @@ CREATE TABLE unlock_commands (
     requested_at timestamptz NOT NULL,
     expires_at timestamptz NOT NULL,
     state text NOT NULL DEFAULT 'pending' CHECK (
-        state IN ('pending', 'delivered', 'unlocked', 'failed', 'expired', 'deniedInterlock')
+        state IN ('pending', 'delivered', 'unlocked', 'failed', 'deniedInterlock')
     )
 );
 CREATE INDEX unlock_commands_pending_index ON unlock_commands (site_id, expires_at)

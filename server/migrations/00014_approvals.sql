@@ -1,7 +1,4 @@
 -- +goose Up
-CREATE INDEX attendance_days_pending_overtime_index ON attendance_days (site_id, date, person_id)
-    WHERE overtime_state = 'pending';
-
 -- Every decision, with the minutes that it was made on. attendance_days holds the one in force.
 CREATE TABLE overtime_decisions (
     id uuid PRIMARY KEY,

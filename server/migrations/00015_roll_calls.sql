@@ -1,12 +1,4 @@
 -- +goose Up
-ALTER TABLE sites ADD COLUMN lockdown_by uuid REFERENCES users;
-
-ALTER TABLE alarms ADD COLUMN escalated_at timestamptz;
-CREATE INDEX alarms_escalation_index ON alarms (raised_at)
-    WHERE type = 'fire' AND state = 'open' AND escalated_at IS NULL;
-
-CREATE INDEX visitors_check_out_index ON visitors (site_id, check_out_at) WHERE check_out_at IS NOT NULL;
-
 CREATE TABLE roll_calls (
     id uuid PRIMARY KEY,
     site_id uuid NOT NULL REFERENCES sites,
