@@ -40,10 +40,7 @@ func (f fixture) checkAccess(query string) api.AccessCheck {
 }
 
 func (f fixture) postEntry() {
-	f.CreateGateway().Post("/gateway/events", object{"events": []object{{
-		"readerId": "main", "deviceSeq": 1, "at": f.Clock.Now(), "type": "swipe",
-		"direction": "in", "credentialKind": "card", "credentialValue": "42",
-	}}}).RequireStatus(http.StatusOK)
+	f.CreateGateway().PostEvents(f.BuildSwipe("main", "42"))
 }
 
 func listDenialReasons(check api.AccessCheck) []api.DenialReason {
@@ -57,7 +54,6 @@ func listDenialReasons(check api.AccessCheck) []api.DenialReason {
 }
 
 func TestGrantStoresNothing(t *testing.T) {
-	t.Parallel()
 	f := newFixture(t, object{"interlock_group": "airlock"})
 
 	check := f.checkAccess("")
@@ -69,7 +65,6 @@ func TestGrantStoresNothing(t *testing.T) {
 }
 
 func TestDateAndTimeAreThoseOfTheDoorsSite(t *testing.T) {
-	t.Parallel()
 	f := newFixture(t)
 	f.ExecuteSQL("UPDATE sites SET timezone = 'Asia/Tokyo'")
 
@@ -78,7 +73,6 @@ func TestDateAndTimeAreThoseOfTheDoorsSite(t *testing.T) {
 }
 
 func TestEveryFailingRuleIsListed(t *testing.T) {
-	t.Parallel()
 	f := newFixture(t)
 	f.ExecuteSQL("UPDATE credentials SET status = 'suspended'")
 	f.ExecuteSQL("UPDATE people SET active = false")
@@ -88,7 +82,6 @@ func TestEveryFailingRuleIsListed(t *testing.T) {
 }
 
 func TestPersonWithoutACredentialIsUnknownToTheDoor(t *testing.T) {
-	t.Parallel()
 	f := newFixture(t)
 	f.ExecuteSQL("DELETE FROM credentials")
 
@@ -99,7 +92,6 @@ func TestPersonWithoutACredentialIsUnknownToTheDoor(t *testing.T) {
 }
 
 func TestActiveCredentialIsCheckedBeforeARevokedOne(t *testing.T) {
-	t.Parallel()
 	f := newFixture(t)
 	f.CreateCard(f.personID, "41", object{"status": "revoked", "issued_at": "2026-01-01"})
 
@@ -107,7 +99,6 @@ func TestActiveCredentialIsCheckedBeforeARevokedOne(t *testing.T) {
 }
 
 func TestHardAntiPassbackAllowsOnlyAnExitAfterAnEntry(t *testing.T) {
-	t.Parallel()
 	f := newFixture(t, object{"anti_passback": "hard"})
 	f.postEntry()
 
@@ -116,7 +107,6 @@ func TestHardAntiPassbackAllowsOnlyAnExitAfterAnEntry(t *testing.T) {
 }
 
 func TestOpenInterlockPartnerIsNamed(t *testing.T) {
-	t.Parallel()
 	f := newFixture(t, object{"interlock_group": "airlock"})
 	partnerID := f.CreateDoor("inner", object{"name": "Inner door", "interlock_group": "airlock"})
 	f.ExecuteSQL("UPDATE door_states SET sensor_state = 'open' WHERE door_id = ?", partnerID)
@@ -128,7 +118,6 @@ func TestOpenInterlockPartnerIsNamed(t *testing.T) {
 }
 
 func TestDoorOrPersonOutsideTheScopeIsNotFound(t *testing.T) {
-	t.Parallel()
 	f := newFixture(t)
 	atOtherSite := object{"site_id": f.CreateSite()}
 	operator := f.CreateUser(api.RoleOperator)

@@ -19,9 +19,7 @@ func createSiteWithAlarm(t *testing.T, alarmType api.AlarmType, state api.AlarmS
 	org.CreateUser(api.RoleOperator)
 	org.CreateUser(api.RoleHR)
 	org.ExecuteSQL("UPDATE users SET phone = '+1312555010' || length(role)")
-	org.InsertRow("alarms", servertest.Object{
-		"site_id": org.SiteID, "door_id": org.CreateDoor("R1"), "type": alarmType, "state": state, "raised_at": org.Clock.Now(),
-	})
+	org.CreateAlarm(object{"door_id": org.CreateDoor("R1"), "type": alarmType, "state": state})
 	return org
 }
 

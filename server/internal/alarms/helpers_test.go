@@ -9,15 +9,9 @@ import (
 
 type object = servertest.Object
 
-func createAlarm(org *servertest.Organisation, overrides ...object) uuid.UUID {
-	return org.InsertRow("alarms", object{
-		"site_id": org.SiteID, "type": "doorForced", "state": "open", "raised_at": org.Clock.Now(),
-	}, overrides...)
-}
-
 func createResolvedAlarm(org *servertest.Organisation, overrides ...object) uuid.UUID {
 	resolution := object{"state": "resolved", "resolved_by": org.Admin.UserID, "resolved_at": org.Clock.Now(), "note": "Checked"}
-	return createAlarm(org, append([]object{resolution}, overrides...)...)
+	return org.CreateAlarm(append([]object{resolution}, overrides...)...)
 }
 
 func listAlarms(client servertest.Client, query string) api.AlarmList {
@@ -46,11 +40,5 @@ func getAlarmIDs(list api.AlarmList) []uuid.UUID {
 
 // collectAlarmIDs follows nextCursor to the last page.
 func collectAlarmIDs(client servertest.Client, query string) []uuid.UUID {
-	page := listAlarms(client, query)
-	alarmIDs := getAlarmIDs(page)
-	for page.NextCursor != nil {
-		page = listAlarms(client, query+"&cursor="+*page.NextCursor)
-		alarmIDs = append(alarmIDs, getAlarmIDs(page)...)
-	}
-	return alarmIDs
+	return getAlarmIDs(api.AlarmList{Items: servertest.ListAllItems[api.Alarm](client, "/alarms?"+query)})
 }

@@ -15,7 +15,7 @@ func TestAcknowledgeAlarm(t *testing.T) {
 	operator := org.CreateUser(api.RoleOperator, object{"display_name": "Sam Reyes"})
 
 	t.Run("records who acknowledged and their note", func(t *testing.T) {
-		alarm := servertest.DecodeBody[api.Alarm](acknowledgeAlarm(operator, createAlarm(org), " Walking over "))
+		alarm := servertest.DecodeBody[api.Alarm](acknowledgeAlarm(operator, org.CreateAlarm(), " Walking over "))
 
 		assert.Equal(t, api.AlarmStateAcknowledged, alarm.State)
 		assert.Equal(t, new("Sam Reyes"), alarm.AckByName)
@@ -23,13 +23,13 @@ func TestAcknowledgeAlarm(t *testing.T) {
 	})
 
 	t.Run("needs no body", func(t *testing.T) {
-		alarm := servertest.DecodeBody[api.Alarm](operator.Post("/alarms/"+createAlarm(org).String()+"/ack", nil))
+		alarm := servertest.DecodeBody[api.Alarm](operator.Post("/alarms/"+org.CreateAlarm().String()+"/ack", nil))
 
 		assert.Equal(t, api.AlarmStateAcknowledged, alarm.State)
 	})
 
 	t.Run("a later acknowledgement succeeds and changes nothing", func(t *testing.T) {
-		alarmID := createAlarm(org)
+		alarmID := org.CreateAlarm()
 		first := servertest.DecodeBody[api.Alarm](acknowledgeAlarm(operator, alarmID, "First"))
 
 		second := servertest.DecodeBody[api.Alarm](acknowledgeAlarm(org.Admin, alarmID, "Second"))
@@ -44,7 +44,7 @@ func TestAcknowledgeAlarm(t *testing.T) {
 	})
 
 	t.Run("concurrent acknowledgements all succeed and one is audited", func(t *testing.T) {
-		alarmID := createAlarm(org)
+		alarmID := org.CreateAlarm()
 
 		responses := servertest.RunConcurrently(6, func(int) servertest.Response { return acknowledgeAlarm(operator, alarmID, "") })
 
@@ -58,7 +58,7 @@ func TestResolveAlarm(t *testing.T) {
 	operator := org.CreateUser(api.RoleOperator, object{"display_name": "Sam Reyes"})
 
 	t.Run("refuses a blank note", func(t *testing.T) {
-		alarmID := createAlarm(org)
+		alarmID := org.CreateAlarm()
 
 		resolveAlarm(operator, alarmID, " \n").RequireFieldError("note")
 
@@ -66,14 +66,14 @@ func TestResolveAlarm(t *testing.T) {
 	})
 
 	t.Run("acknowledges an open alarm too", func(t *testing.T) {
-		alarm := servertest.DecodeBody[api.Alarm](resolveAlarm(operator, createAlarm(org), "Latch repaired"))
+		alarm := servertest.DecodeBody[api.Alarm](resolveAlarm(operator, org.CreateAlarm(), "Latch repaired"))
 
 		assert.Equal(t, api.AlarmStateResolved, alarm.State)
 		assert.Equal(t, &operator.UserID, alarm.AckBy)
 	})
 
 	t.Run("keeps the acknowledgement and both notes", func(t *testing.T) {
-		alarmID := createAlarm(org)
+		alarmID := org.CreateAlarm()
 		acknowledgeAlarm(operator, alarmID, "Walking over").RequireStatus(http.StatusOK)
 
 		alarm := servertest.DecodeBody[api.Alarm](resolveAlarm(org.Admin, alarmID, "Latch repaired"))
@@ -84,7 +84,7 @@ func TestResolveAlarm(t *testing.T) {
 	})
 
 	t.Run("is audited with its note", func(t *testing.T) {
-		alarmID := createAlarm(org)
+		alarmID := org.CreateAlarm()
 
 		resolveAlarm(operator, alarmID, "Latch repaired").RequireStatus(http.StatusOK)
 
@@ -100,7 +100,7 @@ func TestResolveAlarm(t *testing.T) {
 	})
 
 	t.Run("one of several concurrent calls wins", func(t *testing.T) {
-		alarmID := createAlarm(org)
+		alarmID := org.CreateAlarm()
 
 		responses := servertest.RunConcurrently(6, func(int) servertest.Response { return resolveAlarm(operator, alarmID, "Done") })
 
@@ -112,7 +112,7 @@ func TestAlarmOutsideScopeIsNotFound(t *testing.T) {
 	org := servertest.NewOrganisation(t)
 	siteID := org.CreateSite()
 	doorID := org.CreateDoor("R1", object{"site_id": siteID})
-	alarmID := createAlarm(org, object{"site_id": siteID, "door_id": doorID})
+	alarmID := org.CreateAlarm(object{"site_id": siteID, "door_id": doorID})
 
 	for name, client := range map[string]servertest.Client{
 		"another site":         org.CreateUser(api.RoleOperator),

@@ -15,9 +15,9 @@ func TestListAlarms(t *testing.T) {
 	org := servertest.NewOrganisation(t)
 	doorID := org.CreateDoor("R1")
 	secondSiteID := org.CreateSite()
-	olderOpen := createAlarm(org, object{"raised_at": servertest.ParseSiteTime(t, "2027-02-28 23:59:59"), "door_id": doorID})
-	newerOpen := createAlarm(org, object{"raised_at": servertest.ParseSiteTime(t, "2027-03-01 00:00:00"), "site_id": secondSiteID})
-	acknowledged := createAlarm(org, object{"state": "acknowledged", "type": "tamper"})
+	olderOpen := org.CreateAlarm(object{"raised_at": servertest.ParseSiteTime(t, "2027-02-28 23:59:59"), "door_id": doorID})
+	newerOpen := org.CreateAlarm(object{"raised_at": servertest.ParseSiteTime(t, "2027-03-01 00:00:00"), "site_id": secondSiteID})
+	acknowledged := org.CreateAlarm(object{"state": "acknowledged", "type": "tamper"})
 	firstResolved, secondResolved := createResolvedAlarm(org), createResolvedAlarm(org)
 	allAlarmIDs := []uuid.UUID{newerOpen, olderOpen, acknowledged, secondResolved, firstResolved}
 
@@ -63,9 +63,9 @@ func TestPollAlarms(t *testing.T) {
 	t.Run("returns every unresolved alarm, whatever its age and the limit", func(t *testing.T) {
 		org := server.CreateOrganisation()
 		expectedIDs := []uuid.UUID{
-			createAlarm(org),
-			createAlarm(org, object{"raised_at": lastYear}),
-			createAlarm(org, object{"raised_at": lastYear, "state": "acknowledged"}),
+			org.CreateAlarm(),
+			org.CreateAlarm(object{"raised_at": lastYear}),
+			org.CreateAlarm(object{"raised_at": lastYear, "state": "acknowledged"}),
 		}
 
 		assert.Equal(t, expectedIDs, getAlarmIDs(listAlarms(org.Admin, sinceNow+"&limit=1")))
@@ -82,7 +82,7 @@ func TestPollAlarms(t *testing.T) {
 	t.Run("pages the resolved alarms without repeating the unresolved", func(t *testing.T) {
 		org := server.CreateOrganisation()
 		expectedIDs := []uuid.UUID{
-			createAlarm(org),
+			org.CreateAlarm(),
 			createResolvedAlarm(org, object{"raised_at": lastYear, "resolved_at": now.Add(time.Second)}),
 			createResolvedAlarm(org),
 		}
@@ -92,7 +92,7 @@ func TestPollAlarms(t *testing.T) {
 
 	t.Run("accepts an empty value for the first poll", func(t *testing.T) {
 		org := server.CreateOrganisation()
-		expectedIDs := []uuid.UUID{createAlarm(org), createResolvedAlarm(org)}
+		expectedIDs := []uuid.UUID{org.CreateAlarm(), createResolvedAlarm(org)}
 
 		assert.Equal(t, expectedIDs, getAlarmIDs(listAlarms(org.Admin, "since=")))
 	})

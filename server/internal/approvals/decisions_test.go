@@ -12,7 +12,7 @@ import (
 )
 
 func TestCountsLeaveOutTheApproversOwnItems(t *testing.T) {
-	office := newOffice(t)
+	office := servertest.NewOffice(t)
 	createPendingItems(office, office.Host)
 	createPendingItems(office, office.HR)
 
@@ -21,7 +21,7 @@ func TestCountsLeaveOutTheApproversOwnItems(t *testing.T) {
 }
 
 func TestPendingItemsAreOldestFirstAndDecisionsLatestFirst(t *testing.T) {
-	office := newOffice(t)
+	office := servertest.NewOffice(t)
 	for _, name := range []string{"First", "Second", "Third"} {
 		createPendingItems(office, office.CreateEmployee(api.RoleHost, name))
 	}
@@ -38,7 +38,7 @@ func TestPendingItemsAreOldestFirstAndDecisionsLatestFirst(t *testing.T) {
 }
 
 func TestDecisionKeepsItsAuthorAndNote(t *testing.T) {
-	office := newOffice(t)
+	office := servertest.NewOffice(t)
 
 	for kind, id := range createPendingItems(office, office.Host) {
 		office.HR.Post("/approval-decisions", object{"kind": kind, "ids": []string{id}, "outcome": rejected, "note": " Not agreed "}).
@@ -52,7 +52,7 @@ func TestDecisionKeepsItsAuthorAndNote(t *testing.T) {
 }
 
 func TestNobodyDecidesTheirOwnItem(t *testing.T) {
-	office := newOffice(t)
+	office := servertest.NewOffice(t)
 
 	for kind, id := range createPendingItems(office, office.HR) {
 		assert.Equal(t, "ownRequest", office.HR.PostDecision(kind, approved, id).RequireError(http.StatusForbidden).Code, kind)
@@ -60,7 +60,7 @@ func TestNobodyDecidesTheirOwnItem(t *testing.T) {
 }
 
 func TestUnlinkingALoginDoesNotAllowApprovingItsRequest(t *testing.T) {
-	office := newOffice(t)
+	office := servertest.NewOffice(t)
 	request := office.RequestLeave(office.HR, "03-02", "03-02")
 	office.ExecuteSQL("UPDATE users SET person_id = NULL WHERE id = ?", office.HR.UserID)
 
@@ -68,7 +68,7 @@ func TestUnlinkingALoginDoesNotAllowApprovingItsRequest(t *testing.T) {
 }
 
 func TestOneRefusedItemLeavesTheOthersUndecided(t *testing.T) {
-	office := newOffice(t)
+	office := servertest.NewOffice(t)
 	hostIDs, ownIDs := createPendingItems(office, office.Host), createPendingItems(office, office.HR)
 
 	for kind := range hostIDs {
@@ -79,7 +79,7 @@ func TestOneRefusedItemLeavesTheOthersUndecided(t *testing.T) {
 }
 
 func TestOfConcurrentOppositeDecisionsOneStands(t *testing.T) {
-	office := newOffice(t)
+	office := servertest.NewOffice(t)
 
 	for kind, id := range createPendingItems(office, office.Host) {
 		responses := servertest.RunConcurrently(4, func(index int) servertest.Response {
@@ -92,7 +92,7 @@ func TestOfConcurrentOppositeDecisionsOneStands(t *testing.T) {
 }
 
 func TestMalformedIDIsNotFound(t *testing.T) {
-	office := newOffice(t)
+	office := servertest.NewOffice(t)
 
 	for kind := range listPathsByKind {
 		office.HR.PostDecision(kind, approved, "not_an_id").RequireStatus(http.StatusNotFound)
@@ -100,7 +100,7 @@ func TestMalformedIDIsNotFound(t *testing.T) {
 }
 
 func TestRequestNotifiesTheApproversWithoutItsTypeOrReason(t *testing.T) {
-	office := newOffice(t)
+	office := servertest.NewOffice(t)
 	token := office.RegisterPushDevice(office.HR.Client)
 	office.RegisterPushDevice(office.CreateOtherSiteHR().Client)
 
@@ -114,7 +114,7 @@ func TestRequestNotifiesTheApproversWithoutItsTypeOrReason(t *testing.T) {
 }
 
 func TestDecisionNotifiesThePerson(t *testing.T) {
-	office := newOffice(t)
+	office := servertest.NewOffice(t)
 	office.RegisterPushDevice(office.Host.Client)
 
 	for kind, id := range createPendingItems(office, office.Host) {
@@ -130,7 +130,7 @@ func TestDecisionNotifiesThePerson(t *testing.T) {
 }
 
 func TestDecisionReachesThePersonsOpenApp(t *testing.T) {
-	office := newOffice(t)
+	office := servertest.NewOffice(t)
 	request := office.RequestLeave(office.Host, "03-02", "03-03")
 	office.Deps.Hub.Flush(t.Context())
 	socket := servertest.OpenSocket(t, office.Listen(), office.Host.Token)

@@ -1,8 +1,6 @@
 package approvals_test
 
 import (
-	"testing"
-
 	"lintel/server/internal/api"
 	"lintel/server/internal/servertest"
 )
@@ -33,11 +31,6 @@ type itemPage struct {
 	NextCursor *string `json:"nextCursor"`
 }
 
-func newOffice(t *testing.T) *servertest.Office {
-	t.Parallel()
-	return servertest.NewServer(t).CreateOffice()
-}
-
 // createPendingItems gives employee one pending item of each kind, and returns their IDs.
 func createPendingItems(office *servertest.Office, employee servertest.Employee) map[api.ApprovalKind]string {
 	office.PostPunches(employee, "in 02-26 09:25, out 02-26 18:30")
@@ -50,12 +43,8 @@ func createPendingItems(office *servertest.Office, employee servertest.Employee)
 }
 
 // listItems reads every page of a view, two items at a time.
-func listItems(approver servertest.Employee, kind api.ApprovalKind, view api.ApprovalView) (items []item) {
-	for cursor := new(""); cursor != nil; {
-		page := servertest.DecodeBody[itemPage](approver.Get(listPathsByKind[kind] + "?limit=2&view=" + string(view) + "&cursor=" + *cursor))
-		items, cursor = append(items, page.Items...), page.NextCursor
-	}
-	return items
+func listItems(approver servertest.Employee, kind api.ApprovalKind, view api.ApprovalView) []item {
+	return servertest.ListAllItems[item](approver.Client, listPathsByKind[kind]+"?limit=2&view="+string(view))
 }
 
 func listNames(items []item) (names []string) {

@@ -13,7 +13,7 @@ import (
 
 // newOfficeWithOvertime gives the host 35 minutes of overtime on 1 March, and returns their ID.
 func newOfficeWithOvertime(t *testing.T) (*servertest.Office, string) {
-	office := newOffice(t)
+	office := servertest.NewOffice(t)
 	office.PostPunches(office.Host, "in 03-01 09:25, out 03-01 18:30")
 	return office, listOvertime(office, api.ApprovalViewPending)[0].ID
 }

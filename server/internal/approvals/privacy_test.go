@@ -38,7 +38,7 @@ func requireHostIsUnreachable(t *testing.T, office *servertest.Office, caller se
 }
 
 func TestHostReachesNobodyElsesRequests(t *testing.T) {
-	office := newOffice(t)
+	office := servertest.NewOffice(t)
 	ids := createPendingItems(office, office.Host)
 
 	for _, caller := range []servertest.Employee{office.CreateEmployee(api.RoleHost, "Colleague"), {Client: office.CreateUser(api.RoleHost)}} {
@@ -51,7 +51,7 @@ func TestHostReachesNobodyElsesRequests(t *testing.T) {
 }
 
 func TestApproverReachesNoPendingItemOfAnotherSiteOrOrganisation(t *testing.T) {
-	office := newOffice(t)
+	office := servertest.NewOffice(t)
 	ids := createPendingItems(office, office.Host)
 
 	for _, caller := range []servertest.Employee{office.CreateOtherSiteHR(), {Client: office.CreateOrganisation().Admin}} {
@@ -67,7 +67,7 @@ func TestApproverReachesNoPendingItemOfAnotherSiteOrOrganisation(t *testing.T) {
 }
 
 func TestApproverReachesNoDecisionOfAnotherSiteOrOrganisation(t *testing.T) {
-	office := newOffice(t)
+	office := servertest.NewOffice(t)
 	callers := []servertest.Employee{office.CreateOtherSiteHR(), {Client: office.CreateOrganisation().Admin}}
 
 	for kind, id := range createPendingItems(office, office.Host) {
@@ -95,7 +95,7 @@ func readEverything(office *servertest.Office, operator servertest.Employee) map
 }
 
 func TestLeaveChangesNothingThatAnOperatorCanRead(t *testing.T) {
-	office := newOffice(t)
+	office := servertest.NewOffice(t)
 	operator := office.CreateEmployee(api.RoleOperator, "Sam Reyes")
 	office.PostPunches(office.Host, "in 03-01 13:30")
 	bodiesBefore := readEverything(office, operator)
@@ -109,7 +109,7 @@ func TestLeaveChangesNothingThatAnOperatorCanRead(t *testing.T) {
 }
 
 func TestLeaveSendsNoLiveTopicToAnOperator(t *testing.T) {
-	office := newOffice(t)
+	office := servertest.NewOffice(t)
 	operator := office.CreateEmployee(api.RoleOperator, "Sam Reyes")
 	office.Deps.Hub.Flush(t.Context())
 	socket := servertest.OpenSocket(t, office.Listen(), operator.Token)
@@ -123,7 +123,7 @@ func TestLeaveSendsNoLiveTopicToAnOperator(t *testing.T) {
 }
 
 func TestApproverWhoBecomesAnOperatorLosesUnseenLeaveNotifications(t *testing.T) {
-	office := newOffice(t)
+	office := servertest.NewOffice(t)
 	office.RequestLeave(office.Host, "03-02", "03-02")
 
 	office.Admin.Put("/users/"+office.HR.UserID.String(), object{

@@ -11,6 +11,7 @@ import (
 	"pgregory.net/rapid"
 
 	"lintel/server/internal/api"
+	"lintel/server/internal/servertest"
 )
 
 type generatedPunch struct {
@@ -51,8 +52,8 @@ func TestArrivalOrderBatchingAndDuplicatesGiveSameDays(t *testing.T) {
 	}
 	w := newWorkplace(t)
 	w.setClock("04-05 12:00")
-	earlyShift := mergeValues(dayShift, object{"start": "00:30", "end": "08:30"})
-	shiftIDs := []uuid.UUID{w.createShift(dayShift), w.createShift(nightShift), w.createShift(earlyShift)}
+	earlyShift := servertest.MergeObjects(dayShift, object{"start": "00:30", "end": "08:30"})
+	shiftIDs := []uuid.UUID{w.CreateShift(dayShift), w.CreateShift(nightShift), w.CreateShift(earlyShift)}
 
 	rapid.Check(t, func(t *rapid.T) {
 		firstShiftID := rapid.SampledFrom(append(shiftIDs, uuid.Nil)).Draw(t, "firstShift")

@@ -15,7 +15,7 @@ const twoLateDays = "in 03-01 09:25, out 03-01 17:00, in 03-02 09:25, out 03-02 
 // updateRecord reads the record at path, and stores it with changes.
 func (w *workplace) updateRecord(path string, changes object) {
 	record := servertest.DecodeBody[object](w.Admin.Get(path))
-	w.Admin.Put(path, mergeValues(record, changes)).RequireStatus(http.StatusOK)
+	w.Admin.Put(path, servertest.MergeObjects(record, changes)).RequireStatus(http.StatusOK)
 }
 
 func TestShiftEditAppliesFromItsDate(t *testing.T) {
@@ -31,7 +31,7 @@ func TestShiftEditAppliesFromItsDate(t *testing.T) {
 	for _, testCase := range cases {
 		t.Run(testCase.name, func(t *testing.T) {
 			w := newWorkplace(t)
-			shiftID := w.createShift(dayShift)
+			shiftID := w.CreateShift(dayShift)
 			personID := w.createEmployee(shiftID)
 			w.setClock("03-02 20:00")
 			w.postPunches(personID, twoLateDays)
@@ -46,7 +46,7 @@ func TestShiftEditAppliesFromItsDate(t *testing.T) {
 func TestReassignmentLeavesEarlierDays(t *testing.T) {
 	w, personID := createDayWorker(t, twoLateDays)
 
-	w.assignShift(personID, w.createShift(mergeValues(dayShift, object{"start": "10:00"})), "03-02")
+	w.assignShift(personID, w.CreateShift(servertest.MergeObjects(dayShift, object{"start": "10:00"})), "03-02")
 
 	assert.Equal(t, figures{455, 15, 0, 0, "present"}, w.getFigures(personID, "03-01"))
 	assert.Equal(t, figures{455, 0, 0, 5, "present"}, w.getFigures(personID, "03-02"))
@@ -54,10 +54,10 @@ func TestReassignmentLeavesEarlierDays(t *testing.T) {
 
 func TestReassignmentKeepsLaterAssignment(t *testing.T) {
 	w := newWorkplace(t)
-	personID := w.createEmployee(w.createShift(dayShift))
-	w.assignShift(personID, w.createShift(nightShift), "03-10")
+	personID := w.createEmployee(w.CreateShift(dayShift))
+	w.assignShift(personID, w.CreateShift(nightShift), "03-10")
 
-	w.assignShift(personID, w.createShift(mergeValues(dayShift, object{"start": "10:00"})), "03-03")
+	w.assignShift(personID, w.CreateShift(servertest.MergeObjects(dayShift, object{"start": "10:00"})), "03-03")
 
 	assert.Equal(t, "10:00", *w.getDetail(personID, "03-09").Day.ShiftStart)
 	assert.Equal(t, "22:00", *w.getDetail(personID, "03-10").Day.ShiftStart)
@@ -65,11 +65,11 @@ func TestReassignmentKeepsLaterAssignment(t *testing.T) {
 
 func TestReassignmentKeepsLaterRemovalOfShift(t *testing.T) {
 	w := newWorkplace(t)
-	personID := w.createEmployee(w.createShift(dayShift))
+	personID := w.createEmployee(w.CreateShift(dayShift))
 	removal := object{"personIds": []uuid.UUID{personID}, "effectiveFrom": "2027-03-10"}
 	w.Admin.Post("/shift-assignments", removal).RequireStatus(http.StatusOK)
 
-	w.assignShift(personID, w.createShift(nightShift), "03-03")
+	w.assignShift(personID, w.CreateShift(nightShift), "03-03")
 
 	assert.NotNil(t, w.getDetail(personID, "03-09").Shift)
 	assert.Nil(t, w.getDetail(personID, "03-10").Shift)
@@ -95,7 +95,7 @@ func TestRemovingHolidayRecomputesDay(t *testing.T) {
 func TestHolidayCoversPunchesThatArriveWithIt(t *testing.T) {
 	const personCount = 12
 	w := newWorkplace(t)
-	shiftID := w.createShift(dayShift)
+	shiftID := w.CreateShift(dayShift)
 	personIDs := make([]uuid.UUID, personCount)
 	for index := range personIDs {
 		personIDs[index] = w.createEmployee(shiftID)

@@ -18,7 +18,7 @@ const mondayQuery = "?from=2027-03-01&to=2027-03-01"
 // createTeam returns a workplace at 10:00 on Monday, with its people's IDs by name.
 func createTeam(t *testing.T) (*workplace, map[string]uuid.UUID) {
 	w := newWorkplace(t)
-	shiftID := w.createShift(dayShift)
+	shiftID := w.CreateShift(dayShift)
 	personIDs := map[string]uuid.UUID{}
 	for _, name := range []string{"Tomás", "Priya", "Mei", "Ade"} {
 		personIDs[name] = w.createEmployee(shiftID, object{"full_name": name})

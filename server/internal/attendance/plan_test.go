@@ -13,7 +13,7 @@ import (
 // A scan of any other index of these tables would make a punch cost more as history grows.
 func TestRecomputeReadsHistoryByPersonEvenWithEmptyStatistics(t *testing.T) {
 	w := newWorkplace(t)
-	personID := w.createEmployee(w.createShift(dayShift))
+	personID := w.createEmployee(w.CreateShift(dayShift))
 	w.ExecuteSQL("ANALYZE door_events, attendance_days, leave_requests, punch_corrections")
 
 	var leadingColumns []string

@@ -9,10 +9,7 @@ import (
 
 func createLargeWorkplace(t *testing.T) (*workplace, uuid.UUID) {
 	w, personID := createDayWorker(t, twoLateDays)
-	w.ExecuteSQL(`
-		INSERT INTO people (id, org_id, site_id, employee_code, full_name, search_key, active, start_date, created_at)
-		SELECT gen_random_uuid(), org_id, site_id, n, n, n, true, start_date, created_at
-		FROM people, generate_series(1, 1000) AS n WHERE id = ?`, personID)
+	w.InsertPeople(1000)
 	return w, personID
 }
 

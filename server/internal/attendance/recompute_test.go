@@ -11,7 +11,6 @@ import (
 )
 
 func TestWorkedExamples(t *testing.T) {
-	t.Parallel()
 	server := servertest.NewServer(t)
 	cases := []struct {
 		name     string
@@ -29,14 +28,14 @@ func TestWorkedExamples(t *testing.T) {
 		{"seconds", dayShift, "in 03-01 09:10:59, out 03-01 17:41:00", "03-02 10:00", "03-01", figures{511, 0, 0, 1, "present"}},
 		{"break", dayShift, "in 03-01 09:00, out 03-01 12:00, in 03-01 12:45, out 03-01 16:30", "03-02 10:00", "03-01", figures{450, 0, 30, 0, "present"}},
 		{"night shift", nightShift, "in 03-02 00:15, out 03-02 06:00", "03-02 10:00", "03-01", figures{345, 125, 0, 0, "present"}},
-		{"clocks go forward", mergeValues(nightShift, object{"weekOff": []int{}}), "in 03-13 22:00, out 03-14 06:00", "03-14 10:00", "03-13", figures{420, 0, 0, 0, "present"}},
+		{"clocks go forward", servertest.MergeObjects(nightShift, object{"weekOff": []int{}}), "in 03-13 22:00, out 03-14 06:00", "03-14 10:00", "03-13", figures{420, 0, 0, 0, "present"}},
 		{"late download", dayShift, "in 03-01 09:40, out 03-01 18:00, in 03-01 08:55", "03-02 10:00", "03-01", figures{545, 0, 0, 35, "present"}},
 		{"Saturday", dayShift, "in 03-06 10:00, out 03-06 14:00", "03-06 15:00", "03-06", figures{240, 0, 0, 210, "present"}},
 	}
 	for _, testCase := range cases {
 		t.Run(testCase.name, func(t *testing.T) {
 			w := createWorkplace(t, server)
-			personID := w.createEmployee(w.createShift(testCase.shift))
+			personID := w.createEmployee(w.CreateShift(testCase.shift))
 			w.setClock(testCase.readAt)
 
 			w.postPunches(personID, testCase.punches)
@@ -49,7 +48,7 @@ func TestWorkedExamples(t *testing.T) {
 // createDayWorker returns a person on the day shift who has punched, with the clock on 2 March.
 func createDayWorker(t *testing.T, punches string) (*workplace, uuid.UUID) {
 	w := newWorkplace(t)
-	personID := w.createEmployee(w.createShift(dayShift))
+	personID := w.createEmployee(w.CreateShift(dayShift))
 	w.setClock("03-02 20:00")
 	w.postPunches(personID, punches)
 	return w, personID
@@ -147,7 +146,7 @@ func TestPunchLeavesUnchangedDaysUnwritten(t *testing.T) {
 
 func TestBatchWithPunchesMonthsApartUpdatesBothDays(t *testing.T) {
 	w := newWorkplace(t)
-	personID := w.createEmployee(w.createShift(dayShift))
+	personID := w.createEmployee(w.CreateShift(dayShift))
 
 	w.postEvents(w.buildSwipe(personID, "in", w.parseTime("01-04 09:20")), w.buildSwipe(personID, "in", w.parseTime("03-01 09:25")))
 

@@ -20,7 +20,6 @@ func (w *workplace) createHoliday(siteID uuid.UUID, date string) uuid.UUID {
 }
 
 func TestDayWithoutPunchesIsAbsentAfterShiftEnd(t *testing.T) {
-	t.Parallel()
 	server := servertest.NewServer(t)
 	cases := []struct {
 		name          string
@@ -30,14 +29,14 @@ func TestDayWithoutPunchesIsAbsentAfterShiftEnd(t *testing.T) {
 	}{
 		{"day shift", dayShift, "", "03-01 16:59:59", "03-01 17:00"},
 		{"night shift", nightShift, "", "03-02 05:59:59", "03-02 06:00"},
-		{"shift that ends at 24:00", mergeValues(dayShift, object{"end": "24:00"}), "", "03-01 23:59:59", "03-02 00:00"},
+		{"shift that ends at 24:00", servertest.MergeObjects(dayShift, object{"end": "24:00"}), "", "03-01 23:59:59", "03-02 00:00"},
 		{"morning leave", dayShift, "firstHalf", "03-01 16:59:59", "03-01 17:00"},
 		{"afternoon leave", dayShift, "secondHalf", "03-01 12:59:59", "03-01 13:00"},
 	}
 	for _, testCase := range cases {
 		t.Run(testCase.name, func(t *testing.T) {
 			w := createWorkplace(t, server)
-			personID := w.createEmployee(w.createShift(testCase.shift))
+			personID := w.createEmployee(w.CreateShift(testCase.shift))
 			if testCase.halfDay != "" {
 				w.insertLeave(personID, "03-01", "03-01", object{"half_day": testCase.halfDay})
 			}
@@ -52,7 +51,7 @@ func TestDayWithoutPunchesIsAbsentAfterShiftEnd(t *testing.T) {
 
 func TestHolidaysAndWeekOffsComeBeforeLeave(t *testing.T) {
 	w := newWorkplace(t)
-	personID := w.createEmployee(w.createShift(dayShift))
+	personID := w.createEmployee(w.CreateShift(dayShift))
 	w.createHoliday(w.SiteID, "03-08")
 	w.createHoliday(w.CreateSite(), "03-09")
 
@@ -64,7 +63,7 @@ func TestHolidaysAndWeekOffsComeBeforeLeave(t *testing.T) {
 
 func TestPendingLeaveDoesNotExcuseAbsence(t *testing.T) {
 	w := newWorkplace(t)
-	personID := w.createEmployee(w.createShift(dayShift))
+	personID := w.createEmployee(w.CreateShift(dayShift))
 
 	w.insertLeave(personID, "02-26", "02-26", object{"state": "pending"})
 
@@ -73,7 +72,7 @@ func TestPendingLeaveDoesNotExcuseAbsence(t *testing.T) {
 
 func TestTwoHalfDaysAreOneDayOfLeave(t *testing.T) {
 	w := newWorkplace(t)
-	personID := w.createEmployee(w.createShift(dayShift))
+	personID := w.createEmployee(w.CreateShift(dayShift))
 
 	w.insertLeave(personID, "02-26", "02-26", object{"half_day": "firstHalf"})
 	w.insertLeave(personID, "02-26", "02-26", object{"half_day": "secondHalf"})
@@ -83,7 +82,7 @@ func TestTwoHalfDaysAreOneDayOfLeave(t *testing.T) {
 
 func TestAbsenceCountsOnlyWhileEmployed(t *testing.T) {
 	w := newWorkplace(t)
-	personID := w.createEmployee(w.createShift(dayShift), object{"start_date": "2027-02-23"})
+	personID := w.createEmployee(w.CreateShift(dayShift), object{"start_date": "2027-02-23"})
 
 	w.ExecuteSQL("INSERT INTO inactive_periods (person_id, dates) VALUES (?, '[2027-02-24,2027-02-26)')", personID)
 
@@ -92,7 +91,7 @@ func TestAbsenceCountsOnlyWhileEmployed(t *testing.T) {
 
 func TestPunchesBeforeStartDateCount(t *testing.T) {
 	w := newWorkplace(t)
-	personID := w.createEmployee(w.createShift(dayShift), object{"start_date": "2027-03-01"})
+	personID := w.createEmployee(w.CreateShift(dayShift), object{"start_date": "2027-03-01"})
 
 	w.postPunches(personID, "in 02-25 09:25, out 02-25 17:00")
 

@@ -2,10 +2,8 @@ package attendance_test
 
 import (
 	"fmt"
-	"maps"
 	"net/http"
 	"strings"
-	"sync/atomic"
 	"testing"
 	"time"
 
@@ -22,16 +20,15 @@ type object = servertest.Object
 
 var (
 	dayShift   = object{"start": "09:00", "end": "17:00", "graceMin": 10, "overtimeAfterMin": 30, "weekOff": []int{0, 6}}
-	nightShift = mergeValues(dayShift, object{"start": "22:00", "end": "06:00"})
+	nightShift = servertest.MergeObjects(dayShift, object{"start": "22:00", "end": "06:00"})
 )
 
 // workplace is a site with a gateway, a door that reports direction and an alternating terminal.
 // Its dates are "MM-DD" in 2027, and its times "MM-DD HH:mm" with optional seconds, in Chicago.
 type workplace struct {
 	*servertest.Organisation
-	t         *testing.T
-	gateway   servertest.Client
-	deviceSeq atomic.Int64
+	t       *testing.T
+	gateway servertest.Client
 }
 
 // figures is what the grid shows of a day.
@@ -41,7 +38,6 @@ type figures struct {
 }
 
 func newWorkplace(t *testing.T) *workplace {
-	t.Parallel()
 	return createWorkplace(t, servertest.NewServer(t))
 }
 
@@ -50,12 +46,6 @@ func createWorkplace(t *testing.T, server *servertest.Server) *workplace {
 	org.CreateDoor("door", object{"name": "Main entrance"})
 	org.CreateDoor("terminal", object{"name": "Time clock", "direction_mode": "alternate"})
 	return &workplace{Organisation: org, t: t, gateway: org.CreateGateway()}
-}
-
-func mergeValues(base, overrides object) object {
-	merged := maps.Clone(base)
-	maps.Copy(merged, overrides)
-	return merged
 }
 
 func (w *workplace) parseTime(wallClock string) time.Time {
@@ -67,10 +57,6 @@ func (w *workplace) parseTime(wallClock string) time.Time {
 
 func (w *workplace) setClock(wallClock string) {
 	w.Clock.Advance(w.Clock.Until(w.parseTime(wallClock)))
-}
-
-func (w *workplace) createShift(values object) uuid.UUID {
-	return servertest.DecodeBody[api.Shift](w.Admin.Post("/shifts", mergeValues(object{"name": uuid.NewString()}, values))).ID
 }
 
 // createEmployee adds a person whose card number is their ID. shiftID is uuid.Nil for no shift.
@@ -91,19 +77,16 @@ func (w *workplace) assignShift(personID, shiftID uuid.UUID, fromDate string) {
 
 // buildSwipe returns a granted swipe. direction is "in", "out" or "alternating".
 func (w *workplace) buildSwipe(personID uuid.UUID, direction string, at time.Time) object {
-	swipe := object{
-		"readerId": "terminal", "deviceSeq": w.deviceSeq.Add(1), "at": at, "type": "swipe",
-		"credentialKind": "card", "credentialValue": personID.String(), "result": "granted",
-	}
-	if direction != "alternating" {
-		swipe["readerId"], swipe["direction"] = "door", direction
+	swipe := w.BuildSwipe("door", personID.String(), object{"at": at, "direction": direction, "result": "granted"})
+	if direction == "alternating" {
+		swipe["readerId"] = "terminal"
+		delete(swipe, "direction")
 	}
 	return swipe
 }
 
 func (w *workplace) postEvents(events ...object) {
-	response := w.gateway.Post("/gateway/events", object{"events": events})
-	for _, result := range servertest.DecodeBody[api.GatewayEventResults](response).Results {
+	for _, result := range w.gateway.PostEvents(events...) {
 		require.Nil(w.t, result.Error)
 		require.Nil(w.t, result.ClockFlag)
 	}

@@ -34,7 +34,6 @@ func listEntityNames(org *servertest.Organisation, query string) []string {
 }
 
 func TestEntryHoldsTheActorAndTheValuesBeforeAndAfter(t *testing.T) {
-	t.Parallel()
 	org := servertest.NewOrganisation(t)
 	personID := org.CreatePerson()
 	cardID := org.CreateCard(personID, "0042")
@@ -49,7 +48,6 @@ func TestEntryHoldsTheActorAndTheValuesBeforeAndAfter(t *testing.T) {
 }
 
 func TestFiltersNarrowTheLog(t *testing.T) {
-	t.Parallel()
 	org := servertest.NewOrganisation(t)
 	entityID := uuid.New()
 	insertEntry(org, "by actor", object{"actor_user_id": org.Admin.UserID})
@@ -70,7 +68,6 @@ func TestFiltersNarrowTheLog(t *testing.T) {
 }
 
 func TestDateFilterUsesTheOrganisationTimeZone(t *testing.T) {
-	t.Parallel()
 	org := servertest.NewOrganisation(t)
 	for _, wallClock := range []string{"2027-03-01 23:59:59", "2027-03-02 00:00:00", "2027-03-02 23:59:59", "2027-03-03 00:00:00"} {
 		insertEntry(org, wallClock, object{"at": servertest.ParseSiteTime(t, wallClock)})
@@ -82,14 +79,12 @@ func TestDateFilterUsesTheOrganisationTimeZone(t *testing.T) {
 }
 
 func TestReversedDatesAreRefused(t *testing.T) {
-	t.Parallel()
 	org := servertest.NewOrganisation(t)
 
 	org.Admin.Get("/audit-entries?from=2027-03-02&to=2027-03-01").RequireFieldError("to")
 }
 
 func TestPagesContinueThroughEntriesOfOneInstant(t *testing.T) {
-	t.Parallel()
 	org := servertest.NewOrganisation(t)
 	for _, name := range []string{"first", "second", "third"} {
 		insertEntry(org, name)
@@ -101,7 +96,6 @@ func TestPagesContinueThroughEntriesOfOneInstant(t *testing.T) {
 }
 
 func TestEntityTypesAreListedOnce(t *testing.T) {
-	t.Parallel()
 	org := servertest.NewOrganisation(t)
 	insertEntry(org, "Lobby")
 	insertEntry(org, "Dock")
@@ -113,7 +107,6 @@ func TestEntityTypesAreListedOnce(t *testing.T) {
 }
 
 func TestActorSearchListsOnlyUsersWithAnEntry(t *testing.T) {
-	t.Parallel()
 	org := servertest.NewOrganisation(t)
 	org.CreateUser(api.RoleOperator, object{"display_name": "Ana Reyes"})
 	operator := org.CreateUser(api.RoleOperator, object{"display_name": "Sam Reyes"})
@@ -126,7 +119,6 @@ func TestActorSearchListsOnlyUsersWithAnEntry(t *testing.T) {
 }
 
 func TestAnotherOrganisationSeesNoEntry(t *testing.T) {
-	t.Parallel()
 	org := servertest.NewOrganisation(t)
 	entityID := uuid.New()
 	insertEntry(org, "Lobby", object{"entity_id": entityID, "actor_user_id": org.Admin.UserID})
@@ -139,7 +131,6 @@ func TestAnotherOrganisationSeesNoEntry(t *testing.T) {
 }
 
 func TestDatabaseRefusesToChangeEntries(t *testing.T) {
-	t.Parallel()
 	org := servertest.NewOrganisation(t)
 	insertEntry(org, "Lobby")
 

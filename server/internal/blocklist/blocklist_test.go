@@ -22,7 +22,6 @@ func listEntries(client servertest.Client, query string) api.BlockEntryList {
 }
 
 func TestEntryHasItsAuthorAndANormalisedPhone(t *testing.T) {
-	t.Parallel()
 	org := servertest.NewOrganisation(t)
 	createEntry(org.CreateUser(api.RoleOperator, object{"display_name": "Sam Reyes"}), "Victor Hale", "(312) 555-0142")
 
@@ -32,7 +31,6 @@ func TestEntryHasItsAuthorAndANormalisedPhone(t *testing.T) {
 }
 
 func TestEntriesArePagedByName(t *testing.T) {
-	t.Parallel()
 	org := servertest.NewOrganisation(t)
 	last, first := createEntry(org.Admin, "Victor Hale", ""), createEntry(org.Admin, "Álvaro Ruiz", "")
 
@@ -43,7 +41,6 @@ func TestEntriesArePagedByName(t *testing.T) {
 }
 
 func TestSearchCoversNameAndPhone(t *testing.T) {
-	t.Parallel()
 	org := servertest.NewOrganisation(t)
 	entry := createEntry(org.Admin, "Álvaro Ruiz", "+13125550142")
 	createEntry(org.Admin, "Victor Hale", "+13125550199")
@@ -54,12 +51,10 @@ func TestSearchCoversNameAndPhone(t *testing.T) {
 }
 
 func TestNameWithoutALetterIsRefused(t *testing.T) {
-	t.Parallel()
 	servertest.NewOrganisation(t).Admin.Post("/block-entries", object{"fullName": "?!", "reason": "Theft"}).RequireFieldError("fullName")
 }
 
 func TestNationalNumberNeedsASiteWhenCountriesDiffer(t *testing.T) {
-	t.Parallel()
 	org := servertest.NewOrganisation(t)
 	londonID := org.CreateSite(object{"country_code": "GB"})
 	input := object{"fullName": "Victor Hale", "phone": "020 7946 0958", "reason": "Theft"}
@@ -71,7 +66,6 @@ func TestNationalNumberNeedsASiteWhenCountriesDiffer(t *testing.T) {
 }
 
 func TestRemovalIsAudited(t *testing.T) {
-	t.Parallel()
 	org := servertest.NewOrganisation(t)
 	entry := createEntry(org.Admin, "Victor Hale", "")
 
@@ -82,7 +76,6 @@ func TestRemovalIsAudited(t *testing.T) {
 }
 
 func TestAnotherOrganisationCannotReadOrRemoveAnEntry(t *testing.T) {
-	t.Parallel()
 	org := servertest.NewOrganisation(t)
 	entry, otherAdmin := createEntry(org.Admin, "Victor Hale", ""), org.CreateOrganisation().Admin
 

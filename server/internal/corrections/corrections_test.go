@@ -1,7 +1,6 @@
 package corrections_test
 
 import (
-	"maps"
 	"net/http"
 	"testing"
 	"time"
@@ -19,8 +18,7 @@ var missingOut = object{"direction": "out", "time": "17:00"}
 
 // newOffice gives the host punches, and sets the clock to the day after 1 March.
 func newOffice(t *testing.T, punches string) *servertest.Office {
-	t.Parallel()
-	office := servertest.NewServer(t).CreateOffice()
+	office := servertest.NewOffice(t)
 	office.PostPunches(office.Host, punches)
 	office.SetTime("2027-03-02 12:00:00")
 	return office
@@ -28,8 +26,7 @@ func newOffice(t *testing.T, punches string) *servertest.Office {
 
 // postCorrection corrects the host's 1 March, unless values say otherwise.
 func postCorrection(office *servertest.Office, sender servertest.Employee, values object) servertest.Response {
-	body := object{"personId": office.Host.PersonID, "date": "2027-03-01", "reason": "Forgot my card"}
-	maps.Copy(body, values)
+	body := servertest.MergeObjects(object{"personId": office.Host.PersonID, "date": "2027-03-01", "reason": "Forgot my card"}, values)
 	return sender.Post("/punch-corrections", body)
 }
 
@@ -83,8 +80,7 @@ func TestRemovingTheOnlyPunchMakesTheDayAbsent(t *testing.T) {
 }
 
 func TestNightShiftOutFallsOnTheNextMorning(t *testing.T) {
-	t.Parallel()
-	office := servertest.NewServer(t).CreateOffice()
+	office := servertest.NewOffice(t)
 	office.AssignShift(office.Host, office.CreateShift(object{"start": "22:00", "end": "06:00"}))
 	office.SetTime("2027-03-02 12:00:00")
 	createCorrection(office, office.HR, object{"direction": "in", "time": "22:00"})

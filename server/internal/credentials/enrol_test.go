@@ -12,7 +12,6 @@ import (
 )
 
 func TestCardIsStoredAsTypedAndMatchesWithoutLeadingZeros(t *testing.T) {
-	t.Parallel()
 	f := newFixture(t)
 
 	card := f.enrolCredential(object{"kind": "card", "value": "00aB12"})
@@ -22,7 +21,6 @@ func TestCardIsStoredAsTypedAndMatchesWithoutLeadingZeros(t *testing.T) {
 }
 
 func TestTemplateReferenceMayEqualACardNumber(t *testing.T) {
-	t.Parallel()
 	f := newFixture(t)
 	f.CreateCard(f.CreatePerson(), "42")
 
@@ -32,14 +30,12 @@ func TestTemplateReferenceMayEqualACardNumber(t *testing.T) {
 }
 
 func TestBlankCardNumberIsRefused(t *testing.T) {
-	t.Parallel()
 	f := newFixture(t)
 
 	f.Admin.Post(buildEnrolPath(f.personID), object{"kind": "card", "value": "  "}).RequireFieldError("value")
 }
 
 func TestDuplicateCardNamesItsHolder(t *testing.T) {
-	t.Parallel()
 	f := newFixture(t)
 	f.CreateCard(f.personID, "0042")
 
@@ -49,7 +45,6 @@ func TestDuplicateCardNamesItsHolder(t *testing.T) {
 }
 
 func TestConcurrentEnrolmentsGiveACardToOnePerson(t *testing.T) {
-	t.Parallel()
 	f := newFixture(t)
 	personIDs := []uuid.UUID{f.CreatePerson(), f.CreatePerson(), f.CreatePerson(), f.CreatePerson()}
 
@@ -61,7 +56,6 @@ func TestConcurrentEnrolmentsGiveACardToOnePerson(t *testing.T) {
 }
 
 func TestReplayedCardEnrolmentGetsTheFirstResponse(t *testing.T) {
-	t.Parallel()
 	f := newFixture(t)
 	client := f.Admin.WithHeader("Idempotency-Key", "enrol-card")
 
@@ -73,7 +67,6 @@ func TestReplayedCardEnrolmentGetsTheFirstResponse(t *testing.T) {
 }
 
 func TestAnotherOrganisationCannotEnrol(t *testing.T) {
-	t.Parallel()
 	f := newFixture(t)
 
 	response := f.CreateOrganisation().Admin.Post(buildEnrolPath(f.personID), object{"kind": "card", "value": "42"})

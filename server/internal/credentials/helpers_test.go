@@ -14,9 +14,8 @@ type object = servertest.Object
 // fixture is a person who may open one door at any time.
 type fixture struct {
 	*servertest.Organisation
-	personID  uuid.UUID
-	gateway   servertest.Client
-	deviceSeq int
+	personID uuid.UUID
+	gateway  servertest.Client
 }
 
 func newFixture(t *testing.T) *fixture {
@@ -40,14 +39,5 @@ func (f *fixture) enrolCredential(input object) api.PersonCredential {
 }
 
 func (f *fixture) postSwipe(kind api.CredentialKind, value string) api.AccessResult {
-	f.deviceSeq++
-	response := f.gateway.Post("/gateway/events", object{"events": []object{{
-		"readerId": "main", "deviceSeq": f.deviceSeq, "at": f.Clock.Now(), "type": "swipe",
-		"direction": "in", "credentialKind": kind, "credentialValue": value,
-	}}})
-	return servertest.DecodeBody[struct {
-		Results []struct {
-			Result api.AccessResult `json:"result"`
-		} `json:"results"`
-	}](response).Results[0].Result
+	return *f.gateway.PostEvents(f.BuildSwipe("main", value, object{"credentialKind": kind}))[0].Result
 }

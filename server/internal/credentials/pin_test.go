@@ -10,7 +10,6 @@ import (
 )
 
 func TestGeneratedPINOpensTheDoor(t *testing.T) {
-	t.Parallel()
 	f := newFixture(t)
 
 	pin := *f.enrolCredential(object{"kind": "pin"}).PIN
@@ -20,14 +19,12 @@ func TestGeneratedPINOpensTheDoor(t *testing.T) {
 }
 
 func TestSuppliedPINIsRefused(t *testing.T) {
-	t.Parallel()
 	f := newFixture(t)
 
 	f.Admin.Post(buildEnrolPath(f.personID), object{"kind": "pin", "value": "123456789"}).RequireFieldError("value")
 }
 
 func TestNewPINRevokesThePreviousOne(t *testing.T) {
-	t.Parallel()
 	f := newFixture(t)
 	previousPIN := *f.enrolCredential(object{"kind": "pin"}).PIN
 
@@ -37,7 +34,6 @@ func TestNewPINRevokesThePreviousOne(t *testing.T) {
 }
 
 func TestPINIsNeverStored(t *testing.T) {
-	t.Parallel()
 	f := newFixture(t)
 	f.Admin = f.Admin.WithHeader("Idempotency-Key", "generate-pin")
 
@@ -49,7 +45,6 @@ func TestPINIsNeverStored(t *testing.T) {
 }
 
 func TestListedPINHasNoValue(t *testing.T) {
-	t.Parallel()
 	f := newFixture(t)
 	f.enrolCredential(object{"kind": "pin"})
 
@@ -60,7 +55,6 @@ func TestListedPINHasNoValue(t *testing.T) {
 }
 
 func TestReplayedPINRequestGetsTheCredentialWithoutThePIN(t *testing.T) {
-	t.Parallel()
 	f := newFixture(t)
 	f.Admin = f.Admin.WithHeader("Idempotency-Key", "generate-pin")
 

@@ -11,7 +11,6 @@ import (
 )
 
 func TestRevokedCardIsDeniedOnTheNextSwipe(t *testing.T) {
-	t.Parallel()
 	f := newFixture(t)
 	cardID := f.CreateCard(f.personID, "42")
 	require.Equal(t, api.AccessResultGranted, f.postSwipe(api.CredentialKindCard, "42"))
@@ -22,7 +21,6 @@ func TestRevokedCardIsDeniedOnTheNextSwipe(t *testing.T) {
 }
 
 func TestCardSuspendedByAnOperatorIsDenied(t *testing.T) {
-	t.Parallel()
 	f := newFixture(t)
 	cardID := f.CreateCard(f.personID, "42")
 
@@ -32,7 +30,6 @@ func TestCardSuspendedByAnOperatorIsDenied(t *testing.T) {
 }
 
 func TestReactivatedCardIsGranted(t *testing.T) {
-	t.Parallel()
 	f := newFixture(t)
 	cardID := f.CreateCard(f.personID, "42", object{"status": "suspended"})
 
@@ -42,7 +39,6 @@ func TestReactivatedCardIsGranted(t *testing.T) {
 }
 
 func TestCardOfADeactivatedPersonIsDenied(t *testing.T) {
-	t.Parallel()
 	f := newFixture(t)
 	f.CreateCard(f.personID, "42")
 
@@ -52,7 +48,6 @@ func TestCardOfADeactivatedPersonIsDenied(t *testing.T) {
 }
 
 func TestRevocationIsFinal(t *testing.T) {
-	t.Parallel()
 	f := newFixture(t)
 	cardID := f.CreateCard(f.personID, "42", object{"status": "revoked"})
 
@@ -61,7 +56,6 @@ func TestRevocationIsFinal(t *testing.T) {
 }
 
 func TestConcurrentChangesCannotUndoARevocation(t *testing.T) {
-	t.Parallel()
 	f := newFixture(t)
 	cardID := f.CreateCard(f.personID, "42")
 	actions := []string{"suspend", "reactivate", "revoke", "suspend", "reactivate"}
@@ -74,7 +68,6 @@ func TestConcurrentChangesCannotUndoARevocation(t *testing.T) {
 }
 
 func TestRevokedCardCanBeGivenToSomeoneElse(t *testing.T) {
-	t.Parallel()
 	f := newFixture(t)
 	f.CreateCard(f.CreatePerson(), "42", object{"status": "revoked"})
 
@@ -84,7 +77,6 @@ func TestRevokedCardCanBeGivenToSomeoneElse(t *testing.T) {
 }
 
 func TestCredentialOutsideTheScopeIsNotFound(t *testing.T) {
-	t.Parallel()
 	f := newFixture(t)
 	cardID := f.CreateCard(f.CreatePerson(object{"site_id": f.CreateSite()}), "42")
 

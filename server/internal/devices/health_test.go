@@ -1,7 +1,6 @@
 package devices_test
 
 import (
-	"maps"
 	"net/http"
 	"testing"
 	"time"
@@ -14,8 +13,7 @@ import (
 )
 
 func (s controllerSite) postHeartbeat(fields object) {
-	reader := object{"readerId": controllerReaderID}
-	maps.Copy(reader, fields)
+	reader := servertest.MergeObjects(object{"readerId": controllerReaderID}, fields)
 	s.gateway.Post("/gateway/heartbeats", object{"readers": []object{reader}}).RequireStatus(http.StatusOK)
 }
 

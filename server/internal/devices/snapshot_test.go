@@ -27,7 +27,6 @@ type controllerSite struct {
 }
 
 func newControllerSite(t *testing.T) controllerSite {
-	t.Parallel()
 	return buildControllerSite(servertest.NewOrganisation(t))
 }
 
@@ -44,10 +43,7 @@ func (s controllerSite) getSnapshot(cursor string) api.Snapshot {
 }
 
 func (s controllerSite) postEntry(at time.Time) {
-	s.gateway.Post("/gateway/events", object{"events": []object{{
-		"readerId": controllerReaderID, "deviceSeq": at.Unix(), "at": at, "type": "swipe",
-		"direction": "in", "credentialKind": "card", "credentialValue": "7",
-	}}}).RequireStatus(http.StatusOK)
+	s.gateway.PostEvents(s.BuildSwipe(controllerReaderID, "7", object{"at": at}))
 }
 
 func TestSnapshotHoldsNoPIN(t *testing.T) {
@@ -135,9 +131,7 @@ func TestMalformedCursorIsRefused(t *testing.T) {
 
 func BenchmarkSnapshotOf50000People(b *testing.B) {
 	s := buildControllerSite(servertest.NewOrganisation(b))
-	s.ExecuteSQL(`INSERT INTO people (id, org_id, site_id, employee_code, full_name, search_key, active, start_date, created_at)
-		SELECT gen_random_uuid(), ?, ?, 'B' || n, 'Person', 'person', true, '2027-01-01', '2027-01-01'
-		FROM generate_series(1, 50000) AS n`, s.ID, s.SiteID)
+	s.InsertPeople(50_000)
 	s.ExecuteSQL(`INSERT INTO credentials (id, org_id, person_id, kind, value, match_key, status, issued_at)
 		SELECT gen_random_uuid(), org_id, id, 'card', employee_code, employee_code, 'active', created_at FROM people`)
 	s.ExecuteSQL("ANALYZE")

@@ -12,8 +12,8 @@ import (
 
 func TestResetOfOnePersonLeavesOthersBlocked(t *testing.T) {
 	s := newTestSite(t)
-	personID := s.createCardHolder("1001")
-	s.createCardHolder("1002")
+	personID := s.CreateCardHolder(s.groupID, "1001")
+	s.CreateCardHolder(s.groupID, "1002")
 	s.swipeCard("1001", "in")
 	s.swipeCard("1002", "in")
 
@@ -25,7 +25,7 @@ func TestResetOfOnePersonLeavesOthersBlocked(t *testing.T) {
 
 func TestResetOfASiteAllowsOneMoreEntry(t *testing.T) {
 	s := newTestSite(t)
-	s.createCardHolder("1001")
+	s.CreateCardHolder(s.groupID, "1001")
 	s.swipeCard("1001", "in")
 
 	result := servertest.DecodeBody[api.AntiPassbackResetResult](s.operator.Post(s.path+"/anti-passback-reset", nil))

@@ -17,7 +17,7 @@ func (s testSite) startLockdown(reason string) api.SiteLockdown {
 
 func TestLockdownDeniesEntryAndAllowsExit(t *testing.T) {
 	s := newTestSite(t)
-	s.createCardHolder("1001")
+	s.CreateCardHolder(s.groupID, "1001")
 
 	s.startLockdown("Intruder")
 
@@ -27,7 +27,7 @@ func TestLockdownDeniesEntryAndAllowsExit(t *testing.T) {
 
 func TestLiftedLockdownAllowsEntry(t *testing.T) {
 	s := newTestSite(t)
-	s.createCardHolder("1001")
+	s.CreateCardHolder(s.groupID, "1001")
 	s.startLockdown("Intruder")
 
 	s.operator.Delete(s.path + "/lockdown").RequireStatus(http.StatusNoContent)

@@ -23,7 +23,6 @@ type testSite struct {
 }
 
 func newTestSite(t *testing.T) testSite {
-	t.Parallel()
 	org := servertest.NewOrganisation(t)
 	doorID := org.CreateDoor("main", object{"anti_passback": "hard"})
 	return testSite{
@@ -32,19 +31,9 @@ func newTestSite(t *testing.T) testSite {
 	}
 }
 
-func (s testSite) createCardHolder(cardNumber string) uuid.UUID {
-	personID := s.CreatePerson(object{"access_group_id": s.groupID})
-	s.CreateCard(personID, cardNumber)
-	return personID
-}
-
 func (s testSite) swipeCard(cardNumber, direction string) api.AccessResult {
 	s.Clock.Advance(time.Minute)
-	response := s.gateway.Post("/gateway/events", object{"events": []object{{
-		"readerId": "main", "deviceSeq": s.Clock.Now().Unix(), "at": s.Clock.Now(), "type": "swipe",
-		"direction": direction, "credentialKind": "card", "credentialValue": cardNumber,
-	}}})
-	return *servertest.DecodeBody[api.GatewayEventResults](response).Results[0].Result
+	return *s.gateway.PostEvents(s.BuildSwipe("main", cardNumber, object{"direction": direction}))[0].Result
 }
 
 func TestCommandsAreAudited(t *testing.T) {

@@ -1,7 +1,6 @@
 package doors_test
 
 import (
-	"maps"
 	"net/http"
 	"testing"
 
@@ -13,11 +12,9 @@ import (
 )
 
 func buildInput(org *servertest.Organisation, overrides servertest.Object) servertest.Object {
-	input := servertest.Object{
+	return servertest.MergeObjects(servertest.Object{
 		"siteId": org.SiteID, "name": "Main entrance", "readerId": "R-1", "heldOpenSec": 30, "antiPassback": "off",
-	}
-	maps.Copy(input, overrides)
-	return input
+	}, overrides)
 }
 
 func TestNewDoorIsAClosedPerimeterDoor(t *testing.T) {
@@ -113,10 +110,7 @@ func TestDeletedDoorIsNotFound(t *testing.T) {
 func TestEventsKeepTheNameOfADeletedDoor(t *testing.T) {
 	org := servertest.NewOrganisation(t)
 	doorID := org.CreateDoor("R-1", servertest.Object{"name": "Old gate"})
-	org.CreateGateway().Post("/gateway/events", servertest.Object{"events": []servertest.Object{{
-		"readerId": "R-1", "deviceSeq": 1, "at": org.Clock.Now(), "type": "swipe",
-		"direction": "in", "credentialKind": "card", "credentialValue": "1001",
-	}}}).RequireStatus(http.StatusOK)
+	org.CreateGateway().PostEvents(org.BuildSwipe("R-1", "1001"))
 
 	org.Admin.Delete("/doors/" + doorID.String()).RequireStatus(http.StatusNoContent)
 
@@ -145,12 +139,11 @@ func TestAnotherOrganisationsRowsAreNotFound(t *testing.T) {
 
 func TestNewDoorIsPublished(t *testing.T) {
 	org := servertest.NewOrganisation(t)
-	topics := []api.LiveTopic{api.LiveTopicDoors, api.LiveTopicDoorSettings}
-	subscription := org.Deps.Hub.SubscribeOrganisation(org.ID, topics...)
-	defer subscription.Close()
+	expectedTopics := []api.LiveTopic{api.LiveTopicDoors, api.LiveTopicDoorSettings, api.LiveTopicAudit}
+	subscription := org.Admin.SubscribeToUpdates()
 
 	org.Admin.Post("/doors", buildInput(org, nil)).RequireStatus(http.StatusCreated)
 
 	org.Deps.Hub.Flush(t.Context())
-	require.ElementsMatch(t, topics, subscription.TakeTopics())
+	require.ElementsMatch(t, expectedTopics, subscription.TakeTopics())
 }

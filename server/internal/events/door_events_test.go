@@ -29,12 +29,8 @@ func listEvents(client servertest.Client, query string) api.DoorEventList {
 // collectEventIDs follows nextCursor to the last page.
 func collectEventIDs(client servertest.Client, query string) []uuid.UUID {
 	var eventIDs []uuid.UUID
-	for cursor := new(""); cursor != nil; {
-		page := listEvents(client, query+"&cursor="+*cursor)
-		for _, event := range page.Items {
-			eventIDs = append(eventIDs, event.ID)
-		}
-		cursor = page.NextCursor
+	for _, event := range servertest.ListAllItems[api.DoorEvent](client, "/door-events?"+query) {
+		eventIDs = append(eventIDs, event.ID)
 	}
 	return eventIDs
 }

@@ -15,12 +15,8 @@ import (
 // collectLateNames follows nextCursor to the last page.
 func collectLateNames(client servertest.Client) []string {
 	var names []string
-	for cursor := new(""); cursor != nil; {
-		page := servertest.DecodeBody[api.LateArrivalList](client.Get("/late-arrivals?limit=1&cursor=" + *cursor))
-		for _, arrival := range page.Items {
-			names = append(names, arrival.FullName)
-		}
-		cursor = page.NextCursor
+	for _, arrival := range servertest.ListAllItems[api.LateArrival](client, "/late-arrivals?limit=1") {
+		names = append(names, arrival.FullName)
 	}
 	return names
 }

@@ -14,12 +14,8 @@ import (
 // collectNamesOnSite follows nextCursor to the last page.
 func collectNamesOnSite(client servertest.Client, query string) []string {
 	var names []string
-	for cursor := new(""); cursor != nil; {
-		page := servertest.DecodeBody[api.PersonOnSiteList](client.Get("/people-on-site?" + query + "&cursor=" + *cursor))
-		for _, person := range page.Items {
-			names = append(names, person.FullName)
-		}
-		cursor = page.NextCursor
+	for _, person := range servertest.ListAllItems[api.PersonOnSite](client, "/people-on-site?"+query) {
+		names = append(names, person.FullName)
 	}
 	return names
 }

@@ -4,7 +4,6 @@ import (
 	"net/http"
 	"testing"
 
-	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 
 	"lintel/server/internal/api"
@@ -17,22 +16,15 @@ func getSummary(org *servertest.Organisation, client servertest.Client) api.Home
 	return servertest.DecodeBody[api.HomeSummary](client.Get("/home?siteId=" + org.SiteID.String()))
 }
 
-func createVisitor(org *servertest.Organisation, hostPersonID uuid.UUID, state string) {
-	org.InsertRow("visitors", object{
-		"org_id": org.ID, "site_id": org.SiteID, "full_name": "Lena Fischer", "host_person_id": hostPersonID, "state": state,
-		"purpose": "Meeting", "expected_at": org.Clock.Now(), "badge_code": uuid.NewString(), "created_at": org.Clock.Now(),
-	})
-}
-
 func TestGetHomeSummary(t *testing.T) {
 	org := servertest.NewOrganisation(t)
 	hostPersonID, colleagueID := org.CreatePerson(), org.CreatePerson()
 	org.CreatePerson(object{"active": false})
-	createVisitor(org, hostPersonID, "onSite")
-	createVisitor(org, hostPersonID, "expected")
-	createVisitor(org, colleagueID, "onSite")
+	org.CreateVisit(hostPersonID, object{"state": "onSite"})
+	org.CreateVisit(hostPersonID, object{"state": "expected"})
+	org.CreateVisit(colleagueID, object{"state": "onSite"})
 	for _, state := range []string{"open", "acknowledged"} {
-		org.InsertRow("alarms", object{"site_id": org.SiteID, "type": "fire", "state": state, "raised_at": org.Clock.Now()})
+		org.CreateAlarm(object{"type": "fire", "state": state})
 	}
 	org.ExecuteSQL("INSERT INTO presence_states (inside, person_id, site_id, last_door_id, last_at) VALUES (true, ?, ?, ?, ?)",
 		colleagueID, org.SiteID, org.CreateDoor("R1"), org.Clock.Now())

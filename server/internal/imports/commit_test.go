@@ -17,7 +17,7 @@ const duplicateCodeFile = peopleHeader + "1,First,Riverside HQ\n1,Second,Riversi
 func TestPreviewImportsNothing(t *testing.T) {
 	org := newOrganisation(t)
 
-	job := previewPeople(t, org, cleanFile)
+	job := previewPeople(org, cleanFile)
 
 	assert.Equal(t, api.ImportStatePreviewed, job.State)
 	assert.Equal(t, []int{2, 0}, []int{job.Ready, job.Imported})
@@ -27,7 +27,7 @@ func TestPreviewImportsNothing(t *testing.T) {
 func TestSkippedCountsExcludedRowsAndRepeatedHeaders(t *testing.T) {
 	org := newOrganisation(t)
 
-	job := commitJob(org, previewPeople(t, org, cleanFile+cleanHeader), 2)
+	job := commitJob(org, previewPeople(org, cleanFile+cleanHeader), 2)
 
 	assert.Equal(t, []int{3, 1, 2}, []int{job.Total, job.Imported, job.Skipped})
 	assert.Equal(t, []int{2, 4}, job.SkippedRows)
@@ -36,14 +36,14 @@ func TestSkippedCountsExcludedRowsAndRepeatedHeaders(t *testing.T) {
 func TestExcludingTheFirstDuplicateImportsTheSecond(t *testing.T) {
 	org := newOrganisation(t)
 
-	commitJob(org, previewPeople(t, org, duplicateCodeFile), 2)
+	commitJob(org, previewPeople(org, duplicateCodeFile), 2)
 
 	assert.Equal(t, "Second", listPeople(org)[0].FullName)
 }
 
 func TestCheckAppliesExclusionsWithoutImporting(t *testing.T) {
 	org := newOrganisation(t)
-	preview := previewPeople(t, org, duplicateCodeFile)
+	preview := previewPeople(org, duplicateCodeFile)
 
 	job := servertest.DecodeBody[api.ImportJob](org.Admin.Post(getJobPath(preview)+"/check", servertest.Object{"excludedRows": []int{2}}))
 
@@ -53,7 +53,7 @@ func TestCheckAppliesExclusionsWithoutImporting(t *testing.T) {
 
 func TestCommitChecksRowsAgain(t *testing.T) {
 	org := newOrganisation(t)
-	preview := previewPeople(t, org, cleanFile)
+	preview := previewPeople(org, cleanFile)
 	org.CreatePerson(servertest.Object{"employee_code": "007", "full_name": "Priya Nair"})
 
 	job := commitJob(org, preview)
@@ -64,7 +64,7 @@ func TestCommitChecksRowsAgain(t *testing.T) {
 
 func TestRepeatedCommitsImportOnce(t *testing.T) {
 	org := newOrganisation(t)
-	preview := previewPeople(t, org, cleanFile)
+	preview := previewPeople(org, cleanFile)
 
 	jobs := servertest.RunConcurrently(4, func(int) api.ImportJob { return commitJob(org, preview) })
 
@@ -78,7 +78,7 @@ func TestRepeatedCommitsImportOnce(t *testing.T) {
 func TestRowsPastThePeopleLimitFail(t *testing.T) {
 	org := newOrganisation(t, servertest.Object{"edition": "small"})
 
-	job := previewPeople(t, org, peopleHeader+buildRows("%d,Ana,Riverside HQ", 501))
+	job := previewPeople(org, peopleHeader+buildRows("%d,Ana,Riverside HQ", 501))
 
 	expectedMessage := "The small edition allows 500 active people, and this row is past that limit."
 	assert.Equal(t, []api.ImportRowError{{Row: 502, Message: expectedMessage}}, job.Errors)
@@ -87,8 +87,8 @@ func TestRowsPastThePeopleLimitFail(t *testing.T) {
 func TestRacingImportsStayWithinThePeopleLimit(t *testing.T) {
 	org := newOrganisation(t, servertest.Object{"edition": "small"})
 	previews := []api.ImportJob{
-		previewPeople(t, org, peopleHeader+buildRows("A-%d,Ana,Riverside HQ", 300)),
-		previewPeople(t, org, peopleHeader+buildRows("B-%d,Ben,Riverside HQ", 300)),
+		previewPeople(org, peopleHeader+buildRows("A-%d,Ana,Riverside HQ", 300)),
+		previewPeople(org, peopleHeader+buildRows("B-%d,Ben,Riverside HQ", 300)),
 	}
 
 	importedCounts := servertest.RunConcurrently(2, func(index int) int { return commitJob(org, previews[index]).Imported })
@@ -99,7 +99,7 @@ func TestRacingImportsStayWithinThePeopleLimit(t *testing.T) {
 
 func TestFailureDuringCommitLeavesNoRows(t *testing.T) {
 	org := newOrganisation(t)
-	preview := previewPeople(t, org, cleanFile)
+	preview := previewPeople(org, cleanFile)
 	org.ExecuteSQL("ALTER TABLE audit_entries ADD CHECK (false)")
 
 	org.Admin.Post(getJobPath(preview)+"/commit", nil).RequireStatus(http.StatusInternalServerError)
@@ -112,7 +112,7 @@ func TestFailureDuringCommitLeavesNoRows(t *testing.T) {
 func TestCommitIsAudited(t *testing.T) {
 	org := newOrganisation(t)
 
-	commitJob(org, previewPeople(t, org, duplicateCodeFile))
+	commitJob(org, previewPeople(org, duplicateCodeFile))
 
 	entry := servertest.DecodeBody[api.AuditEntryList](org.Admin.Get("/audit-entries")).Items[0]
 	assert.Equal(t, "new staff.csv", entry.EntityName)
@@ -123,7 +123,7 @@ func TestCommitPublishesALiveUpdate(t *testing.T) {
 	org := newOrganisation(t)
 	socket := servertest.OpenSocket(t, org.Listen(), org.Admin.Token)
 
-	commitJob(org, previewPeople(t, org, cleanFile))
+	commitJob(org, previewPeople(org, cleanFile))
 
 	assert.NoError(t, socket.WaitForTopic(api.LiveTopicImports))
 }
@@ -142,8 +142,8 @@ func TestStatementCountDoesNotGrowWithRows(t *testing.T) {
 		org := createOrganisation(server)
 		createStaffGroupAndDayShift(org)
 		statementCount = 0
-		require.Equal(t, rowCount, commitJob(org, previewPeople(t, org, buildFileWithEveryColumn(rowCount))).Imported)
-		require.Equal(t, rowCount, commitJob(org, previewCredentials(t, org, credentialsHeader+buildRows("E-%[1]d,face,%[1]d", rowCount))).Imported)
+		require.Equal(t, rowCount, commitJob(org, previewPeople(org, buildFileWithEveryColumn(rowCount))).Imported)
+		require.Equal(t, rowCount, commitJob(org, previewCredentials(org, credentialsHeader+buildRows("E-%[1]d,face,%[1]d", rowCount))).Imported)
 		return statementCount
 	}
 

@@ -61,7 +61,7 @@ func TestEveryFileFormGivesTheCleanResult(t *testing.T) {
 		t.Run(name, func(t *testing.T) {
 			org := createOrganisation(server)
 
-			job := commitJob(org, previewPeople(t, org, content))
+			job := commitJob(org, previewPeople(org, content))
 
 			require.Empty(t, job.Errors)
 			var imported [][]string
@@ -78,7 +78,7 @@ func TestNamesAreImportedAsTyped(t *testing.T) {
 	for _, name := range []string{"山田 太郎", "نور حداد", "Иван Петров", "प्रिया नायर", `Robert "Bob" Lee`, "'t Hooft", "=1+1"} {
 		org := createOrganisation(server)
 
-		commitJob(org, previewPeople(t, org, peopleHeader+"1,"+name+",Riverside HQ"))
+		commitJob(org, previewPeople(org, peopleHeader+"1,"+name+",Riverside HQ"))
 
 		assert.Equal(t, name, listPeople(org)[0].FullName)
 	}
@@ -87,7 +87,7 @@ func TestNamesAreImportedAsTyped(t *testing.T) {
 func TestSelectedEncodingDecodesTheFile(t *testing.T) {
 	org := newOrganisation(t)
 
-	job := previewFile(t, org, encodeText(t, charmap.Windows1252, cleanFile), formFields{"kind": "people", "encoding": "windows-1252"})
+	job := previewFile(org, encodeText(t, charmap.Windows1252, cleanFile), formFields{"kind": "people", "encoding": "windows-1252"})
 
 	assert.Equal(t, "Zoë Müller", listValues(job)[0][api.ImportFieldFullName])
 }
@@ -95,7 +95,7 @@ func TestSelectedEncodingDecodesTheFile(t *testing.T) {
 func TestRowNumbersAreTheSpreadsheets(t *testing.T) {
 	org := newOrganisation(t)
 
-	job := previewPeople(t, org, "sep=,\nStaff list\n\n"+peopleHeader+"1,\"Ana\n\nCruz\",Riverside HQ\n\n2,Ben Lee,Nowhere\n")
+	job := previewPeople(org, "sep=,\nStaff list\n\n"+peopleHeader+"1,\"Ana\n\nCruz\",Riverside HQ\n\n2,Ben Lee,Nowhere\n")
 
 	assert.Equal(t, 2, job.Total)
 	assert.Equal(t, []api.ImportRowError{{Row: 6, Message: "There is no site called “Nowhere”."}}, job.Errors)
@@ -121,7 +121,7 @@ func TestUnusableFileIsRefusedWithItsCause(t *testing.T) {
 		"UTF-16 without a BOM":    {encodeText(t, unicode.UTF16(unicode.LittleEndian, unicode.IgnoreBOM), peopleHeader), "isn't UTF-8 text"},
 	} {
 		t.Run(name, func(t *testing.T) {
-			response := uploadFile(t, org.Admin, "/imports/preview", testCase.content, formFields{"kind": "people"})
+			response := uploadFile(org.Admin, "/imports/preview", testCase.content, formFields{"kind": "people"})
 
 			assert.Contains(t, response.RequireError(http.StatusUnprocessableEntity).Message, testCase.expectedMessage)
 			assert.Zero(t, org.CountRows("import_jobs"))
@@ -132,7 +132,7 @@ func TestUnusableFileIsRefusedWithItsCause(t *testing.T) {
 func TestOversizedFileIsRefused(t *testing.T) {
 	org := newOrganisation(t)
 
-	response := uploadFile(t, org.Admin, "/imports/preview", strings.Repeat("a", 5<<20+1), formFields{"kind": "people"})
+	response := uploadFile(org.Admin, "/imports/preview", strings.Repeat("a", 5<<20+1), formFields{"kind": "people"})
 
 	assert.Contains(t, response.RequireError(http.StatusRequestEntityTooLarge).Message, "5 MB")
 }
@@ -144,7 +144,7 @@ func TestInvalidFormFieldIsNamed(t *testing.T) {
 		"encoding":      {"kind": "people", "encoding": "unknown"},
 		"columnMapping": {"kind": "people", "columnMapping": "[1]"},
 	} {
-		uploadFile(t, org.Admin, "/imports/preview", cleanFile, fields).RequireFieldError(field)
+		uploadFile(org.Admin, "/imports/preview", cleanFile, fields).RequireFieldError(field)
 	}
 }
 

@@ -1,13 +1,10 @@
 package imports_test
 
 import (
-	"bytes"
 	"fmt"
-	"mime/multipart"
+	"net/http"
 	"strings"
 	"testing"
-
-	"github.com/stretchr/testify/require"
 
 	"lintel/server/internal/api"
 	"lintel/server/internal/servertest"
@@ -33,39 +30,23 @@ func newOrganisation(t testing.TB, overrides ...servertest.Object) *servertest.O
 
 func createStaffGroupAndDayShift(org *servertest.Organisation) {
 	org.CreateAccessGroup(nil, servertest.Object{"name": "Staff"})
-	servertest.DecodeBody[api.Shift](org.Admin.Post("/shifts", servertest.Object{
-		"name": "Day", "start": "09:00", "end": "17:00", "graceMin": 10, "overtimeAfterMin": 30, "weekOff": []int{0, 6},
-	}))
+	org.CreateShift(servertest.Object{"name": "Day"})
 }
 
-func uploadFile(t testing.TB, client servertest.Client, path, content string, fields formFields) servertest.Response {
-	t.Helper()
-	var body bytes.Buffer
-	form := multipart.NewWriter(&body)
-	file, err := form.CreateFormFile("file", "new%20staff.csv")
-	require.NoError(t, err)
-	_, err = file.Write([]byte(content))
-	require.NoError(t, err)
-	for name, value := range fields {
-		require.NoError(t, form.WriteField(name, value))
-	}
-	require.NoError(t, form.Close())
-	return client.WithHeader("Content-Type", form.FormDataContentType()).Post(path, body.Bytes())
+func uploadFile(client servertest.Client, path, content string, fields formFields) servertest.Response {
+	return client.SendFile(http.MethodPost, path, "new%20staff.csv", []byte(content), fields)
 }
 
-func previewFile(t testing.TB, org *servertest.Organisation, content string, fields formFields) api.ImportJob {
-	t.Helper()
-	return servertest.DecodeBody[api.ImportJob](uploadFile(t, org.Admin, "/imports/preview", content, fields))
+func previewFile(org *servertest.Organisation, content string, fields formFields) api.ImportJob {
+	return servertest.DecodeBody[api.ImportJob](uploadFile(org.Admin, "/imports/preview", content, fields))
 }
 
-func previewPeople(t testing.TB, org *servertest.Organisation, content string) api.ImportJob {
-	t.Helper()
-	return previewFile(t, org, content, formFields{"kind": "people"})
+func previewPeople(org *servertest.Organisation, content string) api.ImportJob {
+	return previewFile(org, content, formFields{"kind": "people"})
 }
 
-func previewCredentials(t testing.TB, org *servertest.Organisation, content string) api.ImportJob {
-	t.Helper()
-	return previewFile(t, org, content, formFields{"kind": "credentials"})
+func previewCredentials(org *servertest.Organisation, content string) api.ImportJob {
+	return previewFile(org, content, formFields{"kind": "credentials"})
 }
 
 func getJobPath(job api.ImportJob) string {

@@ -14,10 +14,10 @@ import (
 
 func TestHistoryPagesCommittedImportsNewestFirst(t *testing.T) {
 	org := newOrganisation(t)
-	older := commitJob(org, previewPeople(t, org, cleanFile))
+	older := commitJob(org, previewPeople(org, cleanFile))
 	org.Clock.Advance(time.Minute)
-	newer := commitJob(org, previewPeople(t, org, cleanFile))
-	previewPeople(t, org, cleanFile)
+	newer := commitJob(org, previewPeople(org, cleanFile))
+	previewPeople(org, cleanFile)
 
 	firstPage := servertest.DecodeBody[api.ImportSummaryList](org.Admin.Get("/imports?limit=1"))
 	lastPage := servertest.DecodeBody[api.ImportSummaryList](org.Admin.Get("/imports?limit=1&cursor=" + *firstPage.NextCursor))
@@ -29,9 +29,9 @@ func TestHistoryPagesCommittedImportsNewestFirst(t *testing.T) {
 
 func TestOnlyAbandonedPreviewsAreDeleted(t *testing.T) {
 	org := newOrganisation(t)
-	committed, abandoned := commitJob(org, previewPeople(t, org, cleanFile)), previewPeople(t, org, cleanFile)
+	committed, abandoned := commitJob(org, previewPeople(org, cleanFile)), previewPeople(org, cleanFile)
 	org.Clock.Advance(25 * time.Hour)
-	recent := previewPeople(t, org, cleanFile)
+	recent := previewPeople(org, cleanFile)
 
 	org.RunJobs()
 
@@ -42,7 +42,7 @@ func TestOnlyAbandonedPreviewsAreDeleted(t *testing.T) {
 
 func TestImportIsHiddenFromAnotherOrganisation(t *testing.T) {
 	org := newOrganisation(t)
-	path := getJobPath(commitJob(org, previewPeople(t, org, cleanFile)))
+	path := getJobPath(commitJob(org, previewPeople(org, cleanFile)))
 	otherAdmin := org.CreateOrganisation().Admin
 
 	otherAdmin.Get(path).RequireStatus(http.StatusNotFound)
@@ -54,7 +54,7 @@ func TestImportIsHiddenFromAnotherOrganisation(t *testing.T) {
 
 func TestErrorListKeepsFormulasAsText(t *testing.T) {
 	org := newOrganisation(t)
-	job := previewPeople(t, org, peopleHeader+"E-1,=1+1,Depot\n")
+	job := previewPeople(org, peopleHeader+"E-1,=1+1,Depot\n")
 
 	errorList := string(org.Admin.Get(getJobPath(job) + "/errors").Body)
 
@@ -63,10 +63,10 @@ func TestErrorListKeepsFormulasAsText(t *testing.T) {
 
 func TestErrorListCanBeImported(t *testing.T) {
 	org := newOrganisation(t)
-	failed := previewPeople(t, org, "code,name,site,phone,card\n007,-Ana,Depot,+13125550100,12345678901234567890\n")
+	failed := previewPeople(org, "code,name,site,phone,card\n007,-Ana,Depot,+13125550100,12345678901234567890\n")
 	org.CreateSite(servertest.Object{"name": "Depot"})
 
-	retried := previewPeople(t, org, string(org.Admin.Get(getJobPath(failed)+"/errors").Body))
+	retried := previewPeople(org, string(org.Admin.Get(getJobPath(failed)+"/errors").Body))
 
 	require.Empty(t, retried.Errors)
 	assert.Equal(t, listValues(failed), listValues(retried))
@@ -77,7 +77,7 @@ func TestEveryTemplateColumnMapsItself(t *testing.T) {
 	for kind, expectedCount := range map[string]int{"people": 8, "credentials": 3} {
 		template := string(org.Admin.Get("/import-templates/" + kind).Body)
 
-		layout := readLayout(t, org, kind, template+"a,b,c")
+		layout := readLayout(org, kind, template+"a,b,c")
 
 		assert.Len(t, layout.SuggestedMapping, expectedCount)
 	}

@@ -11,12 +11,12 @@ import (
 
 const germanFile = "Mitarbeiter, Januar\nNummer;Vorname;Nachname;Standort\n007;Zoë;Müller;Riverside HQ\n"
 
-func readLayout(t *testing.T, org *servertest.Organisation, kind, content string) api.ImportLayout {
-	return servertest.DecodeBody[api.ImportLayout](uploadFile(t, org.Admin, "/imports/columns", content, formFields{"kind": kind}))
+func readLayout(org *servertest.Organisation, kind, content string) api.ImportLayout {
+	return servertest.DecodeBody[api.ImportLayout](uploadFile(org.Admin, "/imports/columns", content, formFields{"kind": kind}))
 }
 
 func TestLayoutListsUniqueColumnNamesWithSamples(t *testing.T) {
-	layout := readLayout(t, newOrganisation(t), "people", "Code,Name,Name,,\n1,Ana,A,x,\n2,Ben,A,,\n")
+	layout := readLayout(newOrganisation(t), "people", "Code,Name,Name,,\n1,Ana,A,x,\n2,Ben,A,,\n")
 
 	assert.Equal(t, []api.ImportColumn{
 		{Name: "Code", Samples: []string{"1", "2"}},
@@ -27,13 +27,13 @@ func TestLayoutListsUniqueColumnNamesWithSamples(t *testing.T) {
 }
 
 func TestMostSpecificHeaderIsSuggested(t *testing.T) {
-	layout := readLayout(t, newOrganisation(t), "people", "ID,Employee ID,First name,Last name,Full name\n1,E-1,Ana,Cruz,Ana Cruz\n")
+	layout := readLayout(newOrganisation(t), "people", "ID,Employee ID,First name,Last name,Full name\n1,E-1,Ana,Cruz,Ana Cruz\n")
 
 	assert.Equal(t, api.ImportTextByField{"employeeCode": "Employee ID", "fullName": "Full name"}, layout.SuggestedMapping)
 }
 
 func TestNameBesideSurnameIsTheFirstName(t *testing.T) {
-	job := previewPeople(t, newOrganisation(t), "Code,Surname,Name,Site\n1,Cruz,Ana,Riverside HQ\n")
+	job := previewPeople(newOrganisation(t), "Code,Surname,Name,Site\n1,Cruz,Ana,Riverside HQ\n")
 
 	assert.Equal(t, "Ana Cruz", listValues(job)[0][api.ImportFieldFullName])
 }
@@ -41,7 +41,7 @@ func TestNameBesideSurnameIsTheFirstName(t *testing.T) {
 func TestUnknownHeadersCanBeMapped(t *testing.T) {
 	mapping := `{"employeeCode":"Nummer","firstName":"Vorname","lastName":"Nachname","siteName":"Standort"}`
 
-	job := previewFile(t, newOrganisation(t), germanFile, formFields{"kind": "people", "columnMapping": mapping})
+	job := previewFile(newOrganisation(t), germanFile, formFields{"kind": "people", "columnMapping": mapping})
 
 	assert.Equal(t, []api.ImportTextByField{{"employeeCode": "007", "fullName": "Zoë Müller", "siteName": "Riverside HQ"}}, listValues(job))
 }
@@ -49,19 +49,19 @@ func TestUnknownHeadersCanBeMapped(t *testing.T) {
 func TestMappingToAnAbsentColumnIsRefused(t *testing.T) {
 	fields := formFields{"kind": "people", "columnMapping": `{"employeeCode":"Kennung"}`}
 
-	response := uploadFile(t, newOrganisation(t).Admin, "/imports/preview", germanFile, fields)
+	response := uploadFile(newOrganisation(t).Admin, "/imports/preview", germanFile, fields)
 
 	assert.Equal(t, "This file has no column called “Kennung”.", response.RequireFieldError("columnMapping"))
 }
 
 func TestPINColumnHasNoSamples(t *testing.T) {
-	layout := readLayout(t, newOrganisation(t), "people", "Code,Name,Door PIN\n1,Ana,482913\n")
+	layout := readLayout(newOrganisation(t), "people", "Code,Name,Door PIN\n1,Ana,482913\n")
 
 	assert.Equal(t, api.ImportColumn{Name: "Door PIN", Samples: []string{}, IsPIN: true}, layout.Columns[2])
 }
 
 func TestPINRowIsNotSampled(t *testing.T) {
-	layout := readLayout(t, newOrganisation(t), "credentials", credentialsHeader+"1,pin,482913\n2,card,1001\n")
+	layout := readLayout(newOrganisation(t), "credentials", credentialsHeader+"1,pin,482913\n2,card,1001\n")
 
 	assert.Equal(t, []string{"1001"}, layout.Columns[2].Samples)
 }
@@ -69,7 +69,7 @@ func TestPINRowIsNotSampled(t *testing.T) {
 func TestPINColumnCannotBeMapped(t *testing.T) {
 	fields := formFields{"kind": "people", "columnMapping": `{"employeeCode":"Code","fullName":"Name","siteName":"Site","cardNumber":"PIN"}`}
 
-	response := uploadFile(t, newOrganisation(t).Admin, "/imports/preview", "Code,Name,Site,PIN\n1,Ana,HQ,482913\n", fields)
+	response := uploadFile(newOrganisation(t).Admin, "/imports/preview", "Code,Name,Site,PIN\n1,Ana,HQ,482913\n", fields)
 
 	assert.Contains(t, response.RequireFieldError("columnMapping"), "Lintel generates PINs")
 }

@@ -22,7 +22,7 @@ func TestEveryColumnReachesThePerson(t *testing.T) {
 	org := newOrganisation(t)
 	createStaffGroupAndDayShift(org)
 
-	commitJob(org, previewPeople(t, org, buildFileWithEveryColumn(1)))
+	commitJob(org, previewPeople(org, buildFileWithEveryColumn(1)))
 
 	person := listPeople(org)[0]
 	assert.Equal(t,
@@ -56,7 +56,7 @@ func TestInvalidPersonRowFailsWithItsCause(t *testing.T) {
 		"1," + strings.Repeat("a", 900) + ",Riverside HQ": "Full name: Use at most 120 characters.",
 	} {
 		t.Run(expectedMessage, func(t *testing.T) {
-			job := commitJob(org, previewPeople(t, org, "employeeCode,fullName,siteName,cardNumber,email,phone,accessGroup,shift\n"+row))
+			job := commitJob(org, previewPeople(org, "employeeCode,fullName,siteName,cardNumber,email,phone,accessGroup,shift\n"+row))
 
 			require.Len(t, job.Errors, 1)
 			assert.Contains(t, job.Errors[0].Message, expectedMessage)
@@ -68,7 +68,7 @@ func TestInvalidPersonRowFailsWithItsCause(t *testing.T) {
 func TestLaterDuplicateCodeFails(t *testing.T) {
 	org := newOrganisation(t)
 
-	job := commitJob(org, previewPeople(t, org, peopleHeader+buildRows("E-%d,First,Riverside HQ", 9)+"E-3,Second,Riverside HQ\n"))
+	job := commitJob(org, previewPeople(org, peopleHeader+buildRows("E-%d,First,Riverside HQ", 9)+"E-3,Second,Riverside HQ\n"))
 
 	assert.Equal(t, []int{10, 9, 1}, []int{job.Total, job.Imported, job.Failed})
 	assert.Equal(t, []api.ImportRowError{{Row: 11, Message: "Duplicate employee code: E-3 is also on row 4."}}, job.Errors)
@@ -78,7 +78,7 @@ func TestLaterDuplicateCodeFails(t *testing.T) {
 func TestLaterDuplicateCardFailsItsWholeRow(t *testing.T) {
 	org := newOrganisation(t)
 
-	job := commitJob(org, previewPeople(t, org, cleanHeader+"1,Ana,Riverside HQ,1E10\n2,Ben,Riverside HQ,001e10\n"))
+	job := commitJob(org, previewPeople(org, cleanHeader+"1,Ana,Riverside HQ,1E10\n2,Ben,Riverside HQ,001e10\n"))
 
 	assert.Equal(t, []api.ImportRowError{{Row: 3, Message: "Duplicate card number: 001e10 is also on row 2."}}, job.Errors)
 	assert.Equal(t, 1, org.CountRows("people"))
@@ -88,7 +88,7 @@ func TestAmbiguousSiteNameFails(t *testing.T) {
 	org := newOrganisation(t)
 	org.CreateSite(servertest.Object{"name": "Riverside H Q"})
 
-	job := previewPeople(t, org, peopleHeader+"1,Ana,riverside hq\n2,Ben,RiversideHQ\n")
+	job := previewPeople(org, peopleHeader+"1,Ana,riverside hq\n2,Ben,RiversideHQ\n")
 
 	require.Len(t, job.Errors, 1)
 	assert.Contains(t, job.Errors[0].Message, "“RiversideHQ” could be the site")
@@ -97,7 +97,7 @@ func TestAmbiguousSiteNameFails(t *testing.T) {
 func TestCredentialsAreGivenByEmployeeCode(t *testing.T) {
 	org := newOrganisationWithCardHolder(t)
 
-	job := commitJob(org, previewCredentials(t, org, credentialsHeader+"007,Card,00042\n007,Fingerprint,00042\n"))
+	job := commitJob(org, previewCredentials(org, credentialsHeader+"007,Card,00042\n007,Fingerprint,00042\n"))
 
 	assert.Equal(t, 2, job.Imported)
 	assert.Equal(t, 1, org.CountRows("credentials WHERE kind = 'card' AND value = '00042' AND status = 'active'"))
@@ -105,7 +105,7 @@ func TestCredentialsAreGivenByEmployeeCode(t *testing.T) {
 }
 
 func TestCredentialPreviewNamesTheHolder(t *testing.T) {
-	job := previewCredentials(t, newOrganisationWithCardHolder(t), credentialsHeader+"007,card,42\n")
+	job := previewCredentials(newOrganisationWithCardHolder(t), credentialsHeader+"007,card,42\n")
 
 	assert.Equal(t, "Priya Nair", listValues(job)[0][api.ImportFieldFullName])
 }
@@ -123,7 +123,7 @@ func TestInvalidCredentialRowFailsWithItsCause(t *testing.T) {
 		"007,card,42\n007,card,042": "Duplicate card number: 042 is also on row 2.",
 	} {
 		t.Run(expectedMessage, func(t *testing.T) {
-			job := previewCredentials(t, org, credentialsHeader+rows)
+			job := previewCredentials(org, credentialsHeader+rows)
 
 			require.Len(t, job.Errors, 1)
 			assert.Contains(t, job.Errors[0].Message, expectedMessage)
@@ -141,7 +141,7 @@ func TestPINInAFileIsNeitherStoredNorReturned(t *testing.T) {
 		"unmapped column": {"people", "employeeCode,fullName,siteName,PIN\n1,Ana,Riverside HQ," + pin},
 	} {
 		t.Run(name, func(t *testing.T) {
-			job := previewFile(t, org, testCase.content, formFields{"kind": testCase.kind})
+			job := previewFile(org, testCase.content, formFields{"kind": testCase.kind})
 
 			assert.NotContains(t, fmt.Sprint(listValues(job), job.Errors), pin)
 			assert.Zero(t, org.CountRows("import_jobs WHERE import_jobs::text LIKE ?", "%"+pin+"%"))

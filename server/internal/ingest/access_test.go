@@ -84,14 +84,15 @@ func TestWindowsUseTheZoneOfTheDoorsSite(t *testing.T) {
 
 func TestCardMatchesWithoutCaseAndLeadingZeros(t *testing.T) {
 	site := createSite(t)
-	site.createCardHolder("00AB12")
+	site.CreateCardHolder(site.groupID, "00AB12")
 
 	assert.True(t, site.postEvent(site.buildSwipe("in", "10:00:00", object{"credentialValue": "ab12"})).ShouldUnlock)
 }
 
 func TestCardOfAnotherOrganisationIsUnknown(t *testing.T) {
 	site := createSite(t)
-	createSiteIn(t, site.CreateOrganisation()).createCardHolder("2002")
+	other := createSiteIn(t, site.CreateOrganisation())
+	other.CreateCardHolder(other.groupID, "2002")
 
 	result := site.postEvent(site.buildSwipe("in", "10:00:00", object{"credentialValue": "2002"}))
 
@@ -103,12 +104,12 @@ func TestReissuedCardBelongsToItsHolderAtTheTimeOfTheSwipe(t *testing.T) {
 	site := createSite(t)
 	site.ExecuteSQL("UPDATE credentials SET status = 'revoked', issued_at = ?, revoked_at = ?",
 		site.parseTime("01:00:00"), site.parseTime("09:00:00"))
-	newHolderID := site.createCardHolder(cardNumber)
+	newHolderID := site.CreateCardHolder(site.groupID, cardNumber)
 
-	site.postEvents(site.buildSwipe("in", "08:00:00", object{"result": "granted"}), site.buildSwipe("in", "10:00:00"))
+	site.gateway.PostEvents(site.buildSwipe("in", "08:00:00", object{"result": "granted"}), site.buildSwipe("in", "10:00:00"))
 
 	assert.Equal(t, []string{site.personID.String(), newHolderID.String()},
-		site.queryStrings("SELECT person_id FROM door_events ORDER BY at"))
+		site.QueryStrings("SELECT person_id FROM door_events ORDER BY at"))
 }
 
 func TestPINsAreNeverStoredOrLogged(t *testing.T) {
@@ -122,7 +123,7 @@ func TestPINsAreNeverStoredOrLogged(t *testing.T) {
 		"match_key": credentialkey.Build(api.CredentialKindPIN, correctPIN, site.Deps.Config.CredentialHMACKey),
 	})
 
-	results := site.postEvents(
+	results := site.gateway.PostEvents(
 		site.buildSwipe("in", "10:00:00", object{"credentialKind": "pin", "credentialValue": mistypedPIN}),
 		site.buildSwipe("in", "10:00:00", object{"credentialKind": "pin", "credentialValue": correctPIN}))
 
@@ -143,15 +144,15 @@ func TestInteriorDoorChangesNoPresenceOrAttendance(t *testing.T) {
 func TestFixedDirectionModeOverridesTheReportedDirection(t *testing.T) {
 	site := createSite(t, object{"direction_mode": "out"})
 
-	site.postEvents(site.buildSwipe("in", "09:00:00"), site.buildSwipe("", "10:00:00", object{"direction": nil}))
+	site.gateway.PostEvents(site.buildSwipe("in", "09:00:00"), site.buildSwipe("", "10:00:00", object{"direction": nil}))
 
-	assert.Equal(t, []string{"out", "out"}, site.queryStrings("SELECT direction FROM door_events"))
+	assert.Equal(t, []string{"out", "out"}, site.QueryStrings("SELECT direction FROM door_events"))
 }
 
 func TestSwipeUnlocksOnlyWithinTenSeconds(t *testing.T) {
 	site := createSite(t)
 
-	results := site.postEvents(site.buildSwipe("in", "09:59:49"), site.buildSwipe("in", "09:59:50"))
+	results := site.gateway.PostEvents(site.buildSwipe("in", "09:59:49"), site.buildSwipe("in", "09:59:50"))
 
 	assert.Equal(t, api.AccessResultGranted, *results[0].Result)
 	assert.False(t, results[0].ShouldUnlock)
@@ -174,7 +175,7 @@ func TestReportedResultIsKeptAndNeverUnlocks(t *testing.T) {
 
 	assert.Equal(t, api.GatewayEventResult{DeviceSeq: 1, Result: new(api.AccessResultGranted)}, result)
 	assert.Equal(t, "inside", site.getPresence())
-	assert.Equal(t, []string{"device"}, site.queryStrings("SELECT decided_by FROM door_events"))
+	assert.Equal(t, []string{"device"}, site.QueryStrings("SELECT decided_by FROM door_events"))
 }
 
 func TestImplausibleTimeIsFlaggedAndChangesNothing(t *testing.T) {

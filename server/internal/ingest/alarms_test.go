@@ -40,7 +40,7 @@ func TestOpeningIsForcedAfterFiveSecondsWithoutAGrant(t *testing.T) {
 func TestOpeningAfterADenialRaisesAForcedAlarm(t *testing.T) {
 	site := createSite(t)
 
-	site.postEvents(site.buildSwipe("in", "10:00:00", object{"credentialValue": "9999"}), site.buildEvent("doorOpened", "10:00:00"))
+	site.gateway.PostEvents(site.buildSwipe("in", "10:00:00", object{"credentialValue": "9999"}), site.buildEvent("doorOpened", "10:00:00"))
 
 	assert.Equal(t, []string{"doorForced"}, site.listAlarmTypes())
 }
@@ -48,7 +48,7 @@ func TestOpeningAfterADenialRaisesAForcedAlarm(t *testing.T) {
 func TestLateOpeningFindsTheGrantBeforeItsOwnTime(t *testing.T) {
 	site := createSite(t)
 	site.postEvent(site.buildSwipe("in", "09:00:00"))
-	site.postEvents(site.buildPassage("09:59:55", "10:00:00")...)
+	site.gateway.PostEvents(site.buildPassage("09:59:55", "10:00:00")...)
 
 	site.postEvent(site.buildEvent("doorOpened", "09:00:02"))
 
@@ -58,7 +58,7 @@ func TestLateOpeningFindsTheGrantBeforeItsOwnTime(t *testing.T) {
 
 func TestLateClosingLeavesTheDoorOpen(t *testing.T) {
 	site := createSite(t)
-	site.postEvents(site.buildSwipe("in", "10:00:00"), site.buildEvent("doorOpened", "10:00:00"))
+	site.gateway.PostEvents(site.buildSwipe("in", "10:00:00"), site.buildEvent("doorOpened", "10:00:00"))
 
 	site.postEvent(site.buildEvent("doorClosed", "09:00:00"))
 
@@ -76,7 +76,7 @@ func TestFlaggedSensorEventLeavesTheDoorState(t *testing.T) {
 
 func TestDoorIsHeldAfter31SecondsAndNotAfter30(t *testing.T) {
 	site := createSite(t)
-	site.postEvents(site.buildSwipe("in", "10:00:00"), site.buildEvent("doorOpened", "10:00:00"))
+	site.gateway.PostEvents(site.buildSwipe("in", "10:00:00"), site.buildEvent("doorOpened", "10:00:00"))
 
 	site.runJobsAt("10:00:30")
 	assert.Empty(t, site.listAlarmTypes())
@@ -88,22 +88,22 @@ func TestDoorIsHeldAfter31SecondsAndNotAfter30(t *testing.T) {
 
 func TestHeldAlarmCannotBeResolvedWithoutANote(t *testing.T) {
 	site := createSite(t)
-	site.postEvents(site.buildPassage("09:59:29", "10:00:00")...)
-	alarmID := site.queryStrings("SELECT id FROM alarms WHERE type = 'doorHeld'")[0]
+	site.gateway.PostEvents(site.buildPassage("09:59:29", "10:00:00")...)
+	alarmID := site.QueryStrings("SELECT id FROM alarms WHERE type = 'doorHeld'")[0]
 
 	site.Admin.Post("/alarms/"+alarmID+"/resolve", object{"note": " "}).RequireFieldError("note")
 }
 
 func TestOneOpeningRaisesOneHeldAlarm(t *testing.T) {
 	site := createSite(t)
-	site.postEvents(site.buildSwipe("in", "10:00:00"), site.buildEvent("doorOpened", "10:00:00"))
+	site.gateway.PostEvents(site.buildSwipe("in", "10:00:00"), site.buildEvent("doorOpened", "10:00:00"))
 	site.runJobsAt("10:01:00")
 
 	site.postEvent(site.buildEvent("doorOpened", "10:01:00"))
 	site.runJobsAt("10:02:00")
 	site.postEvent(site.buildEvent("doorClosed", "10:02:00"))
 
-	assert.Equal(t, []string{"doorHeld"}, site.queryStrings("SELECT type FROM alarms WHERE state = 'open'"))
+	assert.Equal(t, []string{"doorHeld"}, site.QueryStrings("SELECT type FROM alarms WHERE state = 'open'"))
 	assert.Equal(t, "closed", site.getDoorState())
 }
 
@@ -120,7 +120,7 @@ func TestForcedDoorThatStaysOpenIsAlsoHeld(t *testing.T) {
 func TestBacklogRaisesAHeldAlarmOnlyForItsLongOpening(t *testing.T) {
 	site := createSite(t)
 
-	site.postEvents(append(site.buildPassage("08:00:00", "08:00:30"), site.buildPassage("09:00:00", "09:00:31")...)...)
+	site.gateway.PostEvents(append(site.buildPassage("08:00:00", "08:00:30"), site.buildPassage("09:00:00", "09:00:31")...)...)
 
 	assert.Equal(t, []string{"doorHeld"}, site.listAlarmTypes())
 	assert.Equal(t, 1, site.CountRows("alarms WHERE raised_at = ?", site.parseTime("09:00:30")))
@@ -128,7 +128,7 @@ func TestBacklogRaisesAHeldAlarmOnlyForItsLongOpening(t *testing.T) {
 
 func TestOvertakenBacklogRaisesAHeldAlarmAcrossBatches(t *testing.T) {
 	site := createSite(t)
-	site.postEvents(site.buildPassage("09:59:55", "10:00:00")...)
+	site.gateway.PostEvents(site.buildPassage("09:59:55", "10:00:00")...)
 
 	for _, event := range site.buildPassage("09:00:00", "09:05:00") {
 		site.postEvent(event)
@@ -141,9 +141,9 @@ func TestBacklogThatIsSplitAfterAnOpeningRaisesNoHeldAlarm(t *testing.T) {
 	site := createSite(t)
 	passage := site.buildPassage("09:00:00", "09:00:04")
 
-	site.postEvents(passage[:2]...)
+	site.gateway.PostEvents(passage[:2]...)
 	site.runJobsAt("10:00:01")
-	site.postEvents(passage[2:]...)
+	site.gateway.PostEvents(passage[2:]...)
 	site.runJobsAt("10:00:10")
 
 	assert.Empty(t, site.listAlarmTypes())
@@ -171,7 +171,7 @@ func TestFireFromAWrongClockIsRaisedNow(t *testing.T) {
 func TestFireAfterAnAcknowledgedFireRaisesANewAlarm(t *testing.T) {
 	site := createSite(t)
 	site.postEvent(site.buildEvent("fire", "09:00:00"))
-	require.Len(t, site.queryStrings("UPDATE alarms SET state = 'acknowledged' RETURNING id"), 1)
+	require.Len(t, site.QueryStrings("UPDATE alarms SET state = 'acknowledged' RETURNING id"), 1)
 
 	site.postEvent(site.buildEvent("fire", "10:00:00"))
 

@@ -36,10 +36,10 @@ func TestAntiPassbackIsPerSite(t *testing.T) {
 func TestSoftAntiPassbackGrantsWithAWarning(t *testing.T) {
 	site := createSite(t, object{"anti_passback": "soft"})
 
-	results := site.postEvents(site.buildSwipe("in", "09:00:00"), site.buildSwipe("in", "10:00:00"))
+	results := site.gateway.PostEvents(site.buildSwipe("in", "09:00:00"), site.buildSwipe("in", "10:00:00"))
 
 	assert.True(t, results[1].ShouldUnlock)
-	assert.Equal(t, []string{"2"}, site.queryStrings("SELECT device_seq FROM door_events WHERE warning = 'antiPassback'"))
+	assert.Equal(t, []string{"2"}, site.QueryStrings("SELECT device_seq FROM door_events WHERE warning = 'antiPassback'"))
 }
 
 func TestOperatorResetAllowsOneMoreEntry(t *testing.T) {
@@ -55,13 +55,13 @@ func TestOperatorResetAllowsOneMoreEntry(t *testing.T) {
 
 func TestResetOfOnePersonLeavesTheOthers(t *testing.T) {
 	site := createSite(t, hardAntiPassback)
-	otherPersonID := site.createCardHolder("2002")
-	site.postEvents(site.buildSwipe("in", "09:00:00"), site.buildSwipe("in", "09:00:00", object{"credentialValue": "2002"}))
+	otherPersonID := site.CreateCardHolder(site.groupID, "2002")
+	site.gateway.PostEvents(site.buildSwipe("in", "09:00:00"), site.buildSwipe("in", "09:00:00", object{"credentialValue": "2002"}))
 
 	_, err := ingest.NewService(site.Deps).ResetAntiPassback(t.Context(), site.ID, site.SiteID, &otherPersonID)
 
 	require.NoError(t, err)
-	assert.Equal(t, []string{otherPersonID.String()}, site.queryStrings("SELECT person_id FROM presence_states WHERE is_anti_passback_reset"))
+	assert.Equal(t, []string{otherPersonID.String()}, site.QueryStrings("SELECT person_id FROM presence_states WHERE is_anti_passback_reset"))
 }
 
 func TestTimedResetAllowsEntryOnceDue(t *testing.T) {
@@ -83,9 +83,9 @@ func TestClockThatRunsAheadDoesNotDefeatAntiPassback(t *testing.T) {
 
 func TestLateSwipeIsJudgedAgainstThePresenceAtItsOwnTime(t *testing.T) {
 	site := createSite(t, hardAntiPassback)
-	site.postEvents(site.buildSwipe("in", "07:00:00"), site.buildSwipe("out", "08:00:00"), site.buildSwipe("in", "09:00:00"))
+	site.gateway.PostEvents(site.buildSwipe("in", "07:00:00"), site.buildSwipe("out", "08:00:00"), site.buildSwipe("in", "09:00:00"))
 
-	results := site.postEvents(site.buildSwipe("in", "07:30:00"), site.buildSwipe("in", "08:30:00"))
+	results := site.gateway.PostEvents(site.buildSwipe("in", "07:30:00"), site.buildSwipe("in", "08:30:00"))
 
 	assert.Equal(t, api.AccessResultDeniedAntipassback, *results[0].Result)
 	assert.Equal(t, api.AccessResultGranted, *results[1].Result)

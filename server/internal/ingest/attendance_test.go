@@ -7,7 +7,6 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
-	"lintel/server/internal/api"
 	"lintel/server/internal/servertest"
 	"lintel/server/internal/shifts"
 )
@@ -15,10 +14,7 @@ import (
 var terminalPunch = object{"direction": nil, "result": "granted"}
 
 func (s *testSite) assignDayShift(personIDs ...uuid.UUID) {
-	shift := servertest.DecodeBody[api.Shift](s.Admin.Post("/shifts", object{
-		"name": "Day", "start": "09:00", "end": "17:00", "graceMin": 10, "overtimeAfterMin": 30, "weekOff": []int{0, 6},
-	}))
-	require.NoError(s.t, shifts.NewService(s.Deps).AssignInitialShift(s.t.Context(), s.ID, shift.ID, personIDs))
+	require.NoError(s.t, shifts.NewService(s.Deps).AssignInitialShift(s.t.Context(), s.ID, s.CreateShift(), personIDs))
 }
 
 func TestFirstEntryAt0925IsFifteenMinutesLate(t *testing.T) {
@@ -59,6 +55,6 @@ func TestLatePunchAtAnAlternatingTerminalReordersTheDay(t *testing.T) {
 
 	site.postEvent(site.buildSwipe("", "09:00:00", terminalPunch))
 
-	assert.Equal(t, []string{"in", "out"}, site.queryStrings("SELECT direction FROM door_events ORDER BY at"))
+	assert.Equal(t, []string{"in", "out"}, site.QueryStrings("SELECT direction FROM door_events ORDER BY at"))
 	assert.Equal(t, "outside", site.getPresence())
 }

@@ -51,7 +51,7 @@ func TestSimultaneousSwipesInOneInterlockGroupGiveOneGrant(t *testing.T) {
 	site := createSite(t)
 	for index := range competitorCount {
 		site.createDoor(fmt.Sprint("D", index), airlockGroup)
-		site.createCardHolder(fmt.Sprint("C", index))
+		site.CreateCardHolder(site.groupID, fmt.Sprint("C", index))
 	}
 
 	assert.Equal(t, 1, site.swipeAtEveryDoor(func(index int) string { return fmt.Sprint("C", index) }))
@@ -59,7 +59,7 @@ func TestSimultaneousSwipesInOneInterlockGroupGiveOneGrant(t *testing.T) {
 
 func TestSwipeDoesNotWaitForAnotherPersonAtTheSameDoor(t *testing.T) {
 	site := createSite(t, hardAntiPassback)
-	site.createCardHolder("2002")
+	site.CreateCardHolder(site.groupID, "2002")
 	gateway, err := auth.NewService(site.Deps).AuthenticateGateway(t.Context(), site.gateway.Token)
 	require.NoError(t, err)
 
@@ -82,7 +82,7 @@ func TestOverlappingBatchesStoreEachEventOnce(t *testing.T) {
 		site.createDoor(fmt.Sprint("D", index), object{"interlock_group": []any{"A", "A", nil}[index%3]})
 	}
 	for index := range cardCount / 2 {
-		site.createCardHolder(fmt.Sprint("C", index))
+		site.CreateCardHolder(site.groupID, fmt.Sprint("C", index))
 	}
 	// Unknown cards take no row lock, so their batches meet only at the unique index.
 	for name, buildFields := range map[string]func(index int) object{
@@ -103,7 +103,7 @@ func TestOverlappingBatchesStoreEachEventOnce(t *testing.T) {
 		resultsByBatch := servertest.RunConcurrently(batchCount, func(index int) []api.GatewayEventResult {
 			batch := slices.Clone(events[index*10:])
 			rand.New(rand.NewPCG(1, uint64(index))).Shuffle(len(batch), func(i, j int) { batch[i], batch[j] = batch[j], batch[i] })
-			return site.postEvents(batch...)
+			return site.gateway.PostEvents(batch...)
 		})
 
 		newResults := slices.DeleteFunc(slices.Concat(resultsByBatch...), func(result api.GatewayEventResult) bool { return result.IsDuplicate })
@@ -115,7 +115,7 @@ func TestOverlappingBatchesStoreEachEventOnce(t *testing.T) {
 func TestConcurrentJobsRaiseEachAlarmOnce(t *testing.T) {
 	site := createSite(t)
 	site.postHeartbeat(onlineReader)
-	site.postEvents(site.buildSwipe("in", "10:00:00"), site.buildEvent("doorOpened", "10:00:00"))
+	site.gateway.PostEvents(site.buildSwipe("in", "10:00:00"), site.buildEvent("doorOpened", "10:00:00"))
 	site.setTime("10:05:00")
 
 	errs := servertest.RunConcurrently(4, func(int) error { return site.RunJobsOnce(t.Context()) })

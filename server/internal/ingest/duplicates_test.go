@@ -28,11 +28,11 @@ func TestReplayedBatchChangesNothing(t *testing.T) {
 		site.buildSwipe("in", "08:00:00"), site.buildSwipe("in", "08:01:00"), site.buildEvent("doorOpened", "08:02:00"),
 		site.buildEvent("doorClosed", "08:04:00"), site.buildEvent("fire", "08:05:00"), site.buildSwipe("out", "10:00:00"),
 	}
-	site.postEvents(events...)
+	site.gateway.PostEvents(events...)
 	site.ExecuteSQL("UPDATE alarms SET state = 'acknowledged'")
 	expectedState := site.dumpState()
 
-	results := site.postEvents(events...)
+	results := site.gateway.PostEvents(events...)
 
 	assert.Equal(t, expectedState, site.dumpState())
 	for _, result := range results {
@@ -44,7 +44,7 @@ func TestRepeatWithinOneBatchIsADuplicate(t *testing.T) {
 	site := createSite(t, hardAntiPassback)
 	swipe := site.buildSwipe("in", "10:00:00")
 
-	results := site.postEvents(swipe, swipe)
+	results := site.gateway.PostEvents(swipe, swipe)
 
 	assert.Equal(t, api.GatewayEventResult{DeviceSeq: 1, IsDuplicate: true, Result: new(api.AccessResultGranted)}, results[1])
 }
@@ -52,7 +52,7 @@ func TestRepeatWithinOneBatchIsADuplicate(t *testing.T) {
 func TestCounterThatStartsAtZeroLosesNoEvent(t *testing.T) {
 	site := createSite(t)
 
-	site.postEvents(site.buildSwipe("in", "09:00:00", object{"deviceSeq": 0}), site.buildEvent("fire", "10:00:00"))
+	site.gateway.PostEvents(site.buildSwipe("in", "09:00:00", object{"deviceSeq": 0}), site.buildEvent("fire", "10:00:00"))
 
 	assert.Equal(t, 2, site.CountRows("door_events"))
 }
@@ -63,7 +63,7 @@ func TestSameSequenceInAnotherEpochOrDoorIsNew(t *testing.T) {
 	swipe := site.buildSwipe("in", "10:00:00", object{"sequenceEpoch": 5})
 	site.postEvent(swipe)
 
-	site.postEvents(mergeFields(swipe, object{"sequenceEpoch": 4}), mergeFields(swipe, atPartner))
+	site.gateway.PostEvents(mergeFields(swipe, object{"sequenceEpoch": 4}), mergeFields(swipe, atPartner))
 
 	assert.Equal(t, 3, site.CountRows("door_events"))
 }
@@ -106,9 +106,9 @@ func TestEnforcedGrantReplacesTheServersDenial(t *testing.T) {
 func TestSwipeAfterAnEnforcedDenialSeesTheRestoredPresence(t *testing.T) {
 	site := createSite(t, hardAntiPassback)
 	exit := site.buildSwipe("out", "09:59:55")
-	site.postEvents(site.buildSwipe("in", "09:00:00"), exit)
+	site.gateway.PostEvents(site.buildSwipe("in", "09:00:00"), exit)
 
-	results := site.postEvents(mergeFields(exit, deniedByGateway), site.buildSwipe("out", "10:00:00"))
+	results := site.gateway.PostEvents(mergeFields(exit, deniedByGateway), site.buildSwipe("out", "10:00:00"))
 
 	assert.True(t, results[1].ShouldUnlock)
 }

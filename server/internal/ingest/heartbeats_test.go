@@ -17,7 +17,7 @@ func TestHeartbeatReturnsServerTimeAndLastSequences(t *testing.T) {
 	site.createDoor("R2")
 	site.createDoor("R3", object{"site_id": site.CreateSite()})
 	site.grantRemoteUnlock()
-	site.postEvents(
+	site.gateway.PostEvents(
 		site.buildSwipe("in", "09:00:00", atPartner, object{"deviceSeq": 900}),
 		site.buildSwipe("in", "09:01:00", atPartner, object{"deviceSeq": 7, "sequenceEpoch": 1}))
 

@@ -33,7 +33,7 @@ func (s *testSite) grantRemoteUnlock() bool {
 
 func TestInterlockDeniesWhileThePartnerIsOpen(t *testing.T) {
 	site := createAirlockSite(t)
-	site.postEvents(site.buildSwipe("in", "10:00:00"), site.buildEvent("doorOpened", "10:00:00"))
+	site.gateway.PostEvents(site.buildSwipe("in", "10:00:00"), site.buildEvent("doorOpened", "10:00:00"))
 
 	assert.Equal(t, api.AccessResultDeniedInterlock, site.swipeAtPartner("10:00:20"))
 }
@@ -82,7 +82,7 @@ func TestInterlockIgnoresDeletedDoorsAndOtherSites(t *testing.T) {
 
 func TestLateSwipeIsJudgedAgainstThePartnerAtItsOwnTime(t *testing.T) {
 	site := createAirlockSite(t)
-	site.postEvents(
+	site.gateway.PostEvents(
 		site.buildSwipe("in", "09:00:00"), site.buildEvent("doorOpened", "09:00:03"), site.buildEvent("doorClosed", "09:00:20"),
 		site.buildSwipe("in", "10:00:00"), site.buildEvent("doorOpened", "10:00:00"))
 

@@ -10,9 +10,7 @@ import (
 
 func TestEventsPublishOnlyTheTopicsThatTheyChange(t *testing.T) {
 	site := createSite(t)
-	subscription := site.Deps.Hub.SubscribeOrganisation(site.ID,
-		api.LiveTopicDoorEvents, api.LiveTopicPresence, api.LiveTopicAttendance, api.LiveTopicDoors, api.LiveTopicAlarms)
-	defer subscription.Close()
+	subscription := site.Admin.SubscribeToUpdates()
 	swipe := site.buildSwipe("in", "09:00:00")
 
 	for _, step := range []struct {

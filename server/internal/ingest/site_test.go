@@ -40,7 +40,6 @@ type testSite struct {
 
 func createSite(t *testing.T, doorOverrides ...object) *testSite {
 	t.Helper()
-	t.Parallel()
 	return createSiteIn(t, servertest.NewOrganisation(t), doorOverrides...)
 }
 
@@ -48,7 +47,7 @@ func createSiteIn(t testing.TB, org *servertest.Organisation, doorOverrides ...o
 	t.Helper()
 	site := &testSite{Organisation: org, gateway: org.CreateGateway(), groupID: org.CreateAccessGroup(nil), t: t}
 	site.doorID = site.createDoor(readerID, doorOverrides...)
-	site.personID = site.createCardHolder(cardNumber)
+	site.personID = site.CreateCardHolder(site.groupID, cardNumber)
 	return site
 }
 
@@ -56,12 +55,6 @@ func (s *testSite) createDoor(readerID string, overrides ...object) uuid.UUID {
 	doorID := s.CreateDoor(readerID, overrides...)
 	s.ExecuteSQL("INSERT INTO access_group_doors VALUES (?, ?)", s.groupID, doorID)
 	return doorID
-}
-
-func (s *testSite) createCardHolder(cardNumber string) uuid.UUID {
-	personID := s.CreatePerson(object{"access_group_id": s.groupID})
-	s.CreateCard(personID, cardNumber)
-	return personID
 }
 
 func (s *testSite) parseTime(timeOfDay string) time.Time {
@@ -84,25 +77,15 @@ func (s *testSite) buildSwipe(direction, timeOfDay string, overrides ...object) 
 
 // mergeFields removes a field whose override is nil.
 func mergeFields(base object, overrides ...object) object {
-	merged := maps.Clone(base)
-	for _, override := range overrides {
-		maps.Copy(merged, override)
-	}
+	merged := servertest.MergeObjects(base, overrides...)
 	maps.DeleteFunc(merged, func(_ string, value any) bool { return value == nil })
 	return merged
-}
-
-func (s *testSite) postEvents(events ...object) []api.GatewayEventResult {
-	s.t.Helper()
-	results := servertest.DecodeBody[api.GatewayEventResults](s.gateway.Post("/gateway/events", object{"events": events})).Results
-	require.Len(s.t, results, len(events))
-	return results
 }
 
 // postEvent stops the test when the event is refused.
 func (s *testSite) postEvent(event object) api.GatewayEventResult {
 	s.t.Helper()
-	result := s.postEvents(event)[0]
+	result := s.gateway.PostEvents(event)[0]
 	require.Nil(s.t, result.Error)
 	return result
 }
@@ -119,24 +102,17 @@ func (s *testSite) postHeartbeat(readers ...object) api.HeartbeatResult {
 	return servertest.DecodeBody[api.HeartbeatResult](s.gateway.Post("/gateway/heartbeats", object{"readers": readers}))
 }
 
-func (s *testSite) queryStrings(query string, values ...any) []string {
-	s.t.Helper()
-	var rows []string
-	require.NoError(s.t, s.Deps.DB.WithContext(s.t.Context()).Raw(query, values...).Scan(&rows).Error)
-	return rows
-}
-
 func (s *testSite) listAlarmTypes() []string {
-	return s.queryStrings("SELECT type FROM alarms WHERE site_id = ? ORDER BY raised_at, id", s.SiteID)
+	return s.QueryStrings("SELECT type FROM alarms WHERE site_id = ? ORDER BY raised_at, id", s.SiteID)
 }
 
 func (s *testSite) getDoorState() string {
-	return s.queryStrings("SELECT state FROM door_states WHERE door_id = ?", s.doorID)[0]
+	return s.QueryStrings("SELECT state FROM door_states WHERE door_id = ?", s.doorID)[0]
 }
 
 // getPresence returns "inside", "outside" or "none".
 func (s *testSite) getPresence() string {
-	return s.queryStrings(`SELECT coalesce((SELECT CASE WHEN inside THEN 'inside' ELSE 'outside' END
+	return s.QueryStrings(`SELECT coalesce((SELECT CASE WHEN inside THEN 'inside' ELSE 'outside' END
 		FROM presence_states WHERE site_id = ? AND person_id = ?), 'none')`, s.SiteID, s.personID)[0]
 }
 
@@ -144,7 +120,7 @@ func (s *testSite) getPresence() string {
 func (s *testSite) dumpState() []string {
 	var rows []string
 	for _, table := range []string{"door_events", "presence_states", "door_states", "alarms", "attendance_days"} {
-		rows = append(rows, s.queryStrings(fmt.Sprintf("SELECT stored::text FROM %s AS stored ORDER BY 1", table))...)
+		rows = append(rows, s.QueryStrings(fmt.Sprintf("SELECT stored::text FROM %s AS stored ORDER BY 1", table))...)
 	}
 	return rows
 }

@@ -13,7 +13,7 @@ import (
 
 func (s *testSite) createCardHolders() {
 	for index := range competitorCount {
-		s.createCardHolder(fmt.Sprint("C", index))
+		s.CreateCardHolder(s.groupID, fmt.Sprint("C", index))
 	}
 }
 

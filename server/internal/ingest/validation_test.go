@@ -32,7 +32,7 @@ func TestInvalidEventNamesItsFieldAndBlocksNoOther(t *testing.T) {
 		for _, value := range invalidValues {
 			invalidSwipe := mergeFields(site.buildSwipe("in", "10:00:00"), object{field: value})
 
-			results := site.postEvents(invalidSwipe, site.buildSwipe("in", "10:00:00"))
+			results := site.gateway.PostEvents(invalidSwipe, site.buildSwipe("in", "10:00:00"))
 
 			require.NotNil(t, results[0].Error, "%s=%v", field, value)
 			assert.Contains(t, *results[0].Error.FieldErrors, field)
@@ -60,7 +60,7 @@ func TestFireSurvivesAMalformedNeighbour(t *testing.T) {
 func TestInvalidEventEchoesItsSequenceNumber(t *testing.T) {
 	site := createSite(t)
 
-	results := site.postEvents(site.buildEvent("fire", "10:00:00", object{"at": "soon", "deviceSeq": 42}))
+	results := site.gateway.PostEvents(site.buildEvent("fire", "10:00:00", object{"at": "soon", "deviceSeq": 42}))
 
 	assert.EqualValues(t, 42, results[0].DeviceSeq)
 }

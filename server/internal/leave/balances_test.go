@@ -12,7 +12,6 @@ import (
 )
 
 func TestBalanceAndAttendanceAgreeAfterAScheduleChange(t *testing.T) {
-	t.Parallel()
 	server := servertest.NewServer(t)
 	addHoliday := func(office *servertest.Office, values object) {
 		values["name"] = "Founders' Day"
@@ -51,7 +50,7 @@ func TestBalanceAndAttendanceAgreeAfterAScheduleChange(t *testing.T) {
 }
 
 func TestContextHasTheBalanceAndTheColleaguesWhoAreAway(t *testing.T) {
-	office := newOffice(t)
+	office := servertest.NewOffice(t)
 	request := office.RequestLeave(office.Host, "03-08", "03-10")
 	office.RequestLeave(office.CreateEmployee(api.RoleHost, "Overlapping"), "03-10", "03-12")
 	office.RequestLeave(office.CreateEmployee(api.RoleHost, "Later"), "03-11", "03-12")

@@ -13,7 +13,7 @@ import (
 )
 
 func TestRequestBeyondTheQuotaIsRefused(t *testing.T) {
-	office := newOffice(t)
+	office := servertest.NewOffice(t)
 	setQuota(office, 2)
 
 	refusal := office.PostLeave(office.Host, "03-01", "03-03").RequireError(http.StatusUnprocessableEntity)
@@ -23,7 +23,7 @@ func TestRequestBeyondTheQuotaIsRefused(t *testing.T) {
 }
 
 func TestWeekendTakesNoQuota(t *testing.T) {
-	office := newOffice(t)
+	office := servertest.NewOffice(t)
 	setQuota(office, 2)
 
 	request := office.RequestLeave(office.Host, "03-05", "03-08")
@@ -33,7 +33,7 @@ func TestWeekendTakesNoQuota(t *testing.T) {
 }
 
 func TestPersonWithoutAShiftHasNoWeekOff(t *testing.T) {
-	office := newOffice(t)
+	office := servertest.NewOffice(t)
 
 	request := office.RequestLeave(office.HR, "03-05", "03-08", object{"personId": office.CreatePerson()})
 
@@ -41,7 +41,7 @@ func TestPersonWithoutAShiftHasNoWeekOff(t *testing.T) {
 }
 
 func TestPendingAndApprovedDaysBothUseTheQuota(t *testing.T) {
-	office := newOffice(t)
+	office := servertest.NewOffice(t)
 	createApprovedLeave(office, "03-02", "03-04")
 	office.RequestLeave(office.Host, "03-09", "03-09", object{"halfDay": "firstHalf"})
 	office.RequestLeave(office.Host, "03-10", "03-10", object{"leaveTypeId": office.CreateLeaveType("Sick", 10)})
@@ -52,7 +52,7 @@ func TestPendingAndApprovedDaysBothUseTheQuota(t *testing.T) {
 }
 
 func TestLeaveOverNewYearTakesDaysFromEachYear(t *testing.T) {
-	office := newOffice(t)
+	office := servertest.NewOffice(t)
 	setQuota(office, 2)
 
 	office.RequestLeave(office.Host, "12-30", "", object{"to": "2028-01-04"})
@@ -62,7 +62,7 @@ func TestLeaveOverNewYearTakesDaysFromEachYear(t *testing.T) {
 }
 
 func TestOverlappingRequestIsRefusedWhateverItsType(t *testing.T) {
-	office := newOffice(t)
+	office := servertest.NewOffice(t)
 	createApprovedLeave(office, "03-02", "03-04")
 
 	response := office.PostLeave(office.Host, "03-04", "03-05", object{"leaveTypeId": office.CreateLeaveType("Sick", 10)})
@@ -71,7 +71,7 @@ func TestOverlappingRequestIsRefusedWhateverItsType(t *testing.T) {
 }
 
 func TestTwoHalvesOfOneDateMakeADayOfLeave(t *testing.T) {
-	office := newOffice(t)
+	office := servertest.NewOffice(t)
 
 	createApprovedLeave(office, "03-02", "03-02", object{"halfDay": "firstHalf"})
 	createApprovedLeave(office, "03-02", "03-02", object{"halfDay": "secondHalf"})
@@ -80,7 +80,7 @@ func TestTwoHalvesOfOneDateMakeADayOfLeave(t *testing.T) {
 }
 
 func TestInvalidDatesAreRefused(t *testing.T) {
-	office := newOffice(t)
+	office := servertest.NewOffice(t)
 
 	for expectedMessage, overrides := range map[string]object{
 		"The last day can't be before the first.":              {"to": "2027-03-01"},
@@ -96,7 +96,7 @@ func TestInvalidDatesAreRefused(t *testing.T) {
 }
 
 func TestUserWithoutAPersonCannotAskForLeave(t *testing.T) {
-	office := newOffice(t)
+	office := servertest.NewOffice(t)
 	unlinked := servertest.Employee{Client: office.CreateUser(api.RoleHost)}
 
 	refusal := office.PostLeave(unlinked, "03-02", "03-02").RequireError(http.StatusUnprocessableEntity)
@@ -105,7 +105,7 @@ func TestUserWithoutAPersonCannotAskForLeave(t *testing.T) {
 }
 
 func TestPreviewGivesTheDaysAndTheRefusalWithoutStoringThem(t *testing.T) {
-	office := newOffice(t)
+	office := servertest.NewOffice(t)
 	setQuota(office, 2)
 
 	preview := servertest.DecodeBody[api.LeavePreview](
@@ -118,7 +118,7 @@ func TestPreviewGivesTheDaysAndTheRefusalWithoutStoringThem(t *testing.T) {
 }
 
 func TestLeaveThatHRRecordsForSomeoneElseIsApproved(t *testing.T) {
-	office := newOffice(t)
+	office := servertest.NewOffice(t)
 
 	request := office.RequestLeave(office.HR, "02-26", "02-26", object{"personId": office.Host.PersonID})
 
@@ -127,7 +127,7 @@ func TestLeaveThatHRRecordsForSomeoneElseIsApproved(t *testing.T) {
 }
 
 func TestLeaveThatHRRecordsForThemselvesStaysPending(t *testing.T) {
-	office := newOffice(t)
+	office := servertest.NewOffice(t)
 
 	request := office.RequestLeave(office.HR, "03-02", "03-02", object{"personId": office.HR.PersonID})
 
@@ -135,7 +135,7 @@ func TestLeaveThatHRRecordsForThemselvesStaysPending(t *testing.T) {
 }
 
 func TestConcurrentRequestsNeverOverspendTheQuota(t *testing.T) {
-	office := newOffice(t)
+	office := servertest.NewOffice(t)
 	setQuota(office, 2)
 
 	responses := servertest.RunConcurrently(5, func(index int) servertest.Response {
@@ -147,7 +147,7 @@ func TestConcurrentRequestsNeverOverspendTheQuota(t *testing.T) {
 }
 
 func TestConcurrentRequestsNeverOverlap(t *testing.T) {
-	office := newOffice(t)
+	office := servertest.NewOffice(t)
 
 	responses := servertest.RunConcurrently(6, func(int) servertest.Response { return office.PostLeave(office.Host, "03-15", "03-16") })
 

@@ -12,7 +12,7 @@ import (
 )
 
 func TestApprovedHalfDayRemovesThatHalfFromTheShift(t *testing.T) {
-	office := newOffice(t)
+	office := servertest.NewOffice(t)
 	office.PostPunches(office.Host, "in 03-01 13:00, out 03-01 17:00")
 
 	createApprovedLeave(office, "03-01", "03-01", object{"halfDay": "firstHalf"})
@@ -23,7 +23,7 @@ func TestApprovedHalfDayRemovesThatHalfFromTheShift(t *testing.T) {
 }
 
 func TestRejectionReturnsTheDays(t *testing.T) {
-	office := newOffice(t)
+	office := servertest.NewOffice(t)
 	request := office.RequestLeave(office.Host, "03-02", "03-04")
 
 	office.HR.PostDecision(api.ApprovalKindLeave, api.ApprovalOutcomeRejected, request.ID).RequireStatus(http.StatusNoContent)
@@ -32,7 +32,7 @@ func TestRejectionReturnsTheDays(t *testing.T) {
 }
 
 func TestConcurrentApprovalsNeverOverspendALoweredQuota(t *testing.T) {
-	office := newOffice(t)
+	office := servertest.NewOffice(t)
 	var requests []api.LeaveRequest
 	for day := 15; day <= 19; day++ {
 		requests = append(requests, office.RequestLeave(office.Host, fmt.Sprint("03-", day), fmt.Sprint("03-", day)))
@@ -48,7 +48,7 @@ func TestConcurrentApprovalsNeverOverspendALoweredQuota(t *testing.T) {
 }
 
 func TestApprovalChecksOverlapAgain(t *testing.T) {
-	office := newOffice(t)
+	office := servertest.NewOffice(t)
 	createApprovedLeave(office, "03-02", "03-02")
 	request := office.RequestLeave(office.Host, "03-03", "03-03")
 	office.ExecuteSQL("UPDATE leave_requests SET from_date = '2027-03-02' WHERE id = ?", request.ID)
@@ -59,7 +59,7 @@ func TestApprovalChecksOverlapAgain(t *testing.T) {
 }
 
 func TestCancellingLeaveBeforeItStartsReturnsTheDays(t *testing.T) {
-	office := newOffice(t)
+	office := servertest.NewOffice(t)
 	request := createApprovedLeave(office, "03-02", "03-04")
 	office.SetTime("2027-03-01 23:59:00")
 
@@ -69,7 +69,7 @@ func TestCancellingLeaveBeforeItStartsReturnsTheDays(t *testing.T) {
 }
 
 func TestNobodyCancelsTheirOwnLeaveOnceItHasStarted(t *testing.T) {
-	office := newOffice(t)
+	office := servertest.NewOffice(t)
 	request := office.RequestLeave(servertest.Employee{Client: office.Admin}, "03-01", "03-04", object{"personId": office.HR.PersonID})
 
 	refusal := postCancellation(office.HR, request, "I came back").RequireError(http.StatusConflict)
@@ -78,14 +78,14 @@ func TestNobodyCancelsTheirOwnLeaveOnceItHasStarted(t *testing.T) {
 }
 
 func TestCancellingSomeoneElsesLeaveNeedsANote(t *testing.T) {
-	office := newOffice(t)
+	office := servertest.NewOffice(t)
 	request := createApprovedLeave(office, "02-25", "02-26")
 
 	assert.Equal(t, "Add a note that says why.", postCancellation(office.HR, request, " ").RequireFieldError("note"))
 }
 
 func TestCancellingTakenLeaveRecomputesItsDays(t *testing.T) {
-	office := newOffice(t)
+	office := servertest.NewOffice(t)
 	office.PostPunches(office.Host, "in 02-26 09:00, out 02-26 17:00")
 	request := createApprovedLeave(office, "02-25", "02-26")
 
@@ -96,7 +96,7 @@ func TestCancellingTakenLeaveRecomputesItsDays(t *testing.T) {
 }
 
 func TestCancelledRequestCannotBeApproved(t *testing.T) {
-	office := newOffice(t)
+	office := servertest.NewOffice(t)
 	request := office.RequestLeave(office.Host, "03-02", "03-04")
 	postCancellation(office.Host, request, "").RequireStatus(http.StatusOK)
 

@@ -3,18 +3,12 @@ package leave_test
 import (
 	"fmt"
 	"net/http"
-	"testing"
 
 	"lintel/server/internal/api"
 	"lintel/server/internal/servertest"
 )
 
 type object = servertest.Object
-
-func newOffice(t *testing.T) *servertest.Office {
-	t.Parallel()
-	return servertest.NewServer(t).CreateOffice()
-}
 
 func setQuota(office *servertest.Office, yearlyQuota float64) {
 	office.Admin.Put("/leave-types/"+office.LeaveTypeID.String(), object{"name": "Annual", "yearlyQuota": yearlyQuota, "version": 1}).

@@ -11,19 +11,19 @@ import (
 )
 
 func TestTypeNamesAreUniqueInAnyLetterCase(t *testing.T) {
-	response := newOffice(t).Admin.Post("/leave-types", object{"name": " ANNUAL ", "yearlyQuota": 5})
+	response := servertest.NewOffice(t).Admin.Post("/leave-types", object{"name": " ANNUAL ", "yearlyQuota": 5})
 
 	assert.Equal(t, "Another leave type has this name.", response.RequireFieldError("name"))
 }
 
 func TestQuotaIsInWholeOrHalfDays(t *testing.T) {
-	response := newOffice(t).Admin.Post("/leave-types", object{"name": "Study", "yearlyQuota": 2.25})
+	response := servertest.NewOffice(t).Admin.Post("/leave-types", object{"name": "Study", "yearlyQuota": 2.25})
 
 	assert.Equal(t, "Use whole or half days.", response.RequireFieldError("yearlyQuota"))
 }
 
 func TestQuotaCanBeLoweredToZero(t *testing.T) {
-	office := newOffice(t)
+	office := servertest.NewOffice(t)
 	createApprovedLeave(office, "03-02", "03-02")
 
 	setQuota(office, 0)
@@ -32,7 +32,7 @@ func TestQuotaCanBeLoweredToZero(t *testing.T) {
 }
 
 func TestEditOfAnOutdatedTypeConflicts(t *testing.T) {
-	office := newOffice(t)
+	office := servertest.NewOffice(t)
 	setQuota(office, 25)
 
 	response := office.Admin.Put("/leave-types/"+office.LeaveTypeID.String(), object{"name": "Holiday", "yearlyQuota": 20, "version": 1})
@@ -41,7 +41,7 @@ func TestEditOfAnOutdatedTypeConflicts(t *testing.T) {
 }
 
 func TestDeletingATypeInUseNamesWhoUsesIt(t *testing.T) {
-	office := newOffice(t)
+	office := servertest.NewOffice(t)
 	createApprovedLeave(office, "03-02", "03-02")
 	office.RequestLeave(office.HR, "02-01", "02-01")
 
@@ -51,7 +51,7 @@ func TestDeletingATypeInUseNamesWhoUsesIt(t *testing.T) {
 }
 
 func TestPastLeaveKeepsTheNameOfADeletedType(t *testing.T) {
-	office := newOffice(t)
+	office := servertest.NewOffice(t)
 	createApprovedLeave(office, "02-01", "02-01")
 
 	office.Admin.Delete("/leave-types/" + office.LeaveTypeID.String()).RequireStatus(http.StatusNoContent)
@@ -61,7 +61,7 @@ func TestPastLeaveKeepsTheNameOfADeletedType(t *testing.T) {
 }
 
 func TestAnotherOrganisationsTypeIsNotFound(t *testing.T) {
-	office := newOffice(t)
+	office := servertest.NewOffice(t)
 	otherTypeID := office.CreateOffice().LeaveTypeID
 	path := "/leave-types/" + otherTypeID.String()
 

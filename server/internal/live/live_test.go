@@ -11,17 +11,13 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"lintel/server/internal/api"
-	"lintel/server/internal/auth"
 	"lintel/server/internal/live"
 	"lintel/server/internal/servertest"
 )
 
 // listReceivedTopics returns the topics that client's user receives from update.
 func listReceivedTopics(t *testing.T, org *servertest.Organisation, client servertest.Client, update live.Update) []api.LiveTopic {
-	user, err := auth.NewService(org.Deps).AuthenticateUser(t.Context(), client.Token)
-	require.NoError(t, err)
-	subscription := org.Deps.Hub.SubscribeUser(user)
-	defer subscription.Close()
+	subscription := client.SubscribeToUpdates()
 	org.Deps.Hub.Publish(t.Context(), update)
 	org.Deps.Hub.Flush(t.Context())
 	return subscription.TakeTopics()
@@ -60,7 +56,7 @@ func TestHostReceivesOnlyUpdatesAboutTheirOwnPerson(t *testing.T) {
 
 func TestRolledBackTransactionPublishesNothing(t *testing.T) {
 	org := servertest.NewOrganisation(t)
-	subscription := org.Deps.Hub.SubscribeOrganisation(org.ID, api.LiveTopicSites)
+	subscription := org.Admin.SubscribeToUpdates()
 
 	err := org.Deps.DB.RunInTransaction(t.Context(), func(ctx context.Context) error {
 		org.Deps.Hub.Publish(ctx, live.Update{OrgID: org.ID, Topic: api.LiveTopicSites})

@@ -81,7 +81,7 @@ func (h *Hub) receivePayloads(ctx context.Context, isReconnect bool) error {
 func (h *Hub) deliverAllTopics() {
 	for _, subscription := range h.listSubscriptions() {
 		for topic := range rolesByTopic {
-			subscription.addUpdates([]Update{{OrgID: subscription.orgID, Topic: topic}})
+			subscription.addUpdates([]Update{{OrgID: subscription.user.OrgID, Topic: topic}})
 		}
 	}
 }

@@ -4,8 +4,6 @@ import (
 	"slices"
 	"sync"
 
-	"github.com/google/uuid"
-
 	"lintel/server/internal/api"
 	"lintel/server/internal/platform/identity"
 )
@@ -16,9 +14,8 @@ type Subscription struct {
 	// Ready receives a value when TakeTopics has something to return.
 	Ready chan struct{}
 
-	hub     *Hub
-	orgID   uuid.UUID
-	accepts func(Update) bool
+	hub  *Hub
+	user identity.User
 
 	mutex  sync.Mutex
 	topics []api.LiveTopic
@@ -26,16 +23,7 @@ type Subscription struct {
 
 // SubscribeUser receives the updates within user's role and sites.
 func (h *Hub) SubscribeUser(user identity.User) *Subscription {
-	return h.addSubscription(user.OrgID, func(update Update) bool { return update.isVisibleTo(user) })
-}
-
-// SubscribeOrganisation receives the given topics from every site of an organisation.
-func (h *Hub) SubscribeOrganisation(orgID uuid.UUID, topics ...api.LiveTopic) *Subscription {
-	return h.addSubscription(orgID, func(update Update) bool { return slices.Contains(topics, update.Topic) })
-}
-
-func (h *Hub) addSubscription(orgID uuid.UUID, accepts func(Update) bool) *Subscription {
-	subscription := &Subscription{Ready: make(chan struct{}, 1), hub: h, orgID: orgID, accepts: accepts}
+	subscription := &Subscription{Ready: make(chan struct{}, 1), hub: h, user: user}
 	h.mutex.Lock()
 	defer h.mutex.Unlock()
 	h.subscriptions[subscription] = struct{}{}
@@ -62,7 +50,7 @@ func (s *Subscription) addUpdates(updates []Update) {
 	s.mutex.Lock()
 	defer s.mutex.Unlock()
 	for _, update := range updates {
-		if update.OrgID == s.orgID && !slices.Contains(s.topics, update.Topic) && s.accepts(update) {
+		if update.OrgID == s.user.OrgID && !slices.Contains(s.topics, update.Topic) && update.isVisibleTo(s.user) {
 			s.topics = append(s.topics, update.Topic)
 			sendSignal(s.Ready)
 		}

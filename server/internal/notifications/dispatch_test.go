@@ -157,7 +157,7 @@ func TestBlockedChannelDoesNotDelayAnother(t *testing.T) {
 
 	f.enqueueNotification(f.buildArrival())
 
-	require.Eventually(t, func() bool { return len(f.Sent.ListPushes()) == 1 }, time.Minute, 10*time.Millisecond)
+	servertest.WaitUntil(t, "the push is sent", func() bool { return len(f.Sent.ListPushes()) == 1 })
 }
 
 func TestUrgentEmailOvertakesBulkEmail(t *testing.T) {

@@ -31,7 +31,6 @@ type fixture struct {
 
 func newFixture(t *testing.T, options ...servertest.Option) fixture {
 	t.Helper()
-	t.Parallel()
 	org := servertest.NewOrganisation(t, options...)
 	host := org.CreateUser(api.RoleHost, object{"phone": hostPhone})
 	return fixture{

@@ -15,7 +15,6 @@ import (
 )
 
 func TestNewPersonIsActiveFromTheSiteDate(t *testing.T) {
-	t.Parallel()
 	org := servertest.NewOrganisation(t)
 	org.SetTime("2027-03-01 23:30:00")
 
@@ -26,14 +25,12 @@ func TestNewPersonIsActiveFromTheSiteDate(t *testing.T) {
 }
 
 func TestNewPersonHasAnEmptyListOfCredentials(t *testing.T) {
-	t.Parallel()
 	org := servertest.NewOrganisation(t)
 
 	require.Equal(t, &[]api.PersonCredential{}, createPerson(org, nil).Credentials)
 }
 
 func TestNewPersonKeepsTheClientID(t *testing.T) {
-	t.Parallel()
 	org := servertest.NewOrganisation(t)
 	clientID := uuid.New()
 
@@ -41,18 +38,16 @@ func TestNewPersonKeepsTheClientID(t *testing.T) {
 }
 
 func TestNewPersonGetsTheirGroupAndShift(t *testing.T) {
-	t.Parallel()
 	org := servertest.NewOrganisation(t)
 	groupID := org.CreateAccessGroup(nil, object{"name": "Staff"})
 
-	created := createPerson(org, object{"accessGroupId": groupID, "shiftId": createShift(org, "Days")})
+	created := createPerson(org, object{"accessGroupId": groupID, "shiftId": org.CreateShift(object{"name": "Days"})})
 
 	require.Equal(t, new("Staff"), created.AccessGroupName)
 	require.Equal(t, new("Days"), created.ShiftName)
 }
 
 func TestPhoneIsReadWithTheSiteCountry(t *testing.T) {
-	t.Parallel()
 	org := servertest.NewOrganisation(t)
 	siteID := org.CreateSite(object{"country_code": "GB"})
 
@@ -62,14 +57,12 @@ func TestPhoneIsReadWithTheSiteCountry(t *testing.T) {
 }
 
 func TestIncompletePhoneIsRefused(t *testing.T) {
-	t.Parallel()
 	org := servertest.NewOrganisation(t)
 
 	org.Admin.Post("/people", buildInput(org, object{"phone": "555"})).RequireFieldError("phone")
 }
 
 func TestDuplicateEmployeeCodeNamesItsHolder(t *testing.T) {
-	t.Parallel()
 	org := servertest.NewOrganisation(t)
 	org.CreatePerson(object{"employee_code": "007", "full_name": "Ade Bello"})
 
@@ -79,21 +72,19 @@ func TestDuplicateEmployeeCodeNamesItsHolder(t *testing.T) {
 }
 
 func TestNewPersonCannotReferToAnotherOrganisation(t *testing.T) {
-	t.Parallel()
 	org := servertest.NewOrganisation(t)
 	other := org.CreateOrganisation()
 
 	for field, foreignID := range (object{
-		"siteId": other.SiteID, "accessGroupId": other.CreateAccessGroup(nil), "shiftId": createShift(other, "Days"),
+		"siteId": other.SiteID, "accessGroupId": other.CreateAccessGroup(nil), "shiftId": other.CreateShift(object{"name": "Days"}),
 	}) {
 		org.Admin.Post("/people", buildInput(org, object{field: foreignID})).RequireStatus(http.StatusNotFound)
 	}
 }
 
 func TestConcurrentCreatesAndReactivationsStayWithinThePeopleLimit(t *testing.T) {
-	t.Parallel()
 	org := servertest.NewServer(t).CreateOrganisation(object{"edition": "small"})
-	insertActivePeople(org, 497)
+	org.InsertPeople(497)
 	inactiveIDs := make([]uuid.UUID, 6)
 	for index := range inactiveIDs {
 		inactiveIDs[index] = org.CreatePerson(object{"active": false})
@@ -111,9 +102,8 @@ func TestConcurrentCreatesAndReactivationsStayWithinThePeopleLimit(t *testing.T)
 }
 
 func TestRefusalAtThePeopleLimitNamesIt(t *testing.T) {
-	t.Parallel()
 	org := servertest.NewServer(t).CreateOrganisation(object{"edition": "small"})
-	insertActivePeople(org, 500)
+	org.InsertPeople(500)
 
 	refusal := org.Admin.Post("/people", buildInput(org, nil)).RequireError(http.StatusUnprocessableEntity)
 
@@ -121,7 +111,6 @@ func TestRefusalAtThePeopleLimitNamesIt(t *testing.T) {
 }
 
 func TestBatchInsertsTheFirstOfTwoRowsWithOneCode(t *testing.T) {
-	t.Parallel()
 	org := servertest.NewOrganisation(t)
 	admin, err := auth.NewService(org.Deps).AuthenticateUser(t.Context(), org.Admin.Token)
 	require.NoError(t, err)

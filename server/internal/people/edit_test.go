@@ -15,7 +15,6 @@ func updatePerson(org *servertest.Organisation, current api.Person, overrides ob
 }
 
 func TestRenamedPersonIsFoundByTheNewName(t *testing.T) {
-	t.Parallel()
 	org := servertest.NewOrganisation(t)
 
 	updatePerson(org, createPerson(org, nil), object{"fullName": "Mei Ortega"})
@@ -24,7 +23,6 @@ func TestRenamedPersonIsFoundByTheNewName(t *testing.T) {
 }
 
 func TestEditClearsOmittedDetails(t *testing.T) {
-	t.Parallel()
 	org := servertest.NewOrganisation(t)
 	created := createPerson(org, object{"email": "mei@example.com", "accessGroupId": org.CreateAccessGroup(nil)})
 
@@ -35,7 +33,6 @@ func TestEditClearsOmittedDetails(t *testing.T) {
 }
 
 func TestOnlyOneOfConcurrentEditsIsSaved(t *testing.T) {
-	t.Parallel()
 	org := servertest.NewOrganisation(t)
 	created := createPerson(org, nil)
 
@@ -47,7 +44,6 @@ func TestOnlyOneOfConcurrentEditsIsSaved(t *testing.T) {
 }
 
 func TestEditRefusesAnotherPersonsCode(t *testing.T) {
-	t.Parallel()
 	org := servertest.NewOrganisation(t)
 	org.CreatePerson(object{"employee_code": "007"})
 	created := createPerson(org, nil)
@@ -56,27 +52,24 @@ func TestEditRefusesAnotherPersonsCode(t *testing.T) {
 }
 
 func TestEditWithoutShiftChangeKeepsTheShift(t *testing.T) {
-	t.Parallel()
 	org := servertest.NewOrganisation(t)
-	created := createPerson(org, object{"shiftId": createShift(org, "Days")})
+	created := createPerson(org, object{"shiftId": org.CreateShift(object{"name": "Days"})})
 
 	require.Equal(t, new("Days"), updatePerson(org, created, nil).ShiftName)
 }
 
 func TestShiftChangeLeavesEarlierDays(t *testing.T) {
-	t.Parallel()
 	org := servertest.NewOrganisation(t)
-	created := createPerson(org, object{"shiftId": createShift(org, "Days")})
+	created := createPerson(org, object{"shiftId": org.CreateShift(object{"name": "Days"})})
 	org.SetTime("2027-03-08 10:00:00")
 
-	updated := updatePerson(org, created, object{"shiftChange": object{"shiftId": createShift(org, "Nights")}})
+	updated := updatePerson(org, created, object{"shiftChange": object{"shiftId": org.CreateShift(object{"name": "Nights"})}})
 
 	require.Equal(t, new("Nights"), updated.ShiftName)
 	require.Equal(t, 1, org.CountRows("shift_assignments WHERE shift_id = ? AND dates @> date '2027-03-07'", created.ShiftID))
 }
 
 func TestEditMovesAPersonToAnotherSite(t *testing.T) {
-	t.Parallel()
 	org := servertest.NewOrganisation(t)
 	siteID := org.CreateSite(object{"name": "Depot", "timezone": "Europe/Berlin"})
 
@@ -84,7 +77,6 @@ func TestEditMovesAPersonToAnotherSite(t *testing.T) {
 }
 
 func TestEditDoesNotReactivate(t *testing.T) {
-	t.Parallel()
 	org := servertest.NewOrganisation(t)
 	created := createPerson(org, nil)
 	org.Admin.Post(buildPath(created.ID)+"/deactivate", nil).RequireStatus(http.StatusOK)
@@ -93,7 +85,6 @@ func TestEditDoesNotReactivate(t *testing.T) {
 }
 
 func TestInactivePeriodRunsFromDeactivationToReactivation(t *testing.T) {
-	t.Parallel()
 	org := servertest.NewOrganisation(t)
 	path := buildPath(org.CreatePerson())
 
@@ -105,7 +96,6 @@ func TestInactivePeriodRunsFromDeactivationToReactivation(t *testing.T) {
 }
 
 func TestReactivationOnTheSameDayLeavesNoInactivePeriod(t *testing.T) {
-	t.Parallel()
 	org := servertest.NewOrganisation(t)
 	path := buildPath(org.CreatePerson())
 
@@ -116,7 +106,6 @@ func TestReactivationOnTheSameDayLeavesNoInactivePeriod(t *testing.T) {
 }
 
 func TestRepeatedDeactivationChangesNothing(t *testing.T) {
-	t.Parallel()
 	org := servertest.NewOrganisation(t)
 	path := buildPath(org.CreatePerson())
 
@@ -127,7 +116,6 @@ func TestRepeatedDeactivationChangesNothing(t *testing.T) {
 }
 
 func TestPersonOfADeletedSiteCannotBeReactivated(t *testing.T) {
-	t.Parallel()
 	org := servertest.NewOrganisation(t)
 	siteID := org.CreateSite(object{"name": "Depot", "deleted_at": org.Clock.Now()})
 	personID := org.CreatePerson(object{"site_id": siteID, "active": false})

@@ -1,8 +1,6 @@
 package people_test
 
 import (
-	"maps"
-
 	"github.com/google/uuid"
 
 	"lintel/server/internal/api"
@@ -12,18 +10,14 @@ import (
 type object = servertest.Object
 
 func buildInput(org *servertest.Organisation, overrides object) object {
-	input := object{"siteId": org.SiteID, "employeeCode": "E-1", "fullName": "Mei Kato"}
-	maps.Copy(input, overrides)
-	return input
+	return servertest.MergeObjects(object{"siteId": org.SiteID, "employeeCode": "E-1", "fullName": "Mei Kato"}, overrides)
 }
 
 func buildUpdate(current api.Person, overrides object) object {
-	update := object{
+	return servertest.MergeObjects(object{
 		"siteId": current.SiteID, "employeeCode": current.EmployeeCode, "fullName": current.FullName,
 		"startDate": current.StartDate, "version": current.Version,
-	}
-	maps.Copy(update, overrides)
-	return update
+	}, overrides)
 }
 
 func buildPath(personID uuid.UUID) string {
@@ -32,12 +26,6 @@ func buildPath(personID uuid.UUID) string {
 
 func createPerson(org *servertest.Organisation, overrides object) api.Person {
 	return servertest.DecodeBody[api.Person](org.Admin.Post("/people", buildInput(org, overrides)))
-}
-
-func createShift(org *servertest.Organisation, name string) uuid.UUID {
-	return servertest.DecodeBody[api.Shift](org.Admin.Post("/shifts", object{
-		"name": name, "start": "09:00", "end": "17:00", "graceMin": 10, "overtimeAfterMin": 30, "weekOff": []int{0, 6},
-	})).ID
 }
 
 func getPerson(client servertest.Client, personID uuid.UUID) api.Person {
@@ -50,11 +38,4 @@ func listNames(client servertest.Client, query string) []string {
 		names = append(names, item.FullName)
 	}
 	return names
-}
-
-func insertActivePeople(org *servertest.Organisation, rowCount int) {
-	org.ExecuteSQL(`
-		INSERT INTO people (id, org_id, site_id, employee_code, full_name, search_key, active, start_date, created_at)
-		SELECT gen_random_uuid(), ?, ?, 'B-' || n, 'Bulk', 'bulk b-' || n, true, '2027-01-01', ?
-		FROM generate_series(1, ?::integer) AS n`, org.ID, org.SiteID, org.Clock.Now(), rowCount)
 }

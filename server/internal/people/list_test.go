@@ -13,7 +13,6 @@ import (
 )
 
 func TestSearchMatchesNameCodeAndCard(t *testing.T) {
-	t.Parallel()
 	org := servertest.NewOrganisation(t)
 	org.CreateCard(org.CreatePerson(object{"full_name": "Tomás Ortega", "employee_code": "E-1042"}), "00AB7731")
 	org.CreatePerson(object{"full_name": "Søren O’Brien", "employee_code": "X_9"})
@@ -40,9 +39,8 @@ func TestSearchMatchesNameCodeAndCard(t *testing.T) {
 }
 
 func TestFiltersNarrowTheList(t *testing.T) {
-	t.Parallel()
 	org := servertest.NewOrganisation(t)
-	siteID, groupID, shiftID := org.CreateSite(), org.CreateAccessGroup(nil), createShift(org, "Days")
+	siteID, groupID, shiftID := org.CreateSite(), org.CreateAccessGroup(nil), org.CreateShift(object{"name": "Days"})
 	org.CreateCard(org.CreatePerson(object{"full_name": "Ade", "site_id": siteID}), "1")
 	org.CreateCard(org.CreatePerson(object{"full_name": "Bea", "access_group_id": groupID}), "2", object{"status": "suspended"})
 	org.CreateCard(org.CreatePerson(object{"full_name": "Cal", "active": false}), "3", object{"status": "revoked"})
@@ -63,7 +61,6 @@ func TestFiltersNarrowTheList(t *testing.T) {
 }
 
 func TestPagesContinueInNameOrder(t *testing.T) {
-	t.Parallel()
 	org := servertest.NewOrganisation(t)
 	for _, name := range []string{"Zoe", "Émile", "ade"} {
 		org.CreatePerson(object{"full_name": name})
@@ -76,9 +73,8 @@ func TestPagesContinueInNameOrder(t *testing.T) {
 }
 
 func TestSummariesListEveryMatch(t *testing.T) {
-	t.Parallel()
 	org := servertest.NewOrganisation(t)
-	insertActivePeople(org, 600)
+	org.InsertPeople(600)
 	org.CreatePerson(object{"full_name": "Mei Kato"})
 
 	summaries := servertest.DecodeBody[api.PersonSummaryList](org.Admin.Get("/person-summaries?search=bulk"))
@@ -87,15 +83,13 @@ func TestSummariesListEveryMatch(t *testing.T) {
 }
 
 func TestSummariesRefuseOver5000Matches(t *testing.T) {
-	t.Parallel()
 	org := servertest.NewOrganisation(t)
-	insertActivePeople(org, 5001)
+	org.InsertPeople(5001)
 
 	org.Admin.Get("/person-summaries").RequireStatus(http.StatusUnprocessableEntity)
 }
 
 func TestPersonIsOnSiteFor24HoursAfterEntering(t *testing.T) {
-	t.Parallel()
 	org := servertest.NewOrganisation(t)
 	personID := org.CreatePerson()
 	org.ExecuteSQL("INSERT INTO presence_states (person_id, site_id, inside, last_door_id, last_at) VALUES (?, ?, true, ?, ?)",

@@ -12,7 +12,6 @@ import (
 )
 
 func TestAnotherOrganisationCannotReachAPerson(t *testing.T) {
-	t.Parallel()
 	org := servertest.NewOrganisation(t)
 	created := createPerson(org, nil)
 	other := org.CreateOrganisation()
@@ -26,7 +25,6 @@ func TestAnotherOrganisationCannotReachAPerson(t *testing.T) {
 }
 
 func TestOperatorCannotReachAPersonOfAnotherSite(t *testing.T) {
-	t.Parallel()
 	org := servertest.NewOrganisation(t)
 	siteID := org.CreateSite()
 	personID := org.CreatePerson(object{"site_id": siteID})
@@ -40,7 +38,6 @@ func TestOperatorCannotReachAPersonOfAnotherSite(t *testing.T) {
 }
 
 func TestOperatorSeesNoPresenceAtAnotherSite(t *testing.T) {
-	t.Parallel()
 	org := servertest.NewOrganisation(t)
 	personID, siteID := org.CreatePerson(), org.CreateSite()
 	org.ExecuteSQL("INSERT INTO presence_states (person_id, site_id, inside, last_door_id, last_at) VALUES (?, ?, true, ?, ?)",
@@ -50,9 +47,8 @@ func TestOperatorSeesNoPresenceAtAnotherSite(t *testing.T) {
 }
 
 func TestOperatorLearnsNoShift(t *testing.T) {
-	t.Parallel()
 	org := servertest.NewOrganisation(t)
-	created := createPerson(org, object{"shiftId": createShift(org, "Days")})
+	created := createPerson(org, object{"shiftId": org.CreateShift(object{"name": "Days"})})
 	operator := org.CreateUser(api.RoleOperator)
 
 	require.NotContains(t, string(operator.Get(buildPath(created.ID)).Body), "shift")
@@ -60,7 +56,6 @@ func TestOperatorLearnsNoShift(t *testing.T) {
 }
 
 func TestHRLearnsNoCredentialOrAccessGroup(t *testing.T) {
-	t.Parallel()
 	org := servertest.NewOrganisation(t)
 	personID := org.CreatePerson(object{"access_group_id": org.CreateAccessGroup(nil)})
 	org.CreateCard(personID, "770031")

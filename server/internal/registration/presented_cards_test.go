@@ -14,9 +14,8 @@ import (
 
 type readerFixture struct {
 	*servertest.Organisation
-	gateway   servertest.Client
-	path      string
-	deviceSeq int
+	gateway servertest.Client
+	path    string
 }
 
 func newReaderFixture(t *testing.T) *readerFixture {
@@ -26,11 +25,7 @@ func newReaderFixture(t *testing.T) *readerFixture {
 
 func (f *readerFixture) postSwipe(readerID, kind, value string, age time.Duration) {
 	f.Clock.Advance(time.Second)
-	f.deviceSeq++
-	f.gateway.Post("/gateway/events", servertest.Object{"events": []servertest.Object{{
-		"readerId": readerID, "deviceSeq": f.deviceSeq, "at": f.Clock.Now().Add(-age), "type": "swipe",
-		"direction": "in", "credentialKind": kind, "credentialValue": value,
-	}}}).RequireStatus(http.StatusOK)
+	f.gateway.PostEvents(f.BuildSwipe(readerID, value, servertest.Object{"credentialKind": kind, "at": f.Clock.Now().Add(-age)}))
 }
 
 func (f *readerFixture) listCardNumbers(query string) (cardNumbers []string) {

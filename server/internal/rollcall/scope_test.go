@@ -34,7 +34,7 @@ func TestIDOfAnotherSitesRollCallIsRefused(t *testing.T) {
 	phone.sendChanges()
 	other := s.CreateOrganisation()
 
-	other.Admin.Put(phone.path, mergeObjects(phone.start, object{"siteId": other.SiteID})).RequireStatus(http.StatusNotFound)
+	other.Admin.Put(phone.path, servertest.MergeObjects(phone.start, object{"siteId": other.SiteID})).RequireStatus(http.StatusNotFound)
 }
 
 func TestAlarmOfAnotherSiteIsRefused(t *testing.T) {

@@ -1,7 +1,6 @@
 package rollcall_test
 
 import (
-	"maps"
 	"testing"
 	"time"
 
@@ -24,7 +23,6 @@ type testSite struct {
 
 	t       testing.TB
 	gateway servertest.Client
-	lastSeq int
 }
 
 // testPhone is an operator's phone that has started a roll call, perhaps without sending it yet.
@@ -36,7 +34,6 @@ type testPhone struct {
 }
 
 func newTestSite(t *testing.T) *testSite {
-	t.Parallel()
 	s := &testSite{Organisation: servertest.NewOrganisation(t), t: t}
 	s.Clock.Advance(20 * time.Minute)
 	s.gateway = s.CreateGateway()
@@ -61,36 +58,29 @@ func (s *testSite) createPerson(name string) uuid.UUID {
 }
 
 func (s *testSite) createVisitor(name string, overrides ...object) uuid.UUID {
-	return s.InsertRow("visitors", object{
-		"org_id": s.ID, "site_id": s.SiteID, "full_name": name, "host_person_id": s.ada, "purpose": "Meeting",
-		"badge_code": name, "state": "onSite", "expected_at": s.parseTime("09:30"), "check_in_at": s.parseTime("09:30"),
-		"created_at": s.Clock.Now(),
-	}, overrides...)
+	return s.CreateVisit(s.ada, servertest.MergeObjects(object{
+		"full_name": name, "badge_code": name, "state": "onSite", "check_in_at": s.parseTime("09:30"),
+	}, overrides...))
 }
 
 func (s *testSite) createFireAlarm(timeOfDay string) uuid.UUID {
-	return s.InsertRow("alarms", object{"site_id": s.SiteID, "type": "fire", "state": "open", "raised_at": s.parseTime(timeOfDay)})
+	return s.CreateAlarm(object{"type": "fire", "raised_at": s.parseTime(timeOfDay)})
 }
 
 func (s *testSite) swipeCard(cardNumber, direction, timeOfDay string, overrides ...object) {
-	s.lastSeq++
-	event := mergeObjects(object{
-		"readerId": "main", "deviceSeq": s.lastSeq, "at": s.parseTime(timeOfDay), "type": "swipe",
-		"direction": direction, "credentialKind": "card", "credentialValue": cardNumber, "result": "granted",
-	}, overrides...)
-	body := servertest.DecodeBody[api.GatewayEventResults](s.gateway.Post("/gateway/events", object{"events": []object{event}}))
-	require.Nil(s.t, body.Results[0].Error)
+	swipe := s.BuildSwipe("main", cardNumber, object{"at": s.parseTime(timeOfDay), "direction": direction, "result": "granted"})
+	require.Nil(s.t, s.gateway.PostEvents(servertest.MergeObjects(swipe, overrides...))[0].Error)
 }
 
 func (s *testSite) createPhone(startTime string, overrides ...object) testPhone {
 	return testPhone{
 		Client: s.CreateUser(api.RoleOperator), site: s, path: "/roll-calls/" + uuid.NewString(),
-		start: mergeObjects(object{"siteId": s.SiteID, "isDrill": false, "startedAt": s.parseTime(startTime), "marks": []object{}}, overrides...),
+		start: servertest.MergeObjects(object{"siteId": s.SiteID, "isDrill": false, "startedAt": s.parseTime(startTime), "marks": []object{}}, overrides...),
 	}
 }
 
 func (p testPhone) sendChanges(changes ...object) api.RollCall {
-	return servertest.DecodeBody[api.RollCall](p.Put(p.path, mergeObjects(p.start, changes...)))
+	return servertest.DecodeBody[api.RollCall](p.Put(p.path, servertest.MergeObjects(p.start, changes...)))
 }
 
 func (p testPhone) sendMark(occupantID uuid.UUID, isSafe bool, timeOfDay string) api.RollCall {
@@ -121,12 +111,4 @@ func (s *testSite) getRoster() api.Roster {
 
 func (s *testSite) getCurrentRollCall() *api.RollCallProgress {
 	return servertest.DecodeBody[api.SiteRollCall](s.Admin.Get("/sites/" + s.SiteID.String() + "/roll-call")).Current
-}
-
-func mergeObjects(defaults object, overrides ...object) object {
-	merged := maps.Clone(defaults)
-	for _, override := range overrides {
-		maps.Copy(merged, override)
-	}
-	return merged
 }

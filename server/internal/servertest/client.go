@@ -3,9 +3,10 @@ package servertest
 import (
 	"bytes"
 	"io"
+	"maps"
+	"mime/multipart"
 	"net/http"
 	"net/http/httptest"
-	"sync"
 	"testing"
 
 	"github.com/go-json-experiment/json"
@@ -73,6 +74,23 @@ func (c Client) Send(method, path string, body any) Response {
 	return response
 }
 
+// SendFile sends a multipart form with content as its part "file".
+func (c Client) SendFile(method, path, fileName string, content []byte, fields map[string]string) Response {
+	t := c.server.t
+	t.Helper()
+	var body bytes.Buffer
+	form := multipart.NewWriter(&body)
+	file, err := form.CreateFormFile("file", fileName)
+	require.NoError(t, err)
+	_, err = file.Write(content)
+	require.NoError(t, err)
+	for name, value := range fields {
+		require.NoError(t, form.WriteField(name, value))
+	}
+	require.NoError(t, form.Close())
+	return c.WithHeader("Content-Type", form.FormDataContentType()).Send(method, path, body.Bytes())
+}
+
 // TrySend is Send for a request that may get no response.
 func (c Client) TrySend(method, path string, body any) (Response, error) {
 	content, isRaw := body.([]byte)
@@ -137,27 +155,24 @@ func DecodeBody[Body any](response Response) Body {
 	return body
 }
 
-// RunConcurrently starts callCount calls of run at the same moment, and returns their results.
-func RunConcurrently[Result any](callCount int, run func(index int) Result) []Result {
-	results := make([]Result, callCount)
-	start := make(chan struct{})
-	var calls sync.WaitGroup
-	for index := range callCount {
-		calls.Go(func() {
-			<-start
-			results[index] = run(index)
-		})
+// ListAllItems follows nextCursor to the last page of pathAndQuery, which must contain "?".
+func ListAllItems[Item any](client Client, pathAndQuery string) (items []Item) {
+	client.server.t.Helper()
+	for cursor := new(""); cursor != nil; {
+		page := DecodeBody[struct {
+			Items      []Item  `json:"items"`
+			NextCursor *string `json:"nextCursor"`
+		}](client.Get(pathAndQuery + "&cursor=" + *cursor))
+		items, cursor = append(items, page.Items...), page.NextCursor
 	}
-	close(start)
-	calls.Wait()
-	return results
+	return items
 }
 
-// CountByStatus returns how many of responses have each status.
-func CountByStatus(responses []Response) map[int]int {
-	counts := map[int]int{}
-	for _, response := range responses {
-		counts[response.Status]++
+// MergeObjects returns a copy of defaults with the values of overrides, of which the last one wins.
+func MergeObjects(defaults Object, overrides ...Object) Object {
+	merged := maps.Clone(defaults)
+	for _, override := range overrides {
+		maps.Copy(merged, override)
 	}
-	return counts
+	return merged
 }

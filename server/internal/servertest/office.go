@@ -4,7 +4,7 @@ import (
 	"fmt"
 	"net/http"
 	"strings"
-	"sync/atomic"
+	"testing"
 
 	"github.com/google/uuid"
 
@@ -23,13 +23,18 @@ type Office struct {
 
 	dayShiftID uuid.UUID
 	gateway    Client
-	deviceSeq  atomic.Int64
 }
 
 // Employee is a signed-in user who is linked to a person.
 type Employee struct {
 	Client
 	PersonID uuid.UUID
+}
+
+// NewOffice returns an office on a server of its own.
+func NewOffice(t testing.TB) *Office {
+	t.Helper()
+	return NewServer(t).CreateOffice()
 }
 
 // CreateOffice adds an organisation.
@@ -44,13 +49,6 @@ func (s *Server) CreateOffice() *Office {
 	return o
 }
 
-// CreateShift adds a shift that has the day shift's values, apart from overrides.
-func (o *Office) CreateShift(overrides ...Object) uuid.UUID {
-	return DecodeBody[api.Shift](o.Admin.Post("/shifts", mergeObjects(Object{
-		"name": buildName("Shift "), "start": "09:00", "end": "17:00", "graceMin": 10, "overtimeAfterMin": 30, "weekOff": []int{0, 6},
-	}, overrides))).ID
-}
-
 func (o *Office) AssignShift(employee Employee, shiftID uuid.UUID) {
 	o.Admin.Post("/shift-assignments", Object{"personIds": []uuid.UUID{employee.PersonID}, "shiftId": shiftID}).
 		RequireStatus(http.StatusOK)
@@ -62,7 +60,7 @@ func (o *Office) CreateLeaveType(name string, yearlyQuota float64) uuid.UUID {
 
 // CreateEmployee adds a person on the day shift, with a card and a login.
 func (o *Office) CreateEmployee(role api.Role, name string, personOverrides ...Object) Employee {
-	personID := o.CreatePerson(mergeObjects(Object{"full_name": name}, personOverrides))
+	personID := o.CreatePerson(MergeObjects(Object{"full_name": name}, personOverrides...))
 	o.CreateCard(personID, personID.String())
 	o.ExecuteSQL("INSERT INTO shift_assignments (person_id, dates, shift_id) VALUES (?, '(,)', ?)", personID, o.dayShiftID)
 	return Employee{Client: o.CreateUser(role, Object{"person_id": personID, "display_name": name}), PersonID: personID}
@@ -74,18 +72,15 @@ func (o *Office) PostPunches(employee Employee, list string) {
 		direction, wallClock, _ := strings.Cut(item, " ")
 		at := ParseSiteTime(o.t, "2027-"+wallClock+":00")
 		o.Clock.Advance(max(0, o.Clock.Until(at)))
-		o.gateway.Post("/gateway/events", Object{"events": []Object{{
-			"readerId": "door", "deviceSeq": o.deviceSeq.Add(1), "at": at, "type": "swipe", "direction": direction,
-			"credentialKind": "card", "credentialValue": employee.PersonID.String(), "result": "granted",
-		}}}).RequireStatus(http.StatusOK)
+		o.gateway.PostEvents(o.BuildSwipe("door", employee.PersonID.String(), Object{"at": at, "direction": direction, "result": "granted"}))
 	}
 }
 
 // PostLeave asks for annual leave, unless overrides say otherwise.
 func (o *Office) PostLeave(employee Employee, fromDate, toDate string, overrides ...Object) Response {
-	return employee.Post("/leave-requests", mergeObjects(Object{
+	return employee.Post("/leave-requests", MergeObjects(Object{
 		"leaveTypeId": o.LeaveTypeID, "from": "2027-" + fromDate, "to": "2027-" + toDate, "reason": "Family trip",
-	}, overrides))
+	}, overrides...))
 }
 
 // RequestLeave is PostLeave for a request that must be accepted.

@@ -2,7 +2,6 @@ package servertest
 
 import (
 	"fmt"
-	"maps"
 	"sync/atomic"
 	"testing"
 
@@ -58,7 +57,7 @@ func (s *Server) CreateOrganisation(overrides ...Object) *Organisation {
 func (s *Server) InsertRow(table string, defaults Object, overrides ...Object) uuid.UUID {
 	s.t.Helper()
 	id := database.NewID()
-	row := mergeObjects(defaults, overrides)
+	row := MergeObjects(defaults, overrides...)
 	row["id"] = id
 	require.NoError(s.t, s.Deps.DB.WithContext(s.t.Context()).Table(table).Create(row).Error)
 	return id
@@ -78,10 +77,10 @@ func (o *Organisation) CreateUser(role api.Role, overrides ...Object) Client {
 	authService := auth.NewService(o.Deps)
 	passwordHash, err := authService.HashPassword("password", Password)
 	require.NoError(o.t, err)
-	row := mergeObjects(Object{
+	row := MergeObjects(Object{
 		"org_id": o.ID, "email": buildName(string(role)) + "@example.com", "display_name": buildName("User "),
 		"password_hash": passwordHash, "role": role, "active": true, "created_at": o.Clock.Now(),
-	}, overrides)
+	}, overrides...)
 	row["search_key"] = auth.BuildSearchKey(row["display_name"].(string), row["email"].(string))
 	userID := o.InsertRow("users", row)
 	o.ExecuteSQL("INSERT INTO user_sites (user_id, site_id) VALUES (?, ?)", userID, o.SiteID)
@@ -130,10 +129,10 @@ func (o *Organisation) CreateAccessGroup(doorIDs []uuid.UUID, overrides ...Objec
 // CreatePerson adds an active person with no access group and no shift.
 func (o *Organisation) CreatePerson(overrides ...Object) uuid.UUID {
 	o.t.Helper()
-	row := mergeObjects(Object{
+	row := MergeObjects(Object{
 		"org_id": o.ID, "site_id": o.SiteID, "employee_code": buildName("E-"), "full_name": buildName("Person "),
 		"active": true, "start_date": "2027-01-01", "created_at": o.Clock.Now(),
-	}, overrides)
+	}, overrides...)
 	row["search_key"] = textnorm.Fold(fmt.Sprint(row["full_name"], " ", row["employee_code"]))
 	return o.InsertRow("people", row)
 }
@@ -147,14 +146,48 @@ func (o *Organisation) CreateCard(personID uuid.UUID, cardNumber string, overrid
 	}, overrides...)
 }
 
-func buildName(prefix string) string {
-	return fmt.Sprint(prefix, nameCounter.Add(1))
+// CreateCardHolder adds a person in an access group, with a card.
+func (o *Organisation) CreateCardHolder(accessGroupID uuid.UUID, cardNumber string) uuid.UUID {
+	o.t.Helper()
+	personID := o.CreatePerson(Object{"access_group_id": accessGroupID})
+	o.CreateCard(personID, cardNumber)
+	return personID
 }
 
-func mergeObjects(defaults Object, overrides []Object) Object {
-	merged := maps.Clone(defaults)
-	for _, override := range overrides {
-		maps.Copy(merged, override)
-	}
-	return merged
+// InsertPeople adds active people in one statement, with the names Bulk 1, Bulk 2… and the codes B1, B2….
+func (o *Organisation) InsertPeople(personCount int) {
+	o.t.Helper()
+	o.ExecuteSQL(`
+		INSERT INTO people (id, org_id, site_id, employee_code, full_name, search_key, active, start_date, created_at)
+		SELECT gen_random_uuid(), ?, ?, 'B' || number, 'Bulk ' || number, 'bulk ' || number, true, '2027-01-01', ?
+		FROM generate_series(1, ?::integer) AS number`, o.ID, o.SiteID, o.Clock.Now(), personCount)
+}
+
+// CreateShift adds a shift from 09:00 to 17:00 on weekdays. Its overrides are fields of the API.
+func (o *Organisation) CreateShift(overrides ...Object) uuid.UUID {
+	return DecodeBody[api.Shift](o.Admin.Post("/shifts", MergeObjects(Object{
+		"name": buildName("Shift "), "start": "09:00", "end": "17:00", "graceMin": 10, "overtimeAfterMin": 30, "weekOff": []int{0, 6},
+	}, overrides...))).ID
+}
+
+// CreateAlarm adds an open alarm for a forced door, and notifies nobody.
+func (o *Organisation) CreateAlarm(overrides ...Object) uuid.UUID {
+	o.t.Helper()
+	return o.InsertRow("alarms", Object{
+		"site_id": o.SiteID, "type": "doorForced", "state": "open", "raised_at": o.Clock.Now(),
+	}, overrides...)
+}
+
+// CreateVisit adds a visit that is expected now.
+func (o *Organisation) CreateVisit(hostPersonID uuid.UUID, overrides ...Object) uuid.UUID {
+	o.t.Helper()
+	return o.InsertRow("visitors", Object{
+		"org_id": o.ID, "site_id": o.SiteID, "full_name": buildName("Visitor "), "host_person_id": hostPersonID,
+		"purpose": "Meeting", "badge_code": uuid.NewString(), "state": "expected",
+		"expected_at": o.Clock.Now(), "created_at": o.Clock.Now(),
+	}, overrides...)
+}
+
+func buildName(prefix string) string {
+	return fmt.Sprint(prefix, nameCounter.Add(1))
 }

@@ -7,6 +7,7 @@ import (
 	"log/slog"
 	"net"
 	"strconv"
+	"sync/atomic"
 	"testing"
 	"time"
 
@@ -33,7 +34,8 @@ type Server struct {
 	// Sent holds the e-mails, text messages and pushes that have gone out.
 	Sent *fakesenders.Recorder
 
-	t testing.TB
+	t             testing.TB
+	lastDeviceSeq atomic.Int64
 }
 
 // Option changes the dependencies before the server is built.
@@ -117,4 +119,12 @@ func (s *Server) CountRows(fromClause string, values ...any) int {
 	require.NoError(s.t, s.Deps.DB.WithContext(s.t.Context()).
 		Raw("SELECT count(*) FROM "+fromClause, values...).Scan(&rowCount).Error)
 	return rowCount
+}
+
+// QueryStrings returns the only column of query.
+func (s *Server) QueryStrings(query string, values ...any) []string {
+	s.t.Helper()
+	var rows []string
+	require.NoError(s.t, s.Deps.DB.WithContext(s.t.Context()).Raw(query, values...).Scan(&rows).Error)
+	return rows
 }

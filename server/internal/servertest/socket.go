@@ -10,6 +10,8 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"lintel/server/internal/api"
+	"lintel/server/internal/auth"
+	"lintel/server/internal/live"
 )
 
 const socketReadTimeout = 30 * time.Second
@@ -50,4 +52,15 @@ func (s Socket) ReadTopicsUntil(t testing.TB, lastTopic api.LiveTopic) (topics [
 		topics = append(topics, message.Topics...)
 	}
 	return topics
+}
+
+// SubscribeToUpdates returns what the client's user would receive on a socket at each Hub.Flush.
+func (c Client) SubscribeToUpdates() *live.Subscription {
+	t, deps := c.server.t, c.server.Deps
+	t.Helper()
+	user, err := auth.NewService(deps).AuthenticateUser(t.Context(), c.Token)
+	require.NoError(t, err)
+	subscription := deps.Hub.SubscribeUser(user)
+	t.Cleanup(subscription.Close)
+	return subscription
 }

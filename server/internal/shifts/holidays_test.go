@@ -23,7 +23,7 @@ func listHolidayDates(client servertest.Client, query string) (dates []string) {
 }
 
 func TestHolidaysAreListedByDateWithinRange(t *testing.T) {
-	org := newOrganisation(t)
+	org := servertest.NewOrganisation(t)
 	for _, date := range []string{"2027-12-25", "2026-12-25", "2027-01-01", "2028-01-01"} {
 		postHoliday(org.Admin, org.SiteID, date).RequireStatus(http.StatusCreated)
 	}
@@ -32,14 +32,14 @@ func TestHolidaysAreListedByDateWithinRange(t *testing.T) {
 }
 
 func TestSiteHasOneHolidayPerDate(t *testing.T) {
-	org := newOrganisation(t)
+	org := servertest.NewOrganisation(t)
 	postHoliday(org.Admin, org.SiteID, "2027-12-25").RequireStatus(http.StatusCreated)
 
 	postHoliday(org.Admin, org.SiteID, "2027-12-25").RequireFieldError("date")
 }
 
 func TestHolidayOutsideScopeIsHidden(t *testing.T) {
-	org := newOrganisation(t)
+	org := servertest.NewOrganisation(t)
 	siteID, other := org.CreateSite(), org.CreateOrganisation()
 	holiday := servertest.DecodeBody[api.Holiday](postHoliday(org.Admin, siteID, "2027-12-25"))
 

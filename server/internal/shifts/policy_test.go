@@ -15,7 +15,7 @@ func getPolicy(client servertest.Client) api.Policy {
 }
 
 func TestPolicyBelongsToOneOrganisation(t *testing.T) {
-	org := newOrganisation(t)
+	org := servertest.NewOrganisation(t)
 	other := org.CreateOrganisation()
 
 	org.Admin.Put("/policy", object{"workedTimeMethod": "pairs", "antiPassbackResetHours": 12, "version": 1}).RequireStatus(http.StatusOK)
@@ -25,7 +25,7 @@ func TestPolicyBelongsToOneOrganisation(t *testing.T) {
 }
 
 func TestTimedResetCanBeTurnedOff(t *testing.T) {
-	org := newOrganisation(t)
+	org := servertest.NewOrganisation(t)
 	org.Admin.Put("/policy", object{"workedTimeMethod": "pairs", "antiPassbackResetHours": 12, "version": 1}).RequireStatus(http.StatusOK)
 
 	org.Admin.Put("/policy", object{"workedTimeMethod": "pairs", "version": 2}).RequireStatus(http.StatusOK)
@@ -34,7 +34,7 @@ func TestTimedResetCanBeTurnedOff(t *testing.T) {
 }
 
 func TestStalePolicyEditConflicts(t *testing.T) {
-	org := newOrganisation(t)
+	org := servertest.NewOrganisation(t)
 	org.Admin.Put("/policy", object{"workedTimeMethod": "pairs", "version": 1}).RequireStatus(http.StatusOK)
 
 	org.Admin.Put("/policy", object{"workedTimeMethod": "firstInLastOut", "version": 1}).RequireStatus(http.StatusConflict)

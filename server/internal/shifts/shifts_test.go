@@ -1,7 +1,6 @@
 package shifts_test
 
 import (
-	"maps"
 	"net/http"
 	"testing"
 
@@ -15,15 +14,8 @@ import (
 
 type object = servertest.Object
 
-func newOrganisation(t *testing.T) *servertest.Organisation {
-	t.Parallel()
-	return servertest.NewOrganisation(t)
-}
-
 func buildShiftInput(overrides object) object {
-	input := object{"name": "Day", "start": "09:00", "end": "17:00", "graceMin": 10, "overtimeAfterMin": 30, "weekOff": []int{0, 6}}
-	maps.Copy(input, overrides)
-	return input
+	return servertest.MergeObjects(object{"name": "Day", "start": "09:00", "end": "17:00", "graceMin": 10, "overtimeAfterMin": 30, "weekOff": []int{0, 6}}, overrides)
 }
 
 func createShift(org *servertest.Organisation, name string) api.Shift {
@@ -43,7 +35,7 @@ func assignShift(client servertest.Client, shift api.Shift, personIDs ...uuid.UU
 }
 
 func TestCreatedShiftIsListed(t *testing.T) {
-	org := newOrganisation(t)
+	org := servertest.NewOrganisation(t)
 
 	created := createShift(org, " Day ")
 
@@ -55,7 +47,7 @@ func TestCreatedShiftIsListed(t *testing.T) {
 }
 
 func TestInvalidShiftNamesItsField(t *testing.T) {
-	org := newOrganisation(t)
+	org := servertest.NewOrganisation(t)
 	createShift(org, "Early")
 
 	for field, overrides := range map[string]object{
@@ -70,7 +62,7 @@ func TestInvalidShiftNamesItsField(t *testing.T) {
 }
 
 func TestScheduledEditLeavesTodaysValues(t *testing.T) {
-	org := newOrganisation(t)
+	org := servertest.NewOrganisation(t)
 	input := buildShiftInput(object{"start": "08:00", "effectiveFrom": "2027-04-01", "version": 1})
 
 	updated := servertest.DecodeBody[api.Shift](org.Admin.Put(getShiftPath(createShift(org, "Day")), input))
@@ -81,7 +73,7 @@ func TestScheduledEditLeavesTodaysValues(t *testing.T) {
 }
 
 func TestSecondEditOnOneDateReplacesFirst(t *testing.T) {
-	org := newOrganisation(t)
+	org := servertest.NewOrganisation(t)
 	path := getShiftPath(createShift(org, "Day"))
 	org.Admin.Put(path, buildShiftInput(object{"start": "08:00", "version": 1})).RequireStatus(http.StatusOK)
 
@@ -92,7 +84,7 @@ func TestSecondEditOnOneDateReplacesFirst(t *testing.T) {
 }
 
 func TestStaleShiftEditConflicts(t *testing.T) {
-	org := newOrganisation(t)
+	org := servertest.NewOrganisation(t)
 	path := getShiftPath(createShift(org, "Day"))
 	org.Admin.Put(path, buildShiftInput(object{"version": 1})).RequireStatus(http.StatusOK)
 
@@ -100,7 +92,7 @@ func TestStaleShiftEditConflicts(t *testing.T) {
 }
 
 func TestShiftInUseCannotBeDeleted(t *testing.T) {
-	org := newOrganisation(t)
+	org := servertest.NewOrganisation(t)
 	shift := createShift(org, "Day")
 	assignShift(org.Admin, shift, org.CreatePerson(object{"full_name": "Ade Bello"}), org.CreatePerson(), org.CreatePerson())
 
@@ -110,7 +102,7 @@ func TestShiftInUseCannotBeDeleted(t *testing.T) {
 }
 
 func TestDeletedShiftStaysOnPastDays(t *testing.T) {
-	org := newOrganisation(t)
+	org := servertest.NewOrganisation(t)
 	shift, personID := createShift(org, "Day"), org.CreatePerson(object{"active": false})
 	assignShift(org.Admin, shift, personID).RequireStatus(http.StatusOK)
 	org.SetTime("2027-03-03 10:00:00")
@@ -123,7 +115,7 @@ func TestDeletedShiftStaysOnPastDays(t *testing.T) {
 }
 
 func TestHostListsOnlyOwnShift(t *testing.T) {
-	org := newOrganisation(t)
+	org := servertest.NewOrganisation(t)
 	personID, shift := org.CreatePerson(), createShift(org, "Day")
 	createShift(org, "Night")
 	assignShift(org.Admin, shift, personID, org.CreatePerson()).RequireStatus(http.StatusOK)
@@ -135,7 +127,7 @@ func TestHostListsOnlyOwnShift(t *testing.T) {
 }
 
 func TestAnotherOrganisationCannotReachShift(t *testing.T) {
-	org := newOrganisation(t)
+	org := servertest.NewOrganisation(t)
 	shift, other := createShift(org, "Day"), org.CreateOrganisation()
 
 	assert.Empty(t, listShifts(other.Admin))
@@ -146,7 +138,7 @@ func TestAnotherOrganisationCannotReachShift(t *testing.T) {
 }
 
 func TestAssignmentIsAuditedForEachChangedPerson(t *testing.T) {
-	org := newOrganisation(t)
+	org := servertest.NewOrganisation(t)
 	shift, assignedPersonID, hr := createShift(org, "Day"), org.CreatePerson(), org.CreateUser(api.RoleHR)
 	assignShift(org.Admin, shift, assignedPersonID).RequireStatus(http.StatusOK)
 
@@ -157,7 +149,7 @@ func TestAssignmentIsAuditedForEachChangedPerson(t *testing.T) {
 }
 
 func TestAssignmentWithoutShiftRemovesIt(t *testing.T) {
-	org := newOrganisation(t)
+	org := servertest.NewOrganisation(t)
 	personID := org.CreatePerson()
 	assignShift(org.Admin, createShift(org, "Day"), personID).RequireStatus(http.StatusOK)
 
@@ -167,7 +159,7 @@ func TestAssignmentWithoutShiftRemovesIt(t *testing.T) {
 }
 
 func TestAssignmentWithPersonOutsideScopeChangesNobody(t *testing.T) {
-	org := newOrganisation(t)
+	org := servertest.NewOrganisation(t)
 	shift, hr := createShift(org, "Day"), org.CreateUser(api.RoleHR)
 
 	for _, personID := range []uuid.UUID{org.CreatePerson(object{"site_id": org.CreateSite()}), org.CreateOrganisation().CreatePerson()} {
@@ -178,14 +170,10 @@ func TestAssignmentWithPersonOutsideScopeChangesNobody(t *testing.T) {
 }
 
 func TestBackdatingTooManyDaysIsRefused(t *testing.T) {
-	org := newOrganisation(t)
+	org := servertest.NewOrganisation(t)
 	shift := createShift(org, "Day")
-	org.ExecuteSQL(`
-		WITH created AS (
-			INSERT INTO people (id, org_id, site_id, employee_code, full_name, search_key, active, start_date, created_at)
-			SELECT gen_random_uuid(), ?, ?, code, code, code, true, '2026-01-01', '2026-01-01'
-			FROM generate_series(1, 1000) code RETURNING id)
-		INSERT INTO shift_assignments SELECT id, '(,)', ? FROM created`, org.ID, org.SiteID, shift.ID)
+	org.InsertPeople(1000)
+	org.ExecuteSQL("INSERT INTO shift_assignments SELECT id, '(,)', ? FROM people", shift.ID)
 
 	response := org.Admin.Put(getShiftPath(shift), buildShiftInput(object{"start": "08:00", "effectiveFrom": "2026-04-01", "version": 1}))
 

@@ -34,15 +34,17 @@ func (s *site) importExport(content string) (string, error) {
 }
 
 func TestExportBecomesAttendance(t *testing.T) {
+	t.Parallel()
 	s := newTerminalSite(t)
 
 	_, err := s.importExport(exportedRows)
 
 	require.NoError(t, err)
-	assert.Equal(t, []string{"515"}, s.queryStrings("SELECT worked_min FROM attendance_days"))
+	assert.Equal(t, []string{"515"}, s.QueryStrings("SELECT worked_min FROM attendance_days"))
 }
 
 func TestSecondImportOfAnExportStoresNothing(t *testing.T) {
+	t.Parallel()
 	s := newTerminalSite(t)
 	_, err := s.importExport(exportedRows)
 	require.NoError(t, err)
@@ -54,6 +56,7 @@ func TestSecondImportOfAnExportStoresNothing(t *testing.T) {
 }
 
 func TestCorruptExportRowIsNamedAndBlocksNoOther(t *testing.T) {
+	t.Parallel()
 	s := newTerminalSite(t)
 
 	output, err := s.importExport("ZZZZ\t2047-02-30 19:13:30\t1\t90\t90\t0\n" + exportedRows)
@@ -64,6 +67,7 @@ func TestCorruptExportRowIsNamedAndBlocksNoOther(t *testing.T) {
 }
 
 func TestDownloadKeepsAGrantThatTheControllerLoggedAsDenied(t *testing.T) {
+	t.Parallel()
 	s := newSite(t)
 	s.startGateway()
 	require.True(t, s.swipeCard(1, entryReader))
@@ -76,6 +80,7 @@ func TestDownloadKeepsAGrantThatTheControllerLoggedAsDenied(t *testing.T) {
 }
 
 func TestDownloadRaisesNoAlarmFromBeforeTheDoorWasAdded(t *testing.T) {
+	t.Parallel()
 	s := newSite(t)
 	lastWeek := s.Clock.Now().AddDate(0, 0, -7)
 	s.controller.AddRecord(devicesim.ControllerRecord{Time: lastWeek, Reason: devicesim.ReasonFire})
@@ -84,5 +89,5 @@ func TestDownloadRaisesNoAlarmFromBeforeTheDoorWasAdded(t *testing.T) {
 	_, err := s.runDownload(sitegateway.DownloadRequest{})
 
 	require.NoError(t, err)
-	assert.Equal(t, []string{"swipe"}, s.queryStrings("SELECT type FROM door_events"))
+	assert.Equal(t, []string{"swipe"}, s.QueryStrings("SELECT type FROM door_events"))
 }

@@ -44,7 +44,7 @@ func TestTenThousandEventsAreStoredExactlyOnceDespiteFaults(t *testing.T) {
 
 	w := startWorkload(t)
 	w.runDays(3)
-	w.waitForRows(w.eventCount, "door_events")
+	w.WaitForRows(w.eventCount, "door_events")
 
 	// The counters restart while the gateway is down, and pass their old values before it is back.
 	w.killGateway()
@@ -69,7 +69,7 @@ func TestTenThousandEventsAreStoredExactlyOnceDespiteFaults(t *testing.T) {
 
 	w.setReadersDisconnected(true)
 	w.runDays(4)
-	w.waitForRows(3, "door_states WHERE fault = 'unreachable'")
+	w.WaitForRows(3, "door_states WHERE fault = 'unreachable'")
 	w.setReadersDisconnected(false)
 
 	// The gateway is killed while it downloads and uploads.
@@ -89,7 +89,7 @@ func startWorkload(t *testing.T) *workload {
 	firstDay := servertest.ParseSiteTime(t, "2027-02-01 00:00:00")
 	addedEarlier := object{"created_at": firstDay}
 	w := &workload{
-		site:           buildSite(t, addedEarlier),
+		site:           newSite(t, addedEarlier),
 		admsTerminal:   devicesim.NewADMSTerminal(admsSerial),
 		hikvisionClock: clockwork.NewFakeClockAt(firstDay),
 		random:         rand.New(rand.NewPCG(1, 2)),
@@ -143,14 +143,14 @@ func (w *workload) setReadersDisconnected(isDisconnected bool) {
 
 // listEvents first waits for an empty backlog, so that a duplicate cannot arrive afterwards.
 func (w *workload) listEvents() []string {
-	w.waitForRows(w.eventCount, "door_events")
+	w.WaitForRows(w.eventCount, "door_events")
 	w.link.waitForRequests("/gateway/heartbeats")
-	w.waitForRows(w.CountRows("doors"), "door_states WHERE backlog_count = 0")
-	return w.queryStrings(`SELECT concat_ws(' ', employee_code, at, reader_id, direction, result)
+	w.WaitForRows(w.CountRows("doors"), "door_states WHERE backlog_count = 0")
+	return w.QueryStrings(`SELECT concat_ws(' ', employee_code, at, reader_id, direction, result)
 		FROM door_events JOIN doors ON doors.id = door_id LEFT JOIN people ON people.id = person_id ORDER BY 1`)
 }
 
 func (w *workload) listAttendance() []string {
-	return w.queryStrings(`SELECT concat_ws(' ', employee_code, date, first_in, last_out, worked_min)
+	return w.QueryStrings(`SELECT concat_ws(' ', employee_code, date, first_in, last_out, worked_min)
 		FROM attendance_days JOIN people ON people.id = person_id ORDER BY 1`)
 }

@@ -23,6 +23,7 @@ func (s *site) addHikvisionDoor(terminal *devicesim.HikvisionTerminal, overrides
 }
 
 func TestDoorAddedInTheAppIsDrivenWithoutARestart(t *testing.T) {
+	t.Parallel()
 	s := newSite(t)
 	s.startGateway()
 	terminal := devicesim.StartHikvisionTerminal(terminalPassword, s.Deps.Clock.Now)
@@ -34,6 +35,7 @@ func TestDoorAddedInTheAppIsDrivenWithoutARestart(t *testing.T) {
 }
 
 func TestSpoolHoldsNoDevicePassword(t *testing.T) {
+	t.Parallel()
 	s := newSite(t)
 	s.addHikvisionDoor(devicesim.StartHikvisionTerminal(terminalPassword, s.Deps.Clock.Now), nil)
 	stopGateway := s.startGateway()
@@ -48,17 +50,19 @@ func TestSpoolHoldsNoDevicePassword(t *testing.T) {
 }
 
 func TestHeartbeatReportsARefusedPassword(t *testing.T) {
+	t.Parallel()
 	s := newSite(t)
 	terminal := devicesim.StartHikvisionTerminal("another-password", s.Deps.Clock.Now)
 	s.addHikvisionDoor(terminal, nil)
 
 	s.startGateway()
 
-	s.waitForRows(1, "door_states WHERE fault = 'unauthorised'")
+	s.WaitForRows(1, "door_states WHERE fault = 'unauthorised'")
 	assert.Equal(t, 1, terminal.CountFailedLogins())
 }
 
 func TestEventThatFailsEveryRequestBlocksNoOther(t *testing.T) {
+	t.Parallel()
 	s := newSite(t)
 	s.link.interceptRequests(eventsPath, func(response http.ResponseWriter, request *http.Request) {
 		body, _ := io.ReadAll(request.Body)
@@ -75,6 +79,6 @@ func TestEventThatFailsEveryRequestBlocksNoOther(t *testing.T) {
 
 	s.startGateway()
 
-	s.waitForRows(2, "door_events WHERE type = 'exitRequest'")
-	s.waitForRows(1, "door_states WHERE rejected_count = 1")
+	s.WaitForRows(2, "door_events WHERE type = 'exitRequest'")
+	s.WaitForRows(1, "door_states WHERE rejected_count = 1")
 }

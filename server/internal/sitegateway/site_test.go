@@ -65,11 +65,6 @@ type site struct {
 }
 
 func newSite(t *testing.T, doorOverrides ...object) *site {
-	t.Parallel()
-	return buildSite(t, doorOverrides...)
-}
-
-func buildSite(t *testing.T, doorOverrides ...object) *site {
 	s := &site{t: t, Organisation: servertest.NewOrganisation(t, func(deps *platform.Dependencies) {
 		deps.Clock = runningClock{deps.Clock, time.Now()}
 	})}
@@ -133,20 +128,8 @@ func (s *site) addRecord(doorNumber, reason uint8) {
 	s.waitForControllerPolls()
 }
 
-func (s *site) waitForRows(expectedCount int, fromClause string, values ...any) {
-	s.t.Helper()
-	require.Eventually(s.t, func() bool { return s.CountRows(fromClause, values...) >= expectedCount },
-		2*time.Minute, 20*time.Millisecond, "expected %d rows in %s", expectedCount, fromClause)
-}
-
-func (s *site) queryStrings(query string) []string {
-	var values []string
-	require.NoError(s.t, s.Deps.DB.WithContext(s.t.Context()).Raw(query).Scan(&values).Error)
-	return values
-}
-
 // waitForSwipes returns each stored swipe's decider, result and denial reason.
 func (s *site) waitForSwipes(swipeCount int) []string {
-	s.waitForRows(swipeCount, "door_events WHERE type = 'swipe'")
-	return s.queryStrings("SELECT concat_ws(' ', decided_by, result, denial_reason) FROM door_events WHERE type = 'swipe' ORDER BY at")
+	s.WaitForRows(swipeCount, "door_events WHERE type = 'swipe'")
+	return s.QueryStrings("SELECT concat_ws(' ', decided_by, result, denial_reason) FROM door_events WHERE type = 'swipe' ORDER BY at")
 }

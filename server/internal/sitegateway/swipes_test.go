@@ -13,18 +13,20 @@ import (
 )
 
 func TestServerGrantUnlocksTheDoorWithoutAForcedAlarm(t *testing.T) {
+	t.Parallel()
 	s := newSite(t)
 	s.startGateway()
 
 	require.True(t, s.swipeCard(1, entryReader))
 	s.addRecord(1, devicesim.ReasonDoorOpened)
 
-	s.waitForRows(1, "door_events WHERE type = 'doorOpened'")
+	s.WaitForRows(1, "door_events WHERE type = 'doorOpened'")
 	assert.Equal(t, []string{"server granted"}, s.waitForSwipes(1))
 	assert.Zero(t, s.CountRows("alarms"))
 }
 
 func TestServerDenialLeavesTheDoorLocked(t *testing.T) {
+	t.Parallel()
 	s := newSite(t)
 	s.ExecuteSQL("UPDATE credentials SET status = 'suspended'")
 	s.startGateway()
@@ -34,6 +36,7 @@ func TestServerDenialLeavesTheDoorLocked(t *testing.T) {
 }
 
 func TestGatewayDecidesAfterTheDecisionTimeout(t *testing.T) {
+	t.Parallel()
 	s := newSite(t)
 	s.options.Timing.DecisionTimeout = 10 * time.Millisecond
 	s.link.interceptRequests(eventsPath, func(_ http.ResponseWriter, request *http.Request) {
@@ -46,6 +49,7 @@ func TestGatewayDecidesAfterTheDecisionTimeout(t *testing.T) {
 }
 
 func TestFailedUnlockReplacesTheServerGrant(t *testing.T) {
+	t.Parallel()
 	s := newSite(t)
 	s.startGateway()
 	s.link.interceptRequests(eventsPath, func(response http.ResponseWriter, request *http.Request) {
@@ -55,11 +59,12 @@ func TestFailedUnlockReplacesTheServerGrant(t *testing.T) {
 
 	s.controller.Swipe(1, cardNumber, entryReader)
 
-	s.waitForRows(1, "door_events WHERE denial_reason = 'notUnlocked'")
+	s.WaitForRows(1, "door_events WHERE denial_reason = 'notUnlocked'")
 	assert.Zero(t, s.CountRows("presence_states WHERE inside"))
 }
 
 func TestOfflineDecisionsAreUploadedLater(t *testing.T) {
+	t.Parallel()
 	s := newSite(t, object{"anti_passback": "hard"})
 	s.startGateway()
 	s.goOffline()
@@ -73,6 +78,7 @@ func TestOfflineDecisionsAreUploadedLater(t *testing.T) {
 }
 
 func TestOfflineAntiPassbackHoldsAcrossARestart(t *testing.T) {
+	t.Parallel()
 	s := newSite(t, object{"anti_passback": "hard"})
 	stopGateway := s.startGateway()
 	s.goOffline()
@@ -85,6 +91,7 @@ func TestOfflineAntiPassbackHoldsAcrossARestart(t *testing.T) {
 }
 
 func TestRevocationReachesTheOfflineRules(t *testing.T) {
+	t.Parallel()
 	s := newSite(t)
 	s.startGateway()
 
@@ -95,6 +102,7 @@ func TestRevocationReachesTheOfflineRules(t *testing.T) {
 }
 
 func TestLockdownHoldsOfflineAcrossARestartAndAllowsExit(t *testing.T) {
+	t.Parallel()
 	s := newSite(t)
 	stopGateway := s.startGateway()
 	s.ExecuteSQL("UPDATE sites SET lockdown_at = ?, lockdown_reason = 'Intruder'", s.Deps.Clock.Now())

@@ -21,19 +21,21 @@ func (s *site) requestUnlock(state string) uuid.UUID {
 }
 
 func TestUnlockReachesTheControllerAndRaisesNoForcedAlarm(t *testing.T) {
+	t.Parallel()
 	s := newSite(t)
 	s.startGateway()
 
 	s.requestUnlock("pending")
-	s.waitForRows(1, "unlock_commands WHERE state = 'unlocked'")
+	s.WaitForRows(1, "unlock_commands WHERE state = 'unlocked'")
 	s.addRecord(1, devicesim.ReasonDoorOpened)
 
-	s.waitForRows(1, "door_events WHERE type = 'doorOpened'")
+	s.WaitForRows(1, "door_events WHERE type = 'doorOpened'")
 	assert.Equal(t, 1, s.controller.CountUnlocks(1))
 	assert.Zero(t, s.CountRows("alarms"))
 }
 
 func TestUnlockThatExpiresDuringAnOutageNeverOpensTheDoor(t *testing.T) {
+	t.Parallel()
 	s := newSite(t)
 	s.requestUnlock("pending")
 	s.Clock.Advance(10 * time.Second)
@@ -45,6 +47,7 @@ func TestUnlockThatExpiresDuringAnOutageNeverOpensTheDoor(t *testing.T) {
 }
 
 func TestUnlockThatExpiresInTransitNeverOpensTheDoor(t *testing.T) {
+	t.Parallel()
 	s := newSite(t)
 	commandID := s.requestUnlock("delivered")
 	s.link.interceptRequests(claimPath, func(response http.ResponseWriter, _ *http.Request) {
@@ -53,6 +56,6 @@ func TestUnlockThatExpiresInTransitNeverOpensTheDoor(t *testing.T) {
 
 	s.startGateway()
 
-	s.waitForRows(1, "unlock_commands WHERE state = 'failed'")
+	s.WaitForRows(1, "unlock_commands WHERE state = 'failed'")
 	assert.Zero(t, s.controller.CountUnlocks(1))
 }

@@ -11,7 +11,7 @@ import (
 )
 
 func TestDeactivatedUserIsOutOnTheNextRequest(t *testing.T) {
-	org := newOrganisation(t)
+	org := servertest.NewOrganisation(t)
 	operator := org.CreateUser(api.RoleOperator)
 	socket := servertest.OpenSocket(t, org.Listen(), operator.Token)
 
@@ -23,7 +23,7 @@ func TestDeactivatedUserIsOutOnTheNextRequest(t *testing.T) {
 }
 
 func TestReactivationRestoresThePasswordButNoSession(t *testing.T) {
-	org := newOrganisation(t)
+	org := servertest.NewOrganisation(t)
 	operator := org.CreateUser(api.RoleOperator)
 	org.Admin.Post(buildUserPath(operator.UserID)+"/deactivate", nil).RequireStatus(http.StatusOK)
 
@@ -34,7 +34,7 @@ func TestReactivationRestoresThePasswordButNoSession(t *testing.T) {
 }
 
 func TestDeactivationWithdrawsAnInvitation(t *testing.T) {
-	org := newOrganisation(t)
+	org := servertest.NewOrganisation(t)
 	invited := createUser(org, nil)
 
 	org.Admin.Post(buildUserPath(invited.ID)+"/deactivate", nil).RequireStatus(http.StatusOK)
@@ -46,7 +46,7 @@ func TestDeactivationWithdrawsAnInvitation(t *testing.T) {
 }
 
 func TestLastAdminKeepsTheRole(t *testing.T) {
-	org := newOrganisation(t)
+	org := servertest.NewOrganisation(t)
 
 	response := putUser(org.Admin, getUser(org.Admin, org.Admin.UserID), object{"role": "operator"})
 
@@ -54,7 +54,7 @@ func TestLastAdminKeepsTheRole(t *testing.T) {
 }
 
 func TestInvitedAdminDoesNotReplaceTheLastAdmin(t *testing.T) {
-	org := newOrganisation(t)
+	org := servertest.NewOrganisation(t)
 	createUser(org, object{"role": "admin"})
 
 	response := org.Admin.Post(buildUserPath(org.Admin.UserID)+"/deactivate", nil)
@@ -63,7 +63,7 @@ func TestInvitedAdminDoesNotReplaceTheLastAdmin(t *testing.T) {
 }
 
 func TestOneAdminRemainsAfterConcurrentDeactivations(t *testing.T) {
-	org := newOrganisation(t)
+	org := servertest.NewOrganisation(t)
 	admins := []servertest.Client{org.Admin, org.CreateUser(api.RoleAdmin), org.CreateUser(api.RoleAdmin), org.CreateUser(api.RoleAdmin)}
 
 	servertest.RunConcurrently(len(admins), func(index int) servertest.Response {
@@ -74,7 +74,7 @@ func TestOneAdminRemainsAfterConcurrentDeactivations(t *testing.T) {
 }
 
 func TestUserOfADeactivatedPersonCannotBeReactivated(t *testing.T) {
-	org := newOrganisation(t)
+	org := servertest.NewOrganisation(t)
 	host := org.CreateUser(api.RoleHost, object{"active": false, "person_id": org.CreatePerson(object{"active": false})})
 
 	response := org.Admin.Post(buildUserPath(host.UserID)+"/reactivate", nil)

@@ -21,7 +21,7 @@ func listNames(admin servertest.Client, query string) []string {
 }
 
 func TestUserCreatedWithAPasswordCanSignIn(t *testing.T) {
-	org := newOrganisation(t)
+	org := servertest.NewOrganisation(t)
 
 	created := createUser(org, object{"email": "Sam@Example.com", "password": newPassword})
 
@@ -31,7 +31,7 @@ func TestUserCreatedWithAPasswordCanSignIn(t *testing.T) {
 }
 
 func TestLinkedPersonSuppliesTheDefaultNameAndSite(t *testing.T) {
-	org := newOrganisation(t)
+	org := servertest.NewOrganisation(t)
 
 	created := createUser(org, object{"personId": org.CreatePerson(object{"full_name": "Sam Reyes"}), "siteIds": []any{}})
 
@@ -40,7 +40,7 @@ func TestLinkedPersonSuppliesTheDefaultNameAndSite(t *testing.T) {
 }
 
 func TestInvalidFieldsAreNamed(t *testing.T) {
-	org := newOrganisation(t)
+	org := servertest.NewOrganisation(t)
 	linkedPersonID := org.CreatePerson()
 	org.CreateUser(api.RoleHost, object{"person_id": linkedPersonID})
 	cases := []struct {
@@ -63,7 +63,7 @@ func TestInvalidFieldsAreNamed(t *testing.T) {
 }
 
 func TestRowsOfAnotherOrganisationAreNotFound(t *testing.T) {
-	org := newOrganisation(t)
+	org := servertest.NewOrganisation(t)
 	other := org.CreateOrganisation()
 	otherUser := createUser(other, object{"email": "other@example.com"})
 	path := buildUserPath(otherUser.ID)
@@ -84,14 +84,14 @@ func TestRowsOfAnotherOrganisationAreNotFound(t *testing.T) {
 }
 
 func TestSearchIgnoresAccentsAndCase(t *testing.T) {
-	org := newOrganisation(t)
+	org := servertest.NewOrganisation(t)
 	createUser(org, object{"displayName": "José Álvarez"})
 
 	require.Equal(t, []string{"José Álvarez"}, listNames(org.Admin, "search=ALVAREZ+jose"))
 }
 
 func TestListFiltersAndPagesByName(t *testing.T) {
-	org := newOrganisation(t)
+	org := servertest.NewOrganisation(t)
 	for _, name := range []string{"cai", "Ana", "Ben"} {
 		createUser(org, object{"displayName": name, "email": name + "@example.com"})
 	}
@@ -104,7 +104,7 @@ func TestListFiltersAndPagesByName(t *testing.T) {
 }
 
 func TestRoleChangeAppliesToTheNextRequest(t *testing.T) {
-	org := newOrganisation(t)
+	org := servertest.NewOrganisation(t)
 	operator := org.CreateUser(api.RoleOperator)
 
 	putUser(org.Admin, getUser(org.Admin, operator.UserID), object{"role": "hr"}).RequireStatus(http.StatusOK)
@@ -113,7 +113,7 @@ func TestRoleChangeAppliesToTheNextRequest(t *testing.T) {
 }
 
 func TestRoleChangeClosesTheUsersSocket(t *testing.T) {
-	org := newOrganisation(t)
+	org := servertest.NewOrganisation(t)
 	operator := org.CreateUser(api.RoleOperator)
 	socket := servertest.OpenSocket(t, org.Listen(), operator.Token)
 
@@ -123,7 +123,7 @@ func TestRoleChangeClosesTheUsersSocket(t *testing.T) {
 }
 
 func TestRoleChangeWithdrawsUnshownPopUps(t *testing.T) {
-	org := newOrganisation(t)
+	org := servertest.NewOrganisation(t)
 	operator := org.CreateUser(api.RoleOperator)
 	require.NoError(t, notifications.NewService(org.Deps).EnqueueNotification(t.Context(), notifications.Notification{
 		OrgID: org.ID, Title: "Door forced", Audience: notifications.Audience{UserIDs: []uuid.UUID{operator.UserID}},
@@ -135,7 +135,7 @@ func TestRoleChangeWithdrawsUnshownPopUps(t *testing.T) {
 }
 
 func TestEditReplacesSites(t *testing.T) {
-	org := newOrganisation(t)
+	org := servertest.NewOrganisation(t)
 	siteIDs := []uuid.UUID{org.CreateSite()}
 
 	updated := servertest.DecodeBody[api.User](putUser(org.Admin, createUser(org, nil), object{"siteIds": siteIDs}))
@@ -144,7 +144,7 @@ func TestEditReplacesSites(t *testing.T) {
 }
 
 func TestConcurrentEditsConflict(t *testing.T) {
-	org := newOrganisation(t)
+	org := servertest.NewOrganisation(t)
 	current := createUser(org, nil)
 
 	responses := servertest.RunConcurrently(3, func(int) servertest.Response { return putUser(org.Admin, current, object{"role": "hr"}) })
@@ -153,7 +153,7 @@ func TestConcurrentEditsConflict(t *testing.T) {
 }
 
 func TestEditIsAudited(t *testing.T) {
-	org := newOrganisation(t)
+	org := servertest.NewOrganisation(t)
 
 	putUser(org.Admin, createUser(org, nil), object{"role": "hr"}).RequireStatus(http.StatusOK)
 
@@ -161,7 +161,7 @@ func TestEditIsAudited(t *testing.T) {
 }
 
 func TestOwnPhoneIsReadInTheCountryOfTheUsersSite(t *testing.T) {
-	org := newOrganisation(t)
+	org := servertest.NewOrganisation(t)
 	org.CreateSite(object{"country_code": "GB"})
 	host := org.CreateUser(api.RoleHost)
 
@@ -171,7 +171,7 @@ func TestOwnPhoneIsReadInTheCountryOfTheUsersSite(t *testing.T) {
 }
 
 func TestPhoneNeedsACountryCodeWhenSitesAreInSeveralCountries(t *testing.T) {
-	org := newOrganisation(t)
+	org := servertest.NewOrganisation(t)
 	org.CreateSite(object{"country_code": "GB"})
 
 	message := org.Admin.Put("/me/phone", object{"phone": "312 555 0142"}).RequireFieldError("phone")

@@ -1,7 +1,6 @@
 package users_test
 
 import (
-	"maps"
 	"regexp"
 	"testing"
 
@@ -22,19 +21,12 @@ const (
 
 var linkPattern = regexp.MustCompile(`https://lintel\.example\.com/open#set-password\?token=(\w+)`)
 
-func newOrganisation(t *testing.T, options ...servertest.Option) *servertest.Organisation {
-	t.Helper()
-	t.Parallel()
-	return servertest.NewOrganisation(t, options...)
-}
-
 func removeEmailSender(deps *platform.Dependencies) {
 	deps.Senders.Email = nil
 }
 
 func postUser(org *servertest.Organisation, overrides object) servertest.Response {
-	body := object{"email": userEmail, "role": "operator", "siteIds": []uuid.UUID{org.SiteID}}
-	maps.Copy(body, overrides)
+	body := servertest.MergeObjects(object{"email": userEmail, "role": "operator", "siteIds": []uuid.UUID{org.SiteID}}, overrides)
 	return org.Admin.Post("/users", body)
 }
 
@@ -47,11 +39,10 @@ func getUser(admin servertest.Client, userID uuid.UUID) api.User {
 }
 
 func putUser(admin servertest.Client, current api.User, overrides object) servertest.Response {
-	body := object{
+	body := servertest.MergeObjects(object{
 		"email": current.Email, "displayName": current.DisplayName, "role": current.Role,
 		"siteIds": current.SiteIDs, "version": current.Version,
-	}
-	maps.Copy(body, overrides)
+	}, overrides)
 	return admin.Put(buildUserPath(current.ID), body)
 }
 

@@ -18,7 +18,7 @@ func inviteHosts(org *servertest.Organisation, body object) api.HostInvitationRe
 }
 
 func TestEmailedInvitationLeadsToSignIn(t *testing.T) {
-	org := newOrganisation(t)
+	org := servertest.NewOrganisation(t)
 	createUser(org, nil)
 	org.RunJobs()
 
@@ -28,7 +28,7 @@ func TestEmailedInvitationLeadsToSignIn(t *testing.T) {
 }
 
 func TestInvitationLinkWorksWithoutSMTP(t *testing.T) {
-	org := newOrganisation(t, removeEmailSender)
+	org := servertest.NewOrganisation(t, removeEmailSender)
 
 	invitation := createUser(org, nil).Invitation
 
@@ -37,7 +37,7 @@ func TestInvitationLinkWorksWithoutSMTP(t *testing.T) {
 }
 
 func TestCheckingATokenNamesItsAccountAndKeepsItUsable(t *testing.T) {
-	org := newOrganisation(t)
+	org := servertest.NewOrganisation(t)
 	token := extractToken(t, createUser(org, nil).Invitation.URL)
 
 	found := servertest.DecodeBody[api.PasswordTokenAccount](org.NewClient("").Post("/auth/check-password-token", object{"token": token}))
@@ -48,7 +48,7 @@ func TestCheckingATokenNamesItsAccountAndKeepsItUsable(t *testing.T) {
 }
 
 func TestTokenWorksOnceUnderConcurrency(t *testing.T) {
-	org := newOrganisation(t)
+	org := servertest.NewOrganisation(t)
 	token := extractToken(t, createUser(org, nil).Invitation.URL)
 
 	responses := servertest.RunConcurrently(4, func(int) servertest.Response { return postSetPassword(org, token) })
@@ -57,7 +57,7 @@ func TestTokenWorksOnceUnderConcurrency(t *testing.T) {
 }
 
 func TestRefusedPasswordKeepsTheTokenUsable(t *testing.T) {
-	org := newOrganisation(t)
+	org := servertest.NewOrganisation(t)
 	token := extractToken(t, createUser(org, nil).Invitation.URL)
 
 	org.NewClient("").Post("/auth/set-password", object{"token": token, "password": "short"}).RequireFieldError("password")
@@ -66,7 +66,7 @@ func TestRefusedPasswordKeepsTheTokenUsable(t *testing.T) {
 }
 
 func TestInvitationExpiresAfterSevenDays(t *testing.T) {
-	org := newOrganisation(t)
+	org := servertest.NewOrganisation(t)
 	token := extractToken(t, createUser(org, nil).Invitation.URL)
 
 	org.Clock.Advance(7 * 24 * time.Hour)
@@ -75,7 +75,7 @@ func TestInvitationExpiresAfterSevenDays(t *testing.T) {
 }
 
 func TestNewLinkReplacesTheEarlierOne(t *testing.T) {
-	org := newOrganisation(t)
+	org := servertest.NewOrganisation(t)
 	invited := createUser(org, nil)
 
 	link := servertest.DecodeBody[api.PasswordLink](org.Admin.Post(buildUserPath(invited.ID)+"/password-link", nil))
@@ -85,7 +85,7 @@ func TestNewLinkReplacesTheEarlierOne(t *testing.T) {
 }
 
 func TestChangingTheEmailEndsTheInvitation(t *testing.T) {
-	org := newOrganisation(t)
+	org := servertest.NewOrganisation(t)
 	invited := createUser(org, nil)
 
 	putUser(org.Admin, invited, object{"email": "corrected@example.com"}).RequireStatus(http.StatusOK)
@@ -94,7 +94,7 @@ func TestChangingTheEmailEndsTheInvitation(t *testing.T) {
 }
 
 func TestTokenIsNotReadableInTheDatabase(t *testing.T) {
-	org := newOrganisation(t)
+	org := servertest.NewOrganisation(t)
 
 	token := extractToken(t, createUser(org, nil).Invitation.URL)
 
@@ -105,7 +105,7 @@ func TestTokenIsNotReadableInTheDatabase(t *testing.T) {
 }
 
 func TestSentInvitationLeavesNoContentInTheOutbox(t *testing.T) {
-	org := newOrganisation(t)
+	org := servertest.NewOrganisation(t)
 	createUser(org, nil)
 
 	org.RunJobs()
@@ -114,7 +114,7 @@ func TestSentInvitationLeavesNoContentInTheOutbox(t *testing.T) {
 }
 
 func TestInvitedHostsAreLinkedToTheirPersonAndSite(t *testing.T) {
-	org := newOrganisation(t)
+	org := servertest.NewOrganisation(t)
 	siteID := org.CreateSite()
 	personID := org.CreatePerson(object{"email": "Sam@Example.com", "site_id": siteID})
 
@@ -127,7 +127,7 @@ func TestInvitedHostsAreLinkedToTheirPersonAndSite(t *testing.T) {
 }
 
 func TestPeopleWhoAreNotCandidatesAreSkipped(t *testing.T) {
-	org := newOrganisation(t)
+	org := servertest.NewOrganisation(t)
 	linkedPersonID := org.CreatePerson(object{"email": "linked@example.com"})
 	org.CreateUser(api.RoleHost, object{"person_id": linkedPersonID})
 	personIDs := []uuid.UUID{
@@ -146,7 +146,7 @@ func TestPeopleWhoAreNotCandidatesAreSkipped(t *testing.T) {
 }
 
 func TestInvitingEveryoneAtASiteLeavesTheOtherSites(t *testing.T) {
-	org := newOrganisation(t)
+	org := servertest.NewOrganisation(t)
 	org.CreatePerson(object{"email": "ana@example.com"})
 	org.CreatePerson(object{"email": "ben@example.com"})
 	org.CreatePerson(object{"email": "cai@example.com", "site_id": org.CreateSite()})
@@ -159,13 +159,13 @@ func TestInvitingEveryoneAtASiteLeavesTheOtherSites(t *testing.T) {
 }
 
 func TestInvitingHostsNeedsASelection(t *testing.T) {
-	org := newOrganisation(t)
+	org := servertest.NewOrganisation(t)
 
 	org.Admin.Post("/host-invitations", object{}).RequireFieldError("personIds")
 }
 
 func TestInvitingHostsNeedsSMTP(t *testing.T) {
-	org := newOrganisation(t, removeEmailSender)
+	org := servertest.NewOrganisation(t, removeEmailSender)
 
 	response := org.Admin.Post("/host-invitations", object{"includesEveryone": true})
 

@@ -7,10 +7,11 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"lintel/server/internal/api"
+	"lintel/server/internal/servertest"
 )
 
 func TestDeactivatingAPersonSignsTheirUserOut(t *testing.T) {
-	org := newOrganisation(t)
+	org := servertest.NewOrganisation(t)
 	personID := org.CreatePerson()
 	host := org.CreateUser(api.RoleHost, object{"person_id": personID})
 
@@ -20,7 +21,7 @@ func TestDeactivatingAPersonSignsTheirUserOut(t *testing.T) {
 }
 
 func TestPersonOfTheLastAdminCannotBeDeactivated(t *testing.T) {
-	org := newOrganisation(t)
+	org := servertest.NewOrganisation(t)
 	personID := org.CreatePerson()
 	putUser(org.Admin, getUser(org.Admin, org.Admin.UserID), object{"personId": personID}).RequireStatus(http.StatusOK)
 
@@ -30,7 +31,7 @@ func TestPersonOfTheLastAdminCannotBeDeactivated(t *testing.T) {
 }
 
 func TestOnlyAHostGainsTheSiteThatTheirPersonMovesTo(t *testing.T) {
-	org := newOrganisation(t)
+	org := servertest.NewOrganisation(t)
 	newSiteID := org.CreateSite()
 
 	for role, expectedSiteCount := range map[api.Role]int{api.RoleHost: 2, api.RoleOperator: 1} {

@@ -27,7 +27,7 @@ func putPassword(client servertest.Client, currentPassword string) servertest.Re
 }
 
 func TestResetReplacesThePasswordAndEndsEverySession(t *testing.T) {
-	org := newOrganisation(t)
+	org := servertest.NewOrganisation(t)
 
 	postSetPassword(org, requestResetToken(t, org)).RequireStatus(http.StatusNoContent)
 
@@ -37,7 +37,7 @@ func TestResetReplacesThePasswordAndEndsEverySession(t *testing.T) {
 }
 
 func TestResetLinkExpiresAfterAnHour(t *testing.T) {
-	org := newOrganisation(t)
+	org := servertest.NewOrganisation(t)
 	token := requestResetToken(t, org)
 
 	org.Clock.Advance(time.Hour)
@@ -46,7 +46,7 @@ func TestResetLinkExpiresAfterAnHour(t *testing.T) {
 }
 
 func TestResetRequestsAreAnsweredAndThrottledAlikeForEveryAddress(t *testing.T) {
-	org := newOrganisation(t)
+	org := servertest.NewOrganisation(t)
 	deactivated := org.CreateUser(api.RoleHost, object{"active": false})
 
 	for _, email := range []string{org.Admin.Email, deactivated.Email, "nobody@example.com"} {
@@ -58,7 +58,7 @@ func TestResetRequestsAreAnsweredAndThrottledAlikeForEveryAddress(t *testing.T) 
 }
 
 func TestResetRequestSaysWhenTheServerHasNoSMTP(t *testing.T) {
-	org := newOrganisation(t, removeEmailSender)
+	org := servertest.NewOrganisation(t, removeEmailSender)
 
 	response := postForgotPassword(org, org.Admin.Email)
 
@@ -66,7 +66,7 @@ func TestResetRequestSaysWhenTheServerHasNoSMTP(t *testing.T) {
 }
 
 func TestPasswordChangeEndsOnlyTheOtherSessions(t *testing.T) {
-	org := newOrganisation(t)
+	org := servertest.NewOrganisation(t)
 	otherPhone := org.NewClient(servertest.DecodeBody[api.SignInResult](postSignIn(org, org.Admin.Email, servertest.Password)).Token)
 
 	putPassword(org.Admin, servertest.Password).RequireStatus(http.StatusNoContent)
@@ -77,7 +77,7 @@ func TestPasswordChangeEndsOnlyTheOtherSessions(t *testing.T) {
 }
 
 func TestPasswordChangeEndsResetLinks(t *testing.T) {
-	org := newOrganisation(t)
+	org := servertest.NewOrganisation(t)
 	token := requestResetToken(t, org)
 
 	putPassword(org.Admin, servertest.Password).RequireStatus(http.StatusNoContent)
@@ -86,7 +86,7 @@ func TestPasswordChangeEndsResetLinks(t *testing.T) {
 }
 
 func TestWrongCurrentPasswordsAreThrottled(t *testing.T) {
-	org := newOrganisation(t)
+	org := servertest.NewOrganisation(t)
 	for range 5 {
 		putPassword(org.Admin, "a-wrong-password").RequireFieldError("currentPassword")
 	}

@@ -24,7 +24,6 @@ func (f fixture) chooseHostPushAndSMS() {
 }
 
 func TestCheckInTellsTheHostByPushAndSMS(t *testing.T) {
-	t.Parallel()
 	f := newFixture(t)
 	f.chooseHostPushAndSMS()
 
@@ -39,7 +38,6 @@ func TestCheckInTellsTheHostByPushAndSMS(t *testing.T) {
 }
 
 func TestConcurrentCheckInsAllSucceedAndNotifyOnce(t *testing.T) {
-	t.Parallel()
 	f := newFixture(t)
 	f.chooseHostPushAndSMS()
 	visit := f.createVisitor()
@@ -52,7 +50,6 @@ func TestConcurrentCheckInsAllSucceedAndNotifyOnce(t *testing.T) {
 }
 
 func TestSecondScanKeepsTheFirstCheckIn(t *testing.T) {
-	t.Parallel()
 	f := newFixture(t)
 	first := f.checkIn(f.createVisitor())
 	f.Clock.Advance(time.Hour)
@@ -62,7 +59,6 @@ func TestSecondScanKeepsTheFirstCheckIn(t *testing.T) {
 }
 
 func TestActivityReportsOnlyTheChannelsThatWentOut(t *testing.T) {
-	t.Parallel()
 	f := newFixture(t)
 	f.chooseHostPushAndSMS()
 	f.Sent.SetError(api.NotificationChannelSMS, errors.New("endpoint is down"))
@@ -85,7 +81,6 @@ func (s hangingSender) SendSMS(context.Context, messaging.SMS) error {
 }
 
 func TestCheckInCompletesWhileAChannelHangs(t *testing.T) {
-	t.Parallel()
 	sender := hangingSender{started: make(chan struct{}, 2), released: make(chan struct{})}
 	defer close(sender.released)
 	f := newFixture(t, func(deps *platform.Dependencies) { deps.Senders.SMS = sender })
@@ -100,7 +95,6 @@ func TestCheckInCompletesWhileAChannelHangs(t *testing.T) {
 }
 
 func TestCheckInNeedsAConfirmedID(t *testing.T) {
-	t.Parallel()
 	f := newFixture(t)
 	visit := f.createVisitor()
 
@@ -110,7 +104,6 @@ func TestCheckInNeedsAConfirmedID(t *testing.T) {
 }
 
 func TestNoShowCanStillCheckIn(t *testing.T) {
-	t.Parallel()
 	f := newFixture(t)
 	visit := f.createVisitor(object{"expectedAt": f.Clock.Now().Add(-5 * time.Hour)})
 
@@ -118,7 +111,6 @@ func TestNoShowCanStillCheckIn(t *testing.T) {
 }
 
 func TestPassOfAFinishedOrCancelledVisitIsRefused(t *testing.T) {
-	t.Parallel()
 	f := newFixture(t)
 	finished, cancelled := f.checkOut(f.checkIn(f.createVisitor()), nil), f.createVisitor()
 	f.host.Post(buildPath(cancelled, "/cancel"), nil).RequireStatus(http.StatusOK)
@@ -128,7 +120,6 @@ func TestPassOfAFinishedOrCancelledVisitIsRefused(t *testing.T) {
 }
 
 func TestCheckInAtAnotherSiteMovesTheVisitAndTheHostStillSeesIt(t *testing.T) {
-	t.Parallel()
 	f := newFixture(t)
 	depotID := f.CreateSite(object{"name": "Harbour Depot", "timezone": "America/New_York"})
 	visit := f.createVisitor()
@@ -141,7 +132,6 @@ func TestCheckInAtAnotherSiteMovesTheVisitAndTheHostStillSeesIt(t *testing.T) {
 }
 
 func TestLookupFindsATypedCode(t *testing.T) {
-	t.Parallel()
 	f := newFixture(t)
 	visit := f.createVisitor()
 	code := *visit.BadgeCode
@@ -152,7 +142,6 @@ func TestLookupFindsATypedCode(t *testing.T) {
 }
 
 func TestLookupIsLoggedWithoutItsCode(t *testing.T) {
-	t.Parallel()
 	var logs bytes.Buffer
 	f := newFixture(t, func(deps *platform.Dependencies) { deps.Logger = slog.New(slog.NewTextHandler(&logs, nil)) })
 	code := *f.createVisitor().BadgeCode
@@ -164,7 +153,6 @@ func TestLookupIsLoggedWithoutItsCode(t *testing.T) {
 }
 
 func TestVisitorIsOverdueAfterTwelveHoursAndStaysOnSite(t *testing.T) {
-	t.Parallel()
 	f := newFixture(t)
 	visit := f.checkIn(f.createVisitor())
 
@@ -176,7 +164,6 @@ func TestVisitorIsOverdueAfterTwelveHoursAndStaysOnSite(t *testing.T) {
 }
 
 func TestCheckOutUsesAReportedTimeOnlyWithinTheVisit(t *testing.T) {
-	t.Parallel()
 	f := newFixture(t)
 	for reportedOffset, expectedOffset := range map[time.Duration]time.Duration{
 		-time.Hour: 2 * time.Hour, time.Hour: time.Hour, 3 * time.Hour: 2 * time.Hour,
@@ -191,7 +178,6 @@ func TestCheckOutUsesAReportedTimeOnlyWithinTheVisit(t *testing.T) {
 }
 
 func TestSecondCheckOutKeepsTheFirst(t *testing.T) {
-	t.Parallel()
 	f := newFixture(t)
 	first := f.checkOut(f.checkIn(f.createVisitor()), nil)
 	f.Clock.Advance(time.Hour)
@@ -201,7 +187,6 @@ func TestSecondCheckOutKeepsTheFirst(t *testing.T) {
 }
 
 func TestCheckOutBeforeCheckInIsRefused(t *testing.T) {
-	t.Parallel()
 	f := newFixture(t)
 
 	f.operator.Post(buildPath(f.createVisitor(), "/check-out"), nil).RequireError(http.StatusConflict)

@@ -5,7 +5,7 @@ import (
 	"image"
 	"image/png"
 	"maps"
-	"mime/multipart"
+	"net/http"
 	"testing"
 
 	"github.com/google/uuid"
@@ -38,13 +38,10 @@ func newFixture(t testing.TB, options ...servertest.Option) fixture {
 }
 
 func (f fixture) buildInput(overrides ...object) object {
-	input := object{
+	input := servertest.MergeObjects(object{
 		"siteId": f.SiteID, "fullName": "Lena Fischer", "hostPersonId": f.hostPersonID,
 		"purpose": "Design review", "expectedAt": f.Clock.Now(),
-	}
-	for _, override := range overrides {
-		maps.Copy(input, override)
-	}
+	}, overrides...)
 	maps.DeleteFunc(input, func(_ string, value any) bool { return value == nil })
 	return input
 }
@@ -80,14 +77,7 @@ func (f fixture) blockPerson(fullName, phone string) api.BlockEntry {
 }
 
 func (f fixture) uploadPhoto(client servertest.Client, visit api.Visitor, content []byte) servertest.Response {
-	var body bytes.Buffer
-	form := multipart.NewWriter(&body)
-	part, err := form.CreateFormFile("file", "photo.jpg")
-	require.NoError(f.t, err)
-	_, err = part.Write(content)
-	require.NoError(f.t, err)
-	require.NoError(f.t, form.Close())
-	return client.WithHeader("Content-Type", form.FormDataContentType()).Put(buildPath(visit, "/photo"), body.Bytes())
+	return client.SendFile(http.MethodPut, buildPath(visit, "/photo"), "photo.jpg", content, nil)
 }
 
 func encodePNG(t testing.TB, width, height int) []byte {

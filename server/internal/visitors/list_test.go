@@ -13,7 +13,6 @@ import (
 )
 
 func TestViewsAndCounts(t *testing.T) {
-	t.Parallel()
 	f := newFixture(t)
 	now := f.Clock.Now()
 	f.createVisitor(object{"fullName": "Later", "expectedAt": now.Add(2 * time.Hour)})
@@ -32,7 +31,6 @@ func TestViewsAndCounts(t *testing.T) {
 }
 
 func TestPagesMergeSitesWithoutGapsOrRepeats(t *testing.T) {
-	t.Parallel()
 	f := newFixture(t)
 	siteIDs := []any{f.SiteID, f.CreateSite()}
 	for index, name := range []string{"A", "B", "C", "D", "E"} {
@@ -53,7 +51,6 @@ func TestPagesMergeSitesWithoutGapsOrRepeats(t *testing.T) {
 }
 
 func TestSearchCoversNameAndCompany(t *testing.T) {
-	t.Parallel()
 	f := newFixture(t)
 	f.createVisitor(object{"fullName": "José Núñez", "company": "Nordlicht"})
 	f.createVisitor(object{"fullName": "Wei Li"})
@@ -66,7 +63,6 @@ func TestSearchCoversNameAndCompany(t *testing.T) {
 }
 
 func TestVisitOutsideTheScopeIsNotFound(t *testing.T) {
-	t.Parallel()
 	f := newFixture(t)
 	visit := f.createVisitor(object{"siteId": f.CreateSite(), "hostPersonId": f.CreatePerson()})
 	f.uploadPhoto(f.Admin, visit, encodePNG(t, 8, 8)).RequireStatus(http.StatusOK)
@@ -94,7 +90,6 @@ func TestVisitOutsideTheScopeIsNotFound(t *testing.T) {
 }
 
 func TestHostOrSiteOutsideTheScopeCannotBeChosen(t *testing.T) {
-	t.Parallel()
 	f := newFixture(t)
 	other, otherSiteID := f.CreateOrganisation(), f.CreateSite()
 
@@ -111,7 +106,6 @@ func TestHostOrSiteOutsideTheScopeCannotBeChosen(t *testing.T) {
 }
 
 func TestHRReadsAVisitWithoutItsBadgeCode(t *testing.T) {
-	t.Parallel()
 	f := newFixture(t)
 
 	visit := servertest.DecodeBody[api.Visitor](f.CreateUser(api.RoleHR).Get(buildPath(f.createVisitor(), "")))

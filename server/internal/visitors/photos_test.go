@@ -11,7 +11,6 @@ import (
 )
 
 func TestRetakenPhotoIsServedToTheHostAtANewURL(t *testing.T) {
-	t.Parallel()
 	f := newFixture(t)
 	first := servertest.DecodeBody[api.Visitor](f.uploadPhoto(f.operator, f.createVisitor(), encodePNG(t, 8, 8)))
 	content := encodePNG(t, 16, 16)
@@ -25,7 +24,6 @@ func TestRetakenPhotoIsServedToTheHostAtANewURL(t *testing.T) {
 }
 
 func TestUploadThatIsNotASmallImageIsRefused(t *testing.T) {
-	t.Parallel()
 	f := newFixture(t)
 	visit := f.createVisitor()
 

@@ -15,7 +15,6 @@ import (
 var withEmail = object{"email": "lena@example.org"}
 
 func TestHostPreRegistersWithNameAndTimeAlone(t *testing.T) {
-	t.Parallel()
 	f := newFixture(t)
 
 	visit := servertest.DecodeBody[api.Visitor](f.host.Post("/visitors", object{"fullName": "Lena Fischer", "expectedAt": "2027-03-02T15:00:00Z"}))
@@ -27,14 +26,12 @@ func TestHostPreRegistersWithNameAndTimeAlone(t *testing.T) {
 }
 
 func TestDateAndTimeUseTheSiteOffsetOfThatDate(t *testing.T) {
-	t.Parallel()
 	visit := newFixture(t).createVisitor(object{"expectedAt": nil, "expectedDate": "2027-03-15", "expectedTime": "09:30"})
 
 	assert.Equal(t, "2027-03-15T09:30:00-05:00", visit.ExpectedAt.Format(time.RFC3339))
 }
 
 func TestInvalidInputNamesItsField(t *testing.T) {
-	t.Parallel()
 	f := newFixture(t)
 	for _, testCase := range []struct {
 		field string
@@ -54,7 +51,6 @@ func TestInvalidInputNamesItsField(t *testing.T) {
 }
 
 func TestInvitationHasTheCodeHostSiteAndTime(t *testing.T) {
-	t.Parallel()
 	f := newFixture(t)
 	code := *f.createVisitor(withEmail).BadgeCode
 
@@ -70,7 +66,6 @@ func TestInvitationHasTheCodeHostSiteAndTime(t *testing.T) {
 }
 
 func TestMarkupAndLineBreaksInANameStayTextInTheInvitation(t *testing.T) {
-	t.Parallel()
 	f := newFixture(t)
 	f.createVisitor(withEmail, object{"fullName": "<b>Lena</b>\r\nBcc: other@example.org"})
 
@@ -83,7 +78,6 @@ func TestMarkupAndLineBreaksInANameStayTextInTheInvitation(t *testing.T) {
 }
 
 func TestEditSendsThePassAgainOnlyWhenItChanged(t *testing.T) {
-	t.Parallel()
 	f := newFixture(t)
 	visit := f.createVisitor(withEmail)
 	f.RunJobs()
@@ -98,7 +92,6 @@ func TestEditSendsThePassAgainOnlyWhenItChanged(t *testing.T) {
 }
 
 func TestPassEmailStateFollowsTheLatestAddress(t *testing.T) {
-	t.Parallel()
 	f := newFixture(t)
 	visit := f.createVisitor(withEmail)
 	f.RunJobs()
@@ -110,7 +103,6 @@ func TestPassEmailStateFollowsTheLatestAddress(t *testing.T) {
 }
 
 func TestEditOfAnOlderVersionConflicts(t *testing.T) {
-	t.Parallel()
 	f := newFixture(t)
 	path := buildPath(f.createVisitor(), "")
 	f.host.Put(path, f.buildInput(object{"version": 1})).RequireStatus(http.StatusOK)
@@ -119,7 +111,6 @@ func TestEditOfAnOlderVersionConflicts(t *testing.T) {
 }
 
 func TestVisitorOnSiteCannotBeEditedOrCancelled(t *testing.T) {
-	t.Parallel()
 	f := newFixture(t)
 	visit := f.checkIn(f.createVisitor())
 
@@ -128,7 +119,6 @@ func TestVisitorOnSiteCannotBeEditedOrCancelled(t *testing.T) {
 }
 
 func TestCancellingTwiceTellsTheVisitorOnce(t *testing.T) {
-	t.Parallel()
 	f := newFixture(t)
 	visit := f.createVisitor(withEmail)
 	f.RunJobs()
@@ -142,7 +132,6 @@ func TestCancellingTwiceTellsTheVisitorOnce(t *testing.T) {
 }
 
 func TestWalkInIsExpectedNowAndGetsNoEmail(t *testing.T) {
-	t.Parallel()
 	f := newFixture(t)
 
 	visit := f.createVisitor(withEmail, object{"isWalkIn": true, "expectedAt": nil})
@@ -153,7 +142,6 @@ func TestWalkInIsExpectedNowAndGetsNoEmail(t *testing.T) {
 }
 
 func TestVisitorBecomesANoShowAfterFourHours(t *testing.T) {
-	t.Parallel()
 	f := newFixture(t)
 	visit := f.createVisitor()
 
@@ -168,7 +156,6 @@ func TestVisitorBecomesANoShowAfterFourHours(t *testing.T) {
 }
 
 func TestNoShowWithANewTimeIsExpectedAgain(t *testing.T) {
-	t.Parallel()
 	f := newFixture(t)
 	visit := f.createVisitor(object{"expectedAt": f.Clock.Now().Add(-5 * time.Hour)})
 	require.Equal(t, api.VisitorStateNoShow, visit.State)

@@ -25,7 +25,6 @@ func (f fixture) setRetentionDays(dayCount int) {
 }
 
 func TestDetailsAreErasedWhenTheRetentionPeriodEnds(t *testing.T) {
-	t.Parallel()
 	f := newFixture(t)
 	f.setRetentionDays(7)
 	visit := f.checkOut(f.createDocumentedVisit(), nil)
@@ -43,7 +42,6 @@ func TestDetailsAreErasedWhenTheRetentionPeriodEnds(t *testing.T) {
 }
 
 func TestErasedDetailsRemainInNoTable(t *testing.T) {
-	t.Parallel()
 	f := newFixture(t)
 	f.setRetentionDays(1)
 	f.checkOut(f.createDocumentedVisit(), nil)
@@ -65,7 +63,6 @@ func TestErasedDetailsRemainInNoTable(t *testing.T) {
 }
 
 func TestNothingIsErasedByDefault(t *testing.T) {
-	t.Parallel()
 	f := newFixture(t)
 	f.CreateOrganisation().Admin.Put("/visitor-policy", object{"retentionDays": 1}).RequireStatus(http.StatusOK)
 	visit := f.checkOut(f.createDocumentedVisit(), nil)
@@ -77,7 +74,6 @@ func TestNothingIsErasedByDefault(t *testing.T) {
 }
 
 func TestVisitorOnSiteIsNeverErased(t *testing.T) {
-	t.Parallel()
 	f := newFixture(t)
 	f.setRetentionDays(1)
 	visit := f.createDocumentedVisit()
@@ -89,7 +85,6 @@ func TestVisitorOnSiteIsNeverErased(t *testing.T) {
 }
 
 func TestRetentionCanBeTurnedOff(t *testing.T) {
-	t.Parallel()
 	f := newFixture(t)
 	f.setRetentionDays(30)
 

@@ -28,7 +28,6 @@ func (f fixture) createPartialMatch() api.Visitor {
 }
 
 func TestMatchingRules(t *testing.T) {
-	t.Parallel()
 	f := newFixture(t)
 	for _, testCase := range []struct{ entryName, entryPhone, visitorName, visitorPhone, expectedOutcome string }{
 		{"Victor Hale", blockedPhone, "VICTOR  hale", "(312) 555-0142", "denied"},
@@ -60,7 +59,6 @@ func TestMatchingRules(t *testing.T) {
 }
 
 func TestFullMatchDeniesEvenWithANote(t *testing.T) {
-	t.Parallel()
 	f := newFixture(t)
 	visit := f.createFullMatch()
 
@@ -71,7 +69,6 @@ func TestFullMatchDeniesEvenWithANote(t *testing.T) {
 }
 
 func TestStopIsPushedToOperatorsWithoutTheReasonAndNotToTheHost(t *testing.T) {
-	t.Parallel()
 	f := newFixture(t)
 	operatorToken := f.RegisterPushDevice(f.operator)
 	f.RegisterPushDevice(f.host)
@@ -85,7 +82,6 @@ func TestStopIsPushedToOperatorsWithoutTheReasonAndNotToTheHost(t *testing.T) {
 }
 
 func TestConcurrentStopsRaiseOneAlarm(t *testing.T) {
-	t.Parallel()
 	f := newFixture(t)
 	visit := f.createFullMatch()
 
@@ -104,7 +100,6 @@ func (f fixture) stopAndResolve(visit api.Visitor) {
 }
 
 func TestDeniedVisitorWhoReturnsAfterTheAlarmWasResolvedRaisesAnother(t *testing.T) {
-	t.Parallel()
 	f := newFixture(t)
 	visit := f.createFullMatch()
 	f.stopAndResolve(visit)
@@ -115,7 +110,6 @@ func TestDeniedVisitorWhoReturnsAfterTheAlarmWasResolvedRaisesAnother(t *testing
 }
 
 func TestPartialMatchWithABlankNoteWaitsForTheOperator(t *testing.T) {
-	t.Parallel()
 	f := newFixture(t)
 	visit := f.createPartialMatch()
 
@@ -127,7 +121,6 @@ func TestPartialMatchWithABlankNoteWaitsForTheOperator(t *testing.T) {
 }
 
 func TestOverrideIsAuditedAndRaisesNoSecondAlarm(t *testing.T) {
-	t.Parallel()
 	f := newFixture(t)
 	visit := f.createPartialMatch()
 	f.stopAndResolve(visit)
@@ -140,7 +133,6 @@ func TestOverrideIsAuditedAndRaisesNoSecondAlarm(t *testing.T) {
 }
 
 func TestNoteOnTheFirstAttemptStillAlertsSecurity(t *testing.T) {
-	t.Parallel()
 	f := newFixture(t)
 
 	f.attemptCheckIn(f.createPartialMatch(), "Another date of birth").RequireStatus(http.StatusOK)
@@ -149,7 +141,6 @@ func TestNoteOnTheFirstAttemptStillAlertsSecurity(t *testing.T) {
 }
 
 func TestNoteDoesNotCoverAnEntryAddedAfterTheStop(t *testing.T) {
-	t.Parallel()
 	f := newFixture(t)
 	visit := f.createPartialMatch()
 	f.attemptCheckIn(visit, "")
@@ -159,7 +150,6 @@ func TestNoteDoesNotCoverAnEntryAddedAfterTheStop(t *testing.T) {
 }
 
 func TestOperatorsDenialIsFinal(t *testing.T) {
-	t.Parallel()
 	f := newFixture(t)
 	visit := f.createPartialMatch()
 	f.operator.Post(buildPath(visit, "/deny"), nil).RequireStatus(http.StatusOK)
@@ -168,7 +158,6 @@ func TestOperatorsDenialIsFinal(t *testing.T) {
 }
 
 func TestHostAndHRSeeNothingOfAStop(t *testing.T) {
-	t.Parallel()
 	f := newFixture(t)
 	visit := f.createPartialMatch()
 	f.attemptCheckIn(visit, "Another date of birth").RequireStatus(http.StatusOK)
@@ -179,7 +168,6 @@ func TestHostAndHRSeeNothingOfAStop(t *testing.T) {
 }
 
 func TestPreRegisteringABlockedPersonLooksLikeAnyOther(t *testing.T) {
-	t.Parallel()
 	f := newFixture(t)
 	input := f.buildInput(withEmail, object{"fullName": "Victor Hale", "phone": blockedPhone})
 	before := servertest.DecodeBody[api.Visitor](f.host.Post("/visitors", input))
@@ -193,7 +181,6 @@ func TestPreRegisteringABlockedPersonLooksLikeAnyOther(t *testing.T) {
 }
 
 func TestAnotherOrganisationsEntryStopsNobody(t *testing.T) {
-	t.Parallel()
 	f := newFixture(t)
 	f.CreateOrganisation().Admin.Post("/block-entries", object{"fullName": "Lena Fischer", "phone": blockedPhone, "reason": "Theft"}).
 		RequireStatus(http.StatusCreated)

@@ -48,7 +48,6 @@ func buildTarget(tb testing.TB, zone string) device.Device {
 }
 
 func startFixture(t *testing.T, target device.Device) fixture {
-	t.Parallel()
 	server := httptest.NewUnstartedServer(nil)
 	f := fixture{T: t, address: server.Listener.Addr().String(), target: target, sink: devicetest.NewSink(startTime), log: &bytes.Buffer{}}
 	f.driver = adms.NewDriver(f.address, slog.New(slog.NewTextHandler(f.log, nil)))
@@ -84,6 +83,7 @@ func (f fixture) sendHandshake() []string {
 }
 
 func TestPushedPunchBecomesAGrantedSwipeInSiteTime(t *testing.T) {
+	t.Parallel()
 	f := startChicagoFixture(t)
 
 	_, reply := f.sendRequest(http.MethodPost, uploadPath, pushedRow)
@@ -97,6 +97,7 @@ func TestPushedPunchBecomesAGrantedSwipeInSiteTime(t *testing.T) {
 }
 
 func TestESSLPathsAreAccepted(t *testing.T) {
+	t.Parallel()
 	f := startChicagoFixture(t)
 
 	_, reply := f.sendRequest(http.MethodPost, "/iclock/cdata.aspx?table=ATTLOG&SN="+serial, pushedRow)
@@ -105,6 +106,7 @@ func TestESSLPathsAreAccepted(t *testing.T) {
 }
 
 func TestUploadIsNotAcknowledgedUnlessStored(t *testing.T) {
+	t.Parallel()
 	f := startChicagoFixture(t)
 	f.sink.FailStores(errors.New("disk full"))
 
@@ -114,6 +116,7 @@ func TestUploadIsNotAcknowledgedUnlessStored(t *testing.T) {
 }
 
 func TestBadRowIsReportedAndBlocksNoOther(t *testing.T) {
+	t.Parallel()
 	f := startChicagoFixture(t)
 
 	_, reply := f.sendRequest(http.MethodPost, uploadPath, "40\t2027-02-30 08:00:00\t0\t1\n"+pushedRow)
@@ -123,6 +126,7 @@ func TestBadRowIsReportedAndBlocksNoOther(t *testing.T) {
 }
 
 func TestUnapprovedSerialIsRefused(t *testing.T) {
+	t.Parallel()
 	f := startChicagoFixture(t)
 
 	status, _ := f.sendRequest(http.MethodPost, "/iclock/cdata?table=ATTLOG&SN=OTHER1", pushedRow)
@@ -132,6 +136,7 @@ func TestUnapprovedSerialIsRefused(t *testing.T) {
 }
 
 func TestApprovedSerialFromAnotherAddressIsRefused(t *testing.T) {
+	t.Parallel()
 	target := buildTarget(t, "UTC")
 	target.Address = "192.0.2.10"
 	f := startFixture(t, target)
@@ -143,6 +148,7 @@ func TestApprovedSerialFromAnotherAddressIsRefused(t *testing.T) {
 }
 
 func TestAccessModeRecordsAreNotAcknowledged(t *testing.T) {
+	t.Parallel()
 	f := startChicagoFixture(t)
 
 	status, _ := f.sendRequest(http.MethodPost, "/iclock/cdata?table=rtlog&SN="+serial, "time=2027-03-01 08:00:00\tpin=41")
@@ -152,6 +158,7 @@ func TestAccessModeRecordsAreNotAcknowledged(t *testing.T) {
 }
 
 func TestTemplatesAreAcknowledgedAndDiscarded(t *testing.T) {
+	t.Parallel()
 	f := startChicagoFixture(t)
 
 	_, reply := f.sendRequest(http.MethodPost, "/iclock/cdata?table=OPERLOG&SN="+serial, "FP PIN=41\tFID=6\tTMP=c2VjcmV0")
@@ -163,6 +170,7 @@ func TestTemplatesAreAcknowledgedAndDiscarded(t *testing.T) {
 }
 
 func TestHandshakeCarriesTheSiteOffset(t *testing.T) {
+	t.Parallel()
 	for zone, expected := range map[string]string{
 		"America/Chicago": "TimeZone=-6", "Asia/Kolkata": "TimeZone=330", "Pacific/Auckland": "TimeZone=780",
 	} {
@@ -173,6 +181,7 @@ func TestHandshakeCarriesTheSiteOffset(t *testing.T) {
 }
 
 func TestStampCannotInjectAnOption(t *testing.T) {
+	t.Parallel()
 	f := startChicagoFixture(t)
 
 	f.sendRequest(http.MethodPost, uploadPath+"&Stamp=1%0AEncrypt=1", pushedRow)
@@ -181,6 +190,7 @@ func TestStampCannotInjectAnOption(t *testing.T) {
 }
 
 func TestDaylightSavingRepeatsTheHandshake(t *testing.T) {
+	t.Parallel()
 	f := startChicagoFixture(t)
 	f.sendHandshake()
 	f.sink.Clock.Advance(14 * 24 * time.Hour)
@@ -191,6 +201,7 @@ func TestDaylightSavingRepeatsTheHandshake(t *testing.T) {
 }
 
 func TestMissedPunchesAreQueriedOnReconnect(t *testing.T) {
+	t.Parallel()
 	f := startChicagoFixture(t)
 	terminal := devicesim.NewADMSTerminal(serial)
 	require.NoError(t, terminal.Synchronise(t.Context(), f.address))
@@ -204,6 +215,7 @@ func TestMissedPunchesAreQueriedOnReconnect(t *testing.T) {
 }
 
 func TestConnectedTerminalIsNotQueriedAgain(t *testing.T) {
+	t.Parallel()
 	f := startChicagoFixture(t)
 	require.NoError(t, devicesim.NewADMSTerminal(serial).Synchronise(t.Context(), f.address))
 	f.sink.Clock.Advance(5 * time.Second)
@@ -214,6 +226,7 @@ func TestConnectedTerminalIsNotQueriedAgain(t *testing.T) {
 }
 
 func TestDownloadQueriesTheTerminalThroughTheRunningGateway(t *testing.T) {
+	t.Parallel()
 	f := startChicagoFixture(t)
 	terminal := devicesim.NewADMSTerminal(serial)
 	terminal.AddPunch(devicesim.Punch{UserID: "41", Time: startTime.AddDate(0, -1, 0)})

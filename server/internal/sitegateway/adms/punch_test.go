@@ -24,6 +24,7 @@ func readExport(tb testing.TB, content string) ([]device.Event, []error) {
 }
 
 func TestExportedRowEqualsThePushedOne(t *testing.T) {
+	t.Parallel()
 	f := startChicagoFixture(t)
 	f.sendRequest(http.MethodPost, uploadPath, pushedRow)
 
@@ -33,6 +34,7 @@ func TestExportedRowEqualsThePushedOne(t *testing.T) {
 }
 
 func TestExportReadsTheSameAfterBeingSavedByAnEditor(t *testing.T) {
+	t.Parallel()
 	utf16, err := unicode.UTF16(unicode.LittleEndian, unicode.UseBOM).NewEncoder().String(exportedRows)
 	require.NoError(t, err)
 	expected, _ := readExport(t, exportedRows)
@@ -51,12 +53,14 @@ func TestExportReadsTheSameAfterBeingSavedByAnEditor(t *testing.T) {
 }
 
 func TestPeopleWhoPunchInOneSecondGetDifferentIdentities(t *testing.T) {
+	t.Parallel()
 	events, _ := readExport(t, "1\t2027-03-01 08:00:00\t1\t0\t1\t0\n2\t2027-03-01 08:00:00\t1\t0\t1\t0\n")
 
 	assert.NotEqual(t, events[0].Sequence, events[1].Sequence)
 }
 
 func TestStateWithoutAMeaningGivesNoDirection(t *testing.T) {
+	t.Parallel()
 	events, _ := readExport(t, "5\t2027-03-01 08:00:00\t1\t255\t1\t0\n")
 
 	assert.Empty(t, events[0].Direction)

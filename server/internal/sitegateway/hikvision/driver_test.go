@@ -27,7 +27,6 @@ type fixture struct {
 }
 
 func newFixture(t *testing.T, terminalTime time.Time) fixture {
-	t.Parallel()
 	terminalClock := clockwork.NewFakeClockAt(terminalTime)
 	terminal := devicesim.StartHikvisionTerminal("terminal-password", terminalClock.Now)
 	t.Cleanup(terminal.Close)
@@ -62,6 +61,7 @@ func (f fixture) download() error {
 }
 
 func TestPunchIsDeliveredOnceDespiteOverlappingSearches(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t, startTime)
 	f.startDriver()
 
@@ -73,6 +73,7 @@ func TestPunchIsDeliveredOnceDespiteOverlappingSearches(t *testing.T) {
 }
 
 func TestRestartDeliversOnlyTheMissedPunches(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t, startTime)
 	f.addPunch("41")
 	f.advanceClocks(time.Hour)
@@ -88,6 +89,7 @@ func TestRestartDeliversOnlyTheMissedPunches(t *testing.T) {
 }
 
 func TestPunchAfterTheClockIsSetBackIsFound(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t, startTime)
 	f.addPunch("41")
 	f.startDriver()()
@@ -102,6 +104,7 @@ func TestPunchAfterTheClockIsSetBackIsFound(t *testing.T) {
 }
 
 func TestWrongUTCOffsetOnTheTerminalIsIgnored(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t, time.Date(2027, 7, 1, 9, 0, 0, 0, time.FixedZone("winter", 2*3600)))
 	f.addPunch("41")
 
@@ -112,6 +115,7 @@ func TestWrongUTCOffsetOnTheTerminalIsIgnored(t *testing.T) {
 }
 
 func TestClockDriftIsReported(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t, startTime.Add(-90*time.Second))
 
 	f.startDriver()
@@ -120,6 +124,7 @@ func TestClockDriftIsReported(t *testing.T) {
 }
 
 func TestLongDownloadSurvivesARetiredNonce(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t, startTime)
 	for userNumber := range 1600 {
 		f.addPunch(strconv.Itoa(userNumber))
@@ -131,6 +136,7 @@ func TestLongDownloadSurvivesARetiredNonce(t *testing.T) {
 }
 
 func TestWrongPasswordIsTriedOnce(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t, startTime)
 	f.target.Password = "mistyped"
 
@@ -141,6 +147,7 @@ func TestWrongPasswordIsTriedOnce(t *testing.T) {
 }
 
 func TestBadRowIsReportedAndBlocksNoOther(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t, startTime)
 	f.terminal.AddRow(startTime, map[string]any{"major": "five"})
 	f.addPunch("41")

@@ -9,6 +9,7 @@ import (
 )
 
 func TestClassifyRow(t *testing.T) {
+	t.Parallel()
 	cases := map[string]struct {
 		row      row
 		expected device.Event

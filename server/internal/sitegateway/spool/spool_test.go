@@ -12,7 +12,6 @@ import (
 )
 
 func openSpool(t *testing.T) *Spool {
-	t.Parallel()
 	spool, err := Open(filepath.Join(t.TempDir(), "spool.db"))
 	require.NoError(t, err)
 	t.Cleanup(func() { assert.NoError(t, spool.Close()) })

@@ -25,7 +25,6 @@ type fixture struct {
 }
 
 func newFixture(t *testing.T) fixture {
-	t.Parallel()
 	sink := devicetest.NewSink(startTime)
 	controller, err := devicesim.StartController(423187757, sink.Now)
 	require.NoError(t, err)
@@ -64,6 +63,7 @@ func (f fixture) waitForCardNumbers(eventCount int) []string {
 }
 
 func TestLiveSwipeIsDecidedAndUnlocksItsDoor(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	f.startDriver()
 
@@ -77,6 +77,7 @@ func TestLiveSwipeIsDecidedAndUnlocksItsDoor(t *testing.T) {
 }
 
 func TestUnlockRecordIsNotAnEvent(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	f.startDriver()
 
@@ -86,6 +87,7 @@ func TestUnlockRecordIsNotAnEvent(t *testing.T) {
 }
 
 func TestMissedSwipeIsStoredAsDeniedAndUnlocksNothing(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	f.addOldSwipes(6*time.Second, 7)
 
@@ -96,6 +98,7 @@ func TestMissedSwipeIsStoredAsDeniedAndUnlocksNothing(t *testing.T) {
 }
 
 func TestSensorRecordsBecomeEventsInOrder(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	f.startDriver()
 
@@ -111,6 +114,7 @@ func TestSensorRecordsBecomeEventsInOrder(t *testing.T) {
 }
 
 func TestFireInputWithoutARecordIsReportedOnce(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	f.startDriver()
 
@@ -122,6 +126,7 @@ func TestFireInputWithoutARecordIsReportedOnce(t *testing.T) {
 }
 
 func TestRestartResumesAfterTheCursor(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	f.addOldSwipes(time.Hour, 1, 2)
 	f.startDriver()()
@@ -133,6 +138,7 @@ func TestRestartResumesAfterTheCursor(t *testing.T) {
 }
 
 func TestResetLogIsReadFromItsStartEvenAfterPassingTheCursor(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	f.addOldSwipes(time.Hour, 1, 2)
 	f.startDriver()()
@@ -145,6 +151,7 @@ func TestResetLogIsReadFromItsStartEvenAfterPassingTheCursor(t *testing.T) {
 }
 
 func TestOverwrittenRecordsDoNotBlockTheRest(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	f.addOldSwipes(time.Hour, 1)
 	f.startDriver()()
@@ -157,6 +164,7 @@ func TestOverwrittenRecordsDoNotBlockTheRest(t *testing.T) {
 }
 
 func TestRecordsBeforeHistoryStartAreSkipped(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	f.addOldSwipes(48*time.Hour, 1, 2, 3)
 	f.addOldSwipes(time.Hour, 4)
@@ -167,6 +175,7 @@ func TestRecordsBeforeHistoryStartAreSkipped(t *testing.T) {
 }
 
 func TestLiveSwipeOvertakesADownloadAndIsDeliveredOnce(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	f.addOldSwipes(time.Hour, make([]uint32, 120)...)
 	f.controller.Swipe(1, 7, false)
@@ -179,6 +188,7 @@ func TestLiveSwipeOvertakesADownloadAndIsDeliveredOnce(t *testing.T) {
 }
 
 func TestWrongClockLocksNobodyOut(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	f.controller.SetClockOffset(-3 * time.Hour)
 	f.controller.Swipe(1, 7, false)
@@ -190,6 +200,7 @@ func TestWrongClockLocksNobodyOut(t *testing.T) {
 }
 
 func TestWrongClockIsSet(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	f.controller.SetClockOffset(time.Hour)
 
@@ -199,6 +210,7 @@ func TestWrongClockIsSet(t *testing.T) {
 }
 
 func TestNoCardOpensADoorWhileTheGatewayIsDown(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	f.controller.StoreCard(7)
 	f.startDriver()()
@@ -209,6 +221,7 @@ func TestNoCardOpensADoorWhileTheGatewayIsDown(t *testing.T) {
 }
 
 func TestDownloadUnlocksNothing(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	f.addOldSwipes(time.Hour, make([]uint32, 59)...)
 	f.controller.Swipe(1, 7, false)
@@ -223,6 +236,7 @@ func TestDownloadUnlocksNothing(t *testing.T) {
 }
 
 func TestUnlockPastItsDeadlineSendsNothing(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	ctx, cancel := context.WithTimeout(t.Context(), 0)
 	defer cancel()

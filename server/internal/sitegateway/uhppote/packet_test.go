@@ -21,6 +21,7 @@ func buildSwipePacket() []byte {
 }
 
 func TestParseRecordReadsEveryField(t *testing.T) {
+	t.Parallel()
 	expectedTime, err := device.ParseWallTime("2006-01-02 15:04:05", "2027-03-14 02:30:59")
 	require.NoError(t, err)
 
@@ -31,6 +32,7 @@ func TestParseRecordReadsEveryField(t *testing.T) {
 }
 
 func TestRecordOfAnUninitialisedClockIsKept(t *testing.T) {
+	t.Parallel()
 	packet := buildSwipePacket()
 	copy(packet[20:27], []byte{0x20, 0, 0, 0, 0, 0, 0})
 
