@@ -23,6 +23,7 @@ CREATE TABLE alarms (
 CREATE INDEX alarms_site_index ON alarms (site_id, state, raised_at, id);
 CREATE INDEX alarms_type_index ON alarms (site_id, type, state, raised_at, id);
 CREATE INDEX alarms_door_index ON alarms (door_id, state, raised_at, id);
+CREATE INDEX alarms_report_index ON alarms (site_id, raised_at, id);
 CREATE INDEX alarms_resolved_index ON alarms (site_id, resolved_at, id) WHERE resolved_at IS NOT NULL;
 CREATE INDEX alarms_escalation_index ON alarms (raised_at)
     WHERE type = 'fire' AND state = 'open' AND escalated_at IS NULL;

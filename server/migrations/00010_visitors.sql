@@ -40,6 +40,7 @@ CREATE TABLE visitors (
 CREATE INDEX visitors_site_index ON visitors (site_id, state, expected_at, id);
 CREATE INDEX visitors_site_list_index ON visitors (site_id, list_name, state_at, id);
 CREATE INDEX visitors_host_list_index ON visitors (host_person_id, list_name, state_at, id);
+CREATE INDEX visitors_report_index ON visitors (site_id, (coalesce(check_in_at, expected_at)), id);
 CREATE INDEX visitors_search_index ON visitors USING gin (search_key gin_trgm_ops);
 CREATE INDEX visitors_no_show_index ON visitors (expected_at) WHERE state = 'expected';
 CREATE INDEX visitors_check_out_index ON visitors (site_id, check_out_at) WHERE check_out_at IS NOT NULL;

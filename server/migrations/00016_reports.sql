@@ -1,7 +1,4 @@
 -- +goose Up
-CREATE INDEX alarms_report_index ON alarms (site_id, raised_at, id);
-CREATE INDEX visitors_report_index ON visitors (site_id, (coalesce(check_in_at, expected_at)), id);
-
 -- A ticket starts one web session for the app session that asked for it.
 CREATE TABLE web_tickets (
     token_hash bytea PRIMARY KEY,
