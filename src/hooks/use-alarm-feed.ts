@@ -66,6 +66,16 @@ export function usePolledAlarms(): Alarm[] {
   return alarms ?? NO_ALARMS;
 }
 
+/** Reads the newest acknowledged, unresolved fire from the polled feed, without fetching it. */
+export function useAcknowledgedFire(): Alarm | undefined {
+  return useQuery({
+    ...useFeedOptions(),
+    enabled: false,
+    select: (feed) =>
+      feed.items.find(({ type, state }) => type === 'fire' && state === 'acknowledged'),
+  }).data;
+}
+
 /** Returns a function that replaces an alarm in the feed, ahead of the next fetch. */
 export function useUpdateAlarmFeed() {
   const { queryClient } = useRuntime();

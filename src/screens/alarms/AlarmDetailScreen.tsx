@@ -3,6 +3,7 @@ import { AlarmDetails } from '@/components/alarms/AlarmDetails';
 import { AcknowledgeSheet, ResolveSheet } from '@/components/alarms/AlarmSheets';
 import { AlarmTimeline } from '@/components/alarms/AlarmTimeline';
 import { RecentDoorEvents } from '@/components/door-events/RecentDoorEvents';
+import { FireRollCallCard } from '@/components/fire/FireRollCallCard';
 import { getWriteTag } from '@/components/offline/WriteStatusTag';
 import {
   Banner,
@@ -64,6 +65,7 @@ export function AlarmDetailScreen({ route }: ScreenProps<'AlarmDetail'>) {
                 message={pendingWrite.errorMessage}
               />
             )}
+            <FireRollCallCard alarm={alarm} />
             <AlarmDetails alarm={alarm} />
             <AlarmTimeline alarm={alarm} />
             {alarm.doorId && (

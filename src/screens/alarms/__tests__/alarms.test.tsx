@@ -66,6 +66,17 @@ describe('Alarm detail', () => {
     expect(await screen.findByText('Sam Reyes acknowledged it first')).toBeOnTheScreen();
   });
 
+  test('an acknowledged fire leads to its roll call', async () => {
+    const api = buildApi(buildAlarm({ type: 'fire', state: 'acknowledged' }));
+    const { navigations } = await renderScreen(AlarmDetailScreen, { api, params });
+
+    fireEvent.press(await screen.findByText('Fire roll call'));
+
+    expect(navigations).toMatchObject([
+      { name: 'RollCall', params: { siteId: 'site-1', alarmId: 'alarm-1' } },
+    ]);
+  });
+
   test('a queued resolution that is refused says so', async () => {
     const refusal = { status: 409, message: 'Sam Reyes has already resolved this alarm.' };
     const api = buildApi(buildAlarm()).refuse('post', '/alarms/{id}/resolve', refusal);
@@ -141,6 +152,15 @@ describe('Alarm monitor', () => {
     await pressButton('Acknowledge');
 
     expect(await screen.findByText(/Not sent yet/)).toBeOnTheScreen();
+  });
+
+  test('a fire that a colleague acknowledged stays as a strip', async () => {
+    const api = buildApi({ ...fire, state: 'acknowledged', ackByName: 'Sam Reyes' });
+    api.respond('get', '/sites/{id}/roll-call', {});
+
+    await renderScreen(MonitorWithStrip, { api });
+
+    expect(await screen.findByText('Acknowledged by Sam Reyes')).toBeOnTheScreen();
   });
 
   test('a second fire shows once the first is acknowledged', async () => {
