@@ -13,13 +13,16 @@ import { listRollCallWrites, toLocalChanges } from '@/sync/roll-call-writes';
 import { useApiQuery } from './use-api-query';
 import { useFallbackPollInterval } from './use-fallback-poll-interval';
 
-/** Returns a site's running or just ended roll call, with this phone's unsent changes applied. */
-export function useRollCall(siteId: string): RollCallProgress | undefined {
-  const { data } = useApiQuery('rollCalls', getSiteRollCall(siteId), {
+export function useSiteRollCallQuery(siteId: string) {
+  return useApiQuery('rollCalls', getSiteRollCall(siteId), {
     persistence: 'keep',
     refetchIntervalMs: useFallbackPollInterval(),
   });
-  const confirmed = data?.current;
+}
+
+/** Returns a site's running or just ended roll call, with this phone's unsent changes applied. */
+export function useRollCall(siteId: string): RollCallProgress | undefined {
+  const confirmed = useSiteRollCallQuery(siteId).data?.current;
   const writes = useWriteQueueStore(
     useShallow((state) => listRollCallWrites(state.writes, siteId)),
   );

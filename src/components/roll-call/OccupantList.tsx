@@ -24,6 +24,7 @@ interface OccupantListProps {
   statuses: StatusesById;
   statusFilter?: OccupantStatus;
   search: string;
+  header?: ReactElement;
   placeholder: ReactElement;
   onRefresh: () => unknown;
 }

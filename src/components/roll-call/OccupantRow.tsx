@@ -1,7 +1,15 @@
 import { memo } from 'react';
 
 import type { OccupantStatus } from '@/api/schema.gen';
-import { Box, Card, Icon, IconButton, PressableBox, Text } from '@/components/shared';
+import {
+  Box,
+  Card,
+  Icon,
+  IconButton,
+  PressableBox,
+  Text,
+  useIsLargeText,
+} from '@/components/shared';
 import { joinParts } from '@/lib/format-text';
 import type { Occupant } from '@/lib/roster';
 
@@ -25,6 +33,7 @@ export const OccupantRow = memo(function OccupantRow({
   onMark,
   onCall,
 }: OccupantRowProps) {
+  const isLargeText = useIsLargeText();
   const { fullName, hostName, lastDoorName, isInside } = occupant;
   const isSafe = status === 'safe';
   const { label, tone } = OCCUPANT_STATUSES[status];
@@ -36,8 +45,7 @@ export const OccupantRow = memo(function OccupantRow({
   return (
     <Card
       padding="none"
-      flexDirection="row"
-      alignItems="center"
+      flexDirection={isLargeText ? 'column' : 'row'}
       tone={isSafe ? 'success' : undefined}
     >
       <PressableBox
@@ -45,7 +53,7 @@ export const OccupantRow = memo(function OccupantRow({
         aria-checked={isSafe}
         aria-label={joinParts(fullName, label, visit, lastSeen)}
         onPress={() => onMark(occupant, !isSafe)}
-        flex={1}
+        flex={isLargeText ? undefined : 1}
         flexDirection="row"
         alignItems="center"
         gap="sm"
@@ -74,7 +82,12 @@ export const OccupantRow = memo(function OccupantRow({
         </Box>
       </PressableBox>
       {occupant.phone || occupant.hostPhone ? (
-        <Box paddingRight="sm">
+        <Box
+          alignItems="flex-end"
+          justifyContent="center"
+          paddingRight="sm"
+          paddingBottom={isLargeText ? 'sm' : 'none'}
+        >
           <IconButton
             icon="call-outline"
             label={`Call ${fullName}`}

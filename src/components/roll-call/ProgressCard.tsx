@@ -26,9 +26,9 @@ export function ProgressCard({ siteId, counts, rosterUpdatedAtMs }: ProgressCard
 
   return (
     <Card gap="s" paddingVertical="sm">
-      <Box flexDirection="row" alignItems="center" gap="s">
+      <Box flexDirection="row" flexWrap="wrap" alignItems="center" gap="s">
         <Text
-          flex={1}
+          flexGrow={1}
           aria-live="polite"
           variant="title"
           color={missingCount > 0 ? 'danger' : 'success'}

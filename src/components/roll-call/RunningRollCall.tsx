@@ -13,6 +13,7 @@ import {
   ScreenHeader,
   SearchField,
   TextLink,
+  useIsLargeText,
   useSheet,
 } from '@/components/shared';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
@@ -48,6 +49,7 @@ export function RunningRollCall({ site, rollCall }: RunningRollCallProps) {
   const search = useDebouncedValue(searchText.trim());
   const scanSheet = useSheet();
   const endSheet = useSheet();
+  const isLargeText = useIsLargeText();
 
   const filterOptions = STATUSES_BY_URGENCY.filter(
     (status) => counts[status] > 0 || status === statusFilter || PERMANENT_FILTERS.includes(status),
@@ -73,6 +75,26 @@ export function RunningRollCall({ site, rollCall }: RunningRollCallProps) {
       />
     );
 
+  // With large text these would fill the screen, so they then scroll with the list.
+  const controls = (
+    <>
+      <IdleNotice siteId={site.id} rollCall={rollCall} />
+      <ProgressCard siteId={site.id} counts={counts} rosterUpdatedAtMs={query.dataUpdatedAt} />
+      <Box flexDirection={isLargeText ? 'column' : 'row'} gap="s">
+        <Box flex={isLargeText ? undefined : 1}>
+          <SearchField value={searchText} onChangeText={setSearchText} placeholder="Name or door" />
+        </Box>
+        <Button label="Scan" icon="scan-outline" size="small" onPress={scanSheet.open} />
+      </Box>
+      <FilterChips
+        label="Status"
+        options={[{ value: undefined, label: 'All' }, ...filterOptions]}
+        value={statusFilter}
+        onChange={setStatusFilter}
+      />
+    </>
+  );
+
   return (
     <Screen
       header={
@@ -87,24 +109,7 @@ export function RunningRollCall({ site, rollCall }: RunningRollCallProps) {
       {!query.data && !query.error && <ListSkeleton />}
       {query.data && (
         <>
-          <IdleNotice siteId={site.id} rollCall={rollCall} />
-          <ProgressCard siteId={site.id} counts={counts} rosterUpdatedAtMs={query.dataUpdatedAt} />
-          <Box flexDirection="row" alignItems="center" gap="s">
-            <Box flex={1}>
-              <SearchField
-                value={searchText}
-                onChangeText={setSearchText}
-                placeholder="Name or door"
-              />
-            </Box>
-            <Button label="Scan" icon="scan-outline" size="small" onPress={scanSheet.open} />
-          </Box>
-          <FilterChips
-            label="Status"
-            options={[{ value: undefined, label: 'All' }, ...filterOptions]}
-            value={statusFilter}
-            onChange={setStatusFilter}
-          />
+          {!isLargeText && controls}
           <OccupantList
             // A change of filter regroups the rows at once.
             key={statusFilter}
@@ -113,6 +118,7 @@ export function RunningRollCall({ site, rollCall }: RunningRollCallProps) {
             statuses={statuses}
             statusFilter={statusFilter}
             search={search}
+            header={isLargeText ? controls : undefined}
             placeholder={placeholder}
             onRefresh={query.refetch}
           />

@@ -1,14 +1,9 @@
 import { useEffect } from 'react';
 
 import { EndedRollCall } from '@/components/roll-call/EndedRollCall';
+import { NoRollCall } from '@/components/roll-call/NoRollCall';
 import { RunningRollCall } from '@/components/roll-call/RunningRollCall';
-import {
-  EmptyState,
-  ListSkeleton,
-  Screen,
-  ScreenHeader,
-  showErrorToast,
-} from '@/components/shared';
+import { ListSkeleton, Screen, ScreenHeader, showErrorToast } from '@/components/shared';
 import { NoSiteScreen } from '@/components/site-selector/NoSiteScreen';
 import { useRollCall, useRollCallEditor } from '@/hooks/use-roll-call';
 import { useUserSites } from '@/hooks/use-session';
@@ -42,17 +37,5 @@ export function RollCallScreen({ route, navigation }: ScreenProps<'RollCall'>) {
   if (rollCall?.endedAt)
     return <EndedRollCall site={site} rollCall={rollCall} endedAt={rollCall.endedAt} />;
   if (rollCall) return <RunningRollCall key={site.id} site={site} rollCall={rollCall} />;
-  return (
-    <Screen header={<ScreenHeader title="Roll call" subtitle={site.name} />}>
-      <EmptyState
-        illustration="people"
-        title="No roll call in progress"
-        message="Start one to account for everyone inside."
-        action={{
-          label: 'Start roll call',
-          onPress: () => editor.startRollCall({ isDrill: false }).catch(showErrorToast),
-        }}
-      />
-    </Screen>
-  );
+  return <NoRollCall site={site} />;
 }

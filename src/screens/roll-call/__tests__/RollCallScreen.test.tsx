@@ -71,3 +71,13 @@ test('a missing person can be called from their row', async () => {
 
   expect(device.openedUrls).toEqual(['tel:+13125550100']);
 });
+
+test('a failed request is not reported as no roll call', async () => {
+  const refusal = { status: 500, message: 'Try again.' };
+  const api = new FakeApi().refuse('get', '/sites/{id}/roll-call', refusal);
+
+  await renderScreen(RollCallScreen, { api, role: 'operator', params: { siteId: 'site-1' } });
+
+  await screen.findByRole('button', { name: 'Retry' });
+  expect(screen.queryByText('No roll call in progress')).not.toBeOnTheScreen();
+});
