@@ -1,6 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 
-import { Box, Button, ScrollScreen } from '@/components/shared';
+import { Box, Button, ScrollScreen, TextLink } from '@/components/shared';
+import { useContactHostAction } from '@/components/visitors/use-contact-host-action';
 import { usePrintBadge } from '@/components/visitors/use-visitor-documents';
 import { VisitorBadge } from '@/components/visitors/VisitorBadge';
 import { useVisitActivity } from '@/hooks/use-visitors';
@@ -13,6 +14,7 @@ const SHORT_WINDOW_HEIGHT = 800;
 
 export function BadgeStep({ visitor, onNext }: { visitor: VisitorWithCode; onNext: () => void }) {
   const printBadge = usePrintBadge();
+  const contactHostAction = useContactHostAction(visitor);
   const activity = useVisitActivity(visitor.id).data;
   // The cache can hold the activity from before this check-in.
   const hostAlert = activity?.events.some(({ kind }) => kind === 'checkedIn')
@@ -51,6 +53,7 @@ export function BadgeStep({ visitor, onNext }: { visitor: VisitorWithCode; onNex
         message={hostAlert.text}
         messageColor={hostAlert.needsAction ? 'accent' : undefined}
       />
+      {hostAlert.needsAction && <TextLink {...contactHostAction} alignSelf="flex-start" />}
       <Box marginTop="xs">
         <VisitorBadge visitor={visitor} />
       </Box>

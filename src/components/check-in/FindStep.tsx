@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { Button, Screen, type EmptyStateProps } from '@/components/shared';
+import { Button, Screen, TextLink, type EmptyStateProps } from '@/components/shared';
 import { SiteTag } from '@/components/site-selector/SiteTag';
 import { CheckOutSheet } from '@/components/visitors/CheckOutSheet';
 import { VisitorFinder } from '@/components/visitors/VisitorFinder';
@@ -14,17 +14,25 @@ export function FindStep({ flow, nearestSite }: { flow: CheckInFlow; nearestSite
   const navigation = useNavigation();
   const { state } = flow;
 
+  const registerWalkIn = (fullName?: string) =>
+    navigation.navigate('VisitorForm', { kind: 'walkIn', fullName });
+
   const getEmptyState = (search: string): EmptyStateProps => ({
     illustration: search ? 'noMatches' : 'visitors',
     title: search ? 'Nobody by that name is expected' : 'Nobody is expected',
-    action: {
-      label: 'Register a walk-in',
-      onPress: () => navigation.navigate('VisitorForm', { kind: 'walkIn', fullName: search }),
-    },
+    action: { label: 'Register a walk-in', onPress: () => registerWalkIn(search) },
   });
 
   return (
-    <Screen header={<CheckInHeader stepNumber={1} errorMessage={flow.errorMessage} />}>
+    <Screen
+      header={
+        <CheckInHeader
+          stepNumber={1}
+          errorMessage={flow.errorMessage}
+          actions={<TextLink label="Walk-in" onPress={registerWalkIn} />}
+        />
+      }
+    >
       <SiteTag {...nearestSite} />
       <VisitorFinder
         view="arriving"

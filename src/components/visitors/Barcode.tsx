@@ -15,7 +15,14 @@ export function Barcode({ badgeCode }: { badgeCode: string }) {
           <Path d={path} fill={theme.colors.black} />
         </Svg>
       </Box>
-      <Text variant="label" color="black" textAlign="center" letterSpacing={2} isTabular>
+      <Text
+        variant="label"
+        color="black"
+        textAlign="center"
+        letterSpacing={2}
+        maxFontSizeMultiplier={1.3}
+        isTabular
+      >
         {formatBadgeCode(badgeCode)}
       </Text>
     </Box>

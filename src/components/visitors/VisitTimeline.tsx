@@ -15,6 +15,8 @@ import { joinParts } from '@/lib/format-text';
 import { formatDayAndTime } from '@/lib/format-time';
 import { describeHostAlert, hasBadgeCode } from '@/lib/visitor-text';
 
+import { useContactHostAction } from './use-contact-host-action';
+
 const STEPS_BY_KIND: Record<VisitEventKind, TimelineItem> = {
   registered: { title: 'Registered', tone: 'info' },
   updated: { title: 'Details changed', tone: 'neutral' },
@@ -73,10 +75,12 @@ export function VisitTimeline({ visitor }: { visitor: Visitor }) {
 /** Says whether the pass reached the visitor, or whether the arrival reached the host. */
 function MessageNotice({ visitor, activity }: { visitor: Visitor; activity: VisitActivity }) {
   const isReception = useIsReception();
+  const contactHostAction = useContactHostAction(visitor);
   if (visitor.state === 'expected' && !visitor.isWalkIn && hasBadgeCode(visitor)) {
     return <Banner icon="mail" {...PASS_NOTICES[activity.passEmail]} />;
   }
   if (visitor.state !== 'onSite' || !isReception) return null;
   const { text, needsAction } = describeHostAlert(visitor.hostName, activity.hostAlert);
-  return <Banner icon="notifications" tone={needsAction ? 'accent' : 'neutral'} message={text} />;
+  if (needsAction) return <Banner icon="notifications" message={text} action={contactHostAction} />;
+  return <Banner icon="notifications" tone="neutral" message={text} />;
 }

@@ -30,6 +30,13 @@ export function VisitorMenu({ visitor }: { visitor: Visitor }) {
             }
           />
         )}
+        {visitor.state === 'denied' && (
+          <MenuRow
+            icon="search"
+            label="Find on the blocklist"
+            onPress={() => navigation.navigate('Blocklist', { search: visitor.fullName })}
+          />
+        )}
         {isReception && <MenuRow icon="ban" label="Add to blocklist" onPress={blockSheet.open} />}
         {isAwaited(visitor) && (
           <MenuRow

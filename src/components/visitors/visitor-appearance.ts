@@ -1,4 +1,4 @@
-import { millisecondsInMinute, minutesInHour } from 'date-fns/constants';
+import { millisecondsInMinute } from 'date-fns/constants';
 
 import type { Visitor, VisitorState } from '@/api/schema.gen';
 import type { TagProps } from '@/components/shared';
@@ -31,6 +31,5 @@ export function getWarningTag(visitor: Visitor, nowMs: number): TagProps | undef
   const lateMin = countMinutesInState(visitor, nowMs);
   if (visitor.state !== 'expected' || visitor.isWalkIn || lateMin < LATE_AFTER_MIN)
     return undefined;
-  const lateness = lateMin < minutesInHour ? `${lateMin} min` : formatDuration(lateMin);
-  return { label: `${lateness} late`, tone: 'accent' };
+  return { label: `${formatDuration(lateMin)} late`, tone: 'accent' };
 }

@@ -16,7 +16,7 @@ export type VisitorsParamList = {
     { visitorId?: string; templateId?: string; fullName?: string; kind?: 'walkIn' } | undefined;
   CheckIn: { visitorId?: string } | undefined;
   CheckOut: undefined;
-  Blocklist: undefined;
+  Blocklist: { search?: string } | undefined;
 };
 
 export const visitorsFeature: Feature<VisitorsParamList> = {

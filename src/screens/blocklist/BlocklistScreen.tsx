@@ -15,9 +15,10 @@ import {
 import { useBlockEntries } from '@/hooks/use-blocklist';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import { useItemsWithQueuedRows } from '@/hooks/use-pending-writes';
+import type { ScreenProps } from '@/navigation/types';
 
-export function BlocklistScreen() {
-  const [searchText, setSearchText] = useState('');
+export function BlocklistScreen({ route }: ScreenProps<'Blocklist'>) {
+  const [searchText, setSearchText] = useState(route.params?.search ?? '');
   const search = useDebouncedValue(searchText.trim());
   const query = useBlockEntries(search);
   const items = useItemsWithQueuedRows('BlockEntry', query.items, () => search === '');
