@@ -29,7 +29,7 @@ const BANNERS_BY_STATE: Record<UnlockState, BannerProps> = {
     tone: 'danger',
     title: 'Blocked by the interlock',
     message:
-      'A linked door is open, offline or has just been unlocked. Try again once it is closed.',
+      'An interlocked door is open, offline or has just been unlocked. Try again once it is closed.',
   },
   expired: {
     tone: 'danger',

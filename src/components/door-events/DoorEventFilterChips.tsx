@@ -26,7 +26,7 @@ const DENIED_RESULTS: AccessResult[] = [
 
 const RESULT_OPTIONS: { value: ResultFilter; label: string; description: string }[] = [
   { value: 'granted', label: 'Granted', description: 'The door was released' },
-  { value: 'denied', label: 'All denials', description: 'Refused for any reason' },
+  { value: 'denied', label: 'All denials', description: 'Denied for any reason' },
   {
     value: 'deniedRestricted',
     label: 'Restricted',
@@ -37,7 +37,7 @@ const RESULT_OPTIONS: { value: ResultFilter; label: string; description: string 
     label: 'Anti-passback',
     description: 'The same way twice in a row',
   },
-  { value: 'deniedInterlock', label: 'Interlock', description: 'A linked door was open' },
+  { value: 'deniedInterlock', label: 'Interlock', description: 'An interlocked door was open' },
   {
     value: 'unknownCredential',
     label: 'Unknown credential',

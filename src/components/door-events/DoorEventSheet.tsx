@@ -1,9 +1,12 @@
+import { useNavigation } from '@react-navigation/native';
+
 import type { AccessDecider, DoorEvent } from '@/api/schema.gen';
 import { DetailList, Hero, Sheet } from '@/components/shared';
 import { useNow } from '@/hooks/use-now';
 import { formatCredential } from '@/lib/credential-labels';
 import { joinParts } from '@/lib/format-text';
 import { formatDay, formatTimeWithSeconds } from '@/lib/format-time';
+import { useCanOpenRoute } from '@/navigation/route-access';
 
 import {
   ACCESS_RESULT_LABELS,
@@ -28,8 +31,15 @@ interface DoorEventSheetProps {
 
 /** One event in full, with what the user can do about it. Mount it to open it. */
 export function DoorEventSheet({ event, onClose }: DoorEventSheetProps) {
+  const navigation = useNavigation();
+  const canOpenRoute = useCanOpenRoute();
   const nowMs = useNow();
   const { credentialKind: kind, credentialValue: value } = event;
+
+  function openDoor() {
+    onClose();
+    navigation.navigate('DoorDetail', { doorId: event.doorId });
+  }
 
   return (
     <Sheet isOpen isHeaderHidden title="Door event" onClose={onClose}>
@@ -45,6 +55,7 @@ export function DoorEventSheet({ event, onClose }: DoorEventSheetProps) {
           {
             label: 'Door',
             value: joinParts(event.doorName, event.direction && DIRECTION_LABELS[event.direction]),
+            onPress: canOpenRoute('DoorDetail') ? openDoor : undefined,
           },
           { label: 'Site', value: event.siteName },
           {

@@ -10,10 +10,9 @@ import {
   Screen,
   ScreenHeader,
   SearchField,
-  useSheet,
   type EmptyStateProps,
 } from '@/components/shared';
-import { SiteSheet } from '@/components/site-selector/SiteSheet';
+import { SiteButton } from '@/components/site-selector/SiteButton';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import { useDoors, useDoorStateCounts } from '@/hooks/use-doors';
 import { useSelectedSite } from '@/hooks/use-selected-site';
@@ -30,7 +29,6 @@ export function DoorsScreen({ navigation }: ScreenProps<'Doors'>) {
   const site = useSelectedSite();
   const sites = useUserSites();
   const hasSite = useSiteNames().size > 0;
-  const siteSheet = useSheet();
 
   const [state, setState] = useState<DoorState>();
   const [searchText, setSearchText] = useState('');
@@ -71,9 +69,7 @@ export function DoorsScreen({ navigation }: ScreenProps<'Doors'>) {
           subtitle={sites.length > 1 ? site?.name : undefined}
           actions={
             <>
-              {sites.length > 1 && (
-                <IconButton icon="business-outline" label="Change site" onPress={siteSheet.open} />
-              )}
+              <SiteButton />
               {canEdit && hasSite && <IconButton icon="add" label="Add door" onPress={addDoor} />}
             </>
           }
@@ -109,7 +105,6 @@ export function DoorsScreen({ navigation }: ScreenProps<'Doors'>) {
           setState(undefined);
         }}
       />
-      <SiteSheet {...siteSheet.props} />
     </Screen>
   );
 }

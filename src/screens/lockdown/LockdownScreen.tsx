@@ -10,6 +10,7 @@ import {
   Text,
 } from '@/components/shared';
 import { NoSiteScreen } from '@/components/site-selector/NoSiteScreen';
+import { SiteButton } from '@/components/site-selector/SiteButton';
 import { useSiteLockdown } from '@/hooks/use-door-control';
 import { useNow } from '@/hooks/use-now';
 import { useSelectedSite } from '@/hooks/use-selected-site';
@@ -19,16 +20,24 @@ import type { ScreenProps } from '@/navigation/types';
 
 export function LockdownScreen({ route }: ScreenProps<'Lockdown'>) {
   const selectedSite = useSelectedSite();
-  const siteId = route.params?.siteId ?? selectedSite?.id;
+  const linkedSiteId = route.params?.siteId;
+  const siteId = linkedSiteId ?? selectedSite?.id;
   const site = useUserSites().find(({ id }) => id === siteId);
-  return site ? <SiteLockdown site={site} /> : <NoSiteScreen title="Lockdown" />;
+  if (!site) return <NoSiteScreen title="Lockdown" />;
+  return <SiteLockdown site={site} canChangeSite={!linkedSiteId} />;
 }
 
-function SiteLockdown({ site }: { site: ProfileSite }) {
+function SiteLockdown({ site, canChangeSite }: { site: ProfileSite; canChangeSite: boolean }) {
   const query = useSiteLockdown(site.id);
   return (
     <ScrollScreen
-      header={<ScreenHeader title="Lockdown" subtitle={site.name} />}
+      header={
+        <ScreenHeader
+          title="Lockdown"
+          subtitle={site.name}
+          actions={canChangeSite && <SiteButton />}
+        />
+      }
       footer={
         query.data && <LockdownControls site={site} isLockedDown={Boolean(query.data.lockdown)} />
       }
@@ -44,7 +53,7 @@ function SiteLockdown({ site }: { site: ProfileSite }) {
                 icon="shield-checkmark"
                 tone="success"
                 title="No lockdown"
-                subtitle="A lockdown refuses every entry and alerts the other operators. People can still leave."
+                subtitle="A lockdown denies every entry and alerts the other operators. People can still leave."
               />
             )}
             <UnenforcedDoors doors={unenforcedDoors} />
@@ -66,7 +75,7 @@ function LockdownDetails({ lockdown }: { lockdown: Lockdown }) {
         icon="lock-closed"
         tone="danger"
         title="Site locked down"
-        subtitle="Entry is refused. People can still leave."
+        subtitle="Entry is denied. People can still leave."
       />
       <DetailList
         items={[

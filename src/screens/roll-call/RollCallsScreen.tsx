@@ -3,21 +3,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { ProfileSite } from '@/api/schema.gen';
 import { PastRollCallRow } from '@/components/roll-call/PastRollCallRow';
 import { RollCallActions } from '@/components/roll-call/RollCallActions';
-import {
-  Banner,
-  IconButton,
-  ListSkeleton,
-  PagedList,
-  Screen,
-  ScreenHeader,
-  useSheet,
-} from '@/components/shared';
+import { Banner, ListSkeleton, PagedList, Screen, ScreenHeader } from '@/components/shared';
 import { NoSiteScreen } from '@/components/site-selector/NoSiteScreen';
-import { SiteSheet } from '@/components/site-selector/SiteSheet';
+import { SiteButton } from '@/components/site-selector/SiteButton';
 import { useNow } from '@/hooks/use-now';
 import { usePastRollCalls } from '@/hooks/use-roll-call-reports';
 import { useSelectedSite } from '@/hooks/use-selected-site';
-import { useUserSites } from '@/hooks/use-session';
 
 export function RollCallsScreen() {
   const site = useSelectedSite();
@@ -28,10 +19,6 @@ function SiteRollCalls({ site }: { site: ProfileSite }) {
   const navigation = useNavigation();
   const query = usePastRollCalls(site.id);
   const nowMs = useNow();
-  const siteSheet = useSheet();
-  const siteButton = useUserSites().length > 1 && (
-    <IconButton icon="business-outline" label="Change site" onPress={siteSheet.open} />
-  );
   const loadFailure = (
     <Banner
       tone="neutral"
@@ -41,7 +28,9 @@ function SiteRollCalls({ site }: { site: ProfileSite }) {
   );
 
   return (
-    <Screen header={<ScreenHeader title="Roll call" subtitle={site.name} actions={siteButton} />}>
+    <Screen
+      header={<ScreenHeader title="Roll call" subtitle={site.name} actions={<SiteButton />} />}
+    >
       <PagedList
         // The list's own error state would suggest that a roll call cannot be started.
         query={query.data ? query : { ...query, error: null }}
@@ -62,7 +51,6 @@ function SiteRollCalls({ site }: { site: ProfileSite }) {
           isCompact: true,
         }}
       />
-      <SiteSheet {...siteSheet.props} />
     </Screen>
   );
 }
