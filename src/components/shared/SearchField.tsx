@@ -26,6 +26,8 @@ export function SearchField({ placeholder = 'Search', ...props }: SearchFieldPro
         autoCorrect={false}
         enterKeyHint="search"
         maxLength={100}
+        // A placeholder cannot wrap, so a larger one would be clipped.
+        maxFontSizeMultiplier={1.3}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         {...props}
