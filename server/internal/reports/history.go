@@ -21,10 +21,11 @@ type historyTable struct {
 // selectRows returns the rows on the selected dates that are older than the key, if one is given,
 // with timeColumn as sort_at. Each site has a branch of its own, because its dates begin at its own
 // instants, and because PostgreSQL then merges the branches in index order without sorting.
-func (t historyTable) selectRows(selection selection, before *sortKey) clause.Expr {
+func (t historyTable) selectRows(selection selection, before *sortKey, limit int) clause.Expr {
+	// Without its own LIMIT, a branch is planned for all its rows, and can be read whole for each page.
 	branch := fmt.Sprintf(`(SELECT *, %[2]s AS sort_at FROM %[1]s
 		WHERE %[3]s AND site_id = ? AND %[2]s >= ? AND (%[2]s, id) < (?, ?)
-		ORDER BY sort_at DESC, id DESC)`, t.name, t.timeColumn, t.condition)
+		ORDER BY sort_at DESC, id DESC LIMIT ?)`, t.name, t.timeColumn, t.condition)
 	siteIDs := selection.siteIDs
 	if len(siteIDs) == 0 {
 		// A union needs one branch, and the nil UUID matches no row.
@@ -39,14 +40,14 @@ func (t historyTable) selectRows(selection selection, before *sortKey) clause.Ex
 			end = *before
 		}
 		branches = append(branches, branch)
-		values = append(values, siteID, sitetime.GetDayStart(selection.From, location), end.At, end.ID)
+		values = append(values, siteID, sitetime.GetDayStart(selection.From, location), end.At, end.ID, limit)
 	}
 	return gorm.Expr(strings.Join(branches, " UNION ALL "), values...)
 }
 
 // queryPage starts a query on the newest limit rows of selectRows, under the table's own name.
 func (t historyTable) queryPage(db *gorm.DB, selection selection, before *sortKey, limit int) *gorm.DB {
-	page := db.Raw("SELECT * FROM (?) selected ORDER BY sort_at DESC, id DESC LIMIT ?", t.selectRows(selection, before), limit)
+	page := db.Raw("SELECT * FROM (?) selected ORDER BY sort_at DESC, id DESC LIMIT ?", t.selectRows(selection, before, limit), limit)
 	return db.Table("(?) AS "+t.name, page).Order(fmt.Sprintf("sort_at DESC, %s.id DESC", t.name))
 }
 
