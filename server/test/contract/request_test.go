@@ -6,7 +6,6 @@ import (
 	"maps"
 	"mime/multipart"
 	"net/url"
-	"slices"
 	"strings"
 	"testing"
 
@@ -86,10 +85,12 @@ func (b requestBuilder) buildValue(f field) any {
 }
 
 func (b requestBuilder) hasOverrideWithin(f field) bool {
-	return slices.ContainsFunc(append(f.listDescendants(), f), func(candidate field) bool {
-		_, isOverridden := b.overrides[candidate.path]
-		return isOverridden
-	})
+	for path := range b.overrides {
+		if path == f.path || strings.HasPrefix(path, f.path+".") || strings.HasPrefix(path, f.path+"[") {
+			return true
+		}
+	}
+	return false
 }
 
 func buildSample(f field) any {
