@@ -46,6 +46,16 @@ test('leave that HR approves shows in the calendar', async ({ page, phone, creat
   await expect(page.getByRole('button', { name: 'Sat 6 Mar, Week off' })).toBeVisible();
 });
 
+test('a long request keeps Approve in view', async ({ page, phone, org }) => {
+  const { hr, requestLeave } = await createOffice(org);
+  await requestLeave('2027-03-02', '2027-03-04', 'Family trip\n'.repeat(30));
+  await phone.signIn(hr, '/approvals');
+
+  await page.getByRole('button', { name: /Priya Nair/ }).click();
+
+  await expect(page.getByRole('button', { name: 'Approve', exact: true })).toBeInViewport();
+});
+
 test('cancelling leave returns its days', async ({ page, phone, org }) => {
   const { host, requestLeave } = await createOffice(org);
   await requestLeave('2027-03-02', '2027-03-04');

@@ -134,7 +134,7 @@ test('access groups', async ({ page, phone, logins, captureScreen }) => {
   await captureScreen('access-group-editor');
 
   await page.getByRole('button', { name: /^Doors/ }).click();
-  await page.getByRole('heading', { name: 'Doors' }).click();
+  await page.getByRole('heading', { name: 'Doors' }).waitFor();
   await captureScreen('access-group-doors');
 
   await page.getByRole('button', { name: 'Done' }).click();

@@ -87,8 +87,14 @@ function DayCard({
       }
     >
       <Box>
-        <Box flexDirection="row" alignItems="center" gap="s">
-          <Text variant="bodySmall" color="textSecondary" flex={1}>
+        <Box
+          flexDirection="row"
+          flexWrap="wrap"
+          alignItems="center"
+          justifyContent="space-between"
+          columnGap="s"
+        >
+          <Text variant="bodySmall" color="textSecondary" flexShrink={1}>
             {joinParts(
               day.date === today ? 'Today' : 'Last night',
               shift && `${day.shiftStart}–${day.shiftEnd}`,

@@ -105,7 +105,7 @@ function TabButton({ options, isFocused, isNarrow, onPress }: TabButtonProps) {
         color={color}
         numberOfLines={1}
         adjustsFontSizeToFit
-        maxFontSizeMultiplier={1.2}
+        maxFontSizeMultiplier={isNarrow ? 1 : 1.2}
       >
         {title}
       </Text>

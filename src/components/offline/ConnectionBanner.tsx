@@ -4,6 +4,7 @@ import { useEffect, useState } from 'react';
 import { getErrorMessage } from '@/api/api-error';
 import { Banner, type BannerProps } from '@/components/shared/Banner';
 import { PressableBox } from '@/components/shared/PressableBox';
+import { useScaledWindowWidth } from '@/components/shared/use-is-large-text';
 import { useNow } from '@/hooks/use-now';
 import { usePendingWriteCounts } from '@/hooks/use-pending-writes';
 import { useSiteTimestamp } from '@/hooks/use-selected-site';
@@ -11,6 +12,7 @@ import { formatCount } from '@/lib/format-text';
 import { formatDateTime, formatTime } from '@/lib/format-time';
 import { getDatePart } from '@/lib/site-time';
 import { useConnectionStore } from '@/store/connection';
+import { NARROW_WINDOW_WIDTH } from '@/theme/theme';
 
 const SLOW_FETCH_THRESHOLD_MS = 4_000;
 
@@ -50,8 +52,12 @@ function useConnectionProblem(query: QueryFreshness | undefined): BannerProps | 
 function StaleDataBanner({ updatedAtMs, title, ...props }: BannerProps & { updatedAtMs: number }) {
   const updatedAt = useSiteTimestamp(updatedAtMs);
   const now = useSiteTimestamp(useNow());
+  const isNarrow = useScaledWindowWidth() < NARROW_WINDOW_WIDTH;
   const isToday = getDatePart(updatedAt) === getDatePart(now);
   const updateTime = isToday ? formatTime(updatedAt) : formatDateTime(updatedAt);
+  if (isNarrow && !props.message) {
+    return <Banner {...props} title={title} message={`Last updated ${updateTime}`} />;
+  }
   return <Banner {...props} title={`${title} · last updated ${updateTime}`} />;
 }
 

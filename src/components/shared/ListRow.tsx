@@ -109,7 +109,8 @@ function RowSummary({
   const hasRoomForPicture = useHasRoomForPicture();
   const scaledWidth = useScaledWindowWidth();
   const isCrowded = (title.length + (tag?.label.length ?? 0)) * WIDTH_PER_CHARACTER >= scaledWidth;
-  const isStacked = useIsLargeText() || isCrowded;
+  const isLargeText = useIsLargeText();
+  const isStacked = isLargeText || isCrowded;
   const status = Boolean(value || tag || trailing || meta) && (
     <Box {...(isStacked ? STATUS_BELOW_TEXT : STATUS_BESIDE_TEXT)}>
       {value ? <Text variant="rowTitle">{value}</Text> : null}
@@ -131,7 +132,11 @@ function RowSummary({
       <Box flex={1} gap="xxs">
         <Text variant="rowTitle">{title}</Text>
         {subtitle ? (
-          <Text variant="caption" color={subtitleColor} numberOfLines={subtitleLineCount}>
+          <Text
+            variant="caption"
+            color={subtitleColor}
+            numberOfLines={isLargeText ? undefined : subtitleLineCount}
+          >
             {subtitle}
           </Text>
         ) : null}

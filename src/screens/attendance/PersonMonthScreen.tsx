@@ -5,13 +5,8 @@ import { MonthCalendar } from '@/components/attendance/MonthCalendar';
 import { MonthTotals } from '@/components/attendance/MonthTotals';
 import { CorrectionsSection } from '@/components/corrections/CorrectionsSection';
 import { LeaveSection } from '@/components/leave/LeaveSection';
-import {
-  Banner,
-  ListSkeleton,
-  QueryContent,
-  ScreenHeader,
-  ScrollScreen,
-} from '@/components/shared';
+import { ConnectionBanner } from '@/components/offline/ConnectionBanner';
+import { Banner, ErrorState, ListSkeleton, ScreenHeader, ScrollScreen } from '@/components/shared';
 import { usePersonMonth } from '@/hooks/use-attendance';
 import { usePerson } from '@/hooks/use-people';
 import { useSiteToday } from '@/hooks/use-selected-site';
@@ -30,6 +25,15 @@ export function PersonMonthScreen({ route, navigation }: ScreenProps<'PersonMont
       header={<ScreenHeader title={personName ?? 'Attendance'} />}
       onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
     >
+      {query.data && <ConnectionBanner query={query} />}
+      {!query.data && query.error && (
+        <ErrorState
+          isCompact
+          error={query.error}
+          onRetry={query.refetch}
+          isRetrying={query.isFetching}
+        />
+      )}
       <MonthCalendar
         month={month}
         onMonthChange={(nextMonth) => navigation.setParams({ month: nextMonth })}
@@ -37,23 +41,21 @@ export function PersonMonthScreen({ route, navigation }: ScreenProps<'PersonMont
         days={query.items}
         onSelectDate={(date) => navigation.navigate('AttendanceDay', { personId, date })}
       />
-      <QueryContent query={query} skeleton={<ListSkeleton rowCount={2} />}>
-        {() =>
-          query.items.length === 0 ? (
-            <Banner
-              tone="neutral"
-              message="They were not working at your sites in this month. Choose another."
-            />
-          ) : (
-            <>
-              <DaysToReview days={query.items} />
-              <MonthTotals personId={personId} month={month} />
-              <LeaveSection personId={personId} month={month} />
-              <CorrectionsSection personId={personId} />
-            </>
-          )
-        }
-      </QueryContent>
+      {query.isPending && <ListSkeleton rowCount={2} />}
+      {query.data && query.items.length === 0 && (
+        <Banner
+          tone="neutral"
+          message="They were not working at your sites in this month. Choose another."
+        />
+      )}
+      {query.items.length > 0 && (
+        <>
+          <DaysToReview days={query.items} />
+          <MonthTotals personId={personId} month={month} />
+          <LeaveSection personId={personId} month={month} />
+          <CorrectionsSection personId={personId} />
+        </>
+      )}
     </ScrollScreen>
   );
 }

@@ -41,14 +41,6 @@ function MyTime({ route, navigation, personId }: ScreenProps<'MyTime'> & { perso
       onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
     >
       {query.data && <ConnectionBanner query={query} />}
-      <SiteTag {...nearestSite} />
-      <MonthCalendar
-        month={month}
-        onMonthChange={(nextMonth) => navigation.setParams({ month: nextMonth })}
-        today={today}
-        days={query.items}
-        onSelectDate={(date) => navigation.navigate('AttendanceDay', { personId, date })}
-      />
       {!query.data && query.error && (
         <ErrorState
           isCompact
@@ -57,6 +49,14 @@ function MyTime({ route, navigation, personId }: ScreenProps<'MyTime'> & { perso
           isRetrying={query.isFetching}
         />
       )}
+      <SiteTag {...nearestSite} />
+      <MonthCalendar
+        month={month}
+        onMonthChange={(nextMonth) => navigation.setParams({ month: nextMonth })}
+        today={today}
+        days={query.items}
+        onSelectDate={(date) => navigation.navigate('AttendanceDay', { personId, date })}
+      />
       <CorrectionPrompts personId={personId} month={month} />
       <LeaveSection personId={personId} month={month} />
       <CorrectionsSection personId={personId} />

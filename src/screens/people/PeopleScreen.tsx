@@ -68,13 +68,17 @@ export function PeopleScreen({ route, navigation }: ScreenProps<'People'>) {
 
   return (
     <Screen header={<ScreenHeader title="People" actions={headerActions} />}>
-      <SearchField
-        ref={searchRef}
-        value={searchText}
-        onChangeText={setSearchText}
-        placeholder={canSearchCards ? 'Name, code or card number' : 'Name or employee code'}
-      />
-      <PeopleFilterChips filter={chipFilter} onChange={setChipFilter} hasStatusChip />
+      {hasSite && (
+        <>
+          <SearchField
+            ref={searchRef}
+            value={searchText}
+            onChangeText={setSearchText}
+            placeholder={canSearchCards ? 'Name, code or card number' : 'Name or employee code'}
+          />
+          <PeopleFilterChips filter={chipFilter} onChange={setChipFilter} hasStatusChip />
+        </>
+      )}
       <PagedList
         query={query}
         items={people}

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import * as eventLabels from '@/components/door-events/door-event-labels';
 import { FakeApi } from '@dev/fakeApi';
@@ -65,4 +65,16 @@ test('a new event renders only its own row', async () => {
   await refetchQueries();
 
   expect(getEventTag.mock.calls.map(([event]) => event.id)).toEqual(['event-3']);
+});
+
+test('Retry in one section reloads every section that failed', async () => {
+  const failure = { status: 500, message: 'The server failed.' };
+  const api = new FakeApi().refuse('get', '/home', failure).refuse('get', '/door-events', failure);
+  await renderScreen(HomeScreen, { api, role: 'operator' });
+  await waitFor(() => expect(screen.getAllByText('Retry')).toHaveLength(2));
+  api.respond('get', '/door-events', { items: [buildEvent('event-1')] });
+
+  fireEvent.press(screen.getAllByText('Retry')[0]);
+
+  expect(await screen.findByText('Mei Kato')).toBeOnTheScreen();
 });
