@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+
 import type { AttendanceDayDetail } from '@/api/schema.gen';
 import { Banner } from '@/components/shared';
 import { formatTime } from '@/lib/format-time';
@@ -6,6 +8,7 @@ import { isOutPunchMissing } from './explain-figures';
 
 /** What is unusual about a day: a missing punch, punches during leave, or a half day. */
 export function DayNotices({ detail }: { detail: AttendanceDayDetail }) {
+  const navigation = useNavigation();
   const { day, duty } = detail;
   const leaveName = detail.leaveTypeNames.join(' and ');
   return (
@@ -23,6 +26,10 @@ export function DayNotices({ detail }: { detail: AttendanceDayDetail }) {
           icon="flag"
           title="Punched during leave"
           message={`Both the punches and the approved leave (${leaveName}) count. Check which is right.`}
+          action={{
+            label: 'View leave',
+            onPress: () => navigation.navigate('RequestHistory', { personId: day.personId }),
+          }}
         />
       )}
       {day.leaveDays > 0 && duty && (
