@@ -109,7 +109,7 @@ func TestRequestNotifiesTheApproversWithoutItsTypeOrReason(t *testing.T) {
 
 	pushes := office.Sent.ListPushes()
 	require.Len(t, pushes, 1)
-	assert.Equal(t, []string{token, "Priya Nair asked for leave", "Tue 2 Mar to Wed 3 Mar, 2 days", "approvals?kind=leave"},
+	assert.Equal(t, []string{token, "Priya Nair requested leave", "Tue 2 Mar to Wed 3 Mar, 2 days", "approvals?kind=leave"},
 		[]string{pushes[0].Token, pushes[0].Title, pushes[0].Body, pushes[0].Path})
 }
 

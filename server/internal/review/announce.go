@@ -63,7 +63,7 @@ func (e Event) buildAuditChange() audit.Change {
 }
 
 func (s *Service) notifyApprovers(ctx context.Context, user identity.User, event Event) error {
-	verb := "asked for"
+	verb := "requested"
 	if event.State == api.ApprovalStateCancelled {
 		verb = "cancelled"
 	}

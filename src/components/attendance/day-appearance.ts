@@ -18,7 +18,7 @@ export const STATUS_APPEARANCE: Record<AttendanceStatus, DayAppearance> = {
 export const LATE_APPEARANCE: DayAppearance = { label: 'Late', tone: 'accent' };
 
 export const OVERTIME_APPEARANCE: Record<OvertimeState, DayAppearance> = {
-  pending: { label: 'Awaiting approval', tone: 'accent' },
+  pending: { label: 'Pending', tone: 'accent' },
   approved: { label: 'Approved', tone: 'success' },
   rejected: { label: 'Rejected', tone: 'danger' },
 };

@@ -4,8 +4,8 @@ import { FormSheet, PickerField, showToast, TextField, useSheet } from '@/compon
 import { useDeviceHealth, useSetDeviceLogin } from '@/hooks/use-devices';
 
 const deviceLoginSchema = object({
-  username: string().trim().required('Enter the terminal’s user name.'),
-  password: string().required('Enter the terminal’s password.'),
+  username: string().trim().required("Enter the terminal's user name."),
+  password: string().required("Enter the terminal's password."),
 });
 
 /** The account for a Hikvision terminal. It is saved apart from the door, which may be queued. */
@@ -25,7 +25,7 @@ export function DeviceLoginField({ doorId }: { doorId: string }) {
       <FormSheet
         {...sheet.props}
         title="Terminal sign-in"
-        subtitle="The gateway uses this account to read the terminal’s events. The password can’t be shown again."
+        subtitle="The gateway uses this account to read the terminal's events. The password can't be shown again."
         submitLabel="Save sign-in"
         initialValues={{ username: savedUsername ?? '', password: '' }}
         validationSchema={deviceLoginSchema}

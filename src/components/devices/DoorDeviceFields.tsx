@@ -25,7 +25,7 @@ const DIRECTION_OPTIONS: Option<DirectionMode>[] = [
   {
     value: 'alternate',
     label: 'Alternate',
-    description: 'One reader for both. Each day’s punches go in, out, in.',
+    description: "One reader for both. Each day's punches go in, out, in.",
   },
 ];
 
@@ -62,8 +62,8 @@ export function DoorDeviceFields({ savedDoor }: DoorDeviceFieldsProps) {
       {isStandalone && <StandaloneNotice />}
       {driver === 'uhppote' && !isDriverSaved && (
         <Banner
-          title="Saving erases the controller’s stored cards"
-          message="Lintel takes over all of its doors. While the site’s gateway is off, no card opens them."
+          title="Saving erases the controller's stored cards"
+          message="Lintel takes over all of its doors. While the site's gateway is off, no card opens them."
         />
       )}
       <TextField name="readerId" kind="code" maxLength={64} {...readerIdField} />
@@ -85,7 +85,7 @@ export function DoorDeviceFields({ savedDoor }: DoorDeviceFieldsProps) {
           <Banner
             tone="neutral"
             icon="key-outline"
-            message="After saving, open this door again to add the terminal’s user name and password."
+            message="After saving, open this door again to add the terminal's user name and password."
           />
         ))}
       <SelectField name="directionMode" label="Direction" options={DIRECTION_OPTIONS} />

@@ -21,39 +21,39 @@ export const DEVICE_CONDITIONS: Record<DeviceCondition, { label: string; tone: T
 
 const FAULTS: Record<DeviceFault, DeviceProblem> = {
   unreachable: {
-    title: 'The gateway can’t reach it',
+    title: "The gateway can't reach it",
     message: 'Check its power, network cable and IP address.',
   },
   unauthorised: {
     title: 'It refused the password',
-    message: 'Correct the terminal sign-in in the door’s settings.',
+    message: "Correct the terminal sign-in in the door's settings.",
   },
   misconfigured: {
     title: 'Its settings are incomplete',
-    message: 'Check the IP address, serial number and terminal sign-in in the door’s settings.',
+    message: "Check the IP address, serial number and terminal sign-in in the door's settings.",
   },
   wrongAddress: {
     title: 'It connects from another address',
-    message: 'Its punches are refused until the door’s IP address matches the terminal’s.',
+    message: "Its punches are refused until the door's IP address matches the terminal's.",
   },
   unsupportedMode: {
-    title: 'It’s in access-control mode',
+    title: "It's in access-control mode",
     message: 'On the terminal, change the device type to time and attendance.',
   },
   listenerDisabled: {
-    title: 'The gateway isn’t listening for terminals',
+    title: "The gateway isn't listening for terminals",
     message: 'Ask whoever installed the gateway to set its listening address for terminals.',
   },
 };
 
 const NEVER_CONNECTED: DeviceProblem = {
-  title: 'It hasn’t connected yet',
-  message: 'Check that the site’s gateway is running and that the device is on its network.',
+  title: "It hasn't connected yet",
+  message: "Check that the site's gateway is running and that the device is on its network.",
 };
 
 const NO_CONTACT: DeviceProblem = {
   title: 'It has stopped reporting',
-  message: 'Check that the device and the site’s gateway have power and network.',
+  message: "Check that the device and the site's gateway have power and network.",
 };
 
 const WARNINGS: Record<DeviceWarning, (device: DeviceHealth) => DeviceProblem> = {
@@ -66,17 +66,17 @@ const WARNINGS: Record<DeviceWarning, (device: DeviceHealth) => DeviceProblem> =
     message: 'They are safe on the gateway and are sent in order.',
   }),
   rejectedRecords: ({ rejectedCount }) => ({
-    title: `${formatCount(rejectedCount, 'record')} couldn’t be stored`,
+    title: `${formatCount(rejectedCount, 'record')} couldn't be stored`,
     message:
-      'If the device doesn’t say in or out, change the door’s direction. The gateway’s log names each record.',
+      "If the device doesn't say in or out, change the door's direction. The gateway's log names each record.",
   }),
   noHeartbeat: () => ({
-    title: 'It doesn’t report its health',
-    message: 'Its events arrive, but Lintel can’t tell when it goes offline.',
+    title: "It doesn't report its health",
+    message: "Its events arrive, but Lintel can't tell when it goes offline.",
   }),
   flaggedEvents: ({ flaggedCount }) => ({
     title: `${formatCount(flaggedCount, 'event')} with an impossible time`,
-    message: 'They are kept, but don’t count towards attendance. Check the device’s clock battery.',
+    message: "They are kept, but don't count towards attendance. Check the device's clock battery.",
   }),
 };
 

@@ -25,7 +25,7 @@ export const DRIVERS: Record<Driver, DriverDetails> = {
       placeholder: '423187757-1',
       hint: 'The number on the controller, a hyphen, then the door from 1 to 4.',
     },
-    addressHint: 'Give the controller a fixed address on the gateway’s network.',
+    addressHint: "Give the controller a fixed address on the gateway's network.",
   },
   zktecoAdms: {
     label: 'ZKTeco or eSSL terminal',
@@ -36,9 +36,9 @@ export const DRIVERS: Record<Driver, DriverDetails> = {
     readerIdField: {
       label: 'Serial number',
       placeholder: 'CKJX220041700',
-      hint: 'Shown in the terminal’s system information.',
+      hint: "Shown in the terminal's system information.",
     },
-    addressHint: 'The gateway accepts this terminal’s punches from this address only.',
+    addressHint: "The gateway accepts this terminal's punches from this address only.",
   },
   hikvisionIsapi: {
     label: 'Hikvision terminal',
@@ -51,7 +51,7 @@ export const DRIVERS: Record<Driver, DriverDetails> = {
       placeholder: 'lobby-terminal',
       hint: 'Any name that no other door at this site uses.',
     },
-    addressHint: 'Add the port if it isn’t 80, as in 192.168.1.20:8080.',
+    addressHint: "Add the port if it isn't 80, as in 192.168.1.20:8080.",
   },
   api: {
     label: 'Own integration',
@@ -62,7 +62,7 @@ export const DRIVERS: Record<Driver, DriverDetails> = {
     readerIdField: {
       label: 'Reader ID',
       placeholder: 'main-entrance',
-      hint: 'The name that this reader’s events carry.',
+      hint: "The name that this reader's events carry.",
     },
   },
 };

@@ -46,7 +46,7 @@ export function AntiPassbackPolicySheet({ policy, ...sheetProps }: AntiPassbackP
           <SwitchField
             name="isEnabled"
             label="Reset after a set time"
-            description="Lets someone who left without badging out come back in."
+            description="Lets someone who left without swiping out come back in."
           />
           {values.isEnabled && (
             <NumberField name="hours" label="Time since their last swipe" unit="hours" />

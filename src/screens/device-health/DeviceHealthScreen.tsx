@@ -64,7 +64,7 @@ export function DeviceHealthScreen() {
         empty={{
           illustration: 'devices',
           title: 'No devices yet',
-          message: 'Each door’s reader or terminal appears here once the door is added.',
+          message: "Each door's reader or terminal appears here once the door is added.",
           action: canOpenRoute('DoorEditor')
             ? { label: 'Add a door', onPress: () => navigation.navigate('DoorEditor') }
             : undefined,

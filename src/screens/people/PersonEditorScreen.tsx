@@ -44,7 +44,7 @@ function PersonForm({ person, onSaved }: PersonFormProps) {
 
   const saveValues = async (values: PersonFormValues) => {
     const result = await savePerson.submit(personId, toPersonDetails(values));
-    showWriteToast(result, person ? 'Changes saved' : 'Person added');
+    showWriteToast(result, person ? 'Person saved' : 'Person added');
     onSaved(personId);
   };
 

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
-import { string } from 'yup';
 
 import type { Shift } from '@/api/schema.gen';
 import { showWriteToast } from '@/components/offline/write-toasts';

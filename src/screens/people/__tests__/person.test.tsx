@@ -138,7 +138,7 @@ describe('the editor', () => {
 
     await pressText('Save changes');
 
-    await screen.findByText('Changes saved');
+    await screen.findByText('Person saved');
     expect(api.listRequests('put', '/people/{id}')).toMatchObject([
       { body: { fullName: 'Priya Shah', employeeCode: 'E-2', version: 2 } },
     ]);
@@ -156,4 +156,12 @@ describe('the editor', () => {
     await waitFor(() => expect(screen.queryByText('Office')).not.toBeOnTheScreen());
     expect(screen.getByText('Warehouse')).toBeOnTheScreen();
   });
+});
+
+test('a person without a sign-in can be invited', async () => {
+  const { navigations } = await renderPerson({ role: 'admin' });
+
+  fireEvent.press(await screen.findByText('Invite to Lintel'));
+
+  expect(navigations).toMatchObject([{ name: 'UserEditor', params: { personId: PERSON.id } }]);
 });
