@@ -1,13 +1,13 @@
 import { useWindowDimensions } from 'react-native';
 
-import { Box, Button, ScrollScreen, TextLink } from '@/components/shared';
+import { Box, Button, ScrollScreen, StepTitle, TextLink } from '@/components/shared';
 import { useContactHostAction } from '@/components/visitors/use-contact-host-action';
 import { usePrintBadge } from '@/components/visitors/use-visitor-documents';
 import { VisitorBadge } from '@/components/visitors/VisitorBadge';
 import { useVisitActivity } from '@/hooks/use-visitors';
 import { describeHostAlert, getShortName, type VisitorWithCode } from '@/lib/visitor-text';
 
-import { CheckInHeader, StepHeading } from './CheckInHeader';
+import { CheckInHeader } from './CheckInHeader';
 
 /** Below this window height, stacked buttons would cover the barcode. */
 const SHORT_WINDOW_HEIGHT = 800;
@@ -48,10 +48,10 @@ export function BadgeStep({ visitor, onNext }: { visitor: VisitorWithCode; onNex
         </Box>
       }
     >
-      <StepHeading
+      <StepTitle
         title={`${getShortName(visitor)} is checked in`}
-        message={hostAlert.text}
-        messageColor={hostAlert.needsAction ? 'accent' : undefined}
+        subtitle={hostAlert.text}
+        subtitleColor={hostAlert.needsAction ? 'accent' : undefined}
       />
       {hostAlert.needsAction && <TextLink {...contactHostAction} alignSelf="flex-start" />}
       <Box marginTop="xs">

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Banner, Box, ScreenHeader, StepProgress, Text } from '@/components/shared';
-import type { Color } from '@/theme/theme';
+import { Banner, Box, ScreenHeader, StepProgress } from '@/components/shared';
 
 const STEP_COUNT = 4;
 
@@ -21,24 +20,5 @@ export function CheckInHeader({ stepNumber, errorMessage, actions }: CheckInHead
         {errorMessage ? <Banner tone="danger" message={errorMessage} /> : null}
       </Box>
     </>
-  );
-}
-
-interface StepHeadingProps {
-  title: string;
-  message: string;
-  messageColor?: Color;
-}
-
-export function StepHeading({ title, message, messageColor = 'textSecondary' }: StepHeadingProps) {
-  return (
-    <Box gap="xs">
-      <Text role="heading" variant="title" maxFontSizeMultiplier={1.4}>
-        {title}
-      </Text>
-      <Text variant="bodySmall" color={messageColor} aria-live="polite">
-        {message}
-      </Text>
-    </Box>
   );
 }

@@ -1,5 +1,14 @@
 import type { Visitor } from '@/api/schema.gen';
-import { Banner, Button, Card, DetailList, Hero, ScrollScreen, Text } from '@/components/shared';
+import {
+  Banner,
+  Button,
+  Card,
+  DetailList,
+  Hero,
+  ScrollScreen,
+  StepTitle,
+  Text,
+} from '@/components/shared';
 import { SiteTag } from '@/components/site-selector/SiteTag';
 import { VisitorAvatar } from '@/components/visitors/VisitorAvatar';
 import { useCameraPermission } from '@/hooks/use-camera-permission';
@@ -7,7 +16,7 @@ import type { NearestSite } from '@/hooks/use-nearest-site';
 import { useNow } from '@/hooks/use-now';
 import { formatDateTime, formatDay, formatDayAndTime } from '@/lib/format-time';
 
-import { CheckInHeader, StepHeading } from './CheckInHeader';
+import { CheckInHeader } from './CheckInHeader';
 import type { CheckInFlow } from './use-check-in-flow';
 
 interface ConfirmStepProps {
@@ -33,9 +42,9 @@ export function ConfirmStep({ flow, visitor, nearestSite }: ConfirmStepProps) {
         />
       }
     >
-      <StepHeading
+      <StepTitle
         title="Confirm their ID"
-        message="Ask for photo ID, and compare the name and face."
+        subtitle="Ask for photo ID, and compare the name and face."
       />
       <SiteTag {...nearestSite} />
       {formatDay(visitor.expectedAt, nowMs) !== 'Today' && (

@@ -1,9 +1,9 @@
 import type { Visitor } from '@/api/schema.gen';
-import { Box, Button, Card, Hero, ScrollScreen } from '@/components/shared';
+import { Box, Button, Card, Hero, ScrollScreen, StepTitle } from '@/components/shared';
 import { VisitorAvatar } from '@/components/visitors/VisitorAvatar';
 import { describeVisit } from '@/lib/visitor-text';
 
-import { CheckInHeader, StepHeading } from './CheckInHeader';
+import { CheckInHeader } from './CheckInHeader';
 import type { CheckInFlow } from './use-check-in-flow';
 
 export function PhotoStep({ flow, visitor }: { flow: CheckInFlow; visitor: Visitor }) {
@@ -27,9 +27,9 @@ export function PhotoStep({ flow, visitor }: { flow: CheckInFlow; visitor: Visit
         </>
       }
     >
-      <StepHeading
+      <StepTitle
         title="Take a photo"
-        message="It goes on their badge, so staff can recognise them."
+        subtitle="It goes on their badge, so staff can recognise them."
       />
       <Card flexGrow={1} justifyContent="center" marginTop="xs" paddingVertical="l">
         <Hero

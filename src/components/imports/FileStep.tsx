@@ -6,13 +6,13 @@ import {
   MenuGroup,
   MenuRow,
   ScrollScreen,
+  StepTitle,
   TextLink,
   type IconName,
 } from '@/components/shared';
 import type { ImportWizard } from '@/hooks/use-import-wizard';
 
 import { RequestErrorBanner } from './RequestErrorBanner';
-import { StepTitle } from './StepHeader';
 import { useCsvDownloads } from './use-csv-downloads';
 
 interface FileGuide {

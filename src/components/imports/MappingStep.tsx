@@ -6,6 +6,7 @@ import {
   MenuGroup,
   MenuRow,
   ScrollScreen,
+  StepTitle,
   SwitchRow,
   useSheet,
 } from '@/components/shared';
@@ -16,7 +17,6 @@ import { FIELD_LABELS, hasSplitName, listRequiredFields, setNameSplit } from '@/
 import { EncodingSheet, getEncodingLabel } from './EncodingSheet';
 import { MappingFields } from './MappingFields';
 import { RequestErrorBanner } from './RequestErrorBanner';
-import { StepTitle } from './StepHeader';
 
 interface MappingStepProps {
   header: ReactNode;

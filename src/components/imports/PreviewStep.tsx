@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { ApiError } from '@/api/api-error';
 import type { ImportJob } from '@/api/schema.gen';
-import { Banner, Button, Screen } from '@/components/shared';
+import { Banner, Button, Screen, StepTitle } from '@/components/shared';
 import type { ImportWizard } from '@/hooks/use-import-wizard';
 import { usePreviewRows } from '@/hooks/use-imports';
 import { formatCount, joinParts } from '@/lib/format-text';
@@ -11,7 +11,6 @@ import { formatImportCount } from '@/lib/import-fields';
 import { CommitProgress } from './CommitProgress';
 import { FileRowList } from './FileRowList';
 import { RequestErrorBanner } from './RequestErrorBanner';
-import { StepTitle } from './StepHeader';
 
 interface PreviewStepProps {
   header: ReactNode;

@@ -2,13 +2,13 @@ import { object, string } from 'yup';
 
 import type { PersonSummary } from '@/api/schema.gen';
 import { DoorField } from '@/components/doors/DoorField';
-import { StepTitle } from '@/components/imports/StepHeader';
 import {
   Banner,
   Form,
   FormError,
   ScrollScreen,
   SegmentedField,
+  StepTitle,
   SubmitButton,
   TextField,
 } from '@/components/shared';

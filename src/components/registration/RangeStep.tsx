@@ -3,8 +3,7 @@ import { useMemo, useState } from 'react';
 
 import type { CardRangeEntry, CardRangePreview } from '@/api/schema.gen';
 import { RequestErrorBanner } from '@/components/imports/RequestErrorBanner';
-import { StepTitle } from '@/components/imports/StepHeader';
-import { Banner, Button, CardList, Screen } from '@/components/shared';
+import { Banner, Button, CardList, Screen, StepTitle } from '@/components/shared';
 import { usePendingAction } from '@/hooks/use-pending-action';
 import { useAssignCards } from '@/hooks/use-registration';
 import { useStepBack } from '@/hooks/use-step-back';

@@ -34,6 +34,7 @@ export { SegmentedControl } from './SegmentedControl';
 export { SelectionMark } from './SelectionMark';
 export { ListSkeleton, Skeleton, SkeletonGroup } from './Skeleton';
 export { StatRow, StatTile } from './StatTile';
+export { StepTitle } from './StepTitle';
 export { SwitchRow } from './SwitchRow';
 export { Tag, type TagProps } from './Tag';
 export { Text } from './Text';
