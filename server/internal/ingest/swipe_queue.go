@@ -16,7 +16,7 @@ import (
 )
 
 const (
-	maxRunningGroupCount = 2
+	maxRunningGroupCount = 3
 	// After maxQueueDelay a group starts even though maxRunningGroupCount others are still running.
 	maxQueueDelay = 25 * time.Millisecond
 	// A lock that one swipe needs must not hold up the others in its group.
