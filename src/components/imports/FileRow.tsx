@@ -1,4 +1,11 @@
-import { Box, ListRow, PressableBox, SelectionMark, Text } from '@/components/shared';
+import {
+  Box,
+  ListRow,
+  PressableBox,
+  SelectionMark,
+  Text,
+  useIsLargeText,
+} from '@/components/shared';
 import { joinParts } from '@/lib/format-text';
 import { getRowTitle, type CheckedRow, type RowStatus } from '@/lib/import-rows';
 import { sizes, type Tone } from '@/theme/theme';
@@ -24,6 +31,7 @@ function describeRow({ values, status, isRepeatedHeader }: CheckedRow): string {
 
 /** One row of an imported file, under its spreadsheet row number. */
 export function FileRow({ row, onPress, onToggle }: FileRowProps) {
+  const isLargeText = useIsLargeText();
   const tone = STATUS_TONES[row.status];
   const isIncluded = row.status !== 'skipped';
 
@@ -60,7 +68,8 @@ export function FileRow({ row, onPress, onToggle }: FileRowProps) {
 
   return (
     <ListRow
-      leading={rowNumber}
+      // With large text, ListRow may leave out its leading element.
+      {...(isLargeText ? { meta: `Row ${row.row}` } : { leading: rowNumber })}
       title={getRowTitle(row)}
       subtitle={row.error ?? describeRow(row)}
       subtitleColor={row.error ? 'danger' : undefined}

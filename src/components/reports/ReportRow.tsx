@@ -117,7 +117,7 @@ function VisitRow({ row, showsSite }: RowProps<VisitorReportRow>) {
     <ListRow
       leading={<Avatar name={row.fullName} />}
       title={row.fullName}
-      subtitle={joinParts(row.company, `Host: ${row.hostName}`, showsSite && row.siteName)}
+      subtitle={joinParts(row.company, `for ${row.hostName}`, showsSite && row.siteName)}
       tag={getStateTag(row)}
       meta={formatShortDate(row.checkInAt ?? row.expectedAt)}
       onPress={() => navigation.navigate('VisitorDetail', { visitorId: row.id })}
