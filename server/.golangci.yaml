@@ -12,6 +12,14 @@ linters:
           deny:
             - { pkg: lintel/server/dev, desc: production code must not import dev/ }
             - { pkg: lintel/server/internal/servertest, desc: servertest is for tests }
+        services:
+          files:
+            - '**/internal/**'
+            - '!$test'
+            - '!**/internal/{api,applink,idempotency,server,webreports}/**'
+            - '!**/{handler,socket}.go'
+          deny:
+            - { pkg: github.com/gofiber, desc: Fiber types stay in the HTTP layer }
         rules:
           files: ['**/internal/rules/**']
           deny:

@@ -58,6 +58,16 @@ func (s *Service) AuthenticateUser(ctx context.Context, token string) (identity.
 	return row.toIdentity()
 }
 
+// GetSessionUser is AuthenticateUser for a caller that has proved sessionID without its token. It
+// does not renew the session.
+func (s *Service) GetSessionUser(ctx context.Context, sessionID uuid.UUID) (identity.User, error) {
+	row, err := s.loadSessionUser(ctx, sessionID)
+	if err != nil {
+		return identity.User{}, err
+	}
+	return row.toIdentity()
+}
+
 func (s *Service) parseSessionID(token string) (uuid.UUID, error) {
 	var claims jwt.RegisteredClaims
 	getKey := func(*jwt.Token) (any, error) { return []byte(s.Config.JWTSecret), nil }

@@ -11,12 +11,19 @@ import (
 	"lintel/server/internal/servertest"
 )
 
-func TestCardIsStoredAsTypedAndMatchesWithoutLeadingZeros(t *testing.T) {
+func TestCardIsStoredAsTyped(t *testing.T) {
 	f := newFixture(t)
 
 	card := f.enrolCredential(object{"kind": "card", "value": "00aB12"})
 
 	require.Equal(t, new("00aB12"), card.Value)
+}
+
+func TestCardMatchesWithoutLeadingZeros(t *testing.T) {
+	f := newFixture(t)
+
+	f.enrolCredential(object{"kind": "card", "value": "00aB12"})
+
 	require.Equal(t, api.AccessResultGranted, f.postSwipe(api.CredentialKindCard, "AB12"))
 }
 

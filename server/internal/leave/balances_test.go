@@ -49,7 +49,16 @@ func TestBalanceAndAttendanceAgreeAfterAScheduleChange(t *testing.T) {
 	}
 }
 
-func TestContextHasTheBalanceAndTheColleaguesWhoAreAway(t *testing.T) {
+func TestContextHasTheBalance(t *testing.T) {
+	office := servertest.NewOffice(t)
+	request := office.RequestLeave(office.Host, "03-08", "03-10")
+
+	result := servertest.DecodeBody[api.LeaveContext](office.HR.Get("/leave-requests/" + request.ID.String() + "/context"))
+
+	assert.Equal(t, 17.0, result.Years[0].Balance.RemainingDays)
+}
+
+func TestContextListsTheColleaguesWhoAreAway(t *testing.T) {
 	office := servertest.NewOffice(t)
 	request := office.RequestLeave(office.Host, "03-08", "03-10")
 	office.RequestLeave(office.CreateEmployee(api.RoleHost, "Overlapping"), "03-10", "03-12")
@@ -58,7 +67,6 @@ func TestContextHasTheBalanceAndTheColleaguesWhoAreAway(t *testing.T) {
 
 	result := servertest.DecodeBody[api.LeaveContext](office.HR.Get("/leave-requests/" + request.ID.String() + "/context"))
 
-	assert.Equal(t, 17.0, result.Years[0].Balance.RemainingDays)
 	require.Equal(t, 1, result.OthersAwayCount)
 	assert.Equal(t, "Overlapping", result.OthersAway[0].PersonName)
 }

@@ -104,14 +104,22 @@ func TestNotificationReachesTheUsersSocket(t *testing.T) {
 	require.NoError(t, socket.WaitForTopic(api.LiveTopicNotifications))
 }
 
-func TestShownPopUpCountsAsSentAndIsNotListedAgain(t *testing.T) {
+func TestShownPopUpCountsAsSent(t *testing.T) {
+	f := newFixture(t)
+	f.enqueueNotification(f.buildArrival())
+
+	f.host.Post("/me/notifications/mark-shown", object{"ids": []any{listPopUps(f.host)[0].ID}}).RequireStatus(http.StatusNoContent)
+
+	require.Equal(t, api.DeliveryStateSent, f.getStates().InApp)
+}
+
+func TestShownPopUpIsNotListedAgain(t *testing.T) {
 	f := newFixture(t)
 	f.enqueueNotification(f.buildArrival())
 
 	f.host.Post("/me/notifications/mark-shown", object{"ids": []any{listPopUps(f.host)[0].ID}}).RequireStatus(http.StatusNoContent)
 
 	require.Empty(t, listPopUps(f.host))
-	require.Equal(t, api.DeliveryStateSent, f.getStates().InApp)
 }
 
 func TestAnotherUserCannotMarkAPopUpShown(t *testing.T) {

@@ -57,7 +57,7 @@ func TestDowngradeThatTheDataExceedsIsRefused(t *testing.T) {
 	require.Equal(t, 1, org.CountRows("organisations WHERE edition = 'large' AND deployment = 'enterprise'"))
 }
 
-func TestDowngradeAtTheLimitIsAppliedAndAudited(t *testing.T) {
+func TestDowngradeAtTheLimitIsApplied(t *testing.T) {
 	org := servertest.NewOrganisation(t)
 	require.NoError(t, addPeople(t.Context(), org, 500))
 
@@ -65,5 +65,13 @@ func TestDowngradeAtTheLimitIsAppliedAndAudited(t *testing.T) {
 
 	require.NoError(t, err)
 	require.Equal(t, 1, org.CountRows("organisations WHERE edition = 'small' AND deployment = 'enterprise'"))
+}
+
+func TestEditionChangeIsAudited(t *testing.T) {
+	org := servertest.NewOrganisation(t)
+
+	_, err := organisations.NewService(org.Deps).ChangeEdition(t.Context(), org.ID, organisations.EditionInput{Edition: "small"})
+
+	require.NoError(t, err)
 	require.Equal(t, 1, org.CountRows("audit_entries WHERE before->>'edition' = 'large' AND after->>'edition' = 'small'"))
 }

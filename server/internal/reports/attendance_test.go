@@ -31,7 +31,7 @@ func recordWeek(office *servertest.Office) {
 }
 
 func TestAttendanceRowSumsAPersonsDays(t *testing.T) {
-	office := newOffice(t)
+	office := servertest.NewOffice(t)
 	recordWeek(office)
 
 	row := getHostRow(office)
@@ -45,7 +45,7 @@ func TestAttendanceRowSumsAPersonsDays(t *testing.T) {
 }
 
 func TestPayrollFileHasEachDaysFigures(t *testing.T) {
-	office := newOffice(t)
+	office := servertest.NewOffice(t)
 	recordWeek(office)
 
 	rows := exportCSV(t, office.HR.Client, "attendance-days"+firstWeek)
@@ -59,7 +59,7 @@ func TestPayrollFileHasEachDaysFigures(t *testing.T) {
 }
 
 func TestAbsenceWithHalfADayOfLeaveIsHalfADayAbsent(t *testing.T) {
-	office := newOffice(t)
+	office := servertest.NewOffice(t)
 	approveLeave(office, "03-02", "03-02", object{"halfDay": "firstHalf"})
 	office.SetTime("2027-03-08 08:00:00")
 
@@ -69,7 +69,7 @@ func TestAbsenceWithHalfADayOfLeaveIsHalfADayAbsent(t *testing.T) {
 }
 
 func TestTwoHalfDaysCountUnderTheirOwnLeaveTypes(t *testing.T) {
-	office := newOffice(t)
+	office := servertest.NewOffice(t)
 	approveLeave(office, "03-02", "03-02", object{"halfDay": "firstHalf"})
 	approveLeave(office, "03-02", "03-02", object{"halfDay": "secondHalf", "leaveTypeId": office.CreateLeaveType("Sick", 10)})
 
@@ -78,14 +78,14 @@ func TestTwoHalfDaysCountUnderTheirOwnLeaveTypes(t *testing.T) {
 }
 
 func TestLeaveCountsOnlyWorkingDaysInsideTheRange(t *testing.T) {
-	office := newOffice(t)
+	office := servertest.NewOffice(t)
 	approveLeave(office, "03-05", "03-09")
 
 	assert.Equal(t, []api.ReportLeave{{LeaveTypeName: "Annual", Days: 1}}, getHostRow(office).LeaveByType)
 }
 
 func TestDeletedLeaveTypeKeepsItsColumnWhereItWasTaken(t *testing.T) {
-	office := newOffice(t)
+	office := servertest.NewOffice(t)
 	approveLeave(office, "03-02", "03-03")
 	office.SetTime("2027-03-20 08:00:00")
 	office.Admin.Delete("/leave-types/" + office.LeaveTypeID.String()).RequireStatus(http.StatusNoContent)
@@ -95,11 +95,11 @@ func TestDeletedLeaveTypeKeepsItsColumnWhereItWasTaken(t *testing.T) {
 }
 
 func TestDayThatHasNotEndedIsNotAbsent(t *testing.T) {
-	assert.Zero(t, getHostRow(newOffice(t)).AbsentDays)
+	assert.Zero(t, getHostRow(servertest.NewOffice(t)).AbsentDays)
 }
 
 func TestOpenItemsAreThoseOfTheSelectedDates(t *testing.T) {
-	office := newOffice(t)
+	office := servertest.NewOffice(t)
 	office.RequestLeave(office.Host, "03-05", "03-08")
 	office.RequestLeave(office.Host, "03-15", "03-15")
 	office.PostPunches(office.Host, "in 03-01 09:00, out 03-01 19:00, in 03-02 09:00, in 03-09 09:00, out 03-09 19:00")
@@ -114,7 +114,7 @@ func TestOpenItemsAreThoseOfTheSelectedDates(t *testing.T) {
 }
 
 func TestOpenItemsLeaveOutOtherSites(t *testing.T) {
-	office := newOffice(t)
+	office := servertest.NewOffice(t)
 	office.RequestLeave(office.Host, "03-05", "03-05")
 
 	openItems := getReport[any](office.CreateOtherSiteHR().Client, "attendance"+firstWeek).Summary.OpenItems
@@ -123,7 +123,7 @@ func TestOpenItemsLeaveOutOtherSites(t *testing.T) {
 }
 
 func TestStatusFilterListsTheIncompleteDays(t *testing.T) {
-	office := newOffice(t)
+	office := servertest.NewOffice(t)
 	recordWeek(office)
 
 	days := getReport[api.AttendanceDayReportRow](office.Admin, "attendance-days"+firstWeek+"&status=incomplete").Items
@@ -133,7 +133,7 @@ func TestStatusFilterListsTheIncompleteDays(t *testing.T) {
 }
 
 func TestPagesSkipPeopleWithoutADayInTheRange(t *testing.T) {
-	org := newOrganisation(t)
+	org := servertest.NewOrganisation(t)
 	for _, name := range []string{"Ana", "Yuri", "Zoe"} {
 		org.CreatePerson(object{"full_name": name})
 	}
@@ -150,8 +150,8 @@ func TestPagesSkipPeopleWithoutADayInTheRange(t *testing.T) {
 }
 
 func TestDayPagesContinueInsideAPerson(t *testing.T) {
-	org := newOrganisation(t)
-	insertPeople(org, 5)
+	org := servertest.NewOrganisation(t)
+	org.InsertPeople(5)
 
 	expectedDays := getReport[api.AttendanceDayReportRow](org.Admin, "attendance-days"+firstWeek).Items
 
@@ -160,8 +160,8 @@ func TestDayPagesContinueInsideAPerson(t *testing.T) {
 }
 
 func TestStatusFilterFindsADayBeyondTheFirstBatchOfPeople(t *testing.T) {
-	office := newOffice(t)
-	insertPeople(office.Organisation, 40)
+	office := servertest.NewOffice(t)
+	office.InsertPeople(40)
 	recordWeek(office)
 
 	days := getReport[api.AttendanceDayReportRow](office.Admin, "attendance-days"+firstWeek+"&status=leave").Items
@@ -171,7 +171,7 @@ func TestStatusFilterFindsADayBeyondTheFirstBatchOfPeople(t *testing.T) {
 }
 
 func TestMovedPersonsDaysStayAtTheirFormerSite(t *testing.T) {
-	office := newOffice(t)
+	office := servertest.NewOffice(t)
 	newSiteID := office.CreateSite(object{"name": "Westgate"})
 	office.PostPunches(office.Host, "in 03-01 09:00, out 03-01 17:00")
 	office.SetTime("2027-03-03 07:00:00")
@@ -187,17 +187,10 @@ func TestMovedPersonsDaysStayAtTheirFormerSite(t *testing.T) {
 }
 
 func TestSummaryOfTooManyPersonDaysIsRefused(t *testing.T) {
-	org := newOrganisation(t)
-	insertPeople(org, 11_000)
+	org := servertest.NewOrganisation(t)
+	org.InsertPeople(11_000)
 
 	message := org.Admin.Get("/reports/attendance?from=2027-01-01&to=2027-12-31").RequireFieldError("to")
 
 	assert.Equal(t, "Choose at most 363 days for these 11,000 people, or a smaller site.", message)
-}
-
-func insertPeople(org *servertest.Organisation, personCount int) {
-	org.ExecuteSQL(`
-		INSERT INTO people (id, org_id, site_id, employee_code, full_name, search_key, active, start_date, created_at)
-		SELECT gen_random_uuid(), ?, ?, 'B' || serial, 'P' || serial, 'p' || serial, true, '2027-01-01', ?
-		FROM generate_series(1, ?::integer) serial`, org.ID, org.SiteID, org.Clock.Now(), personCount)
 }

@@ -7,7 +7,6 @@ import (
 	"io"
 	"time"
 
-	"github.com/gofiber/fiber/v2"
 	"gorm.io/gorm"
 
 	"lintel/server/internal/api"
@@ -23,14 +22,6 @@ const exportBatchSize = 5000
 type Export struct {
 	fileName string
 	body     io.ReadCloser
-}
-
-// Send streams the file as c's response. After a read error, fasthttp closes the connection without
-// the last chunk, so the client sees a failed download. Fiber's stream writer cannot report one.
-func (e Export) Send(c *fiber.Ctx) error {
-	c.Set(fiber.HeaderContentType, csvexport.ContentType)
-	c.Set(fiber.HeaderContentDisposition, csvexport.FormatContentDisposition(e.fileName))
-	return c.SendStream(resettingReader{ReadCloser: e.body, connection: c.Context().Conn()})
 }
 
 // StartExport audits the export, and returns once its first bytes are ready.

@@ -31,7 +31,7 @@ type exporter struct {
 }
 
 func newExporter(t *testing.T) exporter {
-	org := newOrganisation(t)
+	org := servertest.NewOrganisation(t)
 	insertSwipes(org, largeSwipeCount)
 	deps := org.Deps
 	deps.Config.Database.MaxConnections = 4
@@ -81,7 +81,7 @@ func corruptOldestSwipe(org *servertest.Organisation) {
 }
 
 func TestExportThatFailsMidwayIsAnErrorAtTheClient(t *testing.T) {
-	org := newOrganisation(t)
+	org := servertest.NewOrganisation(t)
 	insertSwipes(org, largeSwipeCount)
 	corruptOldestSwipe(org)
 
@@ -94,7 +94,7 @@ func TestExportThatFailsMidwayIsAnErrorAtTheClient(t *testing.T) {
 }
 
 func TestExportThatFailsAtOnceIsAServerError(t *testing.T) {
-	org := newOrganisation(t)
+	org := servertest.NewOrganisation(t)
 	insertSwipes(org, 3)
 	corruptOldestSwipe(org)
 
@@ -144,13 +144,13 @@ func TestExportThatIsNotReadTimesOutAsAnError(t *testing.T) {
 }
 
 func TestExportIsNamedForItsReportAndDates(t *testing.T) {
-	header := newOrganisation(t).Admin.Get(swipeExportPath).Header
+	header := servertest.NewOrganisation(t).Admin.Get(swipeExportPath).Header
 
 	assert.Equal(t, "attachment; filename=lintel-door-events-2027-03-01-to-2027-03-07.csv", header.Get("Content-Disposition"))
 }
 
 func TestExportIsAuditedAndAPageIsNot(t *testing.T) {
-	org := newOrganisation(t)
+	org := servertest.NewOrganisation(t)
 	query := "visitors" + firstWeek + "&siteId=" + org.CreateSite(object{"name": "Westgate"}).String()
 
 	getReport[any](org.Admin, query)

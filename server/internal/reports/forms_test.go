@@ -34,7 +34,7 @@ func insertHistory(org *servertest.Organisation, siteID uuid.UUID, name string) 
 }
 
 func TestTotalsAgreeInTheGridTheAPITheFilesAndTheWebPage(t *testing.T) {
-	office := newOffice(t)
+	office := servertest.NewOffice(t)
 	office.PostPunches(office.HR, "in 03-01 08:00, out 03-01 17:30")
 	recordWeek(office)
 
@@ -70,7 +70,7 @@ func TestTotalsAgreeInTheGridTheAPITheFilesAndTheWebPage(t *testing.T) {
 }
 
 func TestEachRoleGetsOnlyItsReportsInEveryForm(t *testing.T) {
-	org := newOrganisation(t)
+	org := servertest.NewOrganisation(t)
 
 	for role, allowedKinds := range map[api.Role][]string{
 		api.RoleAdmin:    allKinds,
@@ -90,17 +90,22 @@ func TestEachRoleGetsOnlyItsReportsInEveryForm(t *testing.T) {
 	}
 }
 
-func TestHostGetsNoReportAndNoTicket(t *testing.T) {
-	host := newOrganisation(t).CreateUser(api.RoleHost)
+func TestHostGetsNoReport(t *testing.T) {
+	host := servertest.NewOrganisation(t).CreateUser(api.RoleHost)
 
-	host.Post("/web-tickets", nil).RequireStatus(http.StatusForbidden)
 	for _, kind := range allKinds {
 		host.Get("/reports/" + kind + firstWeek).RequireStatus(http.StatusForbidden)
 	}
 }
 
+func TestHostGetsNoWebTicket(t *testing.T) {
+	host := servertest.NewOrganisation(t).CreateUser(api.RoleHost)
+
+	host.Post("/web-tickets", nil).RequireStatus(http.StatusForbidden)
+}
+
 func TestEveryFormHasOnlyTheRowsOfTheUsersSites(t *testing.T) {
-	org := newOrganisation(t)
+	org := servertest.NewOrganisation(t)
 	otherOrg := org.CreateOrganisation()
 	insertHistory(org, org.SiteID, "In scope")
 	insertHistory(org, org.CreateSite(object{"name": "Out of scope"}), "Out of scope")
@@ -118,7 +123,7 @@ func TestEveryFormHasOnlyTheRowsOfTheUsersSites(t *testing.T) {
 }
 
 func TestSiteOutsideTheScopeIsNotFoundInEveryForm(t *testing.T) {
-	org := newOrganisation(t)
+	org := servertest.NewOrganisation(t)
 	hr := org.CreateUser(api.RoleHR)
 
 	for _, siteID := range []uuid.UUID{org.CreateSite(), org.CreateOrganisation().SiteID} {
@@ -129,7 +134,7 @@ func TestSiteOutsideTheScopeIsNotFoundInEveryForm(t *testing.T) {
 }
 
 func TestVisitorLogTellsHRNothingOfTheBlocklist(t *testing.T) {
-	org := newOrganisation(t)
+	org := servertest.NewOrganisation(t)
 	visitID := insertVisit(org, org.CreatePerson(), object{"state": "denied"})
 	insertAlarm(org, object{"type": "blocklistHit", "visitor_id": visitID})
 
@@ -141,7 +146,7 @@ func TestVisitorLogTellsHRNothingOfTheBlocklist(t *testing.T) {
 
 func TestNamesStayTextInEveryForm(t *testing.T) {
 	const name = "=1+1, \"Bo\" O'Neil\n<img src=x>"
-	org := newOrganisation(t)
+	org := servertest.NewOrganisation(t)
 	insertHistory(org, org.CreateSite(object{"name": name}), name)
 
 	for kind, field := range map[string]struct{ key, header string }{

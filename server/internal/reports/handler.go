@@ -6,6 +6,7 @@ import (
 	"github.com/gofiber/fiber/v2"
 
 	"lintel/server/internal/api"
+	"lintel/server/internal/csvexport"
 	"lintel/server/internal/platform/identity"
 )
 
@@ -76,6 +77,14 @@ func (h *Handler) GetVisitorReport(ctx context.Context, request api.GetVisitorRe
 
 func isCSV(format *api.ReportFormat) bool {
 	return format != nil && *format == api.ReportFormatCSV
+}
+
+// Send streams the file as c's response. After a read error, fasthttp closes the connection without
+// the last chunk, so the client sees a failed download. Fiber's stream writer cannot report one.
+func (e Export) Send(c *fiber.Ctx) error {
+	c.Set(fiber.HeaderContentType, csvexport.ContentType)
+	c.Set(fiber.HeaderContentDisposition, csvexport.FormatContentDisposition(e.fileName))
+	return c.SendStream(resettingReader{ReadCloser: e.body, connection: c.Context().Conn()})
 }
 
 // csvResponse replaces the generated CSV responses, which read the whole body into memory.

@@ -30,28 +30,12 @@ type reportPage[Row any] struct {
 	Summary    *api.ReportSummary `json:"summary"`
 }
 
-func newOrganisation(t *testing.T) *servertest.Organisation {
-	t.Parallel()
-	return servertest.NewOrganisation(t)
-}
-
-func newOffice(t *testing.T) *servertest.Office {
-	t.Parallel()
-	return servertest.NewServer(t).CreateOffice()
-}
-
 func getReport[Row any](client servertest.Client, kindAndQuery string) reportPage[Row] {
 	return servertest.DecodeBody[reportPage[Row]](client.Get("/reports/" + kindAndQuery))
 }
 
 func listAllRows[Row any](client servertest.Client, kindAndQuery string) []Row {
-	page := getReport[Row](client, kindAndQuery)
-	rows := page.Items
-	for page.NextCursor != nil {
-		page = getReport[Row](client, kindAndQuery+"&cursor="+*page.NextCursor)
-		rows = append(rows, page.Items...)
-	}
-	return rows
+	return servertest.ListAllItems[Row](client, "/reports/"+kindAndQuery)
 }
 
 func mapFigures(figures []api.ReportFigure) map[string]float64 {

@@ -8,10 +8,11 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"lintel/server/internal/api"
+	"lintel/server/internal/servertest"
 )
 
 func TestDatesAreEachSitesOwn(t *testing.T) {
-	org := newOrganisation(t)
+	org := servertest.NewOrganisation(t)
 	tokyo := object{"site_id": org.CreateSite(object{"timezone": "Asia/Tokyo"})}
 	chicagoDoorID, tokyoDoorID := org.CreateDoor("chicago"), org.CreateDoor("tokyo", tokyo)
 	for _, wallClock := range []string{"2027-02-28T23:59:59", "2027-03-01T00:00:00", "2027-03-02T23:59:59", "2027-03-03T00:00:00"} {
@@ -33,7 +34,7 @@ func TestDatesAreEachSitesOwn(t *testing.T) {
 }
 
 func TestChartPeriodsFollowTheLengthOfTheRange(t *testing.T) {
-	org := newOrganisation(t)
+	org := servertest.NewOrganisation(t)
 	doorID := org.CreateDoor("door")
 	// Chicago's clocks go forward on 14 March and back on 7 November.
 	for _, at := range []string{"2027-03-14T01:30-06", "2027-03-14T03:30-05", "2027-03-15T00:00-05", "2027-11-07T01:30-05", "2027-11-07T01:30-06"} {
@@ -52,7 +53,7 @@ func TestChartPeriodsFollowTheLengthOfTheRange(t *testing.T) {
 }
 
 func TestPagesKeepEverySwipeOfOneInstantAcrossSites(t *testing.T) {
-	org := newOrganisation(t)
+	org := servertest.NewOrganisation(t)
 	otherSite := object{"site_id": org.CreateSite()}
 	doorID, otherDoorID := org.CreateDoor("door"), org.CreateDoor("other", otherSite)
 	var expectedIDs, actualIDs []uuid.UUID
@@ -69,7 +70,7 @@ func TestPagesKeepEverySwipeOfOneInstantAcrossSites(t *testing.T) {
 }
 
 func TestDoorEventFiguresCountSwipesByResult(t *testing.T) {
-	org := newOrganisation(t)
+	org := servertest.NewOrganisation(t)
 	doorID := org.CreateDoor("door")
 	for _, result := range []string{"granted", "granted", "deniedRestricted", "deniedAntipassback", "deniedInterlock", "unknownCredential"} {
 		insertSwipe(org, doorID, "2027-03-01T15:00Z", object{"result": result})
@@ -82,7 +83,7 @@ func TestDoorEventFiguresCountSwipesByResult(t *testing.T) {
 }
 
 func TestHistoryKeepsTheNamesOfADeletedSiteAndDoor(t *testing.T) {
-	org := newOrganisation(t)
+	org := servertest.NewOrganisation(t)
 	siteID := org.CreateSite(object{"name": "Old depot", "deleted_at": org.Clock.Now()})
 	doorID := org.CreateDoor("old", object{"name": "Old gate", "site_id": siteID, "deleted_at": org.Clock.Now()})
 	insertSwipe(org, doorID, "2027-03-01T15:00Z", object{"site_id": siteID})
@@ -91,7 +92,7 @@ func TestHistoryKeepsTheNamesOfADeletedSiteAndDoor(t *testing.T) {
 }
 
 func TestAlarmReportAveragesTheResponseTimesThatExist(t *testing.T) {
-	org := newOrganisation(t)
+	org := servertest.NewOrganisation(t)
 	insertAlarm(org)
 	insertAlarm(org, object{"state": "acknowledged", "ack_at": "2027-03-01T09:00:30-06"})
 	insertAlarm(org, object{
@@ -108,14 +109,14 @@ func TestAlarmReportAveragesTheResponseTimesThatExist(t *testing.T) {
 }
 
 func TestAlarmFromAFastClockHasNoNegativeResponseTime(t *testing.T) {
-	org := newOrganisation(t)
+	org := servertest.NewOrganisation(t)
 	insertAlarm(org, object{"state": "acknowledged", "ack_at": "2027-03-01T08:59:00-06"})
 
 	assert.Equal(t, "0", exportCSV(t, org.Admin, "alarms"+firstWeek)[0]["Seconds to acknowledge"])
 }
 
 func TestVisitIsDatedByItsCheckIn(t *testing.T) {
-	org := newOrganisation(t)
+	org := servertest.NewOrganisation(t)
 	hostID := org.CreatePerson()
 	insertVisit(org, hostID, object{"state": "noShow"})
 	insertVisit(org, hostID, object{
@@ -129,7 +130,7 @@ func TestVisitIsDatedByItsCheckIn(t *testing.T) {
 }
 
 func TestEnterpriseComparesItsCurrentSitesAndThoseWithHistory(t *testing.T) {
-	org := newOrganisation(t)
+	org := servertest.NewOrganisation(t)
 	org.CreateSite(object{"name": "Unused", "deleted_at": org.Clock.Now()})
 	insertAlarm(org, object{"site_id": org.CreateSite(object{"name": "Closed", "deleted_at": org.Clock.Now()})})
 

@@ -1,6 +1,9 @@
 package reports
 
-import "lintel/server/internal/api"
+import (
+	"lintel/server/internal/alarms"
+	"lintel/server/internal/api"
+)
 
 // Labels holds the words that CSV files and web pages use for an enum's values.
 type Labels[Enum ~string] map[Enum]string
@@ -70,14 +73,7 @@ var (
 		api.ClockFlagFuture: "Reader clock ahead",
 		api.ClockFlagReset:  "Reader clock reset",
 	}
-	AlarmTypeLabels = Labels[api.AlarmType]{
-		api.AlarmTypeFire:          "Fire alarm",
-		api.AlarmTypeDoorForced:    "Door forced",
-		api.AlarmTypeDoorHeld:      "Door held open",
-		api.AlarmTypeTamper:        "Reader tampered",
-		api.AlarmTypeDeviceOffline: "Reader offline",
-		api.AlarmTypeBlocklistHit:  "Blocklist match",
-	}
+	AlarmTypeLabels  = Labels[api.AlarmType](alarms.TitlesByType)
 	AlarmStateLabels = Labels[api.AlarmState]{
 		api.AlarmStateOpen:         "Open",
 		api.AlarmStateAcknowledged: "Acknowledged",

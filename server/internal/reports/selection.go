@@ -11,6 +11,7 @@ import (
 	"lintel/server/internal/api"
 	"lintel/server/internal/platform/apperror"
 	"lintel/server/internal/platform/identity"
+	"lintel/server/internal/platform/validation"
 )
 
 const maxDayCount = 366
@@ -42,11 +43,8 @@ func (s *Service) resolveFilter(ctx context.Context, user identity.User, kind ap
 	if !CanRead(user, kind) {
 		return selection{}, apperror.NewForbidden()
 	}
-	if filter.To.Before(filter.From) {
-		return selection{}, apperror.NewFieldError("invalidInput", "to", "The last day can't be before the first.")
-	}
-	if filter.countDays() > maxDayCount {
-		return selection{}, apperror.NewFieldError("invalidInput", "to", fmt.Sprintf("Choose at most %d days.", maxDayCount))
+	if err := validation.ValidateDateRange(filter.From, filter.To, maxDayCount); err != nil {
+		return selection{}, err
 	}
 	siteIDs, err := user.ResolveSiteFilter(filter.SiteID)
 	if err != nil {

@@ -7,10 +7,11 @@ import (
 	"github.com/stretchr/testify/assert"
 
 	"lintel/server/internal/api"
+	"lintel/server/internal/servertest"
 )
 
 func TestInvalidRangeIsRefusedInEveryReportAndFormat(t *testing.T) {
-	org := newOrganisation(t)
+	org := servertest.NewOrganisation(t)
 
 	for query, expectedMessage := range map[string]string{
 		"?from=2027-03-02&to=2027-03-01": "The last day can't be before the first.",
@@ -25,11 +26,11 @@ func TestInvalidRangeIsRefusedInEveryReportAndFormat(t *testing.T) {
 }
 
 func TestLeapYearIsAccepted(t *testing.T) {
-	newOrganisation(t).Admin.Get("/reports/attendance?from=2028-01-01&to=2028-12-31").RequireStatus(http.StatusOK)
+	servertest.NewOrganisation(t).Admin.Get("/reports/attendance?from=2028-01-01&to=2028-12-31").RequireStatus(http.StatusOK)
 }
 
 func TestUserWithoutSitesGetsEmptyReports(t *testing.T) {
-	org := newOrganisation(t)
+	org := servertest.NewOrganisation(t)
 	insertVisit(org, org.CreatePerson())
 	hr := org.CreateUser(api.RoleHR)
 	org.ExecuteSQL("DELETE FROM user_sites WHERE user_id = ?", hr.UserID)
@@ -42,7 +43,7 @@ func TestUserWithoutSitesGetsEmptyReports(t *testing.T) {
 }
 
 func TestClientServerOrganisationGetsNoComparison(t *testing.T) {
-	org := newOrganisation(t).CreateOrganisation(object{"deployment": "clientServer"})
+	org := servertest.NewOrganisation(t).CreateOrganisation(object{"deployment": "clientServer"})
 	insertAlarm(org, object{"site_id": org.CreateSite(object{"deleted_at": org.Clock.Now()})})
 
 	report := getReport[any](org.Admin, "alarms"+firstWeek)
@@ -52,7 +53,7 @@ func TestClientServerOrganisationGetsNoComparison(t *testing.T) {
 }
 
 func TestClientServerOrganisationCannotReportAcrossCurrentSites(t *testing.T) {
-	org := newOrganisation(t).CreateOrganisation(object{"deployment": "clientServer"})
+	org := servertest.NewOrganisation(t).CreateOrganisation(object{"deployment": "clientServer"})
 	org.CreateSite()
 
 	assert.Contains(t, org.Admin.Get("/reports/alarms"+firstWeek).RequireFieldError("siteId"), "enterprise")

@@ -1,4 +1,6 @@
 // Package servertest runs the whole server in a test, on a database of its own and a fake clock.
+//
+// Packages already run side by side, so a test calls t.Parallel only if it waits on real time.
 package servertest
 
 import (

@@ -26,14 +26,21 @@ func putPassword(client servertest.Client, currentPassword string) servertest.Re
 	return client.Put("/me/password", object{"currentPassword": currentPassword, "newPassword": newPassword})
 }
 
-func TestResetReplacesThePasswordAndEndsEverySession(t *testing.T) {
+func TestResetReplacesThePassword(t *testing.T) {
+	org := servertest.NewOrganisation(t)
+
+	postSetPassword(org, requestResetToken(t, org)).RequireStatus(http.StatusNoContent)
+
+	postSignIn(org, org.Admin.Email, servertest.Password).RequireStatus(http.StatusUnauthorized)
+	postSignIn(org, org.Admin.Email, newPassword).RequireStatus(http.StatusOK)
+}
+
+func TestResetEndsEverySession(t *testing.T) {
 	org := servertest.NewOrganisation(t)
 
 	postSetPassword(org, requestResetToken(t, org)).RequireStatus(http.StatusNoContent)
 
 	org.Admin.Get("/me").RequireStatus(http.StatusUnauthorized)
-	postSignIn(org, org.Admin.Email, servertest.Password).RequireStatus(http.StatusUnauthorized)
-	postSignIn(org, org.Admin.Email, newPassword).RequireStatus(http.StatusOK)
 }
 
 func TestResetLinkExpiresAfterAnHour(t *testing.T) {

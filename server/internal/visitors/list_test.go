@@ -12,8 +12,7 @@ import (
 	"lintel/server/internal/servertest"
 )
 
-func TestViewsAndCounts(t *testing.T) {
-	f := newFixture(t)
+func (f fixture) createVisitsForEveryView() {
 	now := f.Clock.Now()
 	f.createVisitor(object{"fullName": "Later", "expectedAt": now.Add(2 * time.Hour)})
 	f.createVisitor(object{"fullName": "Sooner", "expectedAt": now.Add(time.Hour)})
@@ -21,12 +20,23 @@ func TestViewsAndCounts(t *testing.T) {
 	f.createVisitor(object{"fullName": "Missed last week", "expectedAt": now.AddDate(0, 0, -7)})
 	f.checkIn(f.createVisitor(object{"fullName": "Inside"}))
 	f.checkOut(f.checkIn(f.createVisitor(object{"fullName": "Left"})), nil)
+}
+
+func TestEachViewListsItsVisitsInOrder(t *testing.T) {
+	f := newFixture(t)
+	f.createVisitsForEveryView()
 
 	assert.Equal(t, []string{"Sooner", "Later"}, listNames(f.operator, "view=expected"))
 	assert.Equal(t, []string{"Missed", "Sooner", "Later"}, listNames(f.operator, "view=arriving"))
 	assert.Equal(t, []string{"Inside"}, listNames(f.operator, "view=onSite"))
 	assert.Equal(t, []string{"Left", "Missed", "Missed last week"}, listNames(f.operator, "view=history"))
 	assert.Len(t, listNames(f.operator, ""), 6)
+}
+
+func TestCountsCoverOnlyCurrentVisits(t *testing.T) {
+	f := newFixture(t)
+	f.createVisitsForEveryView()
+
 	assert.Equal(t, api.VisitorCounts{ExpectedCount: 2, OnSiteCount: 1}, servertest.DecodeBody[api.VisitorCounts](f.operator.Get("/visitor-counts")))
 }
 

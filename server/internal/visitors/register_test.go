@@ -131,13 +131,20 @@ func TestCancellingTwiceTellsTheVisitorOnce(t *testing.T) {
 	assert.Equal(t, "Cancelled: your visit to Alder & Finch", f.Sent.ListEmails()[1].Subject)
 }
 
-func TestWalkInIsExpectedNowAndGetsNoEmail(t *testing.T) {
+func TestWalkInIsExpectedNow(t *testing.T) {
 	f := newFixture(t)
 
-	visit := f.createVisitor(withEmail, object{"isWalkIn": true, "expectedAt": nil})
-	f.RunJobs()
+	visit := f.createVisitor(object{"isWalkIn": true, "expectedAt": nil})
 
 	assert.WithinDuration(t, f.Clock.Now(), visit.ExpectedAt, 0)
+}
+
+func TestWalkInGetsNoEmail(t *testing.T) {
+	f := newFixture(t)
+
+	f.createVisitor(withEmail, object{"isWalkIn": true, "expectedAt": nil})
+	f.RunJobs()
+
 	assert.Empty(t, f.Sent.ListEmails())
 }
 

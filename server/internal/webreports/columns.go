@@ -5,6 +5,7 @@ import (
 	"strings"
 
 	"lintel/server/internal/api"
+	"lintel/server/internal/platform/optional"
 	"lintel/server/internal/platform/wording"
 	"lintel/server/internal/reports"
 )
@@ -78,7 +79,7 @@ var dayColumns = []column[dayRow]{
 var eventColumns = []column[eventRow]{
 	{"Time", timeColumn, func(r eventRow) cell { return cell{Text: r.At.Format("15:04:05"), Detail: r.At.Format(dateLayout)} }},
 	{"Person", titleColumn, func(r eventRow) cell {
-		return cell{Text: cmp.Or(getText(r.PersonName), "Unknown"), Detail: getText(r.EmployeeCode)}
+		return cell{Text: cmp.Or(optional.GetOrZero(r.PersonName), "Unknown"), Detail: optional.GetOrZero(r.EmployeeCode)}
 	}},
 	{"Door", textColumn, func(r eventRow) cell {
 		return cell{Text: r.DoorName, Detail: reports.DirectionLabels.FormatOptional(r.Direction)}
@@ -90,17 +91,21 @@ var eventColumns = []column[eventRow]{
 var alarmColumns = []column[alarmRow]{
 	{"Raised", timeColumn, func(r alarmRow) cell { return newTimestampCell(&r.RaisedAt) }},
 	{"Alarm", titleColumn, func(r alarmRow) cell {
-		return cell{Text: reports.AlarmTypeLabels.Format(r.Type), Detail: getText(cmp.Or(r.DoorName, r.VisitorName))}
+		return cell{Text: reports.AlarmTypeLabels.Format(r.Type), Detail: optional.GetOrZero(cmp.Or(r.DoorName, r.VisitorName))}
 	}},
 	{siteHeader, textColumn, func(r alarmRow) cell { return cell{Text: r.SiteName} }},
 	{"State", tagColumn, func(r alarmRow) cell { return newTagCell(r.State, reports.AlarmStateLabels, alarmTones) }},
-	{"To acknowledge", textColumn, func(r alarmRow) cell { return newSecondsCell(r.TimeToAckSec).withDetail(getText(r.AckByName)) }},
-	{"To resolve", textColumn, func(r alarmRow) cell { return newSecondsCell(r.TimeToResolveSec).withDetail(getText(r.ResolvedByName)) }},
-	{"Note", textColumn, func(r alarmRow) cell { return cell{Text: getText(cmp.Or(r.Note, r.AckNote))} }},
+	{"To acknowledge", textColumn, func(r alarmRow) cell {
+		return newSecondsCell(r.TimeToAckSec).withDetail(optional.GetOrZero(r.AckByName))
+	}},
+	{"To resolve", textColumn, func(r alarmRow) cell {
+		return newSecondsCell(r.TimeToResolveSec).withDetail(optional.GetOrZero(r.ResolvedByName))
+	}},
+	{"Note", textColumn, func(r alarmRow) cell { return cell{Text: optional.GetOrZero(cmp.Or(r.Note, r.AckNote))} }},
 }
 
 var visitColumns = []column[visitRow]{
-	{"Visitor", titleColumn, func(r visitRow) cell { return cell{Text: r.FullName, Detail: getText(r.Company)} }},
+	{"Visitor", titleColumn, func(r visitRow) cell { return cell{Text: r.FullName, Detail: optional.GetOrZero(r.Company)} }},
 	{"Host", textColumn, func(r visitRow) cell { return cell{Text: r.HostName, Detail: r.Purpose} }},
 	{siteHeader, textColumn, func(r visitRow) cell { return cell{Text: r.SiteName} }},
 	{"State", tagColumn, func(r visitRow) cell { return newTagCell(r.State, reports.VisitorStateLabels, visitTones) }},
@@ -129,7 +134,7 @@ func newDayStatusCell(row dayRow) cell {
 	if row.Status == nil {
 		return cell{}
 	}
-	detail := getText(row.LeaveTypeName)
+	detail := optional.GetOrZero(row.LeaveTypeName)
 	if row.LeaveDays == 0.5 {
 		detail += ", half day"
 	}
@@ -148,5 +153,5 @@ func newStayCell(visit visitRow) cell {
 	if visit.DurationMin == nil {
 		return cell{}
 	}
-	return cell{Text: formatMinutes(*visit.DurationMin)}
+	return cell{Text: wording.FormatMinutes(*visit.DurationMin)}
 }

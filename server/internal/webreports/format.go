@@ -35,25 +35,13 @@ func formatDecimal(value float64) string {
 	return message.NewPrinter(language.English).Sprint(number.Decimal(value))
 }
 
-func formatMinutes(totalMinutes int) string {
-	hours, minutes := totalMinutes/60, totalMinutes%60
-	switch {
-	case hours == 0:
-		return fmt.Sprintf("%dm", minutes)
-	case minutes == 0:
-		return wording.FormatNumber(hours) + "h"
-	default:
-		return fmt.Sprintf("%sh %dm", wording.FormatNumber(hours), minutes)
-	}
-}
-
 func formatSeconds(totalSeconds int) string {
 	minutes, seconds := totalSeconds/60, totalSeconds%60
 	switch {
 	case minutes == 0:
 		return fmt.Sprintf("%ds", seconds)
 	case seconds == 0 || minutes >= 60:
-		return formatMinutes(minutes)
+		return wording.FormatMinutes(minutes)
 	default:
 		return fmt.Sprintf("%dm %ds", minutes, seconds)
 	}
@@ -64,7 +52,7 @@ func formatFigure(figure api.ReportFigure) string {
 	case figure.Value == nil:
 		return "–"
 	case figure.Unit == api.ReportUnitMinutes:
-		return formatMinutes(int(*figure.Value))
+		return wording.FormatMinutes(int(*figure.Value))
 	case figure.Unit == api.ReportUnitSeconds:
 		return formatSeconds(int(*figure.Value))
 	default:
@@ -97,13 +85,6 @@ func describePendingApprovals(items api.ReportOpenItems) string {
 	return wording.FormatList(parts)
 }
 
-func getText(value *string) string {
-	if value == nil {
-		return ""
-	}
-	return *value
-}
-
 func (c cell) withDetail(detail string) cell {
 	c.Detail = detail
 	return c
@@ -125,7 +106,7 @@ func newMinutesCell(minutes int) cell {
 	if minutes == 0 {
 		return cell{}
 	}
-	return cell{Text: formatMinutes(minutes)}
+	return cell{Text: wording.FormatMinutes(minutes)}
 }
 
 func newSecondsCell(seconds *int) cell {

@@ -21,13 +21,13 @@ func getLinkURL(t *testing.T, page servertest.Response, text string) string {
 }
 
 func TestStartPageIsTheRolesFirstReport(t *testing.T) {
-	browser := newOrganisation(t).CreateUser(api.RoleOperator).OpenWebView()
+	browser := servertest.NewOrganisation(t).CreateUser(api.RoleOperator).OpenWebView()
 
 	assert.Equal(t, "/web/door-events", browser.Get(browser.Get("/").Header.Get("Location")).Header.Get("Location"))
 }
 
 func TestInvalidDatesShowTheReasonWithTheForm(t *testing.T) {
-	browser := newOrganisation(t).Admin.OpenWebView()
+	browser := servertest.NewOrganisation(t).Admin.OpenWebView()
 
 	for query, expectedMessage := range map[string]string{
 		"from=2027-03-02&to=2027-03-01": "The last day can't be before the first.",
@@ -44,7 +44,7 @@ func TestInvalidDatesShowTheReasonWithTheForm(t *testing.T) {
 }
 
 func TestPresetsUseTheSelectedSitesDate(t *testing.T) {
-	org := newOrganisation(t)
+	org := servertest.NewOrganisation(t)
 	tokyoID := org.CreateSite(object{"timezone": "Asia/Tokyo"}).String()
 
 	page := org.Admin.OpenWebView().Get("/web/alarms?siteId=" + tokyoID)
@@ -55,7 +55,7 @@ func TestPresetsUseTheSelectedSitesDate(t *testing.T) {
 }
 
 func TestPagerMovesForwardAndBack(t *testing.T) {
-	org := newOrganisation(t)
+	org := servertest.NewOrganisation(t)
 	org.CreatePerson()
 	browser := org.Admin.OpenWebView()
 
@@ -69,7 +69,7 @@ func TestPagerMovesForwardAndBack(t *testing.T) {
 }
 
 func TestEveryPageHasTheContentSecurityPolicy(t *testing.T) {
-	browser := newOrganisation(t).Admin.OpenWebView()
+	browser := servertest.NewOrganisation(t).Admin.OpenWebView()
 
 	for _, path := range []string{"/web/sign-in", "/web/alarms", "/web/missing/page"} {
 		policy := browser.Get(path).Header.Get("Content-Security-Policy")
@@ -78,7 +78,7 @@ func TestEveryPageHasTheContentSecurityPolicy(t *testing.T) {
 }
 
 func TestUnexpectedErrorShowsAPageWithoutItsCause(t *testing.T) {
-	org := newOrganisation(t)
+	org := servertest.NewOrganisation(t)
 	org.ExecuteSQL("ALTER TABLE alarms RENAME TO renamed_alarms")
 
 	page := org.Admin.OpenWebView().Get("/web/alarms")
@@ -88,7 +88,7 @@ func TestUnexpectedErrorShowsAPageWithoutItsCause(t *testing.T) {
 }
 
 func TestLinksStartWithThePathOfThePublicURL(t *testing.T) {
-	org := newOrganisation(t, func(deps *platform.Dependencies) { deps.Config.PublicURL = "https://example.com/lintel" })
+	org := servertest.NewOrganisation(t, func(deps *platform.Dependencies) { deps.Config.PublicURL = "https://example.com/lintel" })
 	org.CreatePerson()
 
 	page := org.Admin.OpenWebView().Get("/web/attendance")

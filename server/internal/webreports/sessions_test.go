@@ -15,11 +15,6 @@ import (
 
 type object = servertest.Object
 
-func newOrganisation(t *testing.T, options ...servertest.Option) *servertest.Organisation {
-	t.Parallel()
-	return servertest.NewOrganisation(t, options...)
-}
-
 func getCSRFToken(browser servertest.Browser) string {
 	return browser.Get("/web/sign-in").FindElements("input")[0].Attributes["value"]
 }
@@ -44,7 +39,7 @@ func isSignedIn(browser servertest.Browser) bool {
 
 func TestSignInReturnsToTheRequestedReport(t *testing.T) {
 	const reportPath = "/web/alarms?from=2027-02-01&to=2027-02-28"
-	org := newOrganisation(t)
+	org := servertest.NewOrganisation(t)
 	browser := org.NewBrowser()
 
 	signInPage := browser.Get(browser.Get(reportPath).Header.Get("Location"))
@@ -55,7 +50,7 @@ func TestSignInReturnsToTheRequestedReport(t *testing.T) {
 }
 
 func TestSignInRedirectsOnlyToAReport(t *testing.T) {
-	org := newOrganisation(t)
+	org := servertest.NewOrganisation(t)
 
 	response := postSignIn(org.NewBrowser(), "/web/sign-in?kind=../elsewhere", org.Admin.Email, servertest.Password)
 
@@ -63,7 +58,7 @@ func TestSignInRedirectsOnlyToAReport(t *testing.T) {
 }
 
 func TestSignInSharesTheAppsRateLimit(t *testing.T) {
-	org := newOrganisation(t)
+	org := servertest.NewOrganisation(t)
 	browser := org.NewBrowser()
 	for range 4 {
 		org.NewClient("").Post("/auth/login", object{"email": org.Admin.Email, "password": "wrong"}).RequireStatus(http.StatusUnauthorized)
@@ -74,7 +69,7 @@ func TestSignInSharesTheAppsRateLimit(t *testing.T) {
 }
 
 func TestSignInRefusesAnEmailThatIsNotText(t *testing.T) {
-	browser := newOrganisation(t).NewBrowser()
+	browser := servertest.NewOrganisation(t).NewBrowser()
 
 	for _, email := range []string{"", "a\x00@example.com", "\xff@example.com"} {
 		assert.Equal(t, http.StatusUnprocessableEntity, postSignIn(browser, "/web/sign-in", email, "password").Status, "%q", email)
@@ -82,7 +77,7 @@ func TestSignInRefusesAnEmailThatIsNotText(t *testing.T) {
 }
 
 func TestHostCannotSignIn(t *testing.T) {
-	org := newOrganisation(t)
+	org := servertest.NewOrganisation(t)
 
 	response := postSignIn(org.NewBrowser(), "/web/sign-in", org.CreateUser(api.RoleHost).Email, servertest.Password)
 
@@ -91,7 +86,7 @@ func TestHostCannotSignIn(t *testing.T) {
 }
 
 func TestCookiesAreSecureHTTPOnlyAndSameSite(t *testing.T) {
-	org := newOrganisation(t)
+	org := servertest.NewOrganisation(t)
 	browser := org.NewBrowser()
 
 	cookies := append(browser.Get("/web/sign-in").ListCookies(), browser.Get(org.Admin.CreateWebTicket()).ListCookies()...)
@@ -103,7 +98,7 @@ func TestCookiesAreSecureHTTPOnlyAndSameSite(t *testing.T) {
 }
 
 func TestWebCookieDoesNotOpenTheAPI(t *testing.T) {
-	org := newOrganisation(t)
+	org := servertest.NewOrganisation(t)
 	browser := org.NewBrowser()
 	cookie := browser.Get(org.Admin.CreateWebTicket()).ListCookies()[0]
 
@@ -112,7 +107,7 @@ func TestWebCookieDoesNotOpenTheAPI(t *testing.T) {
 }
 
 func TestFormsNeedTheBrowsersOwnCSRFToken(t *testing.T) {
-	org := newOrganisation(t)
+	org := servertest.NewOrganisation(t)
 	browser := signInAdmin(org)
 
 	for _, token := range []string{"", getCSRFToken(org.NewBrowser())} {
@@ -124,7 +119,7 @@ func TestFormsNeedTheBrowsersOwnCSRFToken(t *testing.T) {
 }
 
 func TestAnotherSiteCannotStartAnExportOrRedeemATicket(t *testing.T) {
-	org := newOrganisation(t)
+	org := servertest.NewOrganisation(t)
 	browser := signInAdmin(org).WithHeader("Sec-Fetch-Site", "cross-site")
 
 	browser.Get("/web/alarms.csv").RequireStatus(http.StatusForbidden)
@@ -132,7 +127,7 @@ func TestAnotherSiteCannotStartAnExportOrRedeemATicket(t *testing.T) {
 }
 
 func TestSignOutDeletesTheWebSession(t *testing.T) {
-	org := newOrganisation(t)
+	org := servertest.NewOrganisation(t)
 	browser := signInAdmin(org)
 
 	postSignOut(browser).RequireStatus(http.StatusSeeOther)
@@ -142,7 +137,7 @@ func TestSignOutDeletesTheWebSession(t *testing.T) {
 }
 
 func TestWebSessionExpiresAfterTwelveHours(t *testing.T) {
-	org := newOrganisation(t)
+	org := servertest.NewOrganisation(t)
 	browser := signInAdmin(org)
 
 	org.Clock.Advance(12 * time.Hour)
@@ -151,7 +146,7 @@ func TestWebSessionExpiresAfterTwelveHours(t *testing.T) {
 }
 
 func TestTicketWorksOnceUnderConcurrentUse(t *testing.T) {
-	org := newOrganisation(t)
+	org := servertest.NewOrganisation(t)
 	ticketPath := org.Admin.CreateWebTicket()
 
 	responses := servertest.RunConcurrently(6, func(int) servertest.Response { return org.NewBrowser().Get(ticketPath) })
@@ -160,7 +155,7 @@ func TestTicketWorksOnceUnderConcurrentUse(t *testing.T) {
 }
 
 func TestTicketExpiresAfterAMinute(t *testing.T) {
-	org := newOrganisation(t)
+	org := servertest.NewOrganisation(t)
 	ticketPath := org.Admin.CreateWebTicket()
 
 	org.Clock.Advance(time.Minute)
@@ -169,7 +164,7 @@ func TestTicketExpiresAfterAMinute(t *testing.T) {
 }
 
 func TestWebViewSessionEndsWithTheAppsSession(t *testing.T) {
-	org := newOrganisation(t)
+	org := servertest.NewOrganisation(t)
 	webView := org.Admin.OpenWebView()
 	require.True(t, isSignedIn(webView))
 
@@ -179,7 +174,7 @@ func TestWebViewSessionEndsWithTheAppsSession(t *testing.T) {
 }
 
 func TestSigningOutOfTheWebViewKeepsTheAppSignedIn(t *testing.T) {
-	org := newOrganisation(t)
+	org := servertest.NewOrganisation(t)
 
 	postSignOut(org.Admin.OpenWebView()).RequireStatus(http.StatusSeeOther)
 
@@ -187,7 +182,7 @@ func TestSigningOutOfTheWebViewKeepsTheAppSignedIn(t *testing.T) {
 }
 
 func TestRoleChangeAppliesToTheNextPage(t *testing.T) {
-	org := newOrganisation(t)
+	org := servertest.NewOrganisation(t)
 	browser := signInAdmin(org)
 
 	org.ExecuteSQL("UPDATE users SET role = 'hr'")
@@ -196,7 +191,7 @@ func TestRoleChangeAppliesToTheNextPage(t *testing.T) {
 }
 
 func TestJobDeletesOnlyExpiredTokens(t *testing.T) {
-	org := newOrganisation(t)
+	org := servertest.NewOrganisation(t)
 	org.Admin.OpenWebView()
 	org.Admin.CreateWebTicket()
 	org.Clock.Advance(13 * time.Hour)
