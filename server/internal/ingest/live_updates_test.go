@@ -19,7 +19,9 @@ func TestEventsPublishOnlyTheTopicsThatTheyChange(t *testing.T) {
 	}{
 		{swipe, []api.LiveTopic{api.LiveTopicDoorEvents, api.LiveTopicPresence, api.LiveTopicAttendance}},
 		{swipe, nil},
-		{site.buildEvent("doorOpened", "10:00:00"), []api.LiveTopic{api.LiveTopicDoorEvents, api.LiveTopicDoors, api.LiveTopicAlarms}},
+		{site.buildEvent("doorOpened", "10:00:00"), []api.LiveTopic{
+			api.LiveTopicDoorEvents, api.LiveTopicDoors, api.LiveTopicAlarms, api.LiveTopicNotifications,
+		}},
 	} {
 		site.postEvent(step.event)
 		site.Deps.Hub.Flush(t.Context())
