@@ -95,6 +95,14 @@ func TestLateSwipeIsJudgedAgainstThePartnerAtItsOwnTime(t *testing.T) {
 	}
 }
 
+func TestDelayedUnlockReservesTheGroupFromItsArrival(t *testing.T) {
+	site := createAirlockSite(t)
+
+	require.True(t, site.postEvent(site.buildSwipe("in", "09:59:52")).ShouldUnlock)
+
+	assert.Equal(t, api.AccessResultDeniedInterlock, site.swipeAtPartner("10:00:04"))
+}
+
 func TestRemoteUnlockReservesTheGroup(t *testing.T) {
 	site := createAirlockSite(t)
 

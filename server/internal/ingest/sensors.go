@@ -11,6 +11,8 @@ const (
 	backlogAge = time.Minute
 	// backlogCheckDelay lets the backlog's next batch bring the closing before the door counts as held.
 	backlogCheckDelay = 3 * time.Second
+	// maxTransitDelay covers normal network latency and timestamps in whole seconds.
+	maxTransitDelay = 2 * time.Second
 )
 
 func (b *batch) applyGrant(e *event) {
@@ -22,6 +24,10 @@ func (b *batch) applyGrant(e *event) {
 	isSuperseded := e.At.Before(door.SensorChangedAt) && !e.shouldUnlock(b.now)
 	if e.ClockFlag == "" && !isSuperseded {
 		door.reserveGroup(e.At, b.now)
+	}
+	if e.shouldUnlock(b.now) && b.now.Sub(e.At) > maxTransitDelay {
+		// The lock releases now, so a reservation from the swipe's own time would end too early.
+		door.reserveGroup(b.now, b.now)
 	}
 }
 
