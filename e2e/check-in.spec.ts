@@ -1,77 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Page } from '@playwright/test';
-
 import { encodeCode128C } from '@/lib/code128';
 
+import { pressButton } from './support/actions';
 import { decodeBarcodes } from './support/barcodes';
 import { expect, test } from './support/fixtures';
-import { inlineEmailImages, waitForEmail, waitForMessage } from './support/sent-messages';
+import { inlineEmailImages, waitForEmail } from './support/sent-messages';
 import { inviteVisitor } from './support/visitors';
-
-const pressButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name }).click();
-
-test('Acceptance 9: Blocklist', async ({ page, phone, createPhone, org, server }) => {
-  await inviteVisitor(await org.createUser('host'), {
-    fullName: 'HALE, Víctor',
-    phone: '+13125550142',
-  });
-  const guardPhone = await createPhone();
-  const pushToken = randomUUID();
-  await guardPhone.configureDevice({ pushToken: { platform: 'ios', token: pushToken } });
-  const tokenRegistration = guardPhone.page.waitForResponse('**/me/device');
-  await guardPhone.signIn(await org.createUser('operator'), '/alarms');
-  await tokenRegistration;
-  await phone.signIn(await org.createUser('operator'), '/blocklist');
-  await pressButton(page, 'Block someone');
-  await page.getByLabel('Full name').fill('Victor Hale');
-  await page.getByLabel('Phone', { exact: true }).fill('+1 (312) 555-0142');
-  await page.getByLabel('Reason').fill('Threatened staff');
-  await pressButton(page, /^Block$/);
-  await expect(page.getByText('Victor Hale is blocked')).toBeVisible();
-
-  await phone.open('/check-in');
-  await page.getByRole('searchbox').fill('victor');
-  await pressButton(page, /HALE, Víctor/);
-
-  await expect(page.getByRole('dialog', { name: 'Do not admit' })).toContainText(
-    'Threatened staff',
-  );
-  const push = await waitForMessage(server, 'pushes', ({ token }) => token === pushToken);
-  expect(push.title).toBe('Blocklist match');
-  await pressButton(guardPhone.page, /Blocklist match.*Open/);
-  await pressButton(guardPhone.page, /^Visitor HALE/);
-  await expect(guardPhone.page.getByText('Entry denied')).toBeVisible();
-  await pressButton(page, 'Back to visitors');
-  await expect(page.getByRole('heading', { name: 'Visitors' })).toBeVisible();
-});
-
-test('Acceptance 10: Host alert', async ({ page, phone, createPhone, org, server }) => {
-  const host = await org.createUser('host', { phone: '+13125550110' });
-  const visitor = await inviteVisitor(host);
-  const hostPhone = await createPhone();
-  const pushToken = randomUUID();
-  await hostPhone.configureDevice({ pushToken: { platform: 'android', token: pushToken } });
-  const tokenRegistration = hostPhone.page.waitForResponse('**/me/device');
-  await hostPhone.signIn(host, '/settings');
-  await tokenRegistration;
-  await hostPhone.page.getByRole('switch', { name: 'SMS' }).click();
-  await expect.poll(() => host.get('/me/notification-settings')).toMatchObject({ sms: true });
-  await phone.signIn(await org.createUser('operator'), '/visitors');
-
-  await pressButton(page, 'Scan a pass or badge');
-  await phone.scanBarcode(visitor.badgeCode);
-  await pressButton(page, 'Skip photo');
-  await pressButton(page, 'ID matches, check in');
-
-  await expect(page.getByText('Mei Kato was told by push and SMS.')).toBeVisible();
-  const push = await waitForMessage(server, 'pushes', ({ token }) => token === pushToken);
-  const sms = await waitForMessage(server, 'sms', ({ to }) => to === '+13125550110');
-  expect(sms.text).toContain('Lena Fischer from Nordlicht checked in');
-  await hostPhone.tapNotification(push);
-  await expect(hostPhone.page.getByRole('heading', { name: 'Lena Fischer' })).toBeVisible();
-});
 
 test('scan to badge takes at most four taps, with a photo', async ({ page, phone, org }) => {
   const SYSTEM_CAMERA_TAP_COUNT = 2;

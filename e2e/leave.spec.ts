@@ -1,32 +1,6 @@
+import { pickLeaveDates } from './support/actions';
 import { expect, test } from './support/fixtures';
 import { createOffice } from './support/office';
-import type { Phone } from './support/phone';
-
-async function pickDates(phone: Phone, from: string, to: string) {
-  await phone.page.getByRole('button', { name: /^First day/ }).click();
-  await phone.pickDateTime(from);
-  await phone.page.getByRole('button', { name: /^Last day/ }).click();
-  await phone.pickDateTime(to);
-}
-
-test('Acceptance 7: Leave quota', async ({ page, phone, org }) => {
-  await org.admin.post('/leave-types', { name: 'Annual', yearlyQuota: 2 });
-  const host = await org.createUser('host');
-  await phone.signIn(host, '/my-time');
-  await expect(page.getByLabel('Annual: 2 of 2 days left')).toBeVisible();
-  await page.getByRole('button', { name: 'New leave request' }).click();
-  const quotaError = page.getByText(
-    'You have 2 days left of the 2027 quota for Annual, and this request needs 3 days.',
-  );
-
-  await pickDates(phone, '2027-03-01', '2027-03-03');
-  await expect(quotaError).toBeVisible();
-  await page.getByRole('button', { name: 'Send request' }).click();
-
-  await expect(page.getByText('Check the highlighted fields.')).toBeVisible();
-  await expect(quotaError).toBeVisible();
-  expect((await host.get('/leave-requests')).items).toEqual([]);
-});
 
 test('leave that HR approves shows in the calendar', async ({ page, phone, createPhone, org }) => {
   const { host, hr } = await createOffice(org);
@@ -34,7 +8,7 @@ test('leave that HR approves shows in the calendar', async ({ page, phone, creat
   await hrPhone.signIn(hr, '/approvals');
   await phone.signIn(host, '/my-time');
   await page.getByRole('button', { name: 'New leave request' }).click();
-  await pickDates(phone, '2027-03-05', '2027-03-08');
+  await pickLeaveDates(phone, '2027-03-05', '2027-03-08');
   await expect(page.getByText('18 of 20 left after this')).toBeVisible();
   await page.getByRole('button', { name: 'Send request' }).click();
 
@@ -78,7 +52,7 @@ test('leave asked for offline is sent on reconnection', async ({ page, phone, or
   await page.getByLabel('Annual: 20 of 20 days left').waitFor();
   await phone.goOffline();
   await page.getByRole('button', { name: 'New leave request' }).click();
-  await pickDates(phone, '2027-03-02', '2027-03-03');
+  await pickLeaveDates(phone, '2027-03-02', '2027-03-03');
   await page.getByRole('button', { name: 'Send request' }).click();
   await expect(page.getByRole('button', { name: '2–3 Mar Annual Queued' })).toBeVisible();
 
@@ -154,7 +128,7 @@ test('an admin records leave of a type that they added', async ({ page, phone, o
   await phone.open(`/attendance/${person.id}?month=2027-02`);
 
   await page.getByText('Record leave').click();
-  await pickDates(phone, '2027-02-25', '2027-02-26');
+  await pickLeaveDates(phone, '2027-02-25', '2027-02-26');
   await page.getByRole('button', { name: 'Record as approved' }).click();
 
   await expect(page.getByRole('button', { name: 'Thu 25 Feb, Leave' })).toBeVisible();

@@ -1,37 +1,6 @@
 import { expect, test } from './support/fixtures';
 import { TestGateway } from './support/gateway';
 
-test('Acceptance 1: Empty org', async ({ page, phone, org }) => {
-  await phone.signIn(org.admin);
-  await expect(page.getByText('0 of 6 steps done')).toBeVisible();
-
-  await page.getByRole('button', { name: 'Add a site' }).click();
-  await page.getByLabel('Name', { exact: true }).fill('Riverside HQ');
-  await page.getByLabel('Coordinates').fill('41.88, -87.63');
-  await page.getByRole('button', { name: 'Add site' }).click();
-
-  await page.getByRole('button', { name: 'Add a door' }).click();
-  await page.getByLabel('Name', { exact: true }).fill('Main entrance');
-  await page.getByLabel('Reader ID').fill('main-entrance');
-  await page.getByRole('button', { name: 'Add door' }).click();
-  await expect(page.getByText('2 of 6 steps done')).toBeVisible();
-
-  await page.getByRole('button', { name: 'Add people' }).click();
-  await page.getByLabel('Full name').fill('Priya Nair');
-  await page.getByLabel('Employee code').fill('E-1001');
-  await page.getByRole('button', { name: 'Add person' }).click();
-  await page.getByRole('button', { name: 'Add a credential' }).click();
-  await page.getByRole('dialog').getByText('Card', { exact: true }).click();
-  await page.getByRole('dialog').getByLabel('Card number').fill('007731');
-  await page.getByRole('button', { name: 'Add card' }).click();
-  await expect(page.getByRole('dialog')).toHaveCount(0);
-  await page.getByRole('button', { name: 'Back' }).click();
-
-  await page.getByRole('tab', { name: 'People' }).click();
-  await page.getByRole('button', { name: 'Priya Nair' }).click();
-  await expect(page.getByRole('button', { name: 'Card 007731' })).toContainText('Active');
-});
-
 test('a site takes a searched time zone and a pasted map link', async ({ page, phone, org }) => {
   await phone.signIn(org.admin, '/sites');
   await page.getByRole('button', { name: 'Add a site' }).click();
