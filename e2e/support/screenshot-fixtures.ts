@@ -15,18 +15,15 @@ import { test as base, expect } from './fixtures';
 const SAMPLE_COMPANY_TIME = '2027-01-19T14:30:00-06:00';
 const SAMPLE_COMPANY_PASSWORD = 'lintel-dev-password';
 const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
-/** The last one is the default size, in which the test continues. */
-const VIEWPORTS = [
-  { width: 320, height: 693 },
-  { width: 430, height: 932 },
-  { width: 390, height: 844 },
-];
+const DEFAULT_VIEWPORT = { width: 390, height: 844 };
+/** Ascending, because a tall sheet follows a growing window but not always a shrinking one. */
+const VIEWPORTS = [{ width: 320, height: 693 }, DEFAULT_VIEWPORT, { width: 430, height: 932 }];
 /** SCREENSHOT_WIDTH selects one viewport, for a quicker run. */
 const SELECTED_VIEWPORTS = VIEWPORTS.filter(
   ({ width }) => width === Number(process.env.SCREENSHOT_WIDTH ?? width),
 );
 const MAX_CAPTURE_ATTEMPTS = 6;
-const LAYOUT_FRAME_COUNT = 8;
+const MAX_SHEET_FRAME_COUNT = 120;
 /** This rule is about a desktop browser's Tab key. */
 const DISABLED_AXE_RULES = ['scrollable-region-focusable'];
 
@@ -41,11 +38,16 @@ async function captureSettledFrame(devTools: CDPSession): Promise<Buffer> {
   return Buffer.from(frame, 'base64');
 }
 
-/** After a resize, a sheet measures its window, content and footer in turn, without repainting. */
-function waitForLayout(page: Page): Promise<void> {
-  return page.evaluate(async (frameCount) => {
-    for (let index = 0; index < frameCount; index++) await new Promise(requestAnimationFrame);
-  }, LAYOUT_FRAME_COUNT);
+/** After a resize, a sheet takes several frames without a repaint to reach the bottom edge. */
+function waitForSheets(page: Page): Promise<void> {
+  return page.evaluate(async (maxFrameCount) => {
+    const isAtBottom = (dialog: Element) =>
+      Math.abs(dialog.getBoundingClientRect().bottom - window.innerHeight) < 2;
+    for (let index = 0; index < maxFrameCount; index++) {
+      await new Promise(requestAnimationFrame);
+      if ([...document.querySelectorAll('[role=dialog]')].every(isAtBottom)) return;
+    }
+  }, MAX_SHEET_FRAME_COUNT);
 }
 
 async function listAccessibilityViolations(page: Page): Promise<string[]> {
@@ -102,11 +104,13 @@ export const test = base.extend<ScreenshotFixtures>({
     await provide(async (name, { heightScale = 1 } = {}) => {
       for (const viewport of SELECTED_VIEWPORTS) {
         await page.setViewportSize({ ...viewport, height: viewport.height * heightScale });
-        await waitForLayout(page);
+        await waitForSheets(page);
         const directory = path.join(ROOT_DIRECTORY, `screenshots/${viewport.width}`);
         await mkdir(directory, { recursive: true });
         await writeFile(path.join(directory, `${name}.png`), await captureSettledFrame(devTools));
       }
+      await page.setViewportSize(DEFAULT_VIEWPORT);
+      await waitForSheets(page);
       expect.soft(await listAccessibilityViolations(page), `accessibility of ${name}`).toEqual([]);
     });
   },
