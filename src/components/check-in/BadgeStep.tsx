@@ -14,7 +14,7 @@ const SHORT_WINDOW_HEIGHT = 800;
 
 export function BadgeStep({ visitor, onNext }: { visitor: VisitorWithCode; onNext: () => void }) {
   const printBadge = usePrintBadge();
-  const contactHostAction = useContactHostAction(visitor);
+  const contactHostAction = useContactHostAction(visitor.hostPersonId);
   const activity = useVisitActivity(visitor.id).data;
   // The cache can hold the activity from before this check-in.
   const hostAlert = activity?.events.some(({ kind }) => kind === 'checkedIn')
@@ -53,7 +53,9 @@ export function BadgeStep({ visitor, onNext }: { visitor: VisitorWithCode; onNex
         subtitle={hostAlert.text}
         subtitleColor={hostAlert.needsAction ? 'accent' : undefined}
       />
-      {hostAlert.needsAction && <TextLink {...contactHostAction} alignSelf="flex-start" />}
+      {hostAlert.needsAction && contactHostAction && (
+        <TextLink {...contactHostAction} alignSelf="flex-start" />
+      )}
       <Box marginTop="xs">
         <VisitorBadge visitor={visitor} />
       </Box>

@@ -75,7 +75,7 @@ export function VisitTimeline({ visitor }: { visitor: Visitor }) {
 /** Says whether the pass reached the visitor, or whether the arrival reached the host. */
 function MessageNotice({ visitor, activity }: { visitor: Visitor; activity: VisitActivity }) {
   const isReception = useIsReception();
-  const contactHostAction = useContactHostAction(visitor);
+  const contactHostAction = useContactHostAction(isReception ? visitor.hostPersonId : undefined);
   if (visitor.state === 'expected' && !visitor.isWalkIn && hasBadgeCode(visitor)) {
     return <Banner icon="mail" {...PASS_NOTICES[activity.passEmail]} />;
   }
