@@ -64,7 +64,7 @@ var (
 		api.DenialReasonAlreadyInside:       "Already inside",
 		api.DenialReasonAlreadyOutside:      "Already outside",
 		api.DenialReasonPartnerDoorOpen:     "Partner door open",
-		api.DenialReasonDeniedByDevice:      "Refused by the reader",
+		api.DenialReasonDeniedByDevice:      "Denied by the reader",
 		api.DenialReasonNotUnlocked:         "Door didn't unlock",
 		api.DenialReasonPINOffline:          "PIN used offline",
 	}

@@ -57,7 +57,7 @@ export const DENIAL_REASONS: Record<DenialReason, { label: string; explanation: 
     explanation: 'This door opens only while every door interlocked with it is closed.',
   },
   deniedByDevice: {
-    label: 'Refused by the reader',
+    label: 'Denied by the reader',
     explanation: "The reader made this decision itself and didn't say why.",
   },
   notUnlocked: {
