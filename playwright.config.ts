@@ -1,7 +1,11 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from '@playwright/test';
 
 import { findChromium } from './e2e/support/environment';
 
+/** Each worker has its own server, and all share PostgreSQL's default of 100 connections. */
+const MAX_WORKER_COUNT = 4;
 const DISABLED_CHROMIUM_FEATURES = [
   // Chromium would otherwise preload its own toolbar for every test's context.
   'InitialWebUI',
@@ -24,7 +28,7 @@ export default defineConfig({
   globalSetup: './e2e/support/global-setup.ts',
   forbidOnly: Boolean(process.env.CI),
   fullyParallel: true,
-  workers: Number(process.env.E2E_WORKERS ?? (process.env.CI ? 2 : 1)),
+  workers: Number(process.env.E2E_WORKERS ?? Math.min(availableParallelism(), MAX_WORKER_COUNT)),
   reporter: 'list',
   timeout: 90_000,
   expect: { timeout: 15_000 },
