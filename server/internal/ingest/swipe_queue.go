@@ -6,6 +6,7 @@ import (
 	"maps"
 	"slices"
 	"sync"
+	"sync/atomic"
 	"time"
 
 	"github.com/google/uuid"
@@ -16,19 +17,20 @@ import (
 )
 
 const (
-	maxRunningGroupCount = 3
-	// After maxQueueDelay a group starts even though maxRunningGroupCount others are still running.
-	maxQueueDelay = 25 * time.Millisecond
+	// With more than busySwipeCount swipes in progress, a group waits for maxGroupSize swipes, but no
+	// longer than maxGroupDelay.
+	busySwipeCount = 4
+	maxGroupSize   = 4
+	maxGroupDelay  = 4 * time.Millisecond
 	// A lock that one swipe needs must not hold up the others in its group.
 	setGroupLockTimeout = "SET LOCAL lock_timeout = '10ms'"
 )
 
-// swipeQueue is a group commit. Most of a single swipe's cost is per statement, so swipes that arrive
-// while the database is busy with others share the next transaction. On an idle server none waits.
+// swipeQueue is a group commit. Most of a single swipe's cost is per statement, so on a busy server
+// the swipes that arrive together share a transaction.
 type swipeQueue struct {
-	service *Service
-	// runningGroups is a semaphore.
-	runningGroups chan struct{}
+	service          *Service
+	activeSwipeCount atomic.Int64
 
 	mutex     sync.Mutex
 	openGroup *swipeGroup
@@ -38,6 +40,7 @@ type swipeQueue struct {
 type swipeGroup struct {
 	sitesByID  map[uuid.UUID]*siteSwipes
 	swipeCount int
+	full       chan struct{}
 
 	done         chan struct{}
 	isRolledBack bool
@@ -58,21 +61,24 @@ type queuedSwipe struct {
 }
 
 func newSwipeQueue(service *Service) *swipeQueue {
-	return &swipeQueue{service: service, runningGroups: make(chan struct{}, maxRunningGroupCount), openGroup: newSwipeGroup()}
+	return &swipeQueue{service: service, openGroup: newSwipeGroup()}
 }
 
 func newSwipeGroup() *swipeGroup {
-	return &swipeGroup{sitesByID: map[uuid.UUID]*siteSwipes{}, done: make(chan struct{})}
+	return &swipeGroup{sitesByID: map[uuid.UUID]*siteSwipes{}, full: make(chan struct{}), done: make(chan struct{})}
 }
 
 // ingestSwipe returns what Service.IngestEvents would return for input alone.
 func (q *swipeQueue) ingestSwipe(ctx context.Context, gateway identity.Gateway, input api.GatewayEvent) ([]api.GatewayEventResult, error) {
+	isBusy := q.activeSwipeCount.Add(1) > busySwipeCount
+	defer q.activeSwipeCount.Add(-1)
 	swipe := q.enqueueSwipe(gateway, input)
 	group := swipe.group
 	if swipe.isFirstInGroup {
-		releaseSemaphore := q.acquireSemaphore()
-		defer releaseSemaphore()
-		q.closeGroup()
+		if isBusy {
+			group.waitUntilFull()
+		}
+		q.closeGroup(group)
 		if group.swipeCount == 1 {
 			return q.service.IngestEvents(ctx, gateway, []api.GatewayEvent{input})
 		}
@@ -101,22 +107,26 @@ func (q *swipeQueue) enqueueSwipe(gateway identity.Gateway, input api.GatewayEve
 	}
 	site.inputs = append(site.inputs, input)
 	group.swipeCount++
+	if group.swipeCount == maxGroupSize {
+		q.openGroup = newSwipeGroup()
+		close(group.full)
+	}
 	return queuedSwipe{group: group, site: site, eventIndex: len(site.inputs) - 1, isFirstInGroup: group.swipeCount == 1}
 }
 
-func (q *swipeQueue) acquireSemaphore() (release func()) {
+func (g *swipeGroup) waitUntilFull() {
 	select {
-	case q.runningGroups <- struct{}{}:
-		return func() { <-q.runningGroups }
-	case <-time.After(maxQueueDelay):
-		return func() {}
+	case <-g.full:
+	case <-time.After(maxGroupDelay):
 	}
 }
 
-func (q *swipeQueue) closeGroup() {
+func (q *swipeQueue) closeGroup(group *swipeGroup) {
 	q.mutex.Lock()
 	defer q.mutex.Unlock()
-	q.openGroup = newSwipeGroup()
+	if q.openGroup == group {
+		q.openGroup = newSwipeGroup()
+	}
 }
 
 func (q *swipeQueue) runGroup(ctx context.Context, group *swipeGroup) {
