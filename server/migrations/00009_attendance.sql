@@ -62,8 +62,11 @@ BEGIN
             sites.timezone AS "Timezone", organisations.worked_time_method AS "WorkedTimeMethod",
             ARRAY(SELECT item FROM (
                 SELECT lower(dates)::timestamptz AS "From", upper(dates)::timestamptz AS "Until",
-                    site_id AS "SiteID", timezone AS "Timezone", worked_time_method AS "WorkedTimeMethod"
-                FROM past_attendance_settings WHERE person_id = people.id AND dates && span.dates
+                    site_id AS "SiteID", timezone AS "Timezone", worked_time_method AS "WorkedTimeMethod",
+                    ARRAY(SELECT date::timestamptz FROM holidays
+                        WHERE date >= lower(span.dates) AND date < upper(span.dates) AND site_id = past.site_id
+                    ) AS "Holidays"
+                FROM past_attendance_settings past WHERE person_id = people.id AND dates && span.dates
             ) item) AS "PastSettings",
             ARRAY(SELECT item FROM (
                 SELECT lower(assignment.dates * version.dates)::timestamptz AS "From",
@@ -75,9 +78,7 @@ BEGIN
                     AND version.dates && (assignment.dates * span.dates)
             ) item) AS "Shifts",
             ARRAY(SELECT date::timestamptz FROM holidays
-                WHERE date >= lower(span.dates) AND date < upper(span.dates)
-                    AND site_id = coalesce((SELECT site_id FROM past_attendance_settings
-                        WHERE person_id = people.id AND dates @> date), people.site_id)
+                WHERE date >= lower(span.dates) AND date < upper(span.dates) AND site_id = people.site_id
             ) AS "Holidays",
             ARRAY(SELECT item FROM (
                 SELECT from_date::timestamptz AS "From", (to_date + 1)::timestamptz AS "Until", half_day AS "HalfDay"
@@ -100,9 +101,10 @@ BEGIN
                     early_min AS "EarlyMin", overtime_min AS "OvertimeMin", incomplete_at AS "IncompleteAt",
                     leave_days AS "LeaveDays", has_punches_during_leave AS "HasPunchesDuringLeave"
                 FROM attendance_days
-                WHERE person_id = people.id AND date >= span.from_time::date AND date < upper(span.dates)
+                WHERE person_id = people.id AND date >= first_stored_date AND date < upper(span.dates)
                 ORDER BY date
-            ) item) AS "StoredDays"
+            ) item) AS "StoredDays",
+            first_stored_date::timestamptz AS "FirstStoredDate"
         FROM (
             -- The boundaries of a day depend on the schedules of the dates around it.
             SELECT *, daterange(from_time::date - 4, to_time::date + 4, '[]') AS dates
@@ -113,6 +115,10 @@ BEGIN
         JOIN people ON people.id = span.id
         JOIN sites ON sites.id = people.site_id
         JOIN organisations ON organisations.id = people.org_id
+        -- The first days only supply punches, and are seldom recomputed.
+        CROSS JOIN LATERAL (
+            SELECT ((from_time + interval '60 hours') AT TIME ZONE sites.timezone)::date AS first_stored_date
+        ) stored
         -- Events are most of the document, and arrays encode much faster than objects.
         CROSS JOIN LATERAL (
             SELECT array_agg(id) AS ids, array_agg((date_part('epoch', at) * 1000000)::bigint) AS times,

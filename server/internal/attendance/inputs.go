@@ -34,6 +34,7 @@ type settings struct {
 	SiteID           uuid.UUID
 	Timezone         timezone
 	WorkedTimeMethod rules.WorkedTimeMethod
+	Holidays         []time.Time
 }
 
 type timezone struct {
@@ -72,8 +73,7 @@ type personInputs struct {
 		dateRange
 		rules.Shift
 	}
-	Holidays []time.Time
-	Leave    []struct {
+	Leave []struct {
 		dateRange
 		HalfDay string
 	}
@@ -81,7 +81,9 @@ type personInputs struct {
 	EventUnixMicros []int64
 	EventDirections []rules.PunchDirection
 	Corrections     []punchRecord
+	// StoredDays has no day before FirstStoredDate.
 	StoredDays      []storedDay
+	FirstStoredDate time.Time
 }
 
 func (s *Service) readInputs(ctx context.Context, intervals map[uuid.UUID]rules.Interval) ([]personInputs, error) {
@@ -120,7 +122,7 @@ func (p *personInputs) getSchedule(date time.Time) rules.DaySchedule {
 	schedule := rules.DaySchedule{
 		Date:             date,
 		Location:         settings.Timezone.location,
-		IsHoliday:        slices.ContainsFunc(p.Holidays, date.Equal),
+		IsHoliday:        slices.ContainsFunc(settings.Holidays, date.Equal),
 		WorkedTimeMethod: settings.WorkedTimeMethod,
 	}
 	for index := range p.Shifts {

@@ -135,14 +135,10 @@ func (s *Service) computeIntervals(
 	needsWiderRead := map[uuid.UUID]rules.Interval{}
 	for index := range people {
 		person := &people[index]
-		calendar := rules.Calendar(person.getSchedule)
-		firstDate, lastDate := calendar.GetAffectedDates(changes[person.PersonID])
-		needed, read := calendar.GetInputInterval(firstDate, lastDate), readIntervals[person.PersonID]
-		if needed.Start.Before(read.Start) || needed.End.After(read.End) {
-			needsWiderRead[person.PersonID] = changes[person.PersonID]
-			continue
+		changed := changes[person.PersonID]
+		if !result.addAffectedDays(person, changed, readIntervals[person.PersonID]) {
+			needsWiderRead[person.PersonID] = changed
 		}
-		result.addDays(person, firstDate, lastDate)
 	}
 	return s.computeIntervals(ctx, needsWiderRead, 2*margin, result)
 }

@@ -10,6 +10,7 @@ import (
 	"lintel/server/internal/api"
 	"lintel/server/internal/live"
 	"lintel/server/internal/platform/database"
+	"lintel/server/internal/platform/sitetime"
 	"lintel/server/internal/rules"
 )
 
@@ -51,8 +52,18 @@ func newRecomputeResult() *recomputeResult {
 	return &recomputeResult{isInByEventID: map[uuid.UUID]bool{}}
 }
 
-func (r *recomputeResult) addDays(person *personInputs, firstDate, lastDate time.Time) {
+// addAffectedDays adds nothing and reports false when the days need more than the interval that was read.
+func (r *recomputeResult) addAffectedDays(person *personInputs, changed, read rules.Interval) bool {
+	calendar := rules.Calendar(person.getSchedule)
+	firstDate, lastDate := calendar.GetAffectedDates(changed)
+	if needed := calendar.GetInputInterval(firstDate, lastDate); needed.Start.Before(read.Start) || needed.End.After(read.End) {
+		return false
+	}
 	punchesByDate, records := person.assignPunches()
+	firstDate = sitetime.GetLater(firstDate, calendar.GetFirstOpenDate(punchesByDate, changed.Start))
+	if firstDate.Before(person.FirstStoredDate) {
+		return false
+	}
 	for date := firstDate; !date.After(lastDate); date = date.Add(oneDay) {
 		r.addDay(person, date, punchesByDate[date])
 		for _, punch := range punchesByDate[date] {
@@ -61,6 +72,7 @@ func (r *recomputeResult) addDays(person *personInputs, firstDate, lastDate time
 			}
 		}
 	}
+	return true
 }
 
 func (r *recomputeResult) addDay(person *personInputs, date time.Time, punches []rules.AssignedPunch) {

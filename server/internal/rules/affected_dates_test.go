@@ -2,6 +2,7 @@ package rules_test
 
 import (
 	"flag"
+	"maps"
 	"slices"
 	"testing"
 	"time"
@@ -60,5 +61,29 @@ func TestBoundedReassignmentEqualsWholeHistory(t *testing.T) {
 		}
 
 		require.Equal(t, rules.AssignPunches(calendar, punches), actual)
+	})
+}
+
+func TestNewPunchLeavesDaysBeforeFirstOpenDate(t *testing.T) {
+	for name, value := range map[string]string{"rapid.seed": "1", "rapid.checks": "2000", "rapid.nofailfile": "true"} {
+		require.NoError(t, flag.Set(name, value))
+	}
+	locations := []*time.Location{loadZone(t, "America/Chicago"), loadZone(t, "Pacific/Kiritimati"), loadZone(t, "Pacific/Pago_Pago")}
+	historyStart := parseMonthDay(t, "03-10")
+
+	rapid.Check(t, func(t *rapid.T) {
+		calendar := drawCalendar(t, rapid.SampledFrom(locations).Draw(t, "location"))
+		punches := drawPunchHistory(t, historyStart)
+		newIndex := rapid.IntRange(0, len(punches)-1).Draw(t, "newIndex")
+		before := rules.AssignPunches(calendar, slices.Delete(slices.Clone(punches), newIndex, newIndex+1))
+		after := rules.AssignPunches(calendar, punches)
+
+		firstDate := calendar.GetFirstOpenDate(after, punches[newIndex].At)
+
+		require.Equal(t, firstDate, calendar.GetFirstOpenDate(before, punches[newIndex].At))
+		isOpen := func(date time.Time, _ []rules.AssignedPunch) bool { return !date.Before(firstDate) }
+		maps.DeleteFunc(before, isOpen)
+		maps.DeleteFunc(after, isOpen)
+		require.Equal(t, before, after)
 	})
 }

@@ -104,6 +104,24 @@ func (c Calendar) GetAffectedDates(changed Interval) (firstDate, lastDate time.T
 		c.GetAttendanceDate(c.getDayEnd(lastReversedDate).Add(maxPairDuration))
 }
 
+// GetFirstOpenDate returns the first day that a punch at or after instant can belong to. It narrows
+// GetAffectedDates once the punches are known: a punch joins an earlier day only as the out of that
+// day's in, or as a repeat.
+func (c Calendar) GetFirstOpenDate(punchesByDate map[time.Time][]AssignedPunch, instant time.Time) time.Time {
+	instant = instant.Truncate(time.Minute)
+	isOpen := func(punch AssignedPunch) bool {
+		age := instant.Sub(punch.At)
+		return age <= repeatTolerance || (punch.Direction == PunchIn && age <= maxPairDuration)
+	}
+	firstDate := c.GetAttendanceDate(instant)
+	for date, punches := range punchesByDate {
+		if date.Before(firstDate) && slices.ContainsFunc(punches, isOpen) {
+			firstDate = date
+		}
+	}
+	return firstDate
+}
+
 // GetInputInterval returns the time whose punches AssignPunches needs in order to assign those of
 // firstDate to lastDate as it would with the person's whole history.
 func (c Calendar) GetInputInterval(firstDate, lastDate time.Time) Interval {
