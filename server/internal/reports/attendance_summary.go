@@ -2,6 +2,7 @@ package reports
 
 import (
 	"fmt"
+	"slices"
 
 	"gorm.io/gorm"
 
@@ -13,6 +14,11 @@ import (
 
 // maxSummedDayCount bounds people times dates, so that a summary ends within a request's deadline.
 const maxSummedDayCount = 4_000_000
+
+// parallelSummarySettings lets PostgreSQL divide a few thousand people between its workers. By default
+// it judges the work by the size of the people table, although each row is joined to every date.
+// The workers' hash tables are in shared memory, and work_mem keeps them within a container's 64 MB.
+const parallelSummarySettings = "SET LOCAL min_parallel_table_scan_size = '256kB'; SET LOCAL work_mem = '4MB'"
 
 var (
 	presentDays    = measure{key: "presentDays", label: "Present", aggregate: buildSum("present_days"), tone: api.ReportToneSuccess}
@@ -40,6 +46,9 @@ func summariseAttendance(db *gorm.DB, selection selection) (api.ReportSummary, e
 	if err := checkSummarySize(db, selection); err != nil {
 		return api.ReportSummary{}, err
 	}
+	if err := db.Exec(parallelSummarySettings).Error; err != nil {
+		return api.ReportSummary{}, fmt.Errorf("enable parallel summary: %w", err)
+	}
 	axis := buildDateAxis(selection.Filter)
 	facts := queryAttendanceFigures(db, selection).Group("site_id, date").
 		Select("site_id, width_bucket(date, ?::date[]) - 1 AS bar_index,"+attendanceTotalColumns, database.NewArray(axis.listStartDates()))
@@ -47,8 +56,20 @@ func summariseAttendance(db *gorm.DB, selection selection) (api.ReportSummary, e
 	if err != nil {
 		return summary, err
 	}
-	summary.OpenItems, err = countOpenItems(db, selection)
-	return summary, err
+	if summary.OpenItems, err = countPendingApprovals(db, selection); err != nil {
+		return summary, err
+	}
+	summary.OpenItems.IncompleteDayCount = countIncompleteDays(summary.Chart)
+	return summary, nil
+}
+
+func countIncompleteDays(chart api.ReportChart) int {
+	seriesIndex := slices.Index(attendanceSummary.series, incompleteDays)
+	dayCount := 0
+	for _, bar := range chart.Bars {
+		dayCount += int(bar.Values[seriesIndex])
+	}
+	return dayCount
 }
 
 func checkSummarySize(db *gorm.DB, selection selection) error {
@@ -63,14 +84,13 @@ func checkSummarySize(db *gorm.DB, selection selection) error {
 		wording.FormatCount(maxSummedDayCount/int(personCount), "day", "days"), wording.FormatNumber(int(personCount))))
 }
 
-// countOpenItems counts a request at the site that its person belonged to on its date.
-func countOpenItems(db *gorm.DB, selection selection) (*api.ReportOpenItems, error) {
+// countPendingApprovals counts a request at the site that its person belonged to on its date.
+func countPendingApprovals(db *gorm.DB, selection selection) (*api.ReportOpenItems, error) {
 	var openItems api.ReportOpenItems
 	err := db.Raw(`
 		SELECT * FROM (
-			SELECT count(*) FILTER (WHERE get_punched_day_status(incomplete_at, @readAt) = 'incomplete') AS incomplete_day_count,
-				count(*) FILTER (WHERE overtime_state = 'pending') AS pending_overtime_count
-			FROM attendance_days WHERE site_id = ANY(@siteIDs) AND date >= @from AND date <= @to
+			SELECT count(*) AS pending_overtime_count FROM attendance_days
+			WHERE site_id = ANY(@siteIDs) AND date >= @from AND date <= @to AND overtime_state = 'pending'
 		) days, (
 			SELECT count(*) FILTER (WHERE is_leave) AS pending_leave_count,
 				count(*) FILTER (WHERE NOT is_leave) AS pending_correction_count
@@ -86,10 +106,10 @@ func countOpenItems(db *gorm.DB, selection selection) (*api.ReportOpenItems, err
 			WHERE coalesce(past.site_id, people.site_id) = ANY(@siteIDs)
 		) requests`, map[string]any{
 		"orgID": selection.user.OrgID, "siteIDs": database.NewArray(selection.siteIDs),
-		"from": selection.From, "to": selection.To, "readAt": selection.readAt,
+		"from": selection.From, "to": selection.To,
 	}).Scan(&openItems).Error
 	if err != nil {
-		return nil, fmt.Errorf("count open items: %w", err)
+		return nil, fmt.Errorf("count pending approvals: %w", err)
 	}
 	return &openItems, nil
 }
