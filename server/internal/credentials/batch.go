@@ -4,6 +4,7 @@ import (
 	"context"
 	"fmt"
 	"strings"
+	"time"
 
 	"github.com/google/uuid"
 
@@ -144,8 +145,18 @@ func (s *Service) insertCredentials(ctx context.Context, rows ...credential) err
 	if len(rows) == 0 {
 		return nil
 	}
-	err := s.DB.WithContext(ctx).
-		Exec("INSERT INTO credentials SELECT * FROM json_populate_recordset(NULL::credentials, ?)", database.JSONRows[credential](rows)).Error
+	err := s.DB.WithContext(ctx).Exec(`
+		INSERT INTO credentials (id, org_id, person_id, kind, value, match_key, status, issued_at)
+		SELECT * FROM unnest(?::uuid[], ?::uuid[], ?::uuid[], ?::text[], ?::text[], ?::text[], ?::text[], ?::timestamptz[])`,
+		database.NewColumnArray(rows, func(row credential) uuid.UUID { return row.ID }),
+		database.NewColumnArray(rows, func(row credential) uuid.UUID { return row.OrgID }),
+		database.NewColumnArray(rows, func(row credential) uuid.UUID { return row.PersonID }),
+		database.NewColumnArray(rows, func(row credential) string { return string(row.Kind) }),
+		database.NewColumnArray(rows, func(row credential) *string { return row.Value }),
+		database.NewColumnArray(rows, func(row credential) string { return row.MatchKey }),
+		database.NewColumnArray(rows, func(row credential) string { return string(row.Status) }),
+		database.NewColumnArray(rows, func(row credential) time.Time { return row.IssuedAt }),
+	).Error
 	if database.GetViolatedConstraint(err) == "credentials_match_key" {
 		return apperror.NewFieldError(duplicateCode, "value", "This credential was just given to someone else.")
 	}

@@ -9,17 +9,17 @@ import (
 	"lintel/server/internal/platform/sitetime"
 )
 
-// credential is a row of credentials. Its JSON names are the columns, for insertCredentials.
+// credential is a row of credentials.
 type credential struct {
-	ID        uuid.UUID            `json:"id"`
-	OrgID     uuid.UUID            `json:"org_id"`
-	PersonID  uuid.UUID            `json:"person_id"`
-	Kind      api.CredentialKind   `json:"kind"`
-	Value     *string              `json:"value"`
-	MatchKey  string               `json:"match_key"`
-	Status    api.CredentialStatus `json:"status"`
-	IssuedAt  time.Time            `json:"issued_at"`
-	RevokedAt *time.Time           `json:"revoked_at"`
+	ID        uuid.UUID
+	OrgID     uuid.UUID
+	PersonID  uuid.UUID
+	Kind      api.CredentialKind
+	Value     *string
+	MatchKey  string
+	Status    api.CredentialStatus
+	IssuedAt  time.Time
+	RevokedAt *time.Time
 }
 
 // Holder is the person to whom a credential belongs.

@@ -13,15 +13,25 @@ import (
 )
 
 type peopleBatch struct {
-	people           *people.Batch
-	cards            *enrolmentBatch
-	names            nameIndex
-	usage            organisations.Usage
-	rowNumbersByCode map[string]int
+	people               *people.Batch
+	cards                *enrolmentBatch
+	names                nameIndex
+	usage                organisations.Usage
+	resolvedRowsByNumber map[int]resolvedRow
+	rowNumbersByCode     map[string]int
+}
+
+// resolvedRow is a row with its names resolved to IDs, or the refusal of one of those names.
+type resolvedRow struct {
+	input api.PersonInput
+	err   error
 }
 
 func (s *Service) newPeopleBatch(ctx context.Context, admin identity.User, rows []importRow) (*peopleBatch, error) {
-	batch := &peopleBatch{rowNumbersByCode: map[string]int{}}
+	batch := &peopleBatch{
+		resolvedRowsByNumber: make(map[int]resolvedRow, len(rows)),
+		rowNumbersByCode:     make(map[string]int, len(rows)),
+	}
 	var err error
 	if batch.usage, err = organisations.NewService(s.Dependencies).LockPeopleUsage(ctx, admin.OrgID); err != nil {
 		return nil, err
@@ -32,9 +42,9 @@ func (s *Service) newPeopleBatch(ctx context.Context, admin identity.User, rows 
 	candidates := make([]api.PersonInput, len(rows))
 	cards := make([]credentials.Enrolment, len(rows))
 	for index, row := range rows {
-		// addRow reports the refusal.
-		candidates[index], _ = batch.buildInput(row.Values)
-		cards[index] = buildCardEnrolment(row)
+		input, err := batch.buildInput(row.Values)
+		batch.resolvedRowsByNumber[row.Row] = resolvedRow{input: input, err: err}
+		candidates[index], cards[index] = input, buildCardEnrolment(row)
 	}
 	if batch.people, err = people.NewService(s.Dependencies).NewBatch(ctx, admin, candidates); err != nil {
 		return nil, err
@@ -44,7 +54,8 @@ func (s *Service) newPeopleBatch(ctx context.Context, admin identity.User, rows 
 }
 
 func (b *peopleBatch) addRow(row importRow) error {
-	input, err := b.buildInput(row.Values)
+	resolved := b.resolvedRowsByNumber[row.Row]
+	input, err := resolved.input, resolved.err
 	if err != nil {
 		return err
 	}

@@ -12,7 +12,7 @@ import (
 	"lintel/server/internal/platform/apperror"
 	"lintel/server/internal/platform/database"
 	"lintel/server/internal/platform/identity"
-	"lintel/server/internal/platform/phone"
+	"lintel/server/internal/platform/parallel"
 	"lintel/server/internal/platform/validation"
 	"lintel/server/internal/shifts"
 )
@@ -22,9 +22,16 @@ type Batch struct {
 	service            *Service
 	admin              identity.User
 	known              references
+	draftsByCandidate  map[api.PersonInput]draft
 	addedCodes         map[string]bool
 	rows               []person
 	personIDsByShiftID map[uuid.UUID][]uuid.UUID
+}
+
+// draft is the result of the checks that do not depend on the batch's other rows.
+type draft struct {
+	row person
+	err error
 }
 
 // NewBatch returns an empty Batch to which any of candidates can be added. A caller that goes on to
@@ -38,20 +45,28 @@ func (s *Service) NewBatch(ctx context.Context, admin identity.User, candidates 
 	if err != nil {
 		return nil, err
 	}
-	var phoneInputs []phone.Input
-	for _, candidate := range candidates {
-		if candidate.Phone != nil {
-			phoneInputs = append(phoneInputs, phone.Input{Text: *candidate.Phone, CountryCode: known.CountryCodesBySiteID[candidate.SiteID]})
-		}
-	}
-	known.phones = phone.BuildCache(phoneInputs)
-	return &Batch{
+	batch := &Batch{
 		service:            s,
 		admin:              admin,
 		known:              known,
-		addedCodes:         map[string]bool{},
+		draftsByCandidate:  make(map[api.PersonInput]draft, len(candidates)),
+		addedCodes:         make(map[string]bool, len(candidates)),
+		rows:               make([]person, 0, len(candidates)),
 		personIDsByShiftID: map[uuid.UUID][]uuid.UUID{},
-	}, nil
+	}
+	// Phone numbers, e-mail addresses and search keys are most of a large import's CPU time.
+	for index, draft := range parallel.Map(candidates, batch.buildDraft) {
+		batch.draftsByCandidate[candidates[index]] = draft
+	}
+	return batch, nil
+}
+
+func (b *Batch) buildDraft(input api.PersonInput) draft {
+	if err := validation.ValidateStruct(input); err != nil {
+		return draft{err: err}
+	}
+	row, err := b.service.buildPerson(b.admin, b.known, input)
+	return draft{row: row, err: err}
 }
 
 // Check returns the refusal that Add would return, and adds nothing.
@@ -61,10 +76,11 @@ func (b *Batch) Check(input api.PersonInput) error {
 }
 
 func (b *Batch) buildRow(input api.PersonInput) (person, error) {
-	if err := validation.ValidateStruct(input); err != nil {
-		return person{}, err
+	draft, isCached := b.draftsByCandidate[input]
+	if !isCached {
+		draft = b.buildDraft(input)
 	}
-	row, err := b.service.buildPerson(b.admin, b.known, input)
+	row, err := draft.row, draft.err
 	if err == nil && b.addedCodes[row.EmployeeCode] {
 		return row, apperror.NewFieldError(duplicateCodeErrorCode, "employeeCode",
 			fmt.Sprintf("Employee code %s is a duplicate of an earlier row.", row.EmployeeCode))
@@ -78,6 +94,7 @@ func (b *Batch) Add(input api.PersonInput) (uuid.UUID, error) {
 	if err != nil {
 		return uuid.Nil, err
 	}
+	row.ID = database.ResolveID(input.ID)
 	b.addedCodes[row.EmployeeCode] = true
 	b.rows = append(b.rows, row)
 	if input.ShiftID != nil {
@@ -96,10 +113,8 @@ func (b *Batch) Insert(ctx context.Context) error {
 	if err := organisations.NewService(s.Dependencies).RequirePeopleCapacity(ctx, orgID, len(b.rows)); err != nil {
 		return err
 	}
-	err := s.DB.WithContext(ctx).
-		Exec("INSERT INTO people SELECT * FROM json_populate_recordset(NULL::people, ?)", database.JSONRows[person](b.rows)).Error
-	if err != nil {
-		return translateWriteError(err)
+	if err := s.insertPeople(ctx, b.rows); err != nil {
+		return err
 	}
 	for shiftID, personIDs := range b.personIDsByShiftID {
 		if err := shifts.NewService(s.Dependencies).AssignInitialShift(ctx, orgID, shiftID, personIDs); err != nil {

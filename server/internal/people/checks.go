@@ -11,6 +11,7 @@ import (
 	"lintel/server/internal/platform/apperror"
 	"lintel/server/internal/platform/database"
 	"lintel/server/internal/platform/identity"
+	"lintel/server/internal/platform/optional"
 	"lintel/server/internal/platform/phone"
 	"lintel/server/internal/platform/sitetime"
 	"lintel/server/internal/platform/textnorm"
@@ -29,8 +30,6 @@ type references struct {
 	AccessGroupIDs       []uuid.UUID           `gorm:"serializer:json;column:access_group_ids"`
 	ShiftIDs             []uuid.UUID           `gorm:"serializer:json;column:shift_ids"`
 	HoldersByCode        map[string]codeHolder `gorm:"serializer:json"`
-
-	phones phone.Cache
 }
 
 // loadReferences also keeps the sites from being deleted until ctx's transaction ends.
@@ -51,10 +50,11 @@ func (s *Service) loadReferences(ctx context.Context, orgID uuid.UUID, employeeC
 	return loaded, nil
 }
 
-// buildPerson returns the row of a new person with input's details, or a refusal of them.
+// buildPerson returns the row of a new person with input's details, or a refusal of them. The
+// row's ID is zero unless input has one.
 func (s *Service) buildPerson(user identity.User, known references, input api.PersonInput) (person, error) {
 	row := person{
-		ID:            database.ResolveID(input.ID),
+		ID:            optional.GetOrZero(input.ID),
 		OrgID:         user.OrgID,
 		SiteID:        input.SiteID,
 		Email:         textnorm.TrimOptional(input.Email),
@@ -82,7 +82,7 @@ func (s *Service) buildPerson(user identity.User, known references, input api.Pe
 			fmt.Sprintf("Employee code %s already belongs to %s.", row.EmployeeCode, holder.FullName))
 	}
 	var err error
-	row.Phone, err = known.phones.NormaliseOptional(input.Phone, countryCode)
+	row.Phone, err = phone.NormaliseOptional(input.Phone, countryCode)
 	return row, err
 }
 

@@ -9,21 +9,21 @@ import (
 	"lintel/server/internal/platform/textnorm"
 )
 
-// person is a row of people. Its JSON names are the columns, for Batch.Insert.
+// person is a row of people.
 type person struct {
-	ID            uuid.UUID  `json:"id"`
-	OrgID         uuid.UUID  `json:"org_id"`
-	SiteID        uuid.UUID  `json:"site_id"`
-	EmployeeCode  string     `json:"employee_code"`
-	FullName      string     `json:"full_name"`
-	SearchKey     string     `json:"search_key"`
-	Email         *string    `json:"email"`
-	Phone         *string    `json:"phone"`
-	AccessGroupID *uuid.UUID `json:"access_group_id"`
-	Active        bool       `json:"active"`
-	StartDate     time.Time  `json:"start_date"`
-	Version       int        `json:"version"`
-	CreatedAt     time.Time  `json:"created_at"`
+	ID            uuid.UUID
+	OrgID         uuid.UUID
+	SiteID        uuid.UUID
+	EmployeeCode  string
+	FullName      string
+	SearchKey     string
+	Email         *string
+	Phone         *string
+	AccessGroupID *uuid.UUID
+	Active        bool
+	StartDate     time.Time
+	Version       int
+	CreatedAt     time.Time
 }
 
 func (p *person) setNameAndCode(fullName, employeeCode string) {

@@ -1,0 +1,35 @@
+// Package parallel spreads CPU-bound work over every core.
+package parallel
+
+import (
+	"fmt"
+	"runtime"
+	"runtime/debug"
+	"sync"
+)
+
+// Map returns convert's result for each of inputs, in their order. convert is called concurrently.
+// Its panic is raised in the caller's goroutine, where it fails one request and not the process.
+func Map[Input, Result any](inputs []Input, convert func(Input) Result) []Result {
+	results := make([]Result, len(inputs))
+	workerCount := min(len(inputs), runtime.GOMAXPROCS(0))
+	panicMessages := make(chan string, workerCount)
+	var workers sync.WaitGroup
+	for firstIndex := range workerCount {
+		workers.Go(func() {
+			defer func() {
+				if value := recover(); value != nil {
+					panicMessages <- fmt.Sprintf("%v\n%s", value, debug.Stack())
+				}
+			}()
+			for index := firstIndex; index < len(inputs); index += workerCount {
+				results[index] = convert(inputs[index])
+			}
+		})
+	}
+	workers.Wait()
+	if len(panicMessages) > 0 {
+		panic(<-panicMessages)
+	}
+	return results
+}
