@@ -25,7 +25,7 @@ test('a long request keeps Approve in view', async ({ page, phone, org }) => {
   await requestLeave('2027-03-02', '2027-03-04', 'Family trip\n'.repeat(30));
   await phone.signIn(hr, '/approvals');
 
-  await page.getByRole('button', { name: /Priya Nair/ }).click();
+  await page.getByRole('button', { name: /Priya Nair 2–4 Mar/ }).click();
 
   await expect(page.getByRole('button', { name: 'Approve', exact: true })).toBeInViewport();
 });
