@@ -4,7 +4,7 @@ CREATE TABLE people (
     id uuid PRIMARY KEY,
     org_id uuid NOT NULL,
     site_id uuid NOT NULL,
-    employee_code text NOT NULL,
+    employee_code text COLLATE "C" NOT NULL,
     full_name text NOT NULL,
     -- textnorm.Fold of full_name, a space and employee_code. Also the sort key of lists.
     search_key text COLLATE "C" NOT NULL,
@@ -26,7 +26,7 @@ CREATE INDEX people_org_order_index ON people (org_id, search_key, id)
 CREATE INDEX people_site_order_index ON people (site_id, search_key, id);
 CREATE INDEX people_active_index ON people (site_id) WHERE active;
 CREATE INDEX people_access_group_index ON people (access_group_id, active, site_id);
-CREATE INDEX people_email_index ON people (lower(email)) WHERE email IS NOT NULL;
+CREATE INDEX people_email_index ON people (lower(email) text_pattern_ops) WHERE email IS NOT NULL;
 CREATE INDEX people_search_index ON people USING gin (search_key gin_trgm_ops);
 
 ALTER TABLE users ADD FOREIGN KEY (person_id) REFERENCES people;

@@ -17,6 +17,8 @@ CREATE TABLE import_jobs (
     -- NULL for a preview.
     committed_at timestamptz
 );
+-- Compressing a large file takes longer than storing it.
+ALTER TABLE import_jobs ALTER COLUMN rows SET STORAGE EXTERNAL;
 CREATE INDEX import_jobs_history_index ON import_jobs (org_id, committed_at, id)
     WHERE committed_at IS NOT NULL;
 CREATE INDEX import_jobs_preview_index ON import_jobs (created_at) WHERE committed_at IS NULL;
