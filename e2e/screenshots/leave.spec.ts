@@ -46,7 +46,7 @@ test('leave form', async ({ page, phone, logins, captureScreen }) => {
 
   await phone.goOffline();
   await pickDate(/^Last day/, '2027-03-17');
-  await page.getByText(/You're offline/).waitFor();
+  await page.getByText(/You're offline. The days are counted/).waitFor();
   await captureScreen('leave-form-offline');
 });
 

@@ -12,7 +12,7 @@ export function LeavePreviewCard(selection: QueryOf<'/leave-preview'>) {
   return (
     <LiveFigures
       query={query}
-      offlineMessage="The days are counted and checked against the balance once you reconnect."
+      offlineMessage="You're offline. The days are counted and checked against the balance when this is sent."
     >
       {({ days, years, refusal }) =>
         refusal ? (
