@@ -77,6 +77,10 @@ components:
         - notInYet
         - punchedDuringLeave
     OvertimeState: { type: string, enum: [pending, approved, rejected] }
+    ShiftPart:
+      type: string
+      description: The part of a shift that is due. It is `none` on a day off and a full day of leave.
+      enum: [whole, firstHalf, secondHalf, none]
     AttendanceDay:
       type: object
       description: |
@@ -113,6 +117,7 @@ components:
         overtimeState: { $ref: '#/components/schemas/OvertimeState' }
         shiftStart: { type: string, description: 'HH:mm' }
         shiftEnd: { type: string, description: 'HH:mm' }
+        duePart: { $ref: '#/components/schemas/ShiftPart' }
         holidayName: { type: string }
         leaveDays: { type: number, description: 'Approved leave on this day: 0, 0.5 or 1.' }
         isAtWork: { type: boolean, description: The last punch is an in whose out is not overdue. }

@@ -22,7 +22,7 @@ func (s *Service) GetDayDetail(ctx context.Context, user identity.User, personID
 		return detail, err
 	}
 	var rows []dayRow
-	if err := query.Scan(&rows).Error; err != nil {
+	if err := query.Select(dayColumns).Scan(&rows).Error; err != nil {
 		return detail, fmt.Errorf("read attendance day person_id=%s: %w", personID, err)
 	}
 	if len(rows) == 0 {

@@ -46,7 +46,7 @@ type dayKey struct {
 	Date      time.Time
 }
 
-// dayRow is a row of list_attendance_days.
+// dayRow is a row of list_attendance_days, selected with dayColumns.
 type dayRow struct {
 	Key                   dayKey `gorm:"embedded"`
 	FullName              string
@@ -69,6 +69,8 @@ type dayRow struct {
 	ApprovedOvertimeMin   int
 	IsAtWork              bool
 	HasPunchesDuringLeave bool
+	IsWeekOff             bool
+	HalfDay               api.HalfDay
 }
 
 // ListDays returns a page of days, by person's name and then date.
@@ -106,7 +108,8 @@ func (s *Service) ListDays(ctx context.Context, user identity.User, params api.L
 			after.SearchKey, after.SearchKey, after.PersonID, after.Date)
 	}
 	var rows []dayRow
-	err = query.Where(condition).Order(`search_key COLLATE "C", person_id, date`).Limit(page.QueryLimit()).Scan(&rows).Error
+	err = query.Select(dayColumns).Where(condition).
+		Order(`search_key COLLATE "C", person_id, date`).Limit(page.QueryLimit()).Scan(&rows).Error
 	if err != nil {
 		return list, fmt.Errorf("list attendance days org_id=%s: %w", user.OrgID, err)
 	}
@@ -191,6 +194,7 @@ func toAttendanceDay(row dayRow) (api.AttendanceDay, error) {
 	}
 	if row.ShiftID != nil {
 		day.ShiftStart, day.ShiftEnd = new(rules.FormatTimeOfDay(row.StartMinute)), new(rules.FormatTimeOfDay(row.EndMinute))
+		day.DuePart = new(row.getDuePart())
 	}
 	return day, nil
 }

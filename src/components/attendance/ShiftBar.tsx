@@ -7,14 +7,12 @@ import { layOutShiftBar } from './shift-bar-layout';
 
 const BAR = { height: 6, borderRadius: 'pill' } as const;
 
-/** The time between a day's punches, drawn over its shift. */
+/** The time between a day's punches, drawn over the hours that are due. */
 export function ShiftBar({ day, tone }: { day: AttendanceDay; tone: Tone }) {
-  const { shift, attended } = layOutShiftBar(day, useNow());
+  const { due, attended } = layOutShiftBar(day, useNow());
   return (
     <Box aria-hidden {...BAR} backgroundColor="control">
-      {shift && (
-        <Box {...BAR} {...shift} position="absolute" backgroundColor="muted" opacity={0.7} />
-      )}
+      {due && <Box {...BAR} {...due} position="absolute" backgroundColor="muted" opacity={0.7} />}
       {attended && (
         <Box {...BAR} {...attended} position="absolute" minWidth={8} backgroundColor={tone} />
       )}

@@ -1,6 +1,6 @@
 import { minutesInDay } from 'date-fns/constants';
 
-import type { AttendanceDay } from '@/api/schema.gen';
+import type { AttendanceDay, ShiftPart } from '@/api/schema.gen';
 import { formatTime } from '@/lib/format-time';
 import { getShiftLength, parseTimeOfDay } from '@/lib/shift-time';
 import { countDaysBetween, toSiteTimestamp } from '@/lib/site-time';
@@ -20,12 +20,13 @@ interface BarSegment {
   width: `${number}%`;
 }
 
-/** Positions the shift, and the time between the punches, on one track. */
+/** Positions the hours that are due, and the time between the punches, on one track. */
 export function layOutShiftBar(
   day: AttendanceDay,
   nowMs: number,
-): { shift?: BarSegment; attended?: BarSegment } {
+): { due?: BarSegment; attended?: BarSegment } {
   const shift = getShiftSpan(day);
+  const due = shift && getDueSpan(shift, day.duePart);
   const attended = getAttendedSpan(day, nowMs);
   const start = Math.min(
     shift ? shift.start - MINUTES_BEFORE_SHIFT : 0,
@@ -36,13 +37,23 @@ export function layOutShiftBar(
     left: `${(100 * (span.start - start)) / (end - start)}%`,
     width: `${(100 * (span.end - span.start)) / (end - start)}%`,
   });
-  return { shift: shift && toSegment(shift), attended: attended && toSegment(attended) };
+  return { due: due && toSegment(due), attended: attended && toSegment(attended) };
 }
 
 function getShiftSpan({ shiftStart, shiftEnd }: AttendanceDay): Span | undefined {
   if (!shiftStart || !shiftEnd) return undefined;
   const start = parseTimeOfDay(shiftStart);
   return { start, end: start + getShiftLength(shiftStart, shiftEnd) };
+}
+
+function getDueSpan({ start, end }: Span, duePart: ShiftPart = 'whole'): Span | undefined {
+  const midpoint = (start + end) / 2;
+  return {
+    whole: { start, end },
+    firstHalf: { start, end: midpoint },
+    secondHalf: { start: midpoint, end },
+    none: undefined,
+  }[duePart];
 }
 
 function getAttendedSpan(day: AttendanceDay, nowMs: number): Span | undefined {
