@@ -7,6 +7,7 @@ import (
 	"github.com/spf13/cobra"
 
 	"lintel/server/internal/organisations"
+	"lintel/server/internal/platform"
 )
 
 func newChangeEditionCommand() *cobra.Command {
@@ -16,16 +17,11 @@ func newChangeEditionCommand() *cobra.Command {
 		Use:   "change-edition",
 		Short: "Change an organisation's edition or deployment, unless its data exceeds the new limits",
 		Args:  cobra.NoArgs,
-		RunE: func(command *cobra.Command, _ []string) error {
+		RunE: withAdminDependencies(func(command *cobra.Command, deps platform.Dependencies) error {
 			orgID, err := uuid.Parse(orgIDText)
 			if err != nil {
 				return fmt.Errorf("--organisation must be an ID from list-organisations, got %q", orgIDText)
 			}
-			deps, err := openAdminDependencies(command.Context())
-			if err != nil {
-				return err
-			}
-			defer deps.DB.Close()
 			organisation, err := organisations.NewService(deps).ChangeEdition(command.Context(), orgID, input)
 			if err != nil {
 				return err
@@ -34,7 +30,7 @@ func newChangeEditionCommand() *cobra.Command {
 			deps.Hub.Flush(command.Context())
 			command.Printf("%q now has edition %s and deployment %s.\n", organisation.Name, organisation.Edition, organisation.Deployment)
 			return nil
-		},
+		}),
 	}
 	flags := command.Flags()
 	flags.StringVar(&orgIDText, "organisation", "", "the organisation's ID, from list-organisations")

@@ -7,6 +7,7 @@ import (
 	"github.com/spf13/cobra"
 
 	"lintel/server/internal/organisations"
+	"lintel/server/internal/platform"
 )
 
 func newCreateOrganisationCommand() *cobra.Command {
@@ -15,22 +16,19 @@ func newCreateOrganisationCommand() *cobra.Command {
 		Use:   "create-organisation",
 		Short: "Create an organisation and its first admin, whose password is read from standard input",
 		Args:  cobra.NoArgs,
-		RunE: func(command *cobra.Command, _ []string) error {
-			deps, err := openAdminDependencies(command.Context())
+		RunE: withAdminDependencies(func(command *cobra.Command, deps platform.Dependencies) error {
+			password, err := readPassword(command)
 			if err != nil {
 				return err
 			}
-			defer deps.DB.Close()
-			if input.AdminPassword, err = readPassword(command); err != nil {
-				return err
-			}
+			input.AdminPassword = password
 			orgID, _, err := organisations.NewService(deps).CreateOrganisation(command.Context(), input)
 			if err != nil {
 				return err
 			}
 			command.Printf("Created organisation %s. %s can sign in now.\n", orgID, input.AdminEmail)
 			return nil
-		},
+		}),
 	}
 	flags := command.Flags()
 	flags.StringVar(&input.Name, "name", "", "the organisation's name")

@@ -7,6 +7,7 @@ import (
 	"github.com/spf13/cobra"
 
 	"lintel/server/internal/organisations"
+	"lintel/server/internal/platform"
 )
 
 func newListOrganisationsCommand() *cobra.Command {
@@ -14,12 +15,7 @@ func newListOrganisationsCommand() *cobra.Command {
 		Use:   "list-organisations",
 		Short: "List each organisation's ID, edition, deployment and name",
 		Args:  cobra.NoArgs,
-		RunE: func(command *cobra.Command, _ []string) error {
-			deps, err := openAdminDependencies(command.Context())
-			if err != nil {
-				return err
-			}
-			defer deps.DB.Close()
+		RunE: withAdminDependencies(func(command *cobra.Command, deps platform.Dependencies) error {
 			rows, err := organisations.NewService(deps).ListOrganisations(command.Context())
 			if err != nil {
 				return err
@@ -31,6 +27,6 @@ func newListOrganisationsCommand() *cobra.Command {
 				fmt.Fprintf(table, "%s\t%s\t%s\t%q\n", row.ID, row.Edition, row.Deployment, row.Name)
 			}
 			return table.Flush()
-		},
+		}),
 	}
 }

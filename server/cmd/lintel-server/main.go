@@ -4,19 +4,12 @@ package main
 import (
 	"context"
 	"fmt"
-	"log/slog"
 	"os"
 	"os/signal"
 	"strings"
 	"syscall"
 
-	"github.com/caarlos0/env/v11"
-	"github.com/jonboulle/clockwork"
 	"github.com/spf13/cobra"
-
-	"lintel/server/internal/platform"
-	"lintel/server/internal/platform/config"
-	"lintel/server/internal/platform/database"
 )
 
 func main() {
@@ -46,18 +39,4 @@ func newRootCommand() *cobra.Command {
 		newResetAdminPasswordCommand(),
 	)
 	return command
-}
-
-// openAdminDependencies serves the subcommands that need only DATABASE_URL. The caller closes DB.
-func openAdminDependencies(ctx context.Context) (platform.Dependencies, error) {
-	databaseConfig, err := env.ParseAs[config.Database]()
-	if err != nil {
-		return platform.Dependencies{}, err
-	}
-	db, err := database.Open(ctx, databaseConfig)
-	if err != nil {
-		return platform.Dependencies{}, err
-	}
-	cfg := config.Config{Database: databaseConfig, PasswordHashCost: config.PasswordHashCost}
-	return platform.NewDependencies(cfg, db, clockwork.NewRealClock(), slog.Default()), nil
 }

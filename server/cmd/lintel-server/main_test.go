@@ -57,5 +57,5 @@ func TestProductionBinariesLinkNoDevelopmentPackage(t *testing.T) {
 	packages, err := exec.Command("go", "list", "-deps", "lintel/server/cmd/...").Output()
 	require.NoError(t, err)
 
-	assert.NotRegexp(t, `(?m)^lintel/server/(dev|internal/servertest)(/|$)`, string(packages))
+	assert.NotRegexp(t, `(?m)^lintel/server/(dev|internal/servertest|internal/rapidtest)(/|$)`, string(packages))
 }

@@ -3,6 +3,7 @@ package main
 import (
 	"github.com/spf13/cobra"
 
+	"lintel/server/internal/platform"
 	"lintel/server/internal/users"
 )
 
@@ -12,12 +13,7 @@ func newResetAdminPasswordCommand() *cobra.Command {
 		Use:   "reset-admin-password",
 		Short: "Give a locked-out admin the password that is read from standard input",
 		Args:  cobra.NoArgs,
-		RunE: func(command *cobra.Command, _ []string) error {
-			deps, err := openAdminDependencies(command.Context())
-			if err != nil {
-				return err
-			}
-			defer deps.DB.Close()
+		RunE: withAdminDependencies(func(command *cobra.Command, deps platform.Dependencies) error {
 			password, err := readPassword(command)
 			if err != nil {
 				return err
@@ -27,7 +23,7 @@ func newResetAdminPasswordCommand() *cobra.Command {
 			}
 			command.Printf("%s can sign in with the new password. Their other sessions have ended.\n", email)
 			return nil
-		},
+		}),
 	}
 	command.Flags().StringVar(&email, "email", "", "the admin's e-mail address")
 	cobra.CheckErr(command.MarkFlagRequired("email"))
