@@ -1,7 +1,6 @@
 package attendance_test
 
 import (
-	"flag"
 	"slices"
 	"testing"
 	"time"
@@ -11,6 +10,7 @@ import (
 	"pgregory.net/rapid"
 
 	"lintel/server/internal/api"
+	"lintel/server/internal/rapidtest"
 	"lintel/server/internal/servertest"
 )
 
@@ -47,15 +47,12 @@ func (w *workplace) listAnonymousDays(personID uuid.UUID) []api.AttendanceDay {
 
 // The punches span a clock change and a change of shift.
 func TestArrivalOrderBatchingAndDuplicatesGiveSameDays(t *testing.T) {
-	for name, value := range map[string]string{"rapid.seed": "1", "rapid.checks": "40", "rapid.nofailfile": "true"} {
-		require.NoError(t, flag.Set(name, value))
-	}
 	w := newWorkplace(t)
 	w.setClock("04-05 12:00")
 	earlyShift := servertest.MergeObjects(dayShift, object{"start": "00:30", "end": "08:30"})
 	shiftIDs := []uuid.UUID{w.CreateShift(dayShift), w.CreateShift(nightShift), w.CreateShift(earlyShift)}
 
-	rapid.Check(t, func(t *rapid.T) {
+	rapidtest.Check(t, 40, func(t *rapid.T) {
 		firstShiftID := rapid.SampledFrom(append(shiftIDs, uuid.Nil)).Draw(t, "firstShift")
 		secondShiftID := rapid.SampledFrom(shiftIDs).Draw(t, "secondShift")
 		orderedPersonID, shuffledPersonID := w.createEmployee(firstShiftID), w.createEmployee(firstShiftID)

@@ -1,7 +1,6 @@
 package rules_test
 
 import (
-	"flag"
 	"maps"
 	"slices"
 	"testing"
@@ -10,6 +9,7 @@ import (
 	"github.com/stretchr/testify/require"
 	"pgregory.net/rapid"
 
+	"lintel/server/internal/rapidtest"
 	"lintel/server/internal/rules"
 )
 
@@ -37,13 +37,10 @@ func drawPunchHistory(t *rapid.T, at time.Time) []rules.Punch {
 }
 
 func TestBoundedReassignmentEqualsWholeHistory(t *testing.T) {
-	for name, value := range map[string]string{"rapid.seed": "1", "rapid.checks": "2000", "rapid.nofailfile": "true"} {
-		require.NoError(t, flag.Set(name, value))
-	}
 	locations := []*time.Location{loadZone(t, "America/Chicago"), loadZone(t, "Pacific/Kiritimati"), loadZone(t, "Pacific/Pago_Pago")}
 	historyStart := parseMonthDay(t, "03-10")
 
-	rapid.Check(t, func(t *rapid.T) {
+	rapidtest.Check(t, 2000, func(t *rapid.T) {
 		calendar := drawCalendar(t, rapid.SampledFrom(locations).Draw(t, "location"))
 		punches := drawPunchHistory(t, historyStart)
 		newIndex := rapid.IntRange(0, len(punches)-1).Draw(t, "newIndex")
@@ -65,13 +62,10 @@ func TestBoundedReassignmentEqualsWholeHistory(t *testing.T) {
 }
 
 func TestNewPunchLeavesDaysBeforeFirstOpenDate(t *testing.T) {
-	for name, value := range map[string]string{"rapid.seed": "1", "rapid.checks": "2000", "rapid.nofailfile": "true"} {
-		require.NoError(t, flag.Set(name, value))
-	}
 	locations := []*time.Location{loadZone(t, "America/Chicago"), loadZone(t, "Pacific/Kiritimati"), loadZone(t, "Pacific/Pago_Pago")}
 	historyStart := parseMonthDay(t, "03-10")
 
-	rapid.Check(t, func(t *rapid.T) {
+	rapidtest.Check(t, 2000, func(t *rapid.T) {
 		calendar := drawCalendar(t, rapid.SampledFrom(locations).Draw(t, "location"))
 		punches := drawPunchHistory(t, historyStart)
 		newIndex := rapid.IntRange(0, len(punches)-1).Draw(t, "newIndex")
