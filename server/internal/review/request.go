@@ -89,7 +89,7 @@ func (r *Request) setDecision(user identity.User, decision Decision, now time.Ti
 
 // CheckDecidable refuses unless user may approve or reject the request, or it has state already.
 func (r Request) CheckDecidable(user identity.User, state api.ApprovalState) error {
-	// RequestedBy covers an admin who has unlinked their login from the person since asking.
+	// RequestedBy covers an approver whose login has been unlinked from the person since they asked.
 	if user.IsPerson(r.Person.ID) || (r.State == api.ApprovalStatePending && r.RequestedBy == user.ID) {
 		return NewOwnItemError()
 	}

@@ -75,6 +75,9 @@ func (s *Service) UpdateUser(ctx context.Context, admin identity.User, userID uu
 				return err
 			}
 		}
+		if err := checkOwnLinkKept(admin, before.User, input.PersonID); err != nil {
+			return err
+		}
 		after, err := s.applyFields(ctx, admin, before.User, input)
 		if err != nil {
 			return err

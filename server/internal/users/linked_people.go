@@ -8,6 +8,7 @@ import (
 	"github.com/google/uuid"
 
 	"lintel/server/internal/api"
+	"lintel/server/internal/platform/apperror"
 	"lintel/server/internal/platform/identity"
 )
 
@@ -35,6 +36,15 @@ func (s *Service) AddSiteToLinkedHost(ctx context.Context, admin identity.User, 
 		SiteIDs: append(linked.SiteIDs, siteID), Version: row.Version,
 	})
 	return err
+}
+
+// checkOwnLinkKept refuses an edit by which admin would leave their own person. They could otherwise
+// decide that person's leave, corrections and overtime as if these were someone else's.
+func checkOwnLinkKept(admin identity.User, row user, newPersonID *uuid.UUID) error {
+	if row.ID != admin.ID || row.PersonID == nil || (newPersonID != nil && row.isLinkedTo(*newPersonID)) {
+		return nil
+	}
+	return apperror.NewFieldError("ownLinkedPerson", "personId", "You can't change your own linked person. Another administrator has to.")
 }
 
 // findLinkedUser returns nil for a person without a user.

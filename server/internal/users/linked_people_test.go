@@ -45,3 +45,33 @@ func TestOnlyAHostGainsTheSiteThatTheirPersonMovesTo(t *testing.T) {
 		require.Len(t, getUser(org.Admin, linked.UserID).SiteIDs, expectedSiteCount, role)
 	}
 }
+
+func TestAdminCannotLeaveTheirOwnPerson(t *testing.T) {
+	org := servertest.NewOrganisation(t)
+	admin := org.CreateUser(api.RoleAdmin, object{"person_id": org.CreatePerson()})
+
+	for _, newPersonID := range []any{nil, org.CreatePerson()} {
+		response := putUser(admin, getUser(admin, admin.UserID), object{"personId": newPersonID})
+
+		require.Equal(t, "ownLinkedPerson", response.RequireError(http.StatusUnprocessableEntity).Code)
+	}
+}
+
+func TestLinkedAdminEditsTheirOtherFields(t *testing.T) {
+	org := servertest.NewOrganisation(t)
+	personID := org.CreatePerson()
+	admin := org.CreateUser(api.RoleAdmin, object{"person_id": personID})
+
+	response := putUser(admin, getUser(admin, admin.UserID), object{"personId": personID, "displayName": "Dana Cole"})
+
+	require.Equal(t, "Dana Cole", servertest.DecodeBody[api.User](response).DisplayName)
+}
+
+func TestAnotherAdminUnlinksAnAdmin(t *testing.T) {
+	org := servertest.NewOrganisation(t)
+	linkedAdmin := org.CreateUser(api.RoleAdmin, object{"person_id": org.CreatePerson()})
+
+	response := putUser(org.Admin, getUser(org.Admin, linkedAdmin.UserID), object{"personId": nil})
+
+	require.Nil(t, servertest.DecodeBody[api.User](response).PersonID)
+}
