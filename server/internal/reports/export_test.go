@@ -126,7 +126,7 @@ func TestCancelledExportFreesItsSlot(t *testing.T) {
 
 	require.NoError(t, exporter.startPausedExport(t).Close())
 
-	assert.Eventually(t, exporter.hasFreeSlot, time.Minute, 5*time.Millisecond)
+	servertest.WaitUntil(t, "the slot is free", exporter.hasFreeSlot)
 }
 
 func TestExportThatIsNotReadTimesOutAsAnError(t *testing.T) {
@@ -134,10 +134,10 @@ func TestExportThatIsNotReadTimesOutAsAnError(t *testing.T) {
 	body := exporter.startPausedExport(t)
 
 	// The export restarts its timer until its buffers are full.
-	require.Eventually(t, func() bool {
+	servertest.WaitUntil(t, "the export has timed out", func() bool {
 		exporter.Clock.Advance(reports.ExportIdleTimeout)
 		return exporter.hasFreeSlot()
-	}, time.Minute, 5*time.Millisecond)
+	})
 	_, err := io.ReadAll(body)
 
 	assert.ErrorIs(t, err, context.Canceled)

@@ -1,32 +1,27 @@
 import { useState } from 'react';
-import { Platform } from 'react-native';
 
 import { TextField, type TextFieldProps } from './TextField';
 import { useFormField } from './use-form-field';
 
-// The iOS number pads have no minus key.
-const SIGNED_KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 const NUMBER_PATTERN = /^-?(\d+\.?\d*|\.\d+)$/;
 
 interface NumberFieldProps extends Omit<TextFieldProps, 'kind' | 'value' | 'onChangeText'> {
-  /** These two choose the keypad; the form's schema decides what is valid. */
+  /** Chooses the keypad; the form's schema decides what is valid. */
   isDecimal?: boolean;
-  isSigned?: boolean;
 }
 
 /** A TextField whose value is a number: `null` while empty, and `NaN` for any other text. */
-export function NumberField({ isDecimal = false, isSigned = false, ...props }: NumberFieldProps) {
+export function NumberField({ isDecimal = false, ...props }: NumberFieldProps) {
   const { value = null, error, setValue } = useFormField<number | null | undefined>(props.name);
   // Keeps unfinished input such as "1." on show for as long as it parses to the field's value.
   const [typedText, setTypedText] = useState('');
   const text = Object.is(parseNumber(typedText, isDecimal), value)
     ? typedText
     : String(value ?? '');
-  const unsignedKeyboardType = isDecimal ? 'decimal-pad' : 'number-pad';
 
   return (
     <TextField
-      keyboardType={isSigned ? SIGNED_KEYBOARD_TYPE : unsignedKeyboardType}
+      keyboardType={isDecimal ? 'decimal-pad' : 'number-pad'}
       {...props}
       value={text}
       error={error && Number.isNaN(value) ? 'Enter a number.' : error}
