@@ -2,6 +2,7 @@ package audit_test
 
 import (
 	"net/http"
+	"net/url"
 	"testing"
 
 	"github.com/google/uuid"
@@ -116,6 +117,18 @@ func TestActorSearchListsOnlyUsersWithAnEntry(t *testing.T) {
 	list := servertest.DecodeBody[api.AuditActorList](org.Admin.Get("/audit-actors?search=reyes"))
 
 	require.Equal(t, []api.AuditActor{{ID: operator.UserID, DisplayName: "Sam Reyes", Email: operator.Email}}, list.Items)
+}
+
+func TestActorSearchIgnoresCaseAccentsAndWordOrder(t *testing.T) {
+	org := servertest.NewOrganisation(t)
+	operator := org.CreateUser(api.RoleOperator, object{"display_name": "Tomás Ortega"})
+	insertEntry(org, "Lobby", object{"actor_user_id": operator.UserID})
+
+	for _, search := range []string{"tomas", "TOMÁS", "ortéga", "ortega tomas"} {
+		list := servertest.DecodeBody[api.AuditActorList](org.Admin.Get("/audit-actors?search=" + url.QueryEscape(search)))
+
+		require.Len(t, list.Items, 1, search)
+	}
 }
 
 func TestAnotherOrganisationSeesNoEntry(t *testing.T) {

@@ -3,6 +3,7 @@ package audit
 import (
 	"context"
 	"fmt"
+	"strings"
 
 	"github.com/google/uuid"
 
@@ -40,8 +41,10 @@ func (s *Service) ListActors(ctx context.Context, orgID uuid.UUID, params api.Li
 	query := s.DB.WithContext(ctx).Table("users").Select("id", "display_name", "email").Where("org_id = ?", orgID).
 		Joins(`CROSS JOIN LATERAL (
 			SELECT FROM audit_entries WHERE org_id = users.org_id AND actor_user_id = users.id ORDER BY at LIMIT 1) AS entry`)
-	if search := textnorm.TrimOptional(params.Search); search != nil {
-		query = query.Where("display_name || ' ' || email ILIKE ?", database.BuildContainsPattern(*search))
+	if params.Search != nil {
+		for word := range strings.FieldsSeq(textnorm.Fold(*params.Search)) {
+			query = query.Where("search_key LIKE ?", database.BuildContainsPattern(word))
+		}
 	}
 	if page.After != nil {
 		query = query.Where("(display_name, id) > (?, ?)", page.After.Name, page.After.ID)
