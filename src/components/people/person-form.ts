@@ -2,12 +2,13 @@ import { object, string } from 'yup';
 
 import type { Person } from '@/api/schema.gen';
 import type { PersonDetails } from '@/hooks/use-person-writes';
+import { emailSchema } from '@/lib/email-schema';
 
 export const personSchema = object({
   fullName: string().trim().required('Enter their full name.'),
   employeeCode: string().trim().required('Enter an employee code.'),
   siteId: string().required('Choose a site.'),
-  email: string().trim().email('Enter an address such as sam@example.com.'),
+  email: emailSchema,
 });
 
 export type PersonFormValues = ReturnType<typeof buildFormValues>;

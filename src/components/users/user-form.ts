@@ -2,6 +2,7 @@ import { array, mixed, object, string } from 'yup';
 
 import type { Role, User, UserUpdate } from '@/api/schema.gen';
 import type { PersonChoice } from '@/components/people/person-option';
+import { emailSchema } from '@/lib/email-schema';
 
 export interface UserFormValues {
   displayName: string;
@@ -15,10 +16,7 @@ export interface UserFormValues {
 
 export const userSchema = object({
   displayName: string().trim().required('Enter their name.'),
-  email: string()
-    .trim()
-    .required('Enter their e-mail address.')
-    .email('Enter an address such as sam@example.com.'),
+  email: emailSchema.required('Enter their e-mail address.'),
   siteIds: array().when('role', {
     is: 'admin',
     otherwise: (schema) => schema.min(1, 'Choose at least one site.'),

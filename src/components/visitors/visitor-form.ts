@@ -3,6 +3,7 @@ import { mixed, object, string } from 'yup';
 
 import type { ProfileSite, Visitor, VisitorInput } from '@/api/schema.gen';
 import type { PersonChoice } from '@/components/people/person-option';
+import { emailSchema } from '@/lib/email-schema';
 import { formatTime } from '@/lib/format-time';
 import { getDatePart } from '@/lib/site-time';
 
@@ -45,7 +46,7 @@ export function buildVisitorSchema(
 
   return object({
     fullName: string().trim().required("Enter the visitor's full name."),
-    email: string().trim().email('Enter an address such as sam@example.com.'),
+    email: emailSchema,
     siteId: string().required('Choose a site.'),
     hostPersonId: mixed().required('Choose who they are visiting.'),
     expectedTime: string().test('upcoming', 'That time has passed.', (_, { parent }) =>

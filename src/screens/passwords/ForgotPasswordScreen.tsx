@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { object, string } from 'yup';
+import { object } from 'yup';
 
 import {
   Banner,
@@ -16,14 +16,10 @@ import {
 import { ServerSheet } from '@/components/sign-in/ServerSheet';
 import { useRequestPasswordReset } from '@/hooks/use-passwords';
 import { useServerUrl } from '@/hooks/use-session';
+import { emailSchema } from '@/lib/email-schema';
 import type { ScreenProps } from '@/navigation/types';
 
-const forgotPasswordSchema = object({
-  email: string()
-    .trim()
-    .required('Enter your work e-mail.')
-    .email('Enter an address such as sam@example.com.'),
-});
+const forgotPasswordSchema = object({ email: emailSchema.required('Enter your work e-mail.') });
 
 export function ForgotPasswordScreen({ route, navigation }: ScreenProps<'ForgotPassword'>) {
   const serverUrl = useServerUrl();
