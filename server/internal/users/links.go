@@ -105,8 +105,8 @@ func (s *Service) DeleteExpiredTokens(ctx context.Context) error {
 func buildInvitationContent(organisationName string, row user, url string) notifications.EmailContent {
 	return notifications.EmailContent{
 		Subject:    "Join " + organisationName + " on Lintel",
-		Heading:    "Welcome, " + row.DisplayName,
-		Paragraphs: []string{organisationName + " uses Lintel for doors, attendance and visitors. Open this e-mail on your phone and choose a password to sign in."},
+		Heading:    "Welcome to Lintel",
+		Paragraphs: []string{"Hello " + row.DisplayName + ",", organisationName + " uses Lintel for doors, attendance and visitors. Open this e-mail on your phone and choose a password to sign in."},
 		Details:    []notifications.EmailDetail{{Label: "E-mail", Value: row.Email}, {Label: "Role", Value: labelsByRole[row.Role]}},
 		Button:     &notifications.EmailButton{Label: "Choose a password", URL: url},
 		Footnote:   "The link works once, within 7 days. If you weren't expecting it, you can ignore this e-mail.",
