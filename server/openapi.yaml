@@ -1594,6 +1594,7 @@ paths:
         - $ref: '#/components/parameters/PersonShiftFilter'
         - $ref: '#/components/parameters/PersonActiveFilter'
         - $ref: '#/components/parameters/PersonCardFilter'
+        - $ref: '#/components/parameters/PersonHasAccessGroupFilter'
         - $ref: '#/components/parameters/Limit'
         - $ref: '#/components/parameters/Cursor'
       responses:
@@ -1631,6 +1632,7 @@ paths:
         - $ref: '#/components/parameters/PersonShiftFilter'
         - $ref: '#/components/parameters/PersonActiveFilter'
         - $ref: '#/components/parameters/PersonCardFilter'
+        - $ref: '#/components/parameters/PersonHasAccessGroupFilter'
       responses:
         '200':
           description: The matching people in name order.
@@ -1697,6 +1699,19 @@ paths:
           content:
             application/json:
               schema: {$ref: '#/components/schemas/Person'}
+        default: {$ref: '#/components/responses/ErrorResponse'}
+  /access-group-assignments:
+    post:
+      operationId: assignAccessGroup
+      summary: Moves people into an access group, all of them or none.
+      x-access: [admin]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/AccessGroupAssignmentInput'}
+      responses:
+        '204': {description: Each person is in the group.}
         default: {$ref: '#/components/responses/ErrorResponse'}
   /card-assignments/preview:
     post:
@@ -2797,6 +2812,11 @@ components:
       name: hasCard
       in: query
       description: Whether the person holds a card that is not revoked. For admins and operators.
+      schema: {type: boolean}
+    PersonHasAccessGroupFilter:
+      name: hasAccessGroup
+      in: query
+      description: Whether the person is in any access group. For admins and operators.
       schema: {type: boolean}
     ReportFirstDate:
       name: from
@@ -4544,6 +4564,18 @@ components:
         assignments alone, so it cannot undo one that was made in the meantime.
       properties:
         shiftId: {type: string, format: uuid, description: Absent for no shift.}
+    AccessGroupAssignmentInput:
+      type: object
+      required: [personIds, accessGroupId]
+      properties:
+        personIds:
+          type: array
+          minItems: 1
+          maxItems: 5000
+          uniqueItems: true
+          items: {type: string, format: uuid}
+          x-oapi-codegen-extra-tags: {validate: 'omitnil,max=5000,min=1,unique,dive'}
+        accessGroupId: {type: string, format: uuid}
     CardRangeInput:
       type: object
       required: [personIds, firstNumber]

@@ -11,6 +11,7 @@ paths:
         - $ref: '#/components/parameters/PersonShiftFilter'
         - $ref: '#/components/parameters/PersonActiveFilter'
         - $ref: '#/components/parameters/PersonCardFilter'
+        - $ref: '#/components/parameters/PersonHasAccessGroupFilter'
         - $ref: '#/components/parameters/Limit'
         - $ref: '#/components/parameters/Cursor'
       responses:
@@ -46,6 +47,7 @@ paths:
         - $ref: '#/components/parameters/PersonShiftFilter'
         - $ref: '#/components/parameters/PersonActiveFilter'
         - $ref: '#/components/parameters/PersonCardFilter'
+        - $ref: '#/components/parameters/PersonHasAccessGroupFilter'
       responses:
         '200':
           description: The matching people in name order.
@@ -108,6 +110,18 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/components/schemas/Person' }
+  /access-group-assignments:
+    post:
+      operationId: assignAccessGroup
+      summary: Moves people into an access group, all of them or none.
+      x-access: [admin]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/AccessGroupAssignmentInput' }
+      responses:
+        '204': { description: Each person is in the group. }
 components:
   parameters:
     PersonAccessGroupFilter:
@@ -125,6 +139,11 @@ components:
       name: hasCard
       in: query
       description: Whether the person holds a card that is not revoked. For admins and operators.
+      schema: { type: boolean }
+    PersonHasAccessGroupFilter:
+      name: hasAccessGroup
+      in: query
+      description: Whether the person is in any access group. For admins and operators.
       schema: { type: boolean }
   schemas:
     Person:
@@ -239,3 +258,14 @@ components:
         assignments alone, so it cannot undo one that was made in the meantime.
       properties:
         shiftId: { type: string, format: uuid, description: Absent for no shift. }
+    AccessGroupAssignmentInput:
+      type: object
+      required: [personIds, accessGroupId]
+      properties:
+        personIds:
+          type: array
+          minItems: 1
+          maxItems: 5000
+          uniqueItems: true
+          items: { type: string, format: uuid }
+        accessGroupId: { type: string, format: uuid }

@@ -1,5 +1,5 @@
 import { buildRequest, type QueryOf } from './request';
-import type { PersonInput, PersonUpdate } from './schema.gen';
+import type { AccessGroupAssignmentInput, PersonInput, PersonUpdate } from './schema.gen';
 
 export type PeopleFilter = QueryOf<'/person-summaries'>;
 
@@ -21,3 +21,6 @@ export const deactivatePerson = (id: string) =>
 
 export const reactivatePerson = (id: string) =>
   buildRequest('post', '/people/{id}/reactivate', { pathParams: { id } });
+
+export const assignAccessGroup = (body: AccessGroupAssignmentInput) =>
+  buildRequest('post', '/access-group-assignments', { body });

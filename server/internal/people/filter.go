@@ -34,7 +34,7 @@ func canReadShifts(user identity.User) bool {
 
 // buildMatchQuery returns a query on people for the rows within user's scope that match filter.
 func (s *Service) buildMatchQuery(ctx context.Context, user identity.User, filter Filter) (*gorm.DB, error) {
-	usesAccess := filter.AccessGroupID != nil || filter.HasCard != nil
+	usesAccess := filter.AccessGroupID != nil || filter.HasAccessGroup != nil || filter.HasCard != nil
 	if usesAccess && !canReadAccess(user) || filter.ShiftID != nil && !canReadShifts(user) {
 		return nil, apperror.NewForbidden()
 	}
@@ -48,6 +48,11 @@ func (s *Service) buildMatchQuery(ctx context.Context, user identity.User, filte
 	}
 	if filter.AccessGroupID != nil {
 		query = query.Where("access_group_id = ?", *filter.AccessGroupID)
+	}
+	if filter.HasAccessGroup != nil && *filter.HasAccessGroup {
+		query = query.Where("access_group_id IS NOT NULL")
+	} else if filter.HasAccessGroup != nil {
+		query = query.Where("access_group_id IS NULL")
 	}
 	if filter.ShiftID != nil {
 		query = query.Where(s.buildShiftCondition(user, *filter.ShiftID))

@@ -22,12 +22,13 @@ func NewHandler(deps platform.Dependencies) *Handler {
 func (h *Handler) ListPeople(ctx context.Context, request api.ListPeopleRequestObject) (api.ListPeopleResponseObject, error) {
 	params := request.Params
 	filter := Filter{
-		Search:        params.Search,
-		SiteID:        params.SiteID,
-		AccessGroupID: params.AccessGroupID,
-		ShiftID:       params.ShiftID,
-		Active:        params.Active,
-		HasCard:       params.HasCard,
+		Search:         params.Search,
+		SiteID:         params.SiteID,
+		AccessGroupID:  params.AccessGroupID,
+		ShiftID:        params.ShiftID,
+		Active:         params.Active,
+		HasCard:        params.HasCard,
+		HasAccessGroup: params.HasAccessGroup,
 	}
 	list, err := h.service.ListPeople(ctx, identity.GetUser(ctx), filter, params.Limit, params.Cursor)
 	return api.ListPeople200JSONResponse(list), err
@@ -61,4 +62,8 @@ func (h *Handler) DeactivatePerson(ctx context.Context, request api.DeactivatePe
 func (h *Handler) ReactivatePerson(ctx context.Context, request api.ReactivatePersonRequestObject) (api.ReactivatePersonResponseObject, error) {
 	updated, err := h.service.SetActive(ctx, identity.GetUser(ctx), request.ID, true)
 	return api.ReactivatePerson200JSONResponse(updated), err
+}
+
+func (h *Handler) AssignAccessGroup(ctx context.Context, request api.AssignAccessGroupRequestObject) (api.AssignAccessGroupResponseObject, error) {
+	return api.AssignAccessGroup204Response{}, h.service.AssignAccessGroup(ctx, identity.GetUser(ctx), *request.Body)
 }

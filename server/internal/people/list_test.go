@@ -51,6 +51,8 @@ func TestFiltersNarrowTheList(t *testing.T) {
 		"accessGroupId=" + groupID.String(): {"Bea"},
 		"shiftId=" + shiftID.String():       {"Dee"},
 		"active=false":                      {"Cal"},
+		"hasAccessGroup=true":               {"Bea"},
+		"hasAccessGroup=false":              {"Ade", "Cal", "Dee"},
 		"hasCard=true":                      {"Ade", "Bea"},
 		"hasCard=false":                     {"Cal", "Dee"},
 		"hasCard=false&active=true":         {"Dee"},

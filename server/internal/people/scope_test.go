@@ -66,5 +66,6 @@ func TestHRLearnsNoCredentialOrAccessGroup(t *testing.T) {
 	require.Nil(t, found.Credentials)
 	require.Nil(t, found.AccessGroupName)
 	require.Empty(t, listNames(hr, "search=770031"))
+	hr.Get("/people?hasAccessGroup=false").RequireStatus(http.StatusForbidden)
 	hr.Get("/people?accessGroupId=" + uuid.NewString()).RequireStatus(http.StatusForbidden)
 }

@@ -46,7 +46,8 @@ var expectedAccess = []struct{ callers, operationIDs string }{
 	{"admin hr", "assignShift"},
 	// Editing people.
 	{"admin", `
-		createPerson updatePerson deactivatePerson reactivatePerson enrolCredential reactivateCredential
+		createPerson updatePerson deactivatePerson reactivatePerson assignAccessGroup
+		enrolCredential reactivateCredential
 		revokeCredential previewCardRange assignCards listPresentedCards`},
 	// Attendance and leave; a host has their own.
 	{"admin hr host", `
