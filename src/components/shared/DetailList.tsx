@@ -26,10 +26,12 @@ interface DetailListProps {
 export function DetailList({ items, tone }: DetailListProps) {
   const visibleItems = items.filter(({ value }) => value || value === 0);
   if (visibleItems.length === 0) return null;
+  // A link needs a full touch target, and the other rows match it to keep an even rhythm.
+  const minHeight = visibleItems.some(({ onPress }) => onPress) ? sizes.touchTarget : undefined;
   return (
     <Card tone={tone} paddingVertical="s">
       {visibleItems.map((item) => (
-        <DetailRow key={item.label} {...item} />
+        <DetailRow key={item.label} {...item} minHeight={minHeight} />
       ))}
     </Card>
   );
@@ -40,7 +42,8 @@ function DetailRow({
   value,
   onPress,
   color = onPress ? 'accent' : 'textPrimary',
-}: DetailItem) {
+  minHeight,
+}: DetailItem & { minHeight?: number }) {
   const isStacked = useIsLargeText();
   const content = (
     <Box flexDirection={isStacked ? 'column' : 'row'} columnGap="m" paddingVertical="s">
@@ -70,9 +73,15 @@ function DetailRow({
       </Box>
     </Box>
   );
-  if (!onPress) return <Box accessible>{content}</Box>;
+  const layout = { minHeight, justifyContent: 'center' } as const;
+  if (!onPress)
+    return (
+      <Box accessible {...layout}>
+        {content}
+      </Box>
+    );
   return (
-    <PressableBox onPress={() => onPress()} minHeight={sizes.touchTarget} justifyContent="center">
+    <PressableBox onPress={() => onPress()} {...layout}>
       {content}
     </PressableBox>
   );

@@ -3,12 +3,13 @@ import Svg, { Circle, Path } from 'react-native-svg';
 import { Box } from '../Box';
 import { palette } from './parts';
 import { recordScenes } from './record-scenes';
+import { setupScenes } from './setup-scenes';
 import { siteScenes } from './site-scenes';
 import { stateScenes } from './state-scenes';
 
 const VIEW_WIDTH = 200;
 const VIEW_HEIGHT = 190;
-const scenes = { ...siteScenes, ...recordScenes, ...stateScenes };
+const scenes = { ...siteScenes, ...setupScenes, ...recordScenes, ...stateScenes };
 
 export type IllustrationName = keyof typeof scenes;
 
