@@ -38,6 +38,7 @@ test('device health', async ({ page, phone, org, captureScreen }) => {
 });
 
 test('no devices', async ({ page, phone, org, captureScreen }) => {
+  await org.getSite();
   await phone.signIn(org.admin, '/device-health');
   await page.getByText('No devices yet').waitFor();
   await captureScreen('device-health-empty');

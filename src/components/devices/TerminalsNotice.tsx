@@ -29,10 +29,7 @@ export function TerminalsNotice({ personId, credentialKind }: TerminalsNoticePro
     <Banner
       icon="finger-print"
       title={`Also remove ${credentialKind ? 'it' : 'them'} from ${names.length === 1 ? 'this terminal' : 'these terminals'}`}
-      message={[
-        ...names,
-        'Terminals decide by themselves, and accept anyone enrolled on them.',
-      ].join('\n')}
+      message={['A terminal accepts anyone enrolled on it.', ...names].join('\n')}
     />
   );
 }

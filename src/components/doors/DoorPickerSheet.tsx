@@ -1,9 +1,11 @@
 import type { DoorName } from '@/api/schema.gen';
 import { PagedOptionSheet, type SheetProps } from '@/components/shared';
+import { closeBeforeAction } from '@/components/shared/sheets/close-before-action';
 import { useDoorNames } from '@/hooks/use-doors';
 import { useUserSites } from '@/hooks/use-session';
 
 import { filterDoors } from './filter-doors';
+import { useEmptyDoorsState } from './use-empty-doors-state';
 
 interface DoorPickerSheetProps extends Pick<SheetProps, 'isOpen' | 'onClose'> {
   /** Offers only this site's doors. */
@@ -16,6 +18,7 @@ interface DoorPickerSheetProps extends Pick<SheetProps, 'isOpen' | 'onClose'> {
 /** Picks one door and closes. For admins, operators and HR. */
 export function DoorPickerSheet({ siteId, value, ...props }: DoorPickerSheetProps) {
   const hasSeveralSites = useUserSites().length > 1 && !siteId;
+  const emptyState = useEmptyDoorsState();
 
   function useMatchingDoors(search: string) {
     const query = useDoorNames();
@@ -35,11 +38,7 @@ export function DoorPickerSheet({ siteId, value, ...props }: DoorPickerSheetProp
         description: hasSeveralSites ? door.siteName : undefined,
       })}
       selectedValues={[value]}
-      empty={{
-        illustration: 'doors',
-        title: 'No doors yet',
-        message: 'Doors appear here once an administrator adds them.',
-      }}
+      empty={closeBeforeAction(emptyState, props.onClose)}
     />
   );
 }

@@ -11,13 +11,16 @@ import {
   TextLink,
   useFormField,
   useSheet,
+  type EmptyStateProps,
 } from '@/components/shared';
+import { closeBeforeAction } from '@/components/shared/sheets/close-before-action';
 import { useDoorNames } from '@/hooks/use-doors';
 import { useSiteNames } from '@/hooks/use-sites';
 import { formatCount, formatNumber } from '@/lib/format-text';
 import { toggleValue } from '@/lib/toggle-value';
 
 import { filterDoors } from './filter-doors';
+import { useEmptyDoorsState } from './use-empty-doors-state';
 
 const MAX_LISTED_NAMES = 3;
 
@@ -26,6 +29,7 @@ export function MultiDoorField({ name, hint }: { name: string; hint?: string }) 
   const { value: doorIds, error, setValue } = useFormField<string[]>(name);
   const doors = useDoorNames().items;
   const sheet = useSheet();
+  const emptyState = useEmptyDoorsState();
 
   return (
     <>
@@ -44,7 +48,11 @@ export function MultiDoorField({ name, hint }: { name: string; hint?: string }) 
         isFullHeight
         footer={<Button label="Done" onPress={sheet.close} />}
       >
-        <DoorChecklist doorIds={doorIds} onChange={setValue} />
+        <DoorChecklist
+          doorIds={doorIds}
+          onChange={setValue}
+          empty={closeBeforeAction(emptyState, sheet.close)}
+        />
       </Sheet>
     </>
   );
@@ -60,9 +68,10 @@ function describeSelection(doorIds: string[], doors: DoorName[]): string {
 interface DoorChecklistProps {
   doorIds: string[];
   onChange: (doorIds: string[]) => void;
+  empty: EmptyStateProps;
 }
 
-function DoorChecklist({ doorIds, onChange }: DoorChecklistProps) {
+function DoorChecklist({ doorIds, onChange, empty }: DoorChecklistProps) {
   const query = useDoorNames();
   const siteIds = [...useSiteNames().keys()];
   const [search, setSearch] = useState('');
@@ -89,6 +98,7 @@ function DoorChecklist({ doorIds, onChange }: DoorChecklistProps) {
             <TextLink
               label={`${areAllSelected ? 'Clear' : 'Select'} all ${formatNumber(shownDoors.length)}`}
               alignSelf="flex-start"
+              marginLeft="xxs"
               onPress={toggleShownDoors}
             />
           )
@@ -103,11 +113,8 @@ function DoorChecklist({ doorIds, onChange }: DoorChecklistProps) {
           />
         )}
         isFiltered={search !== ''}
-        empty={{
-          illustration: 'doors',
-          title: 'No doors yet',
-          message: 'Add doors on the Doors tab, then choose them here.',
-        }}
+        onClearFilters={() => setSearch('')}
+        empty={empty}
       />
     </>
   );

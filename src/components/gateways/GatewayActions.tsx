@@ -33,7 +33,7 @@ export function GatewayActions({ gateway }: { gateway: Gateway }) {
         <MenuRow
           icon="key"
           label="Rotate key"
-          description="Replace a lost or exposed key"
+          description="If it is lost or exposed"
           onPress={rotateSheet.open}
         />
         <MenuRow

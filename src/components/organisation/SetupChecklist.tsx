@@ -17,7 +17,7 @@ import { useSetupProgress } from '@/hooks/use-organisation';
 import { usePendingWrites } from '@/hooks/use-pending-writes';
 import { useProfile } from '@/hooks/use-session';
 import { hideSetupChecklist, useSetupChecklistStore } from '@/store/setup-checklist';
-import { sizes } from '@/theme/theme';
+import { sizes, theme } from '@/theme/theme';
 
 import { SETUP_STEPS, type SetupStep } from './setup-steps';
 
@@ -70,7 +70,7 @@ function ChecklistContent() {
         </Text>
       </Box>
       <ProgressBar label="Set-up progress" value={doneCount} max={SETUP_STEPS.length} />
-      <Box>
+      <Box style={{ marginHorizontal: -theme.spacing.s }}>
         {SETUP_STEPS.map((step) => (
           <StepRow key={step.flag} step={step} status={getStatus(step)} />
         ))}
@@ -97,7 +97,8 @@ function StepRow({ step, status }: { step: SetupStep; status: StepStatus }) {
   const navigation = useNavigation();
   const isDone = status === 'done';
   const hasRecord = isDone || status === 'queued';
-  const pendingTone = status === 'next' ? 'accent' : 'neutral';
+  const isNext = status === 'next';
+  const pendingTone = isNext ? 'accent' : 'neutral';
 
   return (
     <PressableBox
@@ -108,7 +109,9 @@ function StepRow({ step, status }: { step: SetupStep; status: StepStatus }) {
       alignItems="center"
       gap="sm"
       minHeight={sizes.touchTarget}
-      paddingVertical="s"
+      padding="s"
+      borderRadius="input"
+      backgroundColor={isNext ? 'accentTint' : undefined}
     >
       <IconBadge
         icon={isDone ? 'checkmark' : step.icon}
@@ -126,7 +129,7 @@ function StepRow({ step, status }: { step: SetupStep; status: StepStatus }) {
       </Box>
       {isDone && <Tag label="Done" tone="success" />}
       {status === 'queued' && <Tag label="Queued" tone="info" />}
-      {status === 'next' && <Tag label="Next" tone="accent" />}
+      {isNext && <Icon name="arrow-forward-circle" size={24} color="accent" />}
       {status === 'available' && <Icon name="chevron-forward" size={18} color="textSecondary" />}
     </PressableBox>
   );

@@ -6,7 +6,8 @@ import { DEVICE_CONDITIONS } from '@/components/devices/device-health-text';
 import { DeviceHealthRow } from '@/components/devices/DeviceHealthRow';
 import { DeviceHealthSheet } from '@/components/devices/DeviceHealthSheet';
 import { PagedList, Screen, ScreenHeader, StatRow, StatTile, useSheet } from '@/components/shared';
-import { SiteSelector } from '@/components/site-selector/SiteSelector';
+import { SiteButton } from '@/components/site-selector/SiteButton';
+import { useFirstSiteState } from '@/components/sites/use-first-site-state';
 import { useDeviceHealthList } from '@/hooks/use-devices';
 import { useNow } from '@/hooks/use-now';
 import { useSelectedSite } from '@/hooks/use-selected-site';
@@ -18,12 +19,14 @@ const CONDITIONS: DeviceCondition[] = ['healthy', 'warning', 'offline'];
 export function DeviceHealthScreen() {
   const navigation = useNavigation();
   const canOpenRoute = useCanOpenRoute();
+  const site = useSelectedSite();
   const hasSeveralSites = useUserSites().length > 1;
+  const firstSiteState = useFirstSiteState('device');
   const nowMs = useNow();
   const [selectedCondition, setSelectedCondition] = useState<DeviceCondition>();
   const [selectedDoorId, setSelectedDoorId] = useState<string>();
   const sheet = useSheet();
-  const query = useDeviceHealthList(useSelectedSite()?.id, selectedCondition);
+  const query = useDeviceHealthList(site?.id, selectedCondition);
   const { firstPage, items } = query;
   const selectedDevice = items.find(({ doorId }) => doorId === selectedDoorId);
   const isFiltered = selectedCondition !== undefined;
@@ -33,26 +36,35 @@ export function DeviceHealthScreen() {
     sheet.open();
   };
 
+  const conditionTiles = firstPage && (items.length > 0 || isFiltered) && (
+    <StatRow>
+      {CONDITIONS.map((condition) => (
+        <StatTile
+          key={condition}
+          {...DEVICE_CONDITIONS[condition]}
+          value={firstPage[`${condition}Count`]}
+          isSelected={condition === selectedCondition}
+          onPress={() =>
+            setSelectedCondition(condition === selectedCondition ? undefined : condition)
+          }
+        />
+      ))}
+    </StatRow>
+  );
+
   return (
-    <Screen header={<ScreenHeader title="Device health" />}>
-      {hasSeveralSites && <SiteSelector />}
-      {firstPage && (items.length > 0 || isFiltered) && (
-        <StatRow>
-          {CONDITIONS.map((condition) => (
-            <StatTile
-              key={condition}
-              {...DEVICE_CONDITIONS[condition]}
-              value={firstPage[`${condition}Count`]}
-              isSelected={condition === selectedCondition}
-              onPress={() =>
-                setSelectedCondition(condition === selectedCondition ? undefined : condition)
-              }
-            />
-          ))}
-        </StatRow>
-      )}
+    <Screen
+      header={
+        <ScreenHeader
+          title="Device health"
+          subtitle={hasSeveralSites ? site?.name : undefined}
+          actions={<SiteButton />}
+        />
+      }
+    >
       <PagedList
         query={query}
+        header={conditionTiles}
         getKey={({ doorId }) => doorId}
         renderItem={(device) => (
           <DeviceHealthRow
@@ -61,14 +73,16 @@ export function DeviceHealthScreen() {
             onPress={() => openDevice(device.doorId)}
           />
         )}
-        empty={{
-          illustration: 'devices',
-          title: 'No devices yet',
-          message: "Each door's reader or terminal appears here once the door is added.",
-          action: canOpenRoute('DoorEditor')
-            ? { label: 'Add a door', onPress: () => navigation.navigate('DoorEditor') }
-            : undefined,
-        }}
+        empty={
+          firstSiteState ?? {
+            illustration: 'devices',
+            title: 'No devices yet',
+            message: "Each door's reader or terminal appears here once the door is added.",
+            action: canOpenRoute('DoorEditor')
+              ? { label: 'Add a door', onPress: () => navigation.navigate('DoorEditor') }
+              : undefined,
+          }
+        }
         isFiltered={isFiltered}
         onClearFilters={() => setSelectedCondition(undefined)}
       />

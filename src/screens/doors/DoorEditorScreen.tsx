@@ -7,7 +7,15 @@ import { DoorDeviceFields } from '@/components/devices/DoorDeviceFields';
 import { doorSchema, toDoorInput, toDoorValues } from '@/components/doors/door-form';
 import { DoorRuleFields } from '@/components/doors/DoorRuleFields';
 import { showWriteToast } from '@/components/offline/write-toasts';
-import { Box, DeleteButton, FormLoader, FormScreen, Section, TextField } from '@/components/shared';
+import {
+  Box,
+  DeleteButton,
+  FormLoader,
+  FormScreen,
+  Section,
+  showToast,
+  TextField,
+} from '@/components/shared';
 import { SiteField } from '@/components/sites/SiteField';
 import { useDeleteDoor, useDoor, useSaveDoor } from '@/hooks/use-doors';
 import { useDefaultSiteId } from '@/hooks/use-sites';
@@ -42,7 +50,11 @@ function DoorForm({ door }: { door?: Door }) {
       validationSchema={doorSchema}
       onSubmit={async (values) => {
         const result = await saveDoor.submit(doorId, toDoorInput(values));
-        showWriteToast(result, door ? 'Door saved' : 'Door added');
+        if (!door && result.status === 'sent') {
+          showToast({ title: 'Door added', message: 'It needs an access group to open.' });
+        } else {
+          showWriteToast(result, 'Door saved');
+        }
         // The list of doors covers the selected site, and should show the saved door.
         if (values.siteId !== initialValues.siteId) selectSite(values.siteId);
         navigation.goBack();

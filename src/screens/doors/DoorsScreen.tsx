@@ -3,6 +3,7 @@ import { useState } from 'react';
 import type { Door, DoorState } from '@/api/schema.gen';
 import { DOOR_STATES } from '@/components/doors/door-states';
 import { DoorRow } from '@/components/doors/DoorRow';
+import { useEmptyDoorsState } from '@/components/doors/use-empty-doors-state';
 import {
   FilterChips,
   IconButton,
@@ -40,26 +41,20 @@ export function DoorsScreen({ navigation }: ScreenProps<'Doors'>) {
   const addDoor = () => navigation.navigate('DoorEditor');
   const openDoor = (door: Door) => navigation.navigate('DoorDetail', { doorId: door.id });
 
-  const getEmptyState = (): Omit<EmptyStateProps, 'illustration'> => {
-    if (!canEdit) {
-      return {
-        title: 'No doors yet',
-        message: 'Doors appear here once an administrator adds them.',
-      };
-    }
-    if (!hasSite) {
-      return {
-        title: 'Start with a site',
-        message: 'Every door belongs to a site.',
-        action: { label: 'Add a site', onPress: () => navigation.navigate('SiteEditor') },
-      };
-    }
-    return {
-      title: 'No doors yet',
-      message: 'Add each door that has a reader, and see its state here as it changes.',
-      action: { label: 'Add a door', onPress: addDoor },
-    };
+  const clearFilters = () => {
+    setSearchText('');
+    setState(undefined);
   };
+
+  const emptyDoorsState = useEmptyDoorsState();
+  const emptyState: EmptyStateProps = state
+    ? {
+        illustration: 'events',
+        title: `No door is ${DOOR_STATES[state].label.toLowerCase()}`,
+        message: 'This list changes as the doors do.',
+        action: { label: 'Show all', onPress: clearFilters },
+      }
+    : emptyDoorsState;
 
   return (
     <Screen
@@ -98,12 +93,9 @@ export function DoorsScreen({ navigation }: ScreenProps<'Doors'>) {
         query={query}
         items={query.items}
         renderItem={(door) => <DoorRow door={door} onPress={() => openDoor(door)} />}
-        empty={{ illustration: 'doors', ...getEmptyState() }}
-        isFiltered={isFiltered}
-        onClearFilters={() => {
-          setSearchText('');
-          setState(undefined);
-        }}
+        empty={emptyState}
+        isFiltered={Boolean(search)}
+        onClearFilters={clearFilters}
       />
     </Screen>
   );

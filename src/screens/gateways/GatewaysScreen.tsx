@@ -1,14 +1,14 @@
 import { GatewayRow } from '@/components/gateways/GatewayRow';
 import { IconButton, PagedList, Screen, ScreenHeader } from '@/components/shared';
+import { useFirstSiteState } from '@/components/sites/use-first-site-state';
 import { useGateways } from '@/hooks/use-gateways';
 import { useNow } from '@/hooks/use-now';
-import { useSiteNames } from '@/hooks/use-sites';
 import type { ScreenProps } from '@/navigation/types';
 
 export function GatewaysScreen({ navigation }: ScreenProps<'Gateways'>) {
   const query = useGateways();
   const nowMs = useNow();
-  const hasSite = useSiteNames().size > 0;
+  const firstSiteState = useFirstSiteState('gateway');
   const addGateway = () => navigation.navigate('GatewayEditor');
 
   return (
@@ -16,7 +16,9 @@ export function GatewaysScreen({ navigation }: ScreenProps<'Gateways'>) {
       header={
         <ScreenHeader
           title="Gateways"
-          actions={hasSite && <IconButton icon="add" label="Add gateway" onPress={addGateway} />}
+          actions={
+            !firstSiteState && <IconButton icon="add" label="Add gateway" onPress={addGateway} />
+          }
         />
       }
     >
@@ -30,14 +32,14 @@ export function GatewaysScreen({ navigation }: ScreenProps<'Gateways'>) {
             onPress={() => navigation.navigate('GatewayEditor', { gatewayId: gateway.id })}
           />
         )}
-        empty={{
-          illustration: 'devices',
-          title: 'No gateways yet',
-          message: "A gateway connects a site's readers to Lintel.",
-          action: hasSite
-            ? { label: 'Add a gateway', onPress: addGateway }
-            : { label: 'Add a site first', onPress: () => navigation.navigate('SiteEditor') },
-        }}
+        empty={
+          firstSiteState ?? {
+            illustration: 'devices',
+            title: 'No gateways yet',
+            message: "A gateway connects a site's readers to Lintel.",
+            action: { label: 'Add a gateway', onPress: addGateway },
+          }
+        }
       />
     </Screen>
   );

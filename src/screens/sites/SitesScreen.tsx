@@ -46,7 +46,7 @@ export function SitesScreen({ navigation }: ScreenProps<'Sites'>) {
           )
         }
         empty={{
-          illustration: 'doors',
+          illustration: 'sites',
           title: 'No sites yet',
           message: 'A site is a building with its own doors, people and time zone.',
           action: { label: 'Add a site', onPress: addSite },

@@ -1,4 +1,5 @@
 import { FakeApi } from '@dev/fakeApi';
+import { buildProfile } from '@dev/testing/build-profile';
 import { renderScreen } from '@dev/testing/render-screen';
 import { fireEvent, screen } from '@testing-library/react-native';
 
@@ -43,6 +44,32 @@ test('an offline device says what to do about its fault', async () => {
   fireEvent.press(await screen.findByText('It refused the password'));
 
   expect(await screen.findByText(/Correct the terminal sign-in/)).toBeOnTheScreen();
+});
+
+test('a row names each problem of its device', async () => {
+  const warnings: DeviceHealth['warnings'] = ['clockDrift', 'backlog'];
+  const api = buildHealthApi({
+    condition: 'warning',
+    warnings,
+    clockDriftSec: 125,
+    backlogCount: 9,
+  });
+
+  await renderScreen(DeviceHealthScreen, { api });
+
+  expect(await screen.findByRole('button', { name: /Lobby/ })).toHaveTextContent(
+    /2m 5s fast.*9 events waiting/,
+  );
+});
+
+test('an organisation without a site is led to adding one', async () => {
+  const api = new FakeApi().setRows('/device-health', []);
+  const profile = buildProfile('admin', []);
+  const { navigations } = await renderScreen(DeviceHealthScreen, { api, profile });
+
+  fireEvent.press(await screen.findByText('Add a site'));
+
+  expect(navigations).toMatchObject([{ name: 'SiteEditor' }]);
 });
 
 test('a tile filters the list by condition', async () => {
