@@ -10,11 +10,16 @@ test('users', async ({ page, phone, logins, captureScreen }) => {
   await page.getByText('Hannah Okafor').waitFor();
   await captureScreen('users');
 
+  await page.getByRole('searchbox').fill('zzz');
+  await page.getByText('No matches').waitFor();
+  await captureScreen('users-no-matches');
+
+  await page.getByRole('button', { name: 'Show all' }).click();
   await page.getByText('Ade Bello').click();
   await page.getByText('Invitation not accepted yet').waitFor();
   await captureScreen('user-editor');
 
-  await page.getByRole('button', { name: 'Send a new invitation' }).click();
+  await page.getByRole('button', { name: 'Send it again' }).click();
   await page.getByRole('button', { name: 'Create link' }).click();
   await page.getByText('Invitation ready').click();
   await captureScreen('user-invitation');

@@ -36,17 +36,13 @@ export function HostInvitationButton({
 
   return (
     <>
-      <Button
-        label={personCount > 0 ? label : 'Choose who to invite'}
-        isDisabled={isDisabled || personCount === 0}
-        onPress={sheet.open}
-      />
+      <Button label={label} isDisabled={isDisabled} onPress={sheet.open} />
       <ConfirmSheet
         {...sheet.props}
         icon="mail"
         title={`${label}?`}
-        message="Each gets an e-mail with a link to choose a password. Hosts see only their own visitors, attendance and leave."
-        confirmLabel="Send invitations"
+        message="They get an e-mail with a link to choose a password. Hosts see only their own visitors, attendance and leave."
+        confirmLabel={personCount === 1 ? 'Send invitation' : 'Send invitations'}
         onConfirm={sendInvitations}
       />
     </>

@@ -1,35 +1,33 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 
-import type { PasswordLink, User } from '@/api/schema.gen';
+import type { User } from '@/api/schema.gen';
 import { showWriteToast } from '@/components/offline/write-toasts';
-import { ConfirmSheet, MenuGroup, MenuRow, useSheet } from '@/components/shared';
+import { ConfirmSheet, MenuGroup, MenuRow, Section, useSheet } from '@/components/shared';
 import { useSessionUser } from '@/hooks/use-session';
-import { useDeactivateUser, useIssuePasswordLink, useReactivateUser } from '@/hooks/use-users';
+import { useDeactivateUser, useReactivateUser } from '@/hooks/use-users';
 
-import { PasswordLinkSheet } from './PasswordLinkSheet';
+import { getPasswordLinkLabel, PasswordLinkFlow } from './PasswordLinkFlow';
 
 /** What an admin does with a user besides editing: links, history and deactivation. */
 export function UserActions({ user }: { user: User }) {
   const navigation = useNavigation();
   const isOwnAccount = useSessionUser().id === user.id;
-  const issueLink = useIssuePasswordLink();
   const deactivateUser = useDeactivateUser();
   const reactivateUser = useReactivateUser();
   const linkSheet = useSheet();
   const deactivateSheet = useSheet();
   const reactivateSheet = useSheet();
-  const [link, setLink] = useState<PasswordLink>();
   const isDeactivated = user.status === 'deactivated';
-  const linkLabel = user.status === 'invited' ? 'Send a new invitation' : 'Send a reset link';
 
   const openHistory = () =>
     navigation.navigate('AuditLog', { entityId: user.id, entityName: user.displayName });
 
   return (
-    <>
-      <MenuGroup title="Manage">
-        {!isDeactivated && <MenuRow icon="key" label={linkLabel} onPress={linkSheet.open} />}
+    <Section title="Manage">
+      <MenuGroup>
+        {!isDeactivated && (
+          <MenuRow icon="key" label={getPasswordLinkLabel(user)} onPress={linkSheet.open} />
+        )}
         <MenuRow
           icon="document-text"
           tone="violet"
@@ -52,14 +50,7 @@ export function UserActions({ user }: { user: User }) {
           />
         )}
       </MenuGroup>
-      <ConfirmSheet
-        {...linkSheet.props}
-        icon="key"
-        title={`${linkLabel}?`}
-        message={`The link is for ${user.email}. Any earlier link stops working.`}
-        confirmLabel="Create link"
-        onConfirm={async () => setLink(await issueLink.submit(user.id))}
-      />
+      <PasswordLinkFlow {...linkSheet.props} user={user} />
       <ConfirmSheet
         {...deactivateSheet.props}
         icon="person-remove"
@@ -85,7 +76,6 @@ export function UserActions({ user }: { user: User }) {
           showWriteToast(await reactivateUser.submit(user), 'User reactivated')
         }
       />
-      {link && <PasswordLinkSheet user={user} link={link} onClose={() => setLink(undefined)} />}
-    </>
+    </Section>
   );
 }

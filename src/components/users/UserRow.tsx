@@ -1,6 +1,7 @@
 import type { User } from '@/api/schema.gen';
 import { useWriteTag } from '@/components/offline/WriteStatusTag';
 import { Avatar, ListRow, type TagProps } from '@/components/shared';
+import { allowEmailWrap } from '@/lib/allow-email-wrap';
 
 import { ROLE_TAGS, USER_STATUS_LABELS } from './user-appearance';
 
@@ -14,7 +15,7 @@ export function UserRow({ user, onPress }: { user: User; onPress: (user: User) =
     <ListRow
       leading={<Avatar name={user.displayName} />}
       title={user.displayName}
-      subtitle={user.email}
+      subtitle={allowEmailWrap(user.email)}
       subtitleLineCount={1}
       tag={writeTag ?? getRoleTag(user)}
       meta={user.status === 'active' ? undefined : USER_STATUS_LABELS[user.status]}

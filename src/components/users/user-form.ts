@@ -25,7 +25,7 @@ export const userSchema = object({
     .nullable()
     .when('role', {
       is: 'host',
-      then: (schema) => schema.required('Choose whose visitors and attendance they see.'),
+      then: (schema) => schema.required('A host needs a linked person.'),
     }),
 });
 

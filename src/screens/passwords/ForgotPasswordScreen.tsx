@@ -3,6 +3,7 @@ import { object } from 'yup';
 
 import {
   Banner,
+  Box,
   Button,
   Form,
   FormError,
@@ -63,11 +64,13 @@ export function ForgotPasswordScreen({ route, navigation }: ScreenProps<'ForgotP
       }}
     >
       <ScrollScreen header={header} footer={footer}>
-        <Hero
-          icon="key"
-          title="Reset your password"
-          subtitle="We'll e-mail you a link to choose a new one."
-        />
+        <Box marginBottom="s">
+          <Hero
+            icon="key"
+            title="Reset your password"
+            subtitle="We'll e-mail you a link to choose a new one."
+          />
+        </Box>
         <TextField
           name="email"
           label="Work e-mail"

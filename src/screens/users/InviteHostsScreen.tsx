@@ -17,6 +17,7 @@ import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import { useNotificationSettings } from '@/hooks/use-notifications';
 import { useUserSites } from '@/hooks/use-session';
 import { useHostCandidates } from '@/hooks/use-users';
+import { allowEmailWrap } from '@/lib/allow-email-wrap';
 import { formatCount } from '@/lib/format-text';
 import { toggleValue } from '@/lib/toggle-value';
 import type { ScreenProps } from '@/navigation/types';
@@ -35,6 +36,14 @@ export function InviteHostsScreen({ navigation }: ScreenProps<'InviteHosts'>) {
   const query = useHostCandidates({ siteId, search });
   const totalCount = useHostCandidates({ siteId, search: '' }).firstPage?.totalCount ?? 0;
 
+  const hasNoCandidates =
+    query.data &&
+    query.items.length === 0 &&
+    !searchText &&
+    !search &&
+    !siteId &&
+    !query.isPlaceholderData;
+
   const togglePerson = (id: string) => setPersonIds((current) => toggleValue(current, id));
 
   const everyoneSwitch = (
@@ -47,10 +56,11 @@ export function InviteHostsScreen({ navigation }: ScreenProps<'InviteHosts'>) {
       />
     </MenuGroup>
   );
-  const inviteButton = (totalCount > 0 || personIds.length > 0) && (
+  const selectedCount = includesEveryone ? totalCount : personIds.length;
+  const inviteButton = selectedCount > 0 && (
     <HostInvitationButton
       selection={includesEveryone ? { includesEveryone, siteId } : { personIds }}
-      personCount={includesEveryone ? totalCount : personIds.length}
+      personCount={selectedCount}
       isDisabled={lacksEmail}
       onInvited={navigation.goBack}
     />
@@ -64,12 +74,14 @@ export function InviteHostsScreen({ navigation }: ScreenProps<'InviteHosts'>) {
           message="Add users one at a time and share their links instead."
         />
       )}
-      <SearchField
-        value={searchText}
-        onChangeText={setSearchText}
-        placeholder="Name or employee code"
-      />
-      {siteOptions.length > 1 && (
+      {!hasNoCandidates && (
+        <SearchField
+          value={searchText}
+          onChangeText={setSearchText}
+          placeholder="Name or employee code"
+        />
+      )}
+      {!hasNoCandidates && siteOptions.length > 1 && (
         <FilterChips
           options={[ALL_SITES, ...siteOptions]}
           value={siteChoice}
@@ -83,7 +95,7 @@ export function InviteHostsScreen({ navigation }: ScreenProps<'InviteHosts'>) {
           <ListRow
             leading={<Avatar name={fullName} />}
             title={fullName}
-            subtitle={email}
+            subtitle={allowEmailWrap(email)}
             subtitleLineCount={1}
             isSelected={includesEveryone || personIds.includes(id)}
             onPress={includesEveryone ? undefined : () => togglePerson(id)}

@@ -30,7 +30,7 @@ export function UsersScreen({ navigation }: ScreenProps<'Users'>) {
     setChipFilter({});
   };
 
-  const addButton = <IconButton icon="add" label="New user" onPress={addUser} />;
+  const addButton = <IconButton icon="add" label="Add user" onPress={addUser} />;
   const inviteCard = (
     <ActionCard
       icon="mail-outline"
