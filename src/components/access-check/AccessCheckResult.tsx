@@ -1,9 +1,10 @@
 import type { AccessCheck } from '@/api/schema.gen';
 import { Banner, Box, Card, Icon, IconBadge, Text, type IconName } from '@/components/shared';
 import { explainRules, type RuleExplanation } from '@/lib/access-check-text';
-import { joinParts } from '@/lib/format-text';
 import { formatDateTime } from '@/lib/format-time';
 import type { Tone } from '@/theme/theme';
+
+import { AccessCheckRemedy } from './AccessCheckRemedy';
 
 const OUTCOME_APPEARANCE: Record<
   RuleExplanation['outcome'],
@@ -15,7 +16,7 @@ const OUTCOME_APPEARANCE: Record<
 };
 
 /** The decision, then every rule with its outcome. */
-export function AccessCheckResult({ check }: { check: AccessCheck }) {
+export function AccessCheckResult({ check, personId }: { check: AccessCheck; personId: string }) {
   const explanations = explainRules(check);
   const firstFailure = explanations.find(({ outcome }) => outcome === 'failed');
   const isGranted = check.result === 'granted';
@@ -36,9 +37,11 @@ export function AccessCheckResult({ check }: { check: AccessCheck }) {
           <Text variant="heading" color={tone}>
             {isGranted ? 'Yes, it opens' : 'No, it stays locked'}
           </Text>
-          <Text variant="caption">{joinParts(formatDateTime(check.at), firstFailure?.title)}</Text>
+          {firstFailure && <Text variant="label">{firstFailure.title}</Text>}
+          <Text variant="caption">{formatDateTime(check.at)}</Text>
         </Box>
       </Card>
+      {firstFailure && <AccessCheckRemedy failedRule={firstFailure.rule} personId={personId} />}
       {check.isDecidedByDevice && (
         <Banner
           icon="finger-print"

@@ -5,6 +5,7 @@ import {
   type AccessQuestion,
 } from '@/components/access-check/AccessCheckFields';
 import { AccessCheckResult } from '@/components/access-check/AccessCheckResult';
+import { RequestErrorBanner } from '@/components/imports/RequestErrorBanner';
 import {
   EmptyState,
   ListSkeleton,
@@ -27,6 +28,7 @@ export function AccessCheckScreen({ route }: ScreenProps<'AccessCheck'>) {
 
   return (
     <ScrollScreen header={<ScreenHeader title="Access check" />}>
+      {!completeQuestion && <RequestErrorBanner />}
       <AccessCheckFields
         question={question}
         onChange={(changes) => setQuestion({ ...question, ...changes })}
@@ -35,7 +37,7 @@ export function AccessCheckScreen({ route }: ScreenProps<'AccessCheck'>) {
         <QueryContent query={query} skeleton={<ListSkeleton rowCount={3} />}>
           {(check) => (
             <>
-              <AccessCheckResult check={check} />
+              <AccessCheckResult check={check} personId={completeQuestion.personId} />
               {(date || time) && (
                 <Text variant="caption" textAlign="center">
                   Lockdown, anti-passback and interlock are checked as they stand now.
@@ -47,7 +49,7 @@ export function AccessCheckScreen({ route }: ScreenProps<'AccessCheck'>) {
       ) : (
         <EmptyState
           isCompact
-          illustration="doors"
+          illustration="events"
           title="Can this person open this door?"
           message="Choose both to see each rule pass or fail. No door opens, and nothing is recorded."
         />
