@@ -64,9 +64,14 @@ function ChangedValue({ text, isAdded }: { text: string; isAdded: boolean }) {
   return (
     <Box flexDirection="row" gap="s" padding="s" borderRadius="s" backgroundColor={`${tone}Tint`}>
       <Box role="img" aria-label={isAdded ? 'After' : 'Before'}>
-        <Icon name={isAdded ? 'add' : 'remove'} size={18} color={tone} />
+        <Icon name={isAdded ? 'checkmark' : 'close'} size={18} color={tone} />
       </Box>
-      <Text variant="label" flex={1}>
+      <Text
+        variant="label"
+        color={isAdded ? 'textPrimary' : 'textSecondary'}
+        textDecorationLine={isAdded ? 'none' : 'line-through'}
+        flex={1}
+      >
         {text}
       </Text>
     </Box>
