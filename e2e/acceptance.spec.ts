@@ -151,7 +151,7 @@ test('Acceptance 8: Bulk import', async ({ page, phone, org }) => {
   );
   await org.getSite();
   await phone.signIn(org.admin, '/people');
-  await page.getByRole('button', { name: 'Add in bulk' }).click();
+  await page.getByRole('button', { name: 'Bulk actions' }).click();
   await page.getByRole('button', { name: 'Bulk import' }).click();
   await page.getByRole('button', { name: /^Import people/ }).click();
 

@@ -79,3 +79,36 @@ test('Back returns to the previous step', async ({ page, phone, org }) => {
 
   await expect(page.getByText('Match the columns')).toBeVisible();
 });
+
+test('imported people without an access group are put in one together', async ({
+  page,
+  phone,
+  org,
+}) => {
+  const officeGroup = await org.createAccessGroup([], { name: 'Office' });
+  const labGroup = await org.createAccessGroup([], { name: 'Lab' });
+  await org.createPerson({ fullName: 'Priya Nair', accessGroupId: officeGroup.id });
+  await phone.signIn(org.admin, '/import-wizard/people');
+  await chooseFile(page, [
+    'employeeCode,fullName,siteName',
+    '1,Ade Bello,Riverside HQ',
+    '2,Mei Kato,Riverside HQ',
+  ]);
+  await page.getByRole('button', { name: 'Check rows' }).click();
+  await page.getByRole('button', { name: 'Import 2 people' }).click();
+
+  await page.getByRole('button', { name: 'Assign an access group' }).click();
+  await page.getByRole('button', { name: 'People', exact: true }).click();
+  await page.getByRole('button', { name: 'Select all' }).click();
+  await page.getByText('2 selected').waitFor();
+  await page.getByRole('dialog').getByRole('button', { name: 'Done' }).click();
+  await page.getByText('Choose an access group').click();
+  await page.getByRole('radio', { name: 'Lab' }).click();
+  await page.getByRole('button', { name: 'Save assignment' }).click();
+
+  await page.getByText('Group assigned to 2 people').waitFor();
+  expect((await org.admin.get(`/people?accessGroupId=${labGroup.id}`)).items).toMatchObject([
+    { fullName: 'Ade Bello' },
+    { fullName: 'Mei Kato' },
+  ]);
+});

@@ -137,7 +137,7 @@ test('the access check names the rule that fails at a chosen time', async ({
     { windows: [{ day: 1, from: '08:00', to: '18:00' }] },
   );
   await phone.signIn(org.admin, `/people/${person.id}`);
-  await page.getByRole('button', { name: 'Check access' }).click();
+  await page.getByRole('button', { name: 'Access', exact: true }).click();
   await page.getByRole('button', { name: 'Door', exact: true }).click();
   await page.getByRole('radio', { name: 'Main entrance' }).click();
   await page.getByText('Yes, it opens').waitFor();
@@ -146,7 +146,7 @@ test('the access check names the rule that fails at a chosen time', async ({
   await phone.pickDateTime('22:00');
 
   await expect(page.getByText('No, it stays locked')).toBeVisible();
-  await expect(page.getByText("It's outside their hours", { exact: true })).toBeVisible();
+  await expect(page.getByText("It's outside their hours").first()).toBeVisible();
 });
 
 test("a person's history shows an edit's values before and after", async ({ page, phone, org }) => {

@@ -33,9 +33,9 @@ test('a range of numbers passes over one that is in use', async ({ page, phone, 
 
   await expect(page.getByText('This card number already belongs to Priya Nair.')).toBeVisible();
   await page.getByRole('button', { name: 'Skip numbers in use' }).click();
-  await page.getByRole('button', { name: 'Assign 3 cards' }).click();
+  await page.getByRole('button', { name: 'Register 3 cards' }).click();
 
-  await expect(page.getByText('3 cards assigned')).toBeVisible();
+  await expect(page.getByText('3 cards registered')).toBeVisible();
   expect(await listActiveCards(org)).toEqual([
     'Ade Bello: 00099',
     'Chris Doyle: 00101',

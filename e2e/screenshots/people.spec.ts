@@ -13,6 +13,11 @@ test('people', async ({ page, phone, logins, captureScreen }) => {
   await page.getByText('Ade Bello').waitFor();
   await captureScreen('people');
 
+  await page.getByRole('button', { name: 'Bulk actions' }).click();
+  await page.getByRole('heading', { name: 'Bulk actions' }).click();
+  await captureScreen('people-bulk-actions');
+
+  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
   await page.getByRole('searchbox').fill('zzz');
   await page.getByText('No matches').waitFor();
   await captureScreen('people-no-matches');
@@ -87,6 +92,37 @@ test('enrolment', async ({ page, phone, org, captureScreen }) => {
   await captureScreen('credential-pin');
 });
 
+test('camera denied', async ({ page, phone, org, captureScreen }) => {
+  const person = await org.createPerson();
+  await phone.configureDevice({ deniedPermissions: ['camera'] });
+  await phone.signIn(org.admin, `/people/${person.id}`);
+  await page.getByRole('button', { name: 'Add a credential' }).click();
+  await page.getByRole('dialog').getByText('Card', { exact: true }).click();
+  await page.getByRole('button', { name: 'Scan barcode' }).click();
+  await page.getByText('The camera is off').click();
+  await captureScreen('credential-camera-denied');
+});
+
+test('a queued edit that is refused', async ({ page, phone, org, captureScreen }) => {
+  await org.createPerson({ fullName: LONG_NAME, employeeCode: 'E-1' });
+  await org.createPerson({ fullName: 'Mei Kato', cardNumber: '1001' });
+  await phone.signIn(org.admin, '/people');
+  await page.getByText('Mei Kato').click();
+  await page.getByRole('button', { name: 'Edit person' }).click();
+  await page.getByLabel('Employee code').fill('E-1');
+  await phone.goOffline();
+  await page.getByRole('button', { name: 'Save changes' }).click();
+  await page.getByText('Will be sent when you reconnect', { exact: true }).waitFor();
+  await phone.open('/people');
+  await page.getByText('Queued', { exact: true }).waitFor();
+  await captureScreen('people-queued');
+
+  await page.getByText('Mei Kato').click();
+  await phone.goOnline();
+  await page.getByText('already belongs to').first().waitFor();
+  await captureScreen('person-detail-refused');
+});
+
 test('queued revocation', async ({ page, phone, org, captureScreen }) => {
   await org.createDoor({
     name: 'Face terminal',
@@ -145,6 +181,10 @@ test('audit log', async ({ page, phone, org, captureScreen }) => {
   await page.getByText('Door updated').click();
   await page.getByText('What changed').waitFor();
   await captureScreen('audit-entry');
+
+  await phone.open(`/audit-log?entityId=${org.admin.id}&entityName=Alex`);
+  await page.getByText('No matches').waitFor();
+  await captureScreen('audit-log-no-matches');
 });
 
 test('selecting people', async ({ page, phone, logins, captureScreen }) => {

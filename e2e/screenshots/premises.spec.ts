@@ -3,6 +3,7 @@ import { test } from '../support/screenshot-fixtures';
 
 const LONG_SITE_NAME = 'Northumberland Advanced Manufacturing and Research Campus 02';
 const LONG_DOOR_NAME = 'North-east stairwell to the basement loading and storage bay';
+const LONG_GROUP_NAME = 'Facilities, catering and out-of-hours cleaning subcontractors';
 
 test('set-up checklist', async ({ page, phone, org, captureScreen }) => {
   await phone.signIn(org.admin);
@@ -35,6 +36,7 @@ test('sites', async ({ page, phone, logins, captureScreen }) => {
   await captureScreen('site-editor');
 
   await page.getByRole('button', { name: /^Time zone/ }).click();
+  await page.getByRole('heading', { name: 'Time zone' }).click();
   await page.getByRole('searchbox').fill('united states');
   await captureScreen('site-editor-time-zones');
 
@@ -46,12 +48,10 @@ test('sites', async ({ page, phone, logins, captureScreen }) => {
 });
 
 test('new site with errors', async ({ page, phone, org, captureScreen }) => {
-  await phone.configureDevice({ deniedPermissions: ['location'] });
   await phone.signIn(org.admin, '/site-editor');
   await page.getByLabel('Coordinates').fill('https://maps.app.goo.gl/AbCdEf123');
   await page.getByRole('button', { name: 'Add site' }).click();
-  await page.getByRole('button', { name: 'Use my location' }).click();
-  await page.getByText('Location is off').click();
+  await page.getByText('This link has no coordinates').click();
   await captureScreen('site-editor-errors');
 });
 
@@ -63,6 +63,11 @@ test('doors', async ({ page, phone, logins, captureScreen }) => {
   await page.getByRole('searchbox').fill('vault');
   await page.getByText('No matches').waitFor();
   await captureScreen('doors-no-matches');
+
+  await page.getByRole('button', { name: 'Show all' }).click();
+  await page.getByRole('radio', { name: 'Forced' }).click();
+  await page.getByText('No door is forced').waitFor();
+  await captureScreen('doors-none-forced');
 });
 
 test('doors for an operator', async ({ page, phone, logins, captureScreen }) => {
@@ -144,6 +149,41 @@ test('access groups', async ({ page, phone, logins, captureScreen }) => {
   await captureScreen('access-group-day');
 });
 
+test('a site with nothing in it', async ({ page, phone, org, captureScreen }) => {
+  await org.getSite();
+  await phone.signIn(org.admin, '/doors');
+  await page.getByText('No doors yet').waitFor();
+  await captureScreen('doors-none');
+
+  await phone.open('/gateways');
+  await page.getByText('No gateways yet').waitFor();
+  await captureScreen('gateways-none');
+
+  await phone.open('/access-group-editor');
+  await page.getByText('Choose doors').click();
+  await page.getByText('No doors yet').click();
+  await captureScreen('access-group-no-doors');
+});
+
+test('a queued access group that is refused', async ({ page, phone, org, captureScreen }) => {
+  const group = await org.createAccessGroup([await org.createDoor()], { name: LONG_GROUP_NAME });
+  await phone.signIn(org.admin, '/access-groups');
+  await page.getByText(LONG_GROUP_NAME).click();
+  await page.getByRole('button', { name: 'Add people' }).scrollIntoViewIfNeeded();
+  await captureScreen('access-group-people');
+
+  await phone.goOffline();
+  await page.getByRole('radio', { name: 'Nights' }).click();
+  await page.getByRole('button', { name: 'Save changes' }).click();
+  await page.getByText('Queued', { exact: true }).waitFor();
+  await captureScreen('access-groups-queued');
+
+  await org.admin.put(`/access-groups/${group.id}`, group);
+  await phone.goOnline();
+  await page.getByText('Someone else changed').waitFor();
+  await captureScreen('access-groups-refused');
+});
+
 test('long names at the site limit', async ({ page, phone, server, captureScreen }) => {
   const org = await createOrganisation(server, { edition: 'small', deployment: 'enterprise' });
   const site = await org.getSite();
@@ -156,12 +196,18 @@ test('long names at the site limit', async ({ page, phone, server, captureScreen
   await phone.open('/doors');
   await page.getByText(LONG_DOOR_NAME).waitFor();
   await captureScreen('doors-long-names');
+
+  await org.createGateway({ name: LONG_DOOR_NAME });
+  await phone.open('/gateways');
+  await page.getByText(LONG_DOOR_NAME).click();
+  await page.getByText('Last seen').waitFor();
+  await captureScreen('gateway-long-names');
 });
 
 for (const [path, title] of [
   ['sites', 'No sites yet'],
   ['doors', 'Start with a site'],
-  ['gateways', 'No gateways yet'],
+  ['gateways', 'Start with a site'],
   ['access-groups', 'No access groups yet'],
 ] as const) {
   test(`no ${path}`, async ({ page, phone, org, captureScreen }) => {

@@ -1,3 +1,4 @@
+import { createOrganisation } from '../support/organisation';
 import { test } from '../support/screenshot-fixtures';
 
 const LONG_NAME = 'Maria de los Ángeles Featherstonehaugh-Wolfeschlegelstein Jr';
@@ -29,11 +30,11 @@ test('number range', async ({ page, phone, org, captureScreen }) => {
   await captureScreen('registration-range-conflict');
 
   await page.getByRole('button', { name: 'Skip numbers in use' }).click();
-  await page.getByText('Assign 4 cards').waitFor();
+  await page.getByText('Register 4 cards').waitFor();
   await captureScreen('registration-range');
 
-  await page.getByText('Assign 4 cards').click();
-  await page.getByText('4 cards assigned').waitFor();
+  await page.getByText('Register 4 cards').click();
+  await page.getByText('4 cards registered').waitFor();
   await captureScreen('registration-range-result');
 });
 
@@ -67,4 +68,12 @@ test('at a reader', async ({ page, phone, org, captureScreen }) => {
   await gateway.swipeCard(door, '40417385');
   await page.getByText('3 cards registered').waitFor();
   await captureScreen('registration-reader-result');
+});
+
+test('nobody to register', async ({ page, phone, server, captureScreen }) => {
+  const emptyOrg = await createOrganisation(server);
+  await emptyOrg.getSite();
+  await phone.signIn(emptyOrg.admin, '/bulk-registration');
+  await page.getByText('No people yet').waitFor();
+  await captureScreen('registration-empty');
 });

@@ -19,7 +19,9 @@ export function useAccessGroups() {
 }
 
 export function useAccessGroup(groupId: string) {
-  const query = useApiQuery('accessGroups', getAccessGroup(groupId), { placeholderRowId: groupId });
+  const query = useApiQuery(['accessGroups', 'people'], getAccessGroup(groupId), {
+    placeholderRowId: groupId,
+  });
   return useQueryWithQueuedRow('AccessGroup', groupId, query);
 }
 

@@ -1,5 +1,14 @@
-import { createPerson, deactivatePerson, reactivatePerson, updatePerson } from '@/api/people';
-import type { Person, PersonInput } from '@/api/schema.gen';
+import { randomUUID } from 'expo-crypto';
+
+import {
+  assignAccessGroup,
+  createPerson,
+  deactivatePerson,
+  reactivatePerson,
+  updatePerson,
+} from '@/api/people';
+import type { AccessGroupAssignmentInput, Person, PersonInput } from '@/api/schema.gen';
+import { formatCount } from '@/lib/format-text';
 
 import { useAccessGroups } from './use-access-groups';
 import { useProfile } from './use-session';
@@ -56,3 +65,12 @@ export const useSetPersonActive = () =>
         : 'Their credentials still work until this is sent.',
     };
   });
+
+export const useAssignAccessGroup = () =>
+  useQueuedWrite((input: AccessGroupAssignmentInput) => ({
+    request: assignAccessGroup(input),
+    topics: ['people'],
+    label: `Change the access group of ${formatCount(input.personIds.length, 'person', 'people')}`,
+    entityId: randomUUID(),
+    queuedWarning: 'They keep their current access until then.',
+  }));

@@ -16,11 +16,19 @@ export function isNarrowed({ active, search, ...others }: PeopleFilter): boolean
 export function matchesPeopleFilter(person: Person, filter: PeopleFilter): boolean {
   const values = {
     ...person,
+    hasAccessGroup: person.accessGroupId !== undefined,
     hasCard: person.credentials?.some(
       ({ kind, status }) => kind === 'card' && status !== 'revoked',
     ),
   };
-  const comparedNames = ['active', 'siteId', 'accessGroupId', 'shiftId', 'hasCard'] as const;
+  const comparedNames = [
+    'active',
+    'siteId',
+    'accessGroupId',
+    'shiftId',
+    'hasAccessGroup',
+    'hasCard',
+  ] as const;
   return (
     comparedNames.every((name) => filter[name] === undefined || filter[name] === values[name]) &&
     matchesSearch(`${person.fullName} ${person.employeeCode}`, filter.search ?? '')

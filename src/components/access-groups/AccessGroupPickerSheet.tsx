@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import type { AccessGroup } from '@/api/schema.gen';
 import { PagedOptionSheet, type SheetProps } from '@/components/shared';
+import { closeBeforeAction } from '@/components/shared/sheets/close-before-action';
 import { useAccessGroups } from '@/hooks/use-access-groups';
 import { formatWeekHours } from '@/lib/access-windows';
 import { formatCount, joinParts } from '@/lib/format-text';
@@ -24,10 +25,7 @@ function useMatchingGroups(search: string) {
 export function AccessGroupPickerSheet({ value, ...props }: AccessGroupPickerSheetProps) {
   const navigation = useNavigation();
   const canOpenRoute = useCanOpenRoute();
-  const addGroup = () => {
-    props.onClose();
-    navigation.navigate('AccessGroupEditor');
-  };
+  const addGroup = () => navigation.navigate('AccessGroupEditor');
   return (
     <PagedOptionSheet
       {...props}
@@ -43,14 +41,17 @@ export function AccessGroupPickerSheet({ value, ...props }: AccessGroupPickerShe
         ),
       })}
       selectedValues={[value]}
-      empty={{
-        illustration: 'calendar',
-        title: 'No access groups yet',
-        message: 'A group says which doors its people can open, and when.',
-        action: canOpenRoute('AccessGroupEditor')
-          ? { label: 'Add an access group', onPress: addGroup }
-          : undefined,
-      }}
+      empty={closeBeforeAction(
+        {
+          illustration: 'calendar',
+          title: 'No access groups yet',
+          message: 'A group says which doors its people can open, and when.',
+          action: canOpenRoute('AccessGroupEditor')
+            ? { label: 'Add an access group', onPress: addGroup }
+            : undefined,
+        },
+        props.onClose,
+      )}
     />
   );
 }

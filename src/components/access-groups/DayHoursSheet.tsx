@@ -47,7 +47,7 @@ export function DayHoursSheet({ weekday, ranges, onApply, onClose }: DayHoursShe
           {values.mode === 'ranges' && <RangeFields />}
           <WeekdaysField
             name="days"
-            label="Copy to days"
+            label="Apply to"
             hint="This replaces the hours of each chosen day."
           />
         </>

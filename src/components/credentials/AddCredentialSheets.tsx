@@ -27,14 +27,14 @@ export function AddCredentialSheets({ person, ...menuProps }: AddCredentialSheet
         actions={[
           {
             label: 'Card',
-            description: 'Type or scan its number.',
+            description: 'Type or scan its number',
             icon: CREDENTIAL_ICONS.card,
             tone: 'accent',
             onPress: cardSheet.open,
           },
           {
             label: 'Biometric',
-            description: 'A finger or face enrolled on a terminal.',
+            description: 'A finger or face on a terminal',
             icon: CREDENTIAL_ICONS.biometric,
             tone: 'violet',
             onPress: biometricSheet.open,
@@ -42,8 +42,8 @@ export function AddCredentialSheets({ person, ...menuProps }: AddCredentialSheet
           {
             label: 'PIN',
             description: hasPin
-              ? 'Replaces their current PIN.'
-              : 'Generated for you, and shown once.',
+              ? 'Replaces their current PIN'
+              : 'Generated for you, and shown once',
             icon: CREDENTIAL_ICONS.pin,
             tone: 'info',
             onPress: pinSheet.open,

@@ -1,18 +1,18 @@
 import { useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 
+import { AimingGuide } from '@/components/scanner/AimingGuide';
 import {
   Banner,
   Box,
   IconButton,
   PermissionNotice,
-  Text,
   TextField,
   useFormField,
 } from '@/components/shared';
 import { useDeviceServices } from '@/services/context';
 
-const SCANNER_HEIGHT = 168;
+const SCANNER_HEIGHT = 208;
 
 type ScannerState = 'closed' | 'scanning' | 'denied' | 'unavailable';
 
@@ -54,24 +54,20 @@ export function CardNumberField({ name, maxLength }: { name: string; maxLength: 
         }
       />
       {isScanning && (
-        <Box gap="s">
-          <Box
-            height={SCANNER_HEIGHT}
-            borderRadius="card"
-            borderWidth={2}
-            borderColor="accent"
-            overflow="hidden"
-            backgroundColor="black"
-          >
-            <BarcodeScanner
-              onScan={acceptCode}
-              onUnavailable={() => setScannerState('unavailable')}
-              style={StyleSheet.absoluteFill}
-            />
-          </Box>
-          <Text variant="caption" textAlign="center">
-            Point the camera at the barcode on the card.
-          </Text>
+        <Box
+          height={SCANNER_HEIGHT}
+          borderRadius="card"
+          borderWidth={2}
+          borderColor="accent"
+          overflow="hidden"
+          backgroundColor="black"
+        >
+          <BarcodeScanner
+            onScan={acceptCode}
+            onUnavailable={() => setScannerState('unavailable')}
+            style={StyleSheet.absoluteFill}
+          />
+          <AimingGuide prompt="Point the camera at the barcode" />
         </Box>
       )}
       {scannerState === 'denied' && (

@@ -27,13 +27,22 @@ export function CredentialRow({ credential, onPress }: CredentialRowProps) {
           : `Issued ${formatDateWithYear(issuedAt)}`
       }
       tag={isEnrolmentPending ? undefined : statusTag}
-      hasChevron={Boolean(onPress)}
       onPress={onPress}
     >
       {write && (
-        <Box flexDirection="row" alignItems="center" gap="s" paddingHorizontal="xxs">
+        <Box
+          flexDirection="row"
+          flexWrap="wrap"
+          alignItems="center"
+          gap="s"
+          paddingHorizontal="xxs"
+        >
           <Tag {...getWriteTag(write)} />
-          <Text variant="caption" color={write.state === 'queued' ? 'accent' : 'danger'} flex={1}>
+          <Text
+            variant="caption"
+            color={write.state === 'queued' ? 'accent' : 'danger'}
+            flexShrink={1}
+          >
             {write.state === 'refused' ? write.errorMessage : write.queuedWarning}
           </Text>
         </Box>

@@ -2,16 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 
 import { ActionSheet, IconButton, useSheet } from '@/components/shared';
 
-/** A header button that leads to bulk import and bulk registration. */
+/** A header button that leads to the ways of changing many people at once. */
 export function BulkActionsButton() {
   const navigation = useNavigation();
   const sheet = useSheet();
   return (
     <>
-      <IconButton icon="cloud-upload-outline" label="Add in bulk" onPress={sheet.open} />
+      <IconButton icon="cloud-upload-outline" label="Bulk actions" onPress={sheet.open} />
       <ActionSheet
         {...sheet.props}
-        title="Add in bulk"
+        title="Bulk actions"
         actions={[
           {
             label: 'Bulk import',
@@ -24,6 +24,12 @@ export function BulkActionsButton() {
             description: 'Cards from a number range or a reader',
             icon: 'card',
             onPress: () => navigation.navigate('BulkRegistration'),
+          },
+          {
+            label: 'Assign an access group',
+            description: 'Move many people into one group',
+            icon: 'key',
+            onPress: () => navigation.navigate('AssignAccessGroup'),
           },
         ]}
       />

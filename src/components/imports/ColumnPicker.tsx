@@ -2,12 +2,12 @@ import type { ImportColumn } from '@/api/schema.gen';
 import { MenuRow, OptionSheet, useSheet, type Option } from '@/components/shared';
 import { joinParts } from '@/lib/format-text';
 
-const MAX_SAMPLES_LENGTH = 32;
+const MAX_SAMPLES_LENGTH = 26;
 const NO_COLUMN_OPTION: Option<string> = { value: '', label: "Don't import" };
 
 const APPEARANCES = {
   mapped: { icon: 'checkmark', tone: 'success' },
-  optional: { icon: 'remove', tone: 'neutral', value: 'Not imported' },
+  optional: { icon: 'remove', tone: 'neutral', description: 'Not imported' },
   missing: { icon: 'help', tone: 'accent', description: 'Choose a column' },
   invalid: { icon: 'alert', tone: 'danger', description: 'Choose a column' },
 } as const;
@@ -54,8 +54,7 @@ export function ColumnPicker({
     <>
       <MenuRow
         label={label}
-        value={columnName}
-        description={selectedColumn && describeColumn(selectedColumn)}
+        description={selectedColumn && `From “${columnName}”\n${describeColumn(selectedColumn)}`}
         {...APPEARANCES[selectedColumn ? 'mapped' : emptyStatus]}
         hasChevron
         onPress={isDisabled ? undefined : sheet.open}

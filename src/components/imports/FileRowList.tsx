@@ -19,9 +19,9 @@ type RowFilter = keyof RowGroups;
 
 const MAX_ROWS_ABOVE_LINK = 2;
 
-const LABELS: Record<ImportState, { valid: string; failed: string }> = {
-  previewed: { valid: 'Ready', failed: 'With errors' },
-  committed: { valid: 'Imported', failed: 'Failed' },
+const LABELS: Record<ImportState, { valid: string; failed: string; failedChip: string }> = {
+  previewed: { valid: 'Ready', failed: 'With errors', failedChip: 'Errors' },
+  committed: { valid: 'Imported', failed: 'Failed', failedChip: 'Failed' },
 };
 
 const EMPTY_TITLES: Record<RowFilter, string> = {
@@ -38,11 +38,13 @@ interface FileRowListProps {
   groups: RowGroups;
   /** Scrolls with the list, above the counts. */
   heading: ReactNode;
+  /** Shown between the counts and the rows. */
+  children?: ReactNode;
   onToggleRow?: (rowNumber: number) => void;
 }
 
 /** An import's counts and rows, filtered by outcome. It opens on the errors, if there are any. */
-export function FileRowList({ job, groups, heading, onToggleRow }: FileRowListProps) {
+export function FileRowList({ job, groups, heading, children, onToggleRow }: FileRowListProps) {
   const failedCount = groups.failed.length;
   const [filter, setFilter] = useState<RowFilter>(failedCount > 0 ? 'failed' : 'all');
   const [openRow, setOpenRow] = useState<CheckedRow>();
@@ -70,12 +72,13 @@ export function FileRowList({ job, groups, heading, onToggleRow }: FileRowListPr
           tone={failedCount > 0 ? 'danger' : 'neutral'}
         />
       </StatRow>
+      {children}
       <FilterChips<RowFilter>
         label="Rows to show"
         value={filter}
         onChange={setFilter}
         options={[
-          { value: 'failed', label: 'Errors', count: failedCount },
+          { value: 'failed', label: labels.failedChip, count: failedCount },
           { value: 'valid', label: labels.valid },
           { value: 'skipped', label: 'Skipped' },
           { value: 'all', label: 'All' },

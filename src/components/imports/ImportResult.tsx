@@ -8,9 +8,10 @@ import { formatImportCount } from '@/lib/import-fields';
 import { groupRows } from '@/lib/import-rows';
 
 import { FileRowList } from './FileRowList';
+import { ImportNextSteps } from './ImportNextSteps';
 
 /** The outcome of a committed import, row by row. */
-export function ImportResult({ job }: { job: ImportJob }) {
+export function ImportResult({ job, hasNextSteps }: { job: ImportJob; hasNextSteps?: boolean }) {
   const groups = useMemo(() => groupRows(job), [job]);
   const hasImported = job.imported > 0;
   const byline = joinParts(job.userName, job.committedAt && formatDateTime(job.committedAt));
@@ -25,5 +26,9 @@ export function ImportResult({ job }: { job: ImportJob }) {
       subtitle={`${job.fileName}\n${byline}`}
     />
   );
-  return <FileRowList job={job} groups={groups} heading={heading} />;
+  return (
+    <FileRowList job={job} groups={groups} heading={heading}>
+      {hasNextSteps && <ImportNextSteps importedRows={groups.valid} />}
+    </FileRowList>
+  );
 }

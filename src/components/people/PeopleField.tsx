@@ -7,9 +7,11 @@ import {
   useSheet,
   type PickerAppearance,
 } from '@/components/shared';
+import { closeBeforeAction } from '@/components/shared/sheets/close-before-action';
 import { formatCount } from '@/lib/format-text';
 
 import { PeopleSelector, type PeopleSelectorProps } from './PeopleSelector';
+import { useEmptyPeopleState } from './use-empty-people-state';
 
 const MAX_LISTED_NAMES = 2;
 
@@ -21,6 +23,7 @@ interface PeopleFieldProps extends PickerAppearance, Pick<PeopleSelectorProps, '
 export function PeopleField({ name, initialFilter, ...appearance }: PeopleFieldProps) {
   const { value: people, error, setValue } = useFormField<PersonSummary[]>(name);
   const sheet = useSheet();
+  const emptyState = useEmptyPeopleState();
   const summary =
     people.length > MAX_LISTED_NAMES
       ? formatCount(people.length, 'person', 'people')
@@ -41,7 +44,12 @@ export function PeopleField({ name, initialFilter, ...appearance }: PeopleFieldP
         isFullHeight
         footer={<Button label="Done" onPress={sheet.close} />}
       >
-        <PeopleSelector selectedPeople={people} onChange={setValue} initialFilter={initialFilter} />
+        <PeopleSelector
+          selectedPeople={people}
+          onChange={setValue}
+          initialFilter={initialFilter}
+          empty={closeBeforeAction(emptyState, sheet.close)}
+        />
       </Sheet>
     </>
   );

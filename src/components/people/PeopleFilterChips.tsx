@@ -11,6 +11,8 @@ const STATUS_OPTIONS = [
   { value: false, label: 'Inactive' },
 ];
 
+const NO_GROUP_OPTION = { value: 'none', label: 'No access group' };
+
 interface PeopleFilterChipsProps {
   filter: PeopleFilter;
   onChange: (filter: PeopleFilter) => void;
@@ -23,8 +25,23 @@ export function PeopleFilterChips({ filter, onChange, hasStatusChip }: PeopleFil
   const sites = useUserSites();
   const changeFilter = (changes: PeopleFilter) => onChange({ ...filter, ...changes });
   const isWithoutCard = filter.hasCard === false;
+  const isWithoutGroup = filter.hasAccessGroup === false;
   // A filter that starts switched on must not be scrolled out of sight.
   const [isCardChipFirst] = useState(isWithoutCard);
+  const [isGroupChipFirst] = useState(isWithoutGroup || Boolean(filter.accessGroupId));
+
+  const groupChip = role !== 'hr' && (
+    <AccessGroupChip
+      value={isWithoutGroup ? NO_GROUP_OPTION.value : filter.accessGroupId}
+      onChange={(value) =>
+        changeFilter(
+          value === NO_GROUP_OPTION.value
+            ? { accessGroupId: undefined, hasAccessGroup: false }
+            : { accessGroupId: value, hasAccessGroup: undefined },
+        )
+      }
+    />
+  );
   const cardChip = role !== 'hr' && (
     <FilterChip
       label="Without a card"
@@ -36,6 +53,7 @@ export function PeopleFilterChips({ filter, onChange, hasStatusChip }: PeopleFil
   return (
     <ChipRow>
       {isCardChipFirst && cardChip}
+      {isGroupChipFirst && groupChip}
       {hasStatusChip && (
         <OptionChip
           label="Status"
@@ -52,12 +70,7 @@ export function PeopleFilterChips({ filter, onChange, hasStatusChip }: PeopleFil
           onChange={(siteId) => changeFilter({ siteId })}
         />
       )}
-      {role !== 'hr' && (
-        <AccessGroupChip
-          value={filter.accessGroupId}
-          onChange={(accessGroupId) => changeFilter({ accessGroupId })}
-        />
-      )}
+      {!isGroupChipFirst && groupChip}
       {role !== 'operator' && (
         <ShiftChip value={filter.shiftId} onChange={(shiftId) => changeFilter({ shiftId })} />
       )}
@@ -72,15 +85,8 @@ interface IdChipProps {
 }
 
 function AccessGroupChip(props: IdChipProps) {
-  const options = toNameOptions(useAccessGroups().items);
-  return (
-    <OptionChip
-      {...props}
-      label="Access group"
-      options={options}
-      emptyMessage="There are no access groups yet."
-    />
-  );
+  const options = [...toNameOptions(useAccessGroups().items), NO_GROUP_OPTION];
+  return <OptionChip {...props} label="Access group" options={options} />;
 }
 
 function ShiftChip(props: IdChipProps) {

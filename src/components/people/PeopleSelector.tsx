@@ -10,6 +10,7 @@ import {
   showErrorToast,
   Text,
   TextLink,
+  type EmptyStateProps,
 } from '@/components/shared';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import { useListPersonSummaries, usePeople } from '@/hooks/use-people';
@@ -17,7 +18,7 @@ import { formatNumber } from '@/lib/format-text';
 import { isNarrowed } from '@/lib/people-filter';
 
 import { PeopleFilterChips } from './PeopleFilterChips';
-import { getPersonOption, NO_PEOPLE_TO_CHOOSE } from './person-option';
+import { getPersonOption } from './person-option';
 
 export interface PeopleSelectorProps {
   /** In the order in which they were selected. */
@@ -25,13 +26,18 @@ export interface PeopleSelectorProps {
   onChange: (people: PersonSummary[]) => void;
   /** Defaults to the active people of all the user's sites. */
   initialFilter?: PeopleFilter;
+  /** Shown when there is nobody, even without filters. */
+  empty: EmptyStateProps;
 }
+
+const ACTIVE_PEOPLE: PeopleFilter = { active: true };
 
 /** A searchable list for selecting many people. It fills a Screen or a full-height Sheet. */
 export function PeopleSelector({
   selectedPeople,
   onChange,
-  initialFilter = { active: true },
+  initialFilter = ACTIVE_PEOPLE,
+  empty,
 }: PeopleSelectorProps) {
   const [filter, setFilter] = useState(initialFilter);
   const [searchText, setSearchText] = useState('');
@@ -56,6 +62,21 @@ export function PeopleSelector({
     }
   };
 
+  const clearFilters = () => {
+    setSearchText('');
+    setFilter(ACTIVE_PEOPLE);
+  };
+
+  const isOnlyCardFilter =
+    filter.hasCard === false && !isNarrowed({ ...filter, search, hasCard: undefined });
+  const allHaveCardsState: EmptyStateProps = {
+    illustration: 'cards',
+    title: 'Everyone has a card',
+    message: 'You can still give someone another.',
+    action: { label: 'Show everyone', onPress: clearFilters },
+  };
+  const hasChoices = !query.data || query.items.length > 0 || selectedIds.size > 0;
+
   return (
     <>
       <SearchField
@@ -64,19 +85,24 @@ export function PeopleSelector({
         placeholder="Name or employee code"
       />
       <PeopleFilterChips filter={filter} onChange={setFilter} />
-      <Box
-        flexDirection="row"
-        flexWrap="wrap"
-        alignItems="center"
-        columnGap="m"
-        paddingHorizontal="xxs"
-      >
-        <Text variant="label" color="textSecondary" flexGrow={1} aria-live="polite">
-          {listSummaries.isPending ? 'Selecting…' : `${formatNumber(selectedIds.size)} selected`}
-        </Text>
-        {selectedIds.size > 0 && <TextLink label="Clear" onPress={() => onChange([])} />}
-        <TextLink label={search ? 'Select all matches' : 'Select all'} onPress={selectAllMatches} />
-      </Box>
+      {hasChoices && (
+        <Box
+          flexDirection="row"
+          flexWrap="wrap"
+          alignItems="center"
+          columnGap="m"
+          paddingHorizontal="xxs"
+        >
+          <Text variant="label" color="textSecondary" flexGrow={1} aria-live="polite">
+            {listSummaries.isPending ? 'Selecting…' : `${formatNumber(selectedIds.size)} selected`}
+          </Text>
+          {selectedIds.size > 0 && <TextLink label="Clear" onPress={() => onChange([])} />}
+          <TextLink
+            label={search ? 'Select all matches' : 'Select all'}
+            onPress={selectAllMatches}
+          />
+        </Box>
+      )}
       <PagedList
         query={query}
         renderItem={(person) => (
@@ -87,8 +113,9 @@ export function PeopleSelector({
             onPress={() => togglePerson(person)}
           />
         )}
-        empty={NO_PEOPLE_TO_CHOOSE}
-        isFiltered={isNarrowed({ ...filter, search })}
+        empty={isOnlyCardFilter ? allHaveCardsState : empty}
+        isFiltered={!isOnlyCardFilter && isNarrowed({ ...filter, search })}
+        onClearFilters={clearFilters}
       />
     </>
   );

@@ -25,8 +25,7 @@ export function PersonDetailList({ person }: { person: Person }) {
         items={[
           {
             label: 'Access group',
-            value:
-              role !== 'hr' && (accessGroupId ? person.accessGroupName : 'None, so no door opens'),
+            value: role !== 'hr' && (accessGroupId ? person.accessGroupName : 'None'),
             color: accessGroupId ? undefined : 'danger',
             onPress: openAccessGroup,
           },

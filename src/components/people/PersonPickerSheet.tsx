@@ -1,9 +1,11 @@
 import type { PeopleFilter } from '@/api/people';
 import type { Person } from '@/api/schema.gen';
 import { PagedOptionSheet, type SheetProps } from '@/components/shared';
+import { closeBeforeAction } from '@/components/shared/sheets/close-before-action';
 import { usePeople } from '@/hooks/use-people';
 
-import { getPersonOption, NO_PEOPLE_TO_CHOOSE } from './person-option';
+import { getPersonOption } from './person-option';
+import { useEmptyPeopleState } from './use-empty-people-state';
 
 interface PersonPickerSheetProps extends Pick<SheetProps, 'isOpen' | 'onClose' | 'subtitle'> {
   title?: string;
@@ -20,6 +22,7 @@ export function PersonPickerSheet({
   selectedId,
   ...sheetProps
 }: PersonPickerSheetProps) {
+  const emptyState = useEmptyPeopleState();
   const useMatchingPeople = (search: string) => usePeople({ ...filter, search });
   return (
     <PagedOptionSheet
@@ -29,7 +32,7 @@ export function PersonPickerSheet({
       getOption={getPersonOption}
       selectedValues={[selectedId]}
       searchPlaceholder="Name or employee code"
-      empty={NO_PEOPLE_TO_CHOOSE}
+      empty={closeBeforeAction(emptyState, sheetProps.onClose)}
     />
   );
 }

@@ -5,8 +5,10 @@ import {
 } from '@/components/credentials/credential-appearance';
 import { getWriteTag } from '@/components/offline/WriteStatusTag';
 import { ListRow, type TagProps } from '@/components/shared';
+import { useScaledWindowWidth } from '@/components/shared/use-is-large-text';
 import { usePendingWrites } from '@/hooks/use-pending-writes';
 import { joinParts } from '@/lib/format-text';
+import { NARROW_WINDOW_WIDTH } from '@/theme/theme';
 
 import { PersonAvatar } from './PersonAvatar';
 
@@ -20,6 +22,7 @@ export function PersonRow({ person, showsSite, onPress }: PersonRowProps) {
   const write = usePendingWrites(
     ({ entityId, parentId }) => entityId === person.id || parentId === person.id,
   ).at(-1);
+  const hasRoomForIcon = useScaledWindowWidth() >= NARROW_WINDOW_WIDTH;
   return (
     <ListRow
       leading={<PersonAvatar person={person} />}
@@ -28,19 +31,21 @@ export function PersonRow({ person, showsSite, onPress }: PersonRowProps) {
         person.employeeCode,
         showsSite ? person.siteName : (person.accessGroupName ?? person.shiftName),
       )}
-      tag={write ? getWriteTag(write) : getAccessTag(person)}
+      subtitleLineCount={1}
+      tag={write ? getWriteTag(write) : getAccessTag(person, hasRoomForIcon)}
       onPress={() => onPress(person)}
     />
   );
 }
 
 /** Describes the person's most usable credential. HR gets no credentials, and so no such tag. */
-function getAccessTag({ active, credentials }: Person): TagProps | undefined {
+function getAccessTag({ active, credentials }: Person, hasIcon: boolean): TagProps | undefined {
   if (!active) return { label: 'Inactive', tone: 'neutral' };
   if (!credentials) return undefined;
   const credential =
     credentials.findLast(({ status }) => status === 'active') ??
     credentials.findLast(({ status }) => status === 'suspended');
   if (!credential) return { label: 'No credential', tone: 'neutral' };
-  return { ...CREDENTIAL_STATUS_TAGS[credential.status], icon: CREDENTIAL_ICONS[credential.kind] };
+  const icon = hasIcon ? CREDENTIAL_ICONS[credential.kind] : undefined;
+  return { ...CREDENTIAL_STATUS_TAGS[credential.status], icon };
 }

@@ -15,7 +15,7 @@ export function PersonShortcuts({ person }: { person: Person }) {
       {canOpenRoute('AccessCheck') && (
         <QuickAction
           icon="shield-checkmark-outline"
-          label="Check access"
+          label="Access"
           onPress={() => navigate('AccessCheck', { personId })}
         />
       )}
@@ -29,7 +29,7 @@ export function PersonShortcuts({ person }: { person: Person }) {
       {canOpenRoute('AssignShift') && person.active && (
         <QuickAction
           icon="repeat-outline"
-          label="Assign shift"
+          label="Shift"
           onPress={() => navigate('AssignShift', { personIds: [personId] })}
         />
       )}

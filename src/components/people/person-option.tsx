@@ -1,15 +1,9 @@
 import type { Person, PersonSummary } from '@/api/schema.gen';
-import { Avatar, type EmptyStateProps, type Option } from '@/components/shared';
+import { Avatar, type Option } from '@/components/shared';
 import { joinParts } from '@/lib/format-text';
 
 /** What a form keeps of a chosen person. */
 export type PersonChoice = Pick<PersonSummary, 'id' | 'fullName'>;
-
-export const NO_PEOPLE_TO_CHOOSE: EmptyStateProps = {
-  illustration: 'people',
-  title: 'Nobody to choose',
-  message: 'An administrator adds people under People.',
-};
 
 export function getPersonOption(person: Person): Option<string> {
   return {

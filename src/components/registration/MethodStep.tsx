@@ -68,7 +68,7 @@ export function MethodStep({ people, initialValues, onSubmit, onBack }: MethodSt
         >
           <StepTitle
             title="Which cards?"
-            subtitle={`For ${formatCount(people.length, 'person', 'people')}, in the order you selected them.`}
+            subtitle={`For ${formatCount(people.length, 'person', 'people')}, in the order selected.`}
           />
           <SegmentedField name="method" label="Register by" options={METHOD_OPTIONS} />
           {values.method === 'range' ? (

@@ -15,7 +15,7 @@ export function RangeResult({ preview }: { preview: CardRangePreview }) {
         <Hero
           icon="checkmark"
           tone="success"
-          title={`${formatCount(preview.items.length, 'card')} assigned`}
+          title={`${formatCount(preview.items.length, 'card')} registered`}
           subtitle={describeRange(preview)}
         />
       }

@@ -65,7 +65,7 @@ export function RangeStep({ preview, onSkipUsedNumbers, onBack, onAssigned }: Ra
         label={
           hasConflicts
             ? 'Skip numbers in use'
-            : `Assign ${formatCount(preview.items.length, 'card')}`
+            : `Register ${formatCount(preview.items.length, 'card')}`
         }
         isLoading={mainAction.isPending}
         // Conflicts that remain after skipping are past the server's limit on skipped numbers.
@@ -88,7 +88,7 @@ export function RangeStep({ preview, onSkipUsedNumbers, onBack, onAssigned }: Ra
         <Banner
           tone="danger"
           title={`${formatCount(conflicts.length, 'number is', 'numbers are')} already in use`}
-          message="Skip past what is taken, or start from another number."
+          message="Skip what is taken, or start from another number."
         />
       )}
       {preview.skippedNumbers.length > 0 && (

@@ -1,4 +1,5 @@
 import { AccessCheckScreen } from '@/screens/access-check/AccessCheckScreen';
+import { AssignAccessGroupScreen } from '@/screens/access-groups/AssignAccessGroupScreen';
 import { AuditLogScreen } from '@/screens/audit/AuditLogScreen';
 import { PeopleScreen } from '@/screens/people/PeopleScreen';
 import { PersonDetailScreen } from '@/screens/people/PersonDetailScreen';
@@ -7,9 +8,10 @@ import { PersonEditorScreen } from '@/screens/people/PersonEditorScreen';
 import type { Feature } from '../types';
 
 export type PeopleParamList = {
-  People: { shouldFocusSearch?: boolean } | undefined;
+  People: { shouldFocusSearch?: boolean; accessGroupId?: string } | undefined;
   PersonDetail: { personId: string };
   PersonEditor: { personId?: string } | undefined;
+  AssignAccessGroup: { accessGroupId?: string; startsWithUngrouped?: boolean } | undefined;
   AccessCheck: { personId?: string; doorId?: string } | undefined;
   AuditLog: { entityId?: string; entityName?: string } | undefined;
 };
@@ -23,6 +25,11 @@ export const peopleFeature: Feature<PeopleParamList> = {
       path: 'people/:personId',
     },
     PersonEditor: { component: PersonEditorScreen, roles: ['admin'], path: 'person-editor' },
+    AssignAccessGroup: {
+      component: AssignAccessGroupScreen,
+      roles: ['admin'],
+      path: 'assign-access-group',
+    },
     AccessCheck: {
       component: AccessCheckScreen,
       roles: ['admin', 'operator'],

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { object, string } from 'yup';
 
 import type { AccessGroup } from '@/api/schema.gen';
+import { AccessGroupMembers } from '@/components/access-groups/AccessGroupMembers';
 import { OFFICE_HOURS, WeekField } from '@/components/access-groups/WeekField';
 import { MultiDoorField } from '@/components/doors/MultiDoorField';
 import { showWriteToast } from '@/components/offline/write-toasts';
@@ -66,6 +67,7 @@ function AccessGroupForm({ group }: { group?: AccessGroup }) {
             }
           />
           <WeekField name="windows" />
+          {group && <AccessGroupMembers group={group} />}
         </>
       )}
     </FormScreen>

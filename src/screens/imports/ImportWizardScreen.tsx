@@ -45,7 +45,7 @@ export function ImportWizardScreen({ route, navigation }: ScreenProps<'ImportWiz
     case 'result':
       return (
         <Screen header={header} footer={<Button label="Done" onPress={navigation.goBack} />}>
-          <ImportResult job={state.job} />
+          <ImportResult job={state.job} hasNextSteps={kind === 'people'} />
         </Screen>
       );
   }

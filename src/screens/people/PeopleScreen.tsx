@@ -14,6 +14,7 @@ import {
   ScreenHeader,
   SearchField,
   Text,
+  type EmptyStateProps,
 } from '@/components/shared';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import { useItemsWithQueuedRows } from '@/hooks/use-pending-writes';
@@ -32,7 +33,10 @@ export function PeopleScreen({ route, navigation }: ScreenProps<'People'>) {
   const canSearchCards = useRole() !== 'hr';
   const hasSeveralSites = useUserSites().length > 1;
   const hasSite = useSiteNames().size > 0;
-  const [chipFilter, setChipFilter] = useState(DEFAULT_FILTER);
+  const [chipFilter, setChipFilter] = useState<PeopleFilter>({
+    ...DEFAULT_FILTER,
+    accessGroupId: route.params?.accessGroupId,
+  });
   const [searchText, setSearchText] = useState('');
   const filter = { ...chipFilter, search: useDebouncedValue(searchText.trim()) };
   const query = usePeople(filter);
@@ -40,7 +44,7 @@ export function PeopleScreen({ route, navigation }: ScreenProps<'People'>) {
     matchesPeopleFilter(person, filter),
   );
 
-  const emptyState = useEmptyPeopleState();
+  const emptyPeopleState = useEmptyPeopleState();
   const totalCount = query.firstPage?.totalCount;
   const searchRef = useRef<TextInput>(null);
   const shouldFocusSearch = route.params?.shouldFocusSearch;
@@ -55,6 +59,15 @@ export function PeopleScreen({ route, navigation }: ScreenProps<'People'>) {
   const clearFilters = () => {
     setSearchText('');
     setChipFilter(DEFAULT_FILTER);
+  };
+
+  // Active is the default, so someone who has left would otherwise seem not to exist.
+  const isActiveOnlySearch = Boolean(filter.search) && filter.active === true;
+  const noActiveMatchState: EmptyStateProps = {
+    illustration: 'noMatches',
+    title: 'No matches',
+    message: 'Only active people were searched.',
+    action: { label: 'Search everyone', onPress: () => setChipFilter({}) },
   };
 
   const headerActions = hasSite && (
@@ -74,7 +87,7 @@ export function PeopleScreen({ route, navigation }: ScreenProps<'People'>) {
             ref={searchRef}
             value={searchText}
             onChangeText={setSearchText}
-            placeholder={canSearchCards ? 'Name, code or card number' : 'Name or employee code'}
+            placeholder={canSearchCards ? 'Name, code or card' : 'Name or employee code'}
           />
           <PeopleFilterChips filter={chipFilter} onChange={setChipFilter} hasStatusChip />
         </>
@@ -96,8 +109,8 @@ export function PeopleScreen({ route, navigation }: ScreenProps<'People'>) {
             onPress={openPerson}
           />
         )}
-        empty={emptyState}
-        isFiltered={isNarrowed(filter)}
+        empty={isActiveOnlySearch ? noActiveMatchState : emptyPeopleState}
+        isFiltered={!isActiveOnlySearch && isNarrowed(filter)}
         onClearFilters={clearFilters}
       />
     </Screen>

@@ -1,5 +1,6 @@
 import { CredentialsSection } from '@/components/credentials/CredentialsSection';
 import { RecentDoorEvents } from '@/components/door-events/RecentDoorEvents';
+import { NoAccessGroupBanner } from '@/components/people/NoAccessGroupBanner';
 import { PersonAdminMenu } from '@/components/people/PersonAdminMenu';
 import { PersonDetailList } from '@/components/people/PersonDetailList';
 import { PersonHero } from '@/components/people/PersonHero';
@@ -35,6 +36,9 @@ export function PersonDetailScreen({ route, navigation }: ScreenProps<'PersonDet
             <PersonShortcuts person={person} />
             {person.presence && <PresenceRow presence={person.presence} />}
             {person.credentials && <CredentialsSection person={person} />}
+            {isAdmin && person.active && !person.accessGroupId && (
+              <NoAccessGroupBanner person={person} />
+            )}
             <PersonDetailList person={person} />
             <RecentDoorEvents
               title="Recent events"

@@ -10,12 +10,13 @@ import {
   toPersonDetails,
   type PersonFormValues,
 } from '@/components/people/person-form';
-import { DateField, FormLoader, FormScreen, SectionHeader, TextField } from '@/components/shared';
+import { Box, DateField, FormLoader, FormScreen, Section, TextField } from '@/components/shared';
 import { ShiftField } from '@/components/shifts/ShiftField';
 import { SiteField } from '@/components/sites/SiteField';
 import { usePerson } from '@/hooks/use-people';
 import { useSavePerson } from '@/hooks/use-person-writes';
-import { useSelectedSite, useSiteToday } from '@/hooks/use-selected-site';
+import { useSiteToday } from '@/hooks/use-selected-site';
+import { useDefaultSiteId } from '@/hooks/use-sites';
 import type { ScreenProps } from '@/navigation/types';
 
 export function PersonEditorScreen({ route, navigation }: ScreenProps<'PersonEditor'>) {
@@ -39,7 +40,7 @@ interface PersonFormProps {
 
 function PersonForm({ person, onSaved }: PersonFormProps) {
   const [personId] = useState(() => person?.id ?? randomUUID());
-  const defaults = { siteId: useSelectedSite()?.id, startDate: useSiteToday() };
+  const defaults = { siteId: useDefaultSiteId(), startDate: useSiteToday() };
   const savePerson = useSavePerson(person);
 
   const saveValues = async (values: PersonFormValues) => {
@@ -60,42 +61,48 @@ function PersonForm({ person, onSaved }: PersonFormProps) {
       <TextField name="employeeCode" label="Employee code" kind="code" maxLength={64} />
       <SiteField name="siteId" />
 
-      <SectionHeader title="Access and time" />
-      <AccessGroupField
-        name="accessGroupId"
-        fallbackName={person?.accessGroupName}
-        hint="Without a group, no door opens."
-        isOptional
-      />
-      <ShiftField
-        name="shiftId"
-        fallbackName={person?.shiftName}
-        hint={
-          person
-            ? 'A change applies from today.'
-            : 'Without a shift, they are never late or absent.'
-        }
-        isOptional
-      />
-      <DateField name="startDate" label="Start date" hint="Absence counts from this day." />
+      <Section title="Access and time">
+        <Box gap="m">
+          <AccessGroupField
+            name="accessGroupId"
+            fallbackName={person?.accessGroupName}
+            hint="Without a group, no door opens."
+            isOptional
+          />
+          <ShiftField
+            name="shiftId"
+            fallbackName={person?.shiftName}
+            hint={
+              person
+                ? 'A change applies from today.'
+                : 'Without a shift, they are never late or absent.'
+            }
+            isOptional
+          />
+          <DateField name="startDate" label="Start date" hint="Absence counts from this day." />
+        </Box>
+      </Section>
 
-      <SectionHeader title="Contact" />
-      <TextField
-        name="email"
-        label="E-mail"
-        kind="email"
-        autoComplete="off"
-        maxLength={254}
-        isOptional
-      />
-      <TextField
-        name="phone"
-        label="Phone"
-        kind="phone"
-        autoComplete="off"
-        maxLength={40}
-        isOptional
-      />
+      <Section title="Contact">
+        <Box gap="m">
+          <TextField
+            name="email"
+            label="E-mail"
+            kind="email"
+            autoComplete="off"
+            maxLength={254}
+            isOptional
+          />
+          <TextField
+            name="phone"
+            label="Phone"
+            kind="phone"
+            autoComplete="off"
+            maxLength={40}
+            isOptional
+          />
+        </Box>
+      </Section>
     </FormScreen>
   );
 }

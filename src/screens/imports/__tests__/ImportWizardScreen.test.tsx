@@ -1,6 +1,6 @@
 import { FakeApi } from '@dev/fakeApi';
 import { renderScreen } from '@dev/testing/render-screen';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { ImportJob, ImportLayout } from '@/api/schema.gen';
 
@@ -97,6 +97,20 @@ test('the commit carries the excluded rows', async () => {
   expect(api.listRequests('post', '/imports/{id}/commit')).toMatchObject([
     { body: { excludedRows: [2] } },
   ]);
+});
+
+test('the result offers only the steps that people still need', async () => {
+  const api = buildApi().respond('get', '/people', ({ query }) => ({
+    items: query?.hasCard === false ? [{ id: 'person-1' }] : [],
+    nextCursor: null,
+  }));
+  await chooseFile(api);
+  await pressButton('Check rows');
+
+  await pressButton('Import 1 person');
+
+  await screen.findByText('Register cards');
+  await waitFor(() => expect(screen.queryByText('Assign an access group')).not.toBeOnTheScreen());
 });
 
 test('a failed commit keeps the preview and shows why', async () => {

@@ -165,3 +165,16 @@ test('a person without a sign-in can be invited', async () => {
 
   expect(navigations).toMatchObject([{ name: 'UserEditor', params: { personId: PERSON.id } }]);
 });
+
+test('a person without an access group gets one from their page', async () => {
+  const group = { id: 'group-1', name: 'Office staff', doorIds: [], windows: [] };
+  const { api } = await renderPerson({ api: buildApi().setRows('/access-groups', [group]) });
+  await pressText('Choose');
+
+  await pressText('Office staff');
+
+  await screen.findByText('Added to Office staff');
+  expect(api.listRequests('put', '/people/{id}')).toMatchObject([
+    { body: { accessGroupId: 'group-1', fullName: 'Priya Nair', version: 1 } },
+  ]);
+});

@@ -1,0 +1,50 @@
+import { array, object, string } from 'yup';
+
+import type { PersonSummary } from '@/api/schema.gen';
+import { AccessGroupField } from '@/components/access-groups/AccessGroupField';
+import { showWriteToast } from '@/components/offline/write-toasts';
+import { PeopleField } from '@/components/people/PeopleField';
+import { FormScreen } from '@/components/shared';
+import { useAssignAccessGroup } from '@/hooks/use-person-writes';
+import { formatCount } from '@/lib/format-text';
+import type { ScreenProps } from '@/navigation/types';
+
+interface AssignmentValues {
+  people: PersonSummary[];
+  accessGroupId: string;
+}
+
+const PEOPLE_WITHOUT_A_GROUP = { active: true, hasAccessGroup: false };
+
+const assignmentSchema = object({
+  people: array().min(1, 'Choose at least one person.').max(5000, 'Choose at most 5,000 people.'),
+  accessGroupId: string().required('Choose an access group.'),
+});
+
+export function AssignAccessGroupScreen({ route, navigation }: ScreenProps<'AssignAccessGroup'>) {
+  const assignAccessGroup = useAssignAccessGroup();
+
+  const submitAssignment = async ({ people, accessGroupId }: AssignmentValues) => {
+    const personIds = people.map(({ id }) => id);
+    const result = await assignAccessGroup.submit({ personIds, accessGroupId });
+    showWriteToast(result, `Group assigned to ${formatCount(people.length, 'person', 'people')}`);
+    navigation.goBack();
+  };
+
+  return (
+    <FormScreen<AssignmentValues>
+      title="Assign an access group"
+      submitLabel="Save assignment"
+      initialValues={{ people: [], accessGroupId: route.params?.accessGroupId ?? '' }}
+      validationSchema={assignmentSchema}
+      onSubmit={submitAssignment}
+    >
+      <PeopleField
+        name="people"
+        label="People"
+        initialFilter={route.params?.startsWithUngrouped ? PEOPLE_WITHOUT_A_GROUP : undefined}
+      />
+      <AccessGroupField name="accessGroupId" hint="It replaces the group that they have now." />
+    </FormScreen>
+  );
+}
