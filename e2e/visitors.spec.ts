@@ -116,3 +116,32 @@ test("an admin's retention period erases a past visitor's details", async ({
   ).toBeVisible();
   await expect(page.getByText('lena@example.org')).toBeHidden();
 });
+
+test.describe('in a window as short as the space above a keyboard', () => {
+  test.use({ viewport: { width: 320, height: 380 } });
+
+  test("a form sheet's submit button stays in view", async ({ page, phone, org }) => {
+    await phone.signIn(org.admin, '/blocklist');
+
+    await page.getByRole('button', { name: 'Add to blocklist' }).click();
+
+    const submitButton = page.getByRole('button', { name: 'Block', exact: true });
+    await expect(submitButton).toBeInViewport({ ratio: 1 });
+  });
+
+  test("a form sheet's focused input is above its submit button", async ({ page, phone, org }) => {
+    await phone.signIn(org.admin, '/blocklist');
+    await page.getByRole('button', { name: 'Add to blocklist' }).click();
+    const submitButton = page.getByRole('button', { name: 'Block', exact: true });
+    await page.getByLabel('Full name').fill('Victor Hale');
+
+    await submitButton.click();
+
+    await expect(page.getByLabel('Reason')).toBeFocused();
+    await expect(async () => {
+      const input = await page.getByLabel('Reason').boundingBox();
+      const button = await submitButton.boundingBox();
+      expect(input!.y + input!.height).toBeLessThan(button!.y);
+    }).toPass({ timeout: 15_000 });
+  });
+});

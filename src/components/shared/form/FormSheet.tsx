@@ -52,20 +52,20 @@ function OpenFormSheet<Values extends FormikValues>({
         canDragToClose={!isDirty}
         title={title}
         subtitle={subtitle}
+        renderProvider={(dialog) => (
+          <Form {...formProps} onSubmit={submitAndClose}>
+            {dialog}
+            <DirtyObserver onChange={setIsDirty} />
+          </Form>
+        )}
+        footer={
+          <>
+            <FormError />
+            <SubmitButton label={submitLabel} variant={isDestructive ? 'dangerSolid' : 'primary'} />
+          </>
+        }
       >
-        <Form {...formProps} onSubmit={submitAndClose}>
-          {(form) => (
-            <Box gap="m">
-              {renderFormChildren(children, form)}
-              <FormError />
-              <SubmitButton
-                label={submitLabel}
-                variant={isDestructive ? 'dangerSolid' : 'primary'}
-              />
-              <DirtyObserver onChange={setIsDirty} />
-            </Box>
-          )}
-        </Form>
+        <FormFields>{children}</FormFields>
       </Sheet>
       <DiscardSheet
         isOpen={isDiscardOpen}
@@ -74,6 +74,12 @@ function OpenFormSheet<Values extends FormikValues>({
       />
     </>
   );
+}
+
+function FormFields<Values extends FormikValues>({
+  children,
+}: Pick<FormProps<Values>, 'children'>) {
+  return <Box gap="m">{renderFormChildren(children, useFormikContext<Values>())}</Box>;
 }
 
 function DirtyObserver({ onChange }: { onChange: (isDirty: boolean) => void }) {

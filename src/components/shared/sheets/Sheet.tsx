@@ -1,6 +1,6 @@
 import { BottomSheetModal, type BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
 import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
-import { useCallback, useContext } from 'react';
+import { useCallback, useContext, type ReactNode } from 'react';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -21,6 +21,8 @@ export interface SheetProps extends SheetContentProps {
   canDragToClose?: boolean;
   /** Leaves vertical drags to the content, for example a picker wheel. */
   hasDraggableContent?: boolean;
+  /** Wraps the dialog inside the portal, in a provider that `children` and `footer` share. */
+  renderProvider?: (dialog: ReactNode) => ReactNode;
 }
 
 /**
@@ -33,7 +35,7 @@ export function Sheet({ isOpen, ...props }: SheetProps) {
 
 type PresentedSheetProps = Omit<SheetProps, 'isOpen'>;
 
-function PresentedSheet(props: PresentedSheetProps) {
+function PresentedSheet({ renderProvider = (dialog) => dialog, ...props }: PresentedSheetProps) {
   const { onClose, isFullHeight = false, canDragToClose = true, hasDraggableContent } = props;
   const sheetId = useSheetRegistration();
   const { modalRef, requestClose, isClosing } = useSheetPresentation(onClose);
@@ -53,7 +55,7 @@ function PresentedSheet(props: PresentedSheetProps) {
       <NavigationRouteContext value={route}>
         <IsInSheetContext value>
           <AccessibilityLayer sheetId={sheetId} flex={1}>
-            <SheetContent {...props} isClosing={isClosing} />
+            {renderProvider(<SheetContent {...props} isClosing={isClosing} />)}
           </AccessibilityLayer>
         </IsInSheetContext>
       </NavigationRouteContext>

@@ -43,8 +43,9 @@ export function SheetContent({
       </Box>
     </>
   );
+  const coveredHeight = footer ? footerHeight : 0;
   // The sheet takes the height of its scrolled content, so that reserves the footer's space.
-  const footerSpace = footer ? footerHeight + theme.spacing.m : undefined;
+  const scrollPadding = footer ? footerHeight + theme.spacing.m : bottomInset;
 
   return (
     <Box
@@ -58,12 +59,12 @@ export function SheetContent({
     >
       {isFullHeight ? (
         // Without a footer, a list scrolls under the home indicator and pads itself.
-        <Box flex={1} paddingHorizontal="m" style={{ paddingBottom: footerSpace }}>
+        <Box flex={1} paddingHorizontal="m" style={{ paddingBottom: coveredHeight }}>
           {body}
         </Box>
       ) : (
-        <SheetScrollView>
-          <Box paddingHorizontal="m" style={{ paddingBottom: footerSpace ?? bottomInset }}>
+        <SheetScrollView footerHeight={coveredHeight}>
+          <Box paddingHorizontal="m" style={{ paddingBottom: scrollPadding }}>
             {body}
           </Box>
         </SheetScrollView>

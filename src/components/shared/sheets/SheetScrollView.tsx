@@ -1,31 +1,46 @@
 import { BottomSheetScrollView, type BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
-import { useRef, type PropsWithChildren } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { TextInput, View, type LayoutChangeEvent } from 'react-native';
 
-import { theme } from '@/theme/theme';
+// Space under the focused input, for its error and the footer's fade.
+const INPUT_CLEARANCE = 48;
 
-/** Scrolls a sheet's content, and keeps the focused input in view as the keyboard shortens it. */
-export function SheetScrollView({ children }: PropsWithChildren) {
+interface SheetScrollViewProps {
+  /** The height of the footer that covers the bottom of this view. */
+  footerHeight: number;
+  children: ReactNode;
+}
+
+/** Scrolls a sheet's content, and keeps the focused input above the keyboard and the footer. */
+export function SheetScrollView({ footerHeight, children }: SheetScrollViewProps) {
   const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
   const contentRef = useRef<View>(null);
+  const viewportHeight = useRef<number>(null);
 
-  function revealFocusedInput(event: LayoutChangeEvent) {
-    if (!contentRef.current) return;
-    const visibleHeight = event.nativeEvent.layout.height;
+  function revealFocusedInput() {
+    if (!contentRef.current || viewportHeight.current === null) return;
+    const visibleHeight = viewportHeight.current - footerHeight;
     const input = TextInput.State.currentlyFocusedInput();
     input?.measureLayout(contentRef.current, (_left, top, _width, height) => {
-      const hiddenHeight = top + height + theme.spacing.xl - visibleHeight;
+      const hiddenHeight = top + height + INPUT_CLEARANCE - visibleHeight;
       if (hiddenHeight > 0) scrollRef.current?.scrollTo({ y: hiddenHeight, animated: false });
     });
+  }
+
+  function handleLayout(event: LayoutChangeEvent) {
+    viewportHeight.current = event.nativeEvent.layout.height;
+    revealFocusedInput();
   }
 
   return (
     <BottomSheetScrollView
       ref={scrollRef}
       keyboardShouldPersistTaps="handled"
-      onLayout={revealFocusedInput}
+      onLayout={handleLayout}
     >
-      <View ref={contentRef}>{children}</View>
+      <View ref={contentRef} onFocus={revealFocusedInput}>
+        {children}
+      </View>
     </BottomSheetScrollView>
   );
 }
