@@ -70,3 +70,22 @@ test('a late swipe reaches Home live, and its figures open their lists', async (
   await page.getByRole('button', { name: 'Late today: 1' }).click();
   await expect(page.getByText('1 today · Riverside HQ')).toBeVisible();
 });
+
+test("the link to an event's deleted door leads back to the events", async ({
+  page,
+  phone,
+  org,
+}) => {
+  const door = await org.createDoor();
+  const gateway = await org.createGateway();
+  await gateway.swipeCard(door, '9999');
+  await org.admin.delete(`/doors/${door.id}`);
+  await phone.signIn(org.admin, '/door-events');
+
+  await page.getByRole('button', { name: 'Unknown card' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Main entrance' }).click();
+
+  await expect(page.getByText('It may have been deleted')).toBeVisible();
+  await page.getByRole('button', { name: 'Go back' }).click();
+  await expect(page.getByRole('heading', { name: 'Door events' })).toBeVisible();
+});

@@ -1,9 +1,13 @@
 import { useQueryClient } from '@tanstack/react-query';
+import { useContext } from 'react';
 
 import { ApiError, getErrorMessage } from '@/api/api-error';
 
 import { Banner } from './Banner';
 import { EmptyState } from './EmptyState';
+import { NotFoundState } from './NotFoundState';
+import { useIsTabScreen } from './screen-insets';
+import { IsInSheetContext } from './sheets/sheet-context';
 
 interface ErrorStateProps {
   error: unknown;
@@ -13,11 +17,13 @@ interface ErrorStateProps {
   isCompact?: boolean;
 }
 
-/** Says why nothing could be loaded, telling no connection from a refusal, and offers Retry. */
+/** Says why nothing could be loaded, telling no connection from a refusal, and offers the next step. */
 export function ErrorState({ error, onRetry, isRetrying, isCompact }: ErrorStateProps) {
   const isNetworkError = error instanceof ApiError && error.isNetworkError;
   const title = isNetworkError ? 'No connection' : "Couldn't load this";
   const queryClient = useQueryClient();
+  const isTabScreen = useIsTabScreen();
+  const isInSheet = useContext(IsInSheetContext);
 
   // The rest of the screen usually failed for the same reason.
   const retryFailedQueries = () => {
@@ -38,6 +44,9 @@ export function ErrorState({ error, onRetry, isRetrying, isCompact }: ErrorState
         action={{ label: 'Retry', onPress: retryFailedQueries }}
       />
     );
+  }
+  if (error instanceof ApiError && error.code === 'notFound' && !isTabScreen && !isInSheet) {
+    return <NotFoundState message={error.message} />;
   }
   return (
     <EmptyState
