@@ -2,6 +2,7 @@ import { Box } from '@/components/shared/Box';
 import { Icon, type IconName } from '@/components/shared/Icon';
 import { PressableBox } from '@/components/shared/PressableBox';
 import { Text } from '@/components/shared/Text';
+import { useHasRoomForPicture } from '@/components/shared/use-is-large-text';
 import { sizes, type Tone } from '@/theme/theme';
 
 interface AppStripProps {
@@ -14,6 +15,7 @@ interface AppStripProps {
 
 /** A solid notice for a feature's `strips`, which stay above every screen. */
 export function AppStrip({ icon, title, message, tone = 'danger', onPress }: AppStripProps) {
+  const hasRoomForIcons = useHasRoomForPicture();
   return (
     <Box role="alert" paddingHorizontal="m" paddingTop="xs">
       <PressableBox
@@ -27,9 +29,9 @@ export function AppStrip({ icon, title, message, tone = 'danger', onPress }: App
         borderRadius="input"
         backgroundColor={tone}
       >
-        <Icon name={icon} size={20} color="black" />
+        {hasRoomForIcons && <Icon name={icon} size={20} color="black" />}
         <Box flex={1} gap="xxs">
-          <Text variant="rowTitle" color="black" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+          <Text variant="rowTitle" color="black" numberOfLines={2} maxFontSizeMultiplier={1.3}>
             {title}
           </Text>
           {message ? (
@@ -38,7 +40,7 @@ export function AppStrip({ icon, title, message, tone = 'danger', onPress }: App
             </Text>
           ) : null}
         </Box>
-        <Icon name="chevron-forward" size={18} color="black" />
+        {hasRoomForIcons && <Icon name="chevron-forward" size={18} color="black" />}
       </PressableBox>
     </Box>
   );

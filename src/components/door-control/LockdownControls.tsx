@@ -25,7 +25,7 @@ export function LockdownControls({ site, isLockedDown }: LockdownControlsProps) 
     <>
       {!isOnline && (
         <Text variant="caption" textAlign="center">
-          Starting or lifting a lockdown needs a connection.
+          {isLockedDown ? 'Lifting it' : 'Locking down'} needs a connection.
         </Text>
       )}
       {isLockedDown ? (

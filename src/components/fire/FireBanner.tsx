@@ -24,7 +24,7 @@ interface FireBannerProps {
 /** Covers the whole app while a fire alarm is open. */
 export function FireBanner({ alarm, otherFireCount }: FireBannerProps) {
   const insets = useSafeAreaInsets();
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
   const nowMs = useNow(1_000);
   const location = joinParts(alarm.siteName, alarm.doorName);
   useAlertRegistration();
@@ -42,15 +42,15 @@ export function FireBanner({ alarm, otherFireCount }: FireBannerProps) {
       <Box flex={1} style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}>
         <ScrollView alwaysBounceVertical={false}>
           <Box alignItems="center" gap="m" paddingHorizontal="m" paddingTop="l">
-            <FireBeacon size={height >= TALL_SCREEN_HEIGHT ? 220 : 132} />
+            <FireBeacon size={height / fontScale >= TALL_SCREEN_HEIGHT ? 220 : 132} />
             <Box alignSelf="stretch" gap="xs" paddingBottom="sm">
               <Text role="heading" variant="display" textAlign="center" maxFontSizeMultiplier={1.2}>
                 Fire alarm
               </Text>
-              <Text fontSize={18} lineHeight={26} textAlign="center">
+              <Text fontSize={18} lineHeight={26} textAlign="center" maxFontSizeMultiplier={1.4}>
                 {location}
               </Text>
-              <Text textAlign="center" isTabular>
+              <Text textAlign="center" isTabular maxFontSizeMultiplier={1.4}>
                 {joinParts(
                   `Raised ${formatCompactTime(alarm.raisedAt, nowMs)}`,
                   formatAge(alarm.raisedAt, nowMs),

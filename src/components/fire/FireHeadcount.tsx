@@ -43,7 +43,7 @@ function CountTile({ count, noun }: { count: number; noun: string }) {
       <Text variant="title" maxFontSizeMultiplier={1.4}>
         {formatNumber(count)}
       </Text>
-      <Text variant="bodySmall" textAlign="center">
+      <Text variant="bodySmall" textAlign="center" maxFontSizeMultiplier={1.4}>
         {noun} inside
       </Text>
     </Box>

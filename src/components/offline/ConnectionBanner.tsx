@@ -4,11 +4,11 @@ import { useEffect, useState } from 'react';
 import { getErrorMessage } from '@/api/api-error';
 import { Banner, type BannerProps } from '@/components/shared/Banner';
 import { PressableBox } from '@/components/shared/PressableBox';
-import { useScaledWindowWidth } from '@/components/shared/use-is-large-text';
+import { useIsLargeText, useScaledWindowWidth } from '@/components/shared/use-is-large-text';
 import { useNow } from '@/hooks/use-now';
 import { usePendingWriteCounts } from '@/hooks/use-pending-writes';
 import { useSiteTimestamp } from '@/hooks/use-selected-site';
-import { formatCount } from '@/lib/format-text';
+import { formatCount, joinParts } from '@/lib/format-text';
 import { formatDateTime, formatTime } from '@/lib/format-time';
 import { getDatePart } from '@/lib/site-time';
 import { useConnectionStore } from '@/store/connection';
@@ -55,8 +55,9 @@ function StaleDataBanner({ updatedAtMs, title, ...props }: BannerProps & { updat
   const isNarrow = useScaledWindowWidth() < NARROW_WINDOW_WIDTH;
   const isToday = getDatePart(updatedAt) === getDatePart(now);
   const updateTime = isToday ? formatTime(updatedAt) : formatDateTime(updatedAt);
-  if (isNarrow && !props.message) {
-    return <Banner {...props} title={title} message={`Last updated ${updateTime}`} />;
+  if (isNarrow) {
+    const message = joinParts(`Last updated ${updateTime}`, props.message);
+    return <Banner {...props} title={title} message={message} />;
   }
   return <Banner {...props} title={`${title} · last updated ${updateTime}`} />;
 }
@@ -68,13 +69,17 @@ export function ConnectionBanner({ query }: { query?: QueryFreshness }) {
   const { queuedCount, failedCount, refusedCount } = usePendingWriteCounts();
   const unsavedCount = failedCount + refusedCount;
   const queuedActions = formatCount(queuedCount, 'action');
+  // The banner does not scroll with a list, so with large text it has to stay short.
+  const queuedNotice = useIsLargeText()
+    ? `${queuedActions} queued`
+    : `${queuedActions} will be sent when you reconnect`;
   const unsavedNotice = `${formatCount(unsavedCount, "action wasn't", "actions weren't")} saved`;
 
   function renderBanner() {
     if (problem) {
       const props = { ...problem };
       if (unsavedCount > 0) props.message = unsavedNotice;
-      if (queuedCount > 0) props.message = `${queuedActions} will be sent when you reconnect`;
+      if (queuedCount > 0) props.message = queuedNotice;
       if (!query?.dataUpdatedAt) return <Banner {...props} />;
       return <StaleDataBanner {...props} updatedAtMs={query.dataUpdatedAt} />;
     }

@@ -50,7 +50,7 @@ export function ChannelSwitches({ settings }: { settings: NotificationSettings }
   };
 
   return (
-    <MenuGroup title="Notifications" hint="Pop-ups always show while Lintel is open.">
+    <MenuGroup hint="Pop-ups always show while Lintel is open.">
       {CHANNEL_ORDER.map((channel) => {
         const unavailableReason = getUnavailableReason(channel, settings);
         return (

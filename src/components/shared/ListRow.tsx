@@ -13,6 +13,8 @@ import { useHasRoomForPicture, useIsLargeText, useScaledWindowWidth } from './us
 
 // The window width that each character of the title and tag needs for them to sit side by side.
 const WIDTH_PER_CHARACTER = 10;
+// The window width that each character of a tag needs for it to fit the trailing column unwrapped.
+const WIDTH_PER_TAG_CHARACTER = 21;
 const STATUS_BESIDE_TEXT: BoxProps = { alignItems: 'flex-end', gap: 'xs', maxWidth: '44%' };
 const STATUS_BELOW_TEXT: BoxProps = {
   flexDirection: 'row',
@@ -108,7 +110,10 @@ function RowSummary({
 }: ListRowProps) {
   const hasRoomForPicture = useHasRoomForPicture();
   const scaledWidth = useScaledWindowWidth();
-  const isCrowded = (title.length + (tag?.label.length ?? 0)) * WIDTH_PER_CHARACTER >= scaledWidth;
+  const tagLength = tag?.label.length ?? 0;
+  const isCrowded =
+    (title.length + tagLength) * WIDTH_PER_CHARACTER >= scaledWidth ||
+    tagLength * WIDTH_PER_TAG_CHARACTER >= scaledWidth;
   const isLargeText = useIsLargeText();
   const isStacked = isLargeText || isCrowded;
   const status = Boolean(value || tag || trailing || meta) && (

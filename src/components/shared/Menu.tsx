@@ -18,15 +18,20 @@ interface MenuGroupProps {
   children: ReactNode;
 }
 
+/** The heading above a MenuGroup, or above what stands in for one. */
+export function MenuTitle({ title }: { title: string }) {
+  return (
+    <Text role="heading" variant="label" color="textSecondary" marginTop="s" marginLeft="xxs">
+      {title}
+    </Text>
+  );
+}
+
 /** One card of MenuRows or SwitchRows, with dividers between them. */
 export function MenuGroup({ title, hint, children }: MenuGroupProps) {
   return (
     <Box gap="s">
-      {title ? (
-        <Text role="heading" variant="label" color="textSecondary" marginTop="s" marginLeft="xxs">
-          {title}
-        </Text>
-      ) : null}
+      {title ? <MenuTitle title={title} /> : null}
       <Card paddingVertical="none">
         {Children.map(Children.toArray(children), (row, index) => (
           <Box borderTopWidth={index === 0 ? 0 : 1} borderColor="raised">
@@ -74,7 +79,7 @@ export function MenuRow({
       alignItems="center"
       gap="sm"
       minHeight={sizes.input}
-      paddingVertical="s"
+      paddingVertical={description ? 'sm' : 's'}
     >
       {icon && hasRoomForPicture && (
         <IconBadge icon={icon} tone={isDestructive ? 'danger' : tone} size={36} />

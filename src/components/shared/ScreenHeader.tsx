@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 
-import { NARROW_WINDOW_WIDTH, sizes } from '@/theme/theme';
+import { NARROW_WINDOW_WIDTH, sizes, theme } from '@/theme/theme';
 
 import { Box } from './Box';
 import { IconButton } from './IconButton';
@@ -47,11 +47,13 @@ function StackHeader({ title, subtitle, actions }: ScreenHeaderProps) {
   const navigation = useNavigation();
   const [actionsWidth, setActionsWidth] = useState(0);
   const isNarrow = useScaledWindowWidth() < NARROW_WINDOW_WIDTH;
+  // Mirroring the actions' width centres the title. A narrow window has room for one icon's only.
+  const maxSpacerWidth = isNarrow ? theme.spacing.sm : Infinity;
+  const spacerWidth = Math.min(Math.max(0, actionsWidth - sizes.touchTarget), maxSpacerWidth);
   return (
     <Box flexDirection="row" alignItems="center" paddingHorizontal="xs" paddingBottom="sm">
       <IconButton icon="chevron-back" label="Back" variant="plain" onPress={navigation.goBack} />
-      {/* Mirrors the width of the actions so that the title is centred. */}
-      {!isNarrow && <Box width={Math.max(0, actionsWidth - sizes.touchTarget)} />}
+      <Box width={spacerWidth} />
       <Box flex={1} paddingHorizontal="xs">
         <Text
           role="heading"

@@ -25,10 +25,10 @@ export function SectionHeader({ title, action }: SectionHeaderProps) {
       minHeight={sizes.touchTarget}
       paddingHorizontal="xxs"
     >
-      <Text role="heading" variant="subheading" flexShrink={1}>
+      <Text role="heading" variant="subheading" flexShrink={1} paddingVertical="s">
         {title}
       </Text>
-      {action && <TextLink {...action} maxWidth="100%" />}
+      {action && <TextLink {...action} maxWidth="100%" justifyContent="flex-end" />}
     </Box>
   );
 }

@@ -1,9 +1,13 @@
-import type { Tone } from '@/theme/theme';
+import { useWindowDimensions } from 'react-native';
+
+import { theme, type Tone } from '@/theme/theme';
 
 import { Box } from './Box';
 import { Card } from './Card';
 import { Tag, type TagProps } from './Tag';
-import { Text } from './Text';
+import { MAX_FONT_SCALE, Text } from './Text';
+
+const DOT_SIZE = 12;
 
 export interface TimelineItem {
   title: string;
@@ -15,14 +19,21 @@ export interface TimelineItem {
 
 /** A card of steps in order, joined by a line. */
 export function Timeline({ items }: { items: TimelineItem[] }) {
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const dotOffset = (theme.textVariants.rowTitle.lineHeight * fontScale - DOT_SIZE) / 2;
   return (
     <Card>
       {items.map(({ title, description, tone, tag }, index) => {
         const isLast = index === items.length - 1;
         return (
           <Box key={index} accessible flexDirection="row" gap="sm">
-            <Box alignItems="center" gap="xs" paddingTop="xs">
-              <Box width={12} height={12} borderRadius="pill" backgroundColor={tone ?? 'muted'} />
+            <Box alignItems="center" gap="xs" style={{ paddingTop: dotOffset }}>
+              <Box
+                width={DOT_SIZE}
+                height={DOT_SIZE}
+                borderRadius="pill"
+                backgroundColor={tone ?? 'muted'}
+              />
               {!isLast && <Box flex={1} width={2} borderRadius="pill" backgroundColor="border" />}
             </Box>
             <Box flex={1} gap="xxs" paddingBottom={isLast ? 'none' : 'sm'}>

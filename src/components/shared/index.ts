@@ -17,7 +17,7 @@ export { IconButton } from './IconButton';
 export { Legend } from './Legend';
 export { ListRow, type ListRowProps } from './ListRow';
 export { Logo } from './Logo';
-export { MenuGroup, MenuRow } from './Menu';
+export { MenuGroup, MenuRow, MenuTitle } from './Menu';
 export { OptionChip, toNameOptions } from './OptionChip';
 export { PermissionNotice } from './PermissionNotice';
 export { PickerChip } from './PickerChip';
@@ -42,7 +42,7 @@ export { TextLink } from './TextLink';
 export { Timeline, type TimelineItem } from './Timeline';
 export { hideToast, showErrorToast, showToast, type ToastOptions } from './Toast';
 export type { Action } from './types';
-export { useIsLargeText } from './use-is-large-text';
+export { useHasRoomForPicture, useIsLargeText } from './use-is-large-text';
 
 export { DateField, DateInput } from './form/DateField';
 export { DeleteButton } from './form/DeleteButton';

@@ -7,9 +7,11 @@ import { ConnectionBanner } from '@/components/offline/ConnectionBanner';
 import { ChannelSwitches } from '@/components/settings/ChannelSwitches';
 import { PhoneMenuRow } from '@/components/settings/PhoneMenuRow';
 import {
+  Box,
   ListSkeleton,
   MenuGroup,
   MenuRow,
+  MenuTitle,
   QueryContent,
   ScreenHeader,
   ScrollScreen,
@@ -30,9 +32,12 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
       <ConnectionBanner query={query} />
       <ProfileCard />
       <NotificationsDeniedBanner />
-      <QueryContent query={query} skeleton={<ListSkeleton rowCount={3} />} isSection>
-        {(settings) => <ChannelSwitches settings={settings} />}
-      </QueryContent>
+      <Box gap="s">
+        <MenuTitle title="Notifications" />
+        <QueryContent query={query} skeleton={<ListSkeleton rowCount={3} />} isSection>
+          {(settings) => <ChannelSwitches settings={settings} />}
+        </QueryContent>
+      </Box>
       <MenuGroup title="Account">
         <SiteMenuRow />
         {query.data && <PhoneMenuRow phone={query.data.phone} />}

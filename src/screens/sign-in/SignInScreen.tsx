@@ -1,3 +1,4 @@
+import { useWindowDimensions } from 'react-native';
 import { object, string } from 'yup';
 
 import {
@@ -12,6 +13,7 @@ import {
   Text,
   TextField,
   TextLink,
+  useIsLargeText,
   useSheet,
 } from '@/components/shared';
 import { ServerSheet } from '@/components/sign-in/ServerSheet';
@@ -22,6 +24,9 @@ import type { ScreenProps } from '@/navigation/types';
 import { useConnectionStore } from '@/store/connection';
 import { useSessionStore } from '@/store/session';
 
+/** In a shorter window, the tagline and an error would push "Forgot password?" out of view. */
+const MIN_WINDOW_HEIGHT_FOR_TAGLINE = 760;
+
 const signInSchema = object({
   email: string().trim().required('Enter your work e-mail.'),
   password: string().required('Enter your password.'),
@@ -29,6 +34,7 @@ const signInSchema = object({
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const session = useSessionManager();
+  const hasRoomForTagline = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_FOR_TAGLINE;
   const hasNetwork = useConnectionStore((state) => state.hasNetwork);
   const expiredEmail = useSessionStore(({ status, profile }) =>
     status === 'expired' ? profile?.user.email : undefined,
@@ -44,11 +50,19 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
         <ScrollScreen background={<SignInGlow />} footer={<SignInFooter />}>
           <Box flexGrow={1} maxHeight={72} />
           <Logo size={60} />
-          <Box gap="xs" marginBottom="m">
-            <Text role="heading" variant="title" fontSize={32} lineHeight={42}>
+          <Box gap="xs" marginBottom={hasRoomForTagline ? 'm' : 'xs'}>
+            <Text
+              role="heading"
+              variant="title"
+              fontSize={32}
+              lineHeight={42}
+              maxFontSizeMultiplier={1.5}
+            >
               Welcome to Lintel
             </Text>
-            <Text color="textSecondary">Doors, attendance and visitors, in one place.</Text>
+            {hasRoomForTagline && (
+              <Text color="textSecondary">Doors, attendance and visitors, in one place.</Text>
+            )}
           </Box>
           {!hasNetwork && (
             <Banner
@@ -81,15 +95,22 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
 function SignInFooter() {
   const serverUrl = useServerUrl();
   const serverSheet = useSheet();
+  const isLargeText = useIsLargeText();
 
   return (
     <>
       {serverUrl ? (
         <Box gap="xs">
           <SubmitButton label="Sign in" />
-          <Box flexDirection="row" alignItems="center" justifyContent="center" gap="xs">
-            <Text variant="caption" flexShrink={1} numberOfLines={1}>
-              {formatServerUrl(serverUrl)} ·
+          <Box
+            flexDirection={isLargeText ? 'column' : 'row'}
+            alignItems="center"
+            justifyContent="center"
+            columnGap="xs"
+          >
+            <Text variant="caption" flexShrink={1} numberOfLines={1} maxFontSizeMultiplier={1.4}>
+              {formatServerUrl(serverUrl)}
+              {!isLargeText && ' ·'}
             </Text>
             <TextLink label="Change server" onPress={serverSheet.open} />
           </Box>

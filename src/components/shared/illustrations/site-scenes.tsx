@@ -2,6 +2,16 @@ import { Circle, G, Path, Rect } from 'react-native-svg';
 
 import { Figure, GlyphBadge, palette, Stroke } from './parts';
 
+const occupants = (
+  <>
+    <Figure x={56} y={88} scale={0.78} color={palette.shade} />
+    <Figure x={138} y={82} scale={0.78} color={palette.shade} />
+    <Figure x={96} y={90} scale={1.2} color={palette.raised} />
+    <Stroke d="M84 99 96 120 108 99" color={palette.shade} width={4} />
+    <Rect x={87} y={117} width={18} height={22} rx={5} fill={palette.accent} />
+  </>
+);
+
 /** Illustrations of doors, devices and the people who pass them. */
 export const siteScenes = {
   alarms: (
@@ -30,13 +40,10 @@ export const siteScenes = {
       </G>
     </>
   ),
+  occupants,
   people: (
     <>
-      <Figure x={56} y={88} scale={0.78} color={palette.shade} />
-      <Figure x={138} y={82} scale={0.78} color={palette.shade} />
-      <Figure x={96} y={90} scale={1.2} color={palette.raised} />
-      <Stroke d="M84 99 96 120 108 99" color={palette.shade} width={4} />
-      <Rect x={87} y={117} width={18} height={22} rx={5} fill={palette.accent} />
+      {occupants}
       <GlyphBadge glyph="plus" tone="info" />
     </>
   ),

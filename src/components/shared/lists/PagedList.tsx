@@ -62,7 +62,14 @@ export function PagedList<Item>({
 
   const renderPlaceholder = () => {
     if (!data && error) {
-      return <ErrorState error={error} onRetry={query.refetch} isRetrying={query.isFetching} />;
+      return (
+        <ErrorState
+          error={error}
+          onRetry={query.refetch}
+          isRetrying={query.isFetching}
+          isCompact={empty.isCompact}
+        />
+      );
     }
     if (!data) return skeleton;
     return isFiltered ? <NoMatches onClear={onClearFilters} /> : <EmptyState {...empty} />;
