@@ -97,5 +97,6 @@ test('anti-passback is reset from the denied event', async ({ page, phone, org }
   await page.getByRole('button', { name: 'Reset', exact: true }).click();
 
   await expect(page.getByText('Anti-passback reset')).toBeVisible();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
   expect(await gateway.swipeCard(door, CARD_NUMBER)).toMatchObject({ result: 'granted' });
 });

@@ -6,9 +6,14 @@ interface ResetAntiPassbackSheetProps {
   isOpen: boolean;
   onClose: () => void;
   target: AntiPassbackTarget;
+  onReset?: () => void;
 }
 
-export function ResetAntiPassbackSheet({ target, ...sheetProps }: ResetAntiPassbackSheetProps) {
+export function ResetAntiPassbackSheet({
+  target,
+  onReset,
+  ...sheetProps
+}: ResetAntiPassbackSheetProps) {
   const resetAntiPassback = useResetAntiPassback();
   const subject = target.personId ? target.name : `Everyone at ${target.name}`;
   return (
@@ -18,9 +23,10 @@ export function ResetAntiPassbackSheet({ target, ...sheetProps }: ResetAntiPassb
       title="Reset anti-passback?"
       message={`${subject} can go in or out on their next swipe. After that, the rule applies again.`}
       confirmLabel="Reset"
-      onConfirm={async () =>
-        showWriteToast(await resetAntiPassback.submit(target), 'Anti-passback reset')
-      }
+      onConfirm={async () => {
+        showWriteToast(await resetAntiPassback.submit(target), 'Anti-passback reset');
+        onReset?.();
+      }}
     />
   );
 }

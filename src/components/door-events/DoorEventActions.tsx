@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { DoorEvent } from '@/api/schema.gen';
 import { AssignCredentialSheet } from '@/components/credentials/AssignCredentialSheet';
 import { ResetAntiPassbackSheet } from '@/components/door-control/ResetAntiPassbackSheet';
-import { Box, Button, useSheet } from '@/components/shared';
+import { Button, FieldRow, useSheet } from '@/components/shared';
 import { useCanOpenRoute } from '@/navigation/route-access';
 
 interface DoorEventActionsProps {
@@ -12,13 +12,31 @@ interface DoorEventActionsProps {
 }
 
 export function DoorEventActions({ event, onClose }: DoorEventActionsProps) {
+  const navigation = useNavigation();
+  const canOpenRoute = useCanOpenRoute();
+  const { personId, personSiteId } = event;
+
+  function openPerson(id: string) {
+    onClose();
+    navigation.navigate('PersonDetail', { personId: id });
+  }
+
   return (
-    <Box gap="s" paddingTop="xs">
+    <>
       <AssignCredentialButton event={event} />
-      <ResetAntiPassbackButton event={event} />
-      <OpenPersonButton event={event} onClose={onClose} />
-      <Button label="Close" variant="secondary" onPress={onClose} />
-    </Box>
+      <ResetAntiPassbackButton event={event} onClose={onClose} />
+      <FieldRow>
+        <Button label="Close" variant="secondary" onPress={onClose} />
+        {personId && personSiteId && canOpenRoute('PersonDetail') && (
+          <Button
+            label="Open person"
+            variant={event.result === 'deniedAntipassback' ? 'secondary' : 'primary'}
+            paddingHorizontal="s"
+            onPress={() => openPerson(personId)}
+          />
+        )}
+      </FieldRow>
+    </>
   );
 }
 
@@ -35,7 +53,7 @@ function AssignCredentialButton({ event }: { event: DoorEvent }) {
   );
 }
 
-function ResetAntiPassbackButton({ event }: { event: DoorEvent }) {
+function ResetAntiPassbackButton({ event, onClose }: DoorEventActionsProps) {
   const canOpenRoute = useCanOpenRoute();
   const sheet = useSheet();
   const { result, siteId, personId, personName } = event;
@@ -44,26 +62,11 @@ function ResetAntiPassbackButton({ event }: { event: DoorEvent }) {
   return (
     <>
       <Button label="Reset anti-passback" onPress={sheet.open} />
-      <ResetAntiPassbackSheet {...sheet.props} target={{ siteId, personId, name: personName }} />
+      <ResetAntiPassbackSheet
+        {...sheet.props}
+        target={{ siteId, personId, name: personName }}
+        onReset={onClose}
+      />
     </>
-  );
-}
-
-function OpenPersonButton({ event, onClose }: DoorEventActionsProps) {
-  const navigation = useNavigation();
-  const canOpenRoute = useCanOpenRoute();
-  const { personId, personSiteId } = event;
-  if (!personId || !personSiteId || !canOpenRoute('PersonDetail')) return null;
-
-  const openPerson = () => {
-    onClose();
-    navigation.navigate('PersonDetail', { personId });
-  };
-  return (
-    <Button
-      label="Open person"
-      variant={event.result === 'deniedAntipassback' ? 'secondary' : 'primary'}
-      onPress={openPerson}
-    />
   );
 }

@@ -42,7 +42,13 @@ export function DoorEventSheet({ event, onClose }: DoorEventSheetProps) {
   }
 
   return (
-    <Sheet isOpen isHeaderHidden title="Door event" onClose={onClose}>
+    <Sheet
+      isOpen
+      isHeaderHidden
+      title="Door event"
+      onClose={onClose}
+      footer={<DoorEventActions event={event} onClose={onClose} />}
+    >
       <Hero
         leading={<DoorEventAvatar event={event} size={76} />}
         title={getEventTitle(event)}
@@ -66,7 +72,6 @@ export function DoorEventSheet({ event, onClose }: DoorEventSheetProps) {
           { label: 'Decided by', value: event.decidedBy && DECIDER_LABELS[event.decidedBy] },
         ]}
       />
-      <DoorEventActions event={event} onClose={onClose} />
     </Sheet>
   );
 }
