@@ -2,6 +2,9 @@ import { millisecondsInDay } from 'date-fns/constants';
 
 import type { OccupantStatus, RollCallMark, Roster, RosterVisitor } from '@/api/schema.gen';
 
+import { joinParts } from './format-text';
+import { matchesSearch } from './matches-search';
+
 /** A person, or a visitor if it has a `hostName`. */
 export interface Occupant extends Omit<RosterVisitor, 'hostName'> {
   hostName?: string;
@@ -48,4 +51,18 @@ export function countStatuses(statuses: StatusesById): StatusCounts {
 
 export function countMissing(counts: StatusCounts): number {
   return counts.missing + counts.reentered;
+}
+
+/** Name matches come first, so that a search for a host does not put their visitor on top. */
+export function searchOccupants(occupants: Occupant[], search: string): Occupant[] {
+  const matches = occupants.filter((occupant) => matchesOccupant(occupant, search));
+  const isNameMatch = ({ fullName }: Occupant) => matchesSearch(fullName, search);
+  return [...matches.filter(isNameMatch), ...matches.filter((match) => !isNameMatch(match))];
+}
+
+function matchesOccupant({ fullName, hostName, lastDoorName }: Occupant, search: string): boolean {
+  return matchesSearch(
+    joinParts(fullName, hostName && `Visitor ${hostName}`, lastDoorName),
+    search,
+  );
 }

@@ -48,6 +48,7 @@ export function EndedRollCall({ site, rollCall, endedAt }: EndedRollCallProps) {
         />
       }
     >
+      <ConnectionBanner />
       <Hero
         icon="flag"
         tone="accent"
@@ -80,7 +81,6 @@ export function EndedRollCall({ site, rollCall, endedAt }: EndedRollCallProps) {
           />
         )}
       </MenuGroup>
-      <ConnectionBanner />
       <ResetAntiPassbackSheet {...resetSheet.props} target={{ siteId: site.id, name: site.name }} />
     </ScrollScreen>
   );

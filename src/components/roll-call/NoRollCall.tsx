@@ -24,7 +24,7 @@ export function NoRollCall({ site }: { site: ProfileSite }) {
       <QueryContent query={query} skeleton={<ListSkeleton />}>
         {() => (
           <EmptyState
-            illustration="people"
+            illustration="occupants"
             title="No roll call in progress"
             message="Start one to account for everyone inside."
           />

@@ -5,9 +5,7 @@ import { CardList, showErrorToast } from '@/components/shared';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import { useNow } from '@/hooks/use-now';
 import { useRollCallEditor } from '@/hooks/use-roll-call';
-import { joinParts } from '@/lib/format-text';
-import { matchesSearch } from '@/lib/matches-search';
-import type { Occupant, StatusesById } from '@/lib/roster';
+import { searchOccupants, type Occupant, type StatusesById } from '@/lib/roster';
 import { useDeviceServices } from '@/services/context';
 
 import { CallSheet } from './CallSheet';
@@ -50,9 +48,7 @@ export function OccupantList({
     [getGroup],
   );
   const items = useMemo(() => {
-    const matches = search
-      ? occupants.filter((occupant) => matchesOccupant(occupant, search))
-      : occupants;
+    const matches = search ? searchOccupants(occupants, search) : occupants;
     const groups = statusFilter ? [statusFilter] : STATUSES_BY_URGENCY;
     return groups.flatMap((group) => matches.filter((occupant) => getGroup(occupant) === group));
   }, [occupants, search, statusFilter, getGroup]);
@@ -84,12 +80,5 @@ export function OccupantList({
       />
       {contact && <CallSheet contact={contact} onClose={() => setContact(undefined)} />}
     </>
-  );
-}
-
-function matchesOccupant({ fullName, hostName, lastDoorName }: Occupant, search: string): boolean {
-  return matchesSearch(
-    joinParts(fullName, hostName && `Visitor ${hostName}`, lastDoorName),
-    search,
   );
 }

@@ -1,13 +1,30 @@
-import { Banner, Box, Card, IconBadge, ListSkeleton, Text } from '@/components/shared';
+import {
+  Banner,
+  Box,
+  Card,
+  IconBadge,
+  ListSkeleton,
+  Text,
+  useHasRoomForPicture,
+} from '@/components/shared';
 import { useRoster } from '@/hooks/use-roster';
 import { formatCount } from '@/lib/format-text';
 import { getOccupantStatus } from '@/lib/roster';
 
 import { RosterAge } from './RosterAge';
 
+function describeHeadcount(personCount: number, visitorCount: number): string {
+  const groups = [
+    personCount > 0 && formatCount(personCount, 'person', 'people'),
+    visitorCount > 0 && formatCount(visitorCount, 'visitor'),
+  ];
+  return `${groups.filter(Boolean).join(' and ') || 'Nobody recorded'} inside`;
+}
+
 /** Shows whom a roll call would start with, from the list that this phone keeps. */
 export function RosterSummary({ siteId, nowMs }: { siteId: string; nowMs: number }) {
   const { query, occupants } = useRoster(siteId, 'standby');
+  const hasRoomForPicture = useHasRoomForPicture();
   if (!query.data && query.error) {
     return (
       <Banner
@@ -26,11 +43,10 @@ export function RosterSummary({ siteId, nowMs }: { siteId: string; nowMs: number
   const visitorCount = inside.filter((occupant) => occupant.hostName).length;
   return (
     <Card flexDirection="row" alignItems="center" gap="sm" padding="sm">
-      <IconBadge icon="people" tone="success" />
+      {hasRoomForPicture && <IconBadge icon="people" tone="success" />}
       <Box flex={1} gap="xxs">
         <Text variant="rowTitle">
-          {formatCount(inside.length - visitorCount, 'person', 'people')} and{' '}
-          {formatCount(visitorCount, 'visitor')} inside
+          {describeHeadcount(inside.length - visitorCount, visitorCount)}
         </Text>
         <RosterAge updatedAtMs={query.dataUpdatedAt} note="Works offline" />
       </Box>

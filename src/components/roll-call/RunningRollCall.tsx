@@ -69,7 +69,7 @@ export function RunningRollCall({ site, rollCall }: RunningRollCallProps) {
       <NoMatches onClear={clearFilters} />
     ) : (
       <EmptyState
-        illustration="people"
+        illustration="occupants"
         title="Nobody is recorded inside"
         message="Anyone who came in without swiping or checking in isn't on this list."
       />

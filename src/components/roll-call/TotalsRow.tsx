@@ -3,7 +3,7 @@ import { StatRow, StatTile } from '@/components/shared';
 
 export function TotalsRow({ totals }: { totals: RollCallTotals }) {
   return (
-    <StatRow>
+    <StatRow maxColumns={3}>
       <StatTile
         label="Missing"
         value={totals.missingCount}

@@ -1,4 +1,4 @@
-import { getOccupantStatus } from '../roster';
+import { getOccupantStatus, searchOccupants } from '../roster';
 
 const START_MS = Date.parse('2027-03-01T10:00:00-06:00');
 const MINUTE_MS = 60_000;
@@ -16,4 +16,14 @@ test.each([
   const occupant = { isInside, lastAtMs: START_MS + minutesFromStart * MINUTE_MS };
 
   expect(getOccupantStatus(occupant, mark, START_MS)).toBe(expectedStatus);
+});
+
+test('a search for a host lists the host before their visitor', () => {
+  const visitor = { fullName: 'Anders Holm', hostName: 'Ade Bello' };
+  const host = { fullName: 'Ade Bello' };
+
+  expect(searchOccupants([visitor, { fullName: 'Chen Wei' }, host], 'ade')).toEqual([
+    host,
+    visitor,
+  ]);
 });

@@ -57,7 +57,7 @@ export function PeopleOnSiteScreen() {
           <PersonOnSiteRow person={person} dayLabel={formatDay(person.lastAt, nowMs)} />
         )}
         empty={{
-          illustration: 'people',
+          illustration: 'occupants',
           title: 'Nobody is on site',
           message: 'People appear here from swiping in until they swipe out.',
         }}

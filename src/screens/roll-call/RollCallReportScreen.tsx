@@ -24,7 +24,7 @@ export function RollCallReportScreen({ route }: ScreenProps<'RollCallReport'>) {
     <Screen
       header={
         <ScreenHeader
-          title={rollCall ? `${getRollCallTitle(rollCall)} report` : 'Report'}
+          title={rollCall ? `${getRollCallTitle(rollCall)} report` : 'Roll call report'}
           subtitle={rollCall?.siteName}
         />
       }
@@ -42,7 +42,7 @@ export function RollCallReportScreen({ route }: ScreenProps<'RollCallReport'>) {
           />
         )}
         onRefresh={() => Promise.all([summaryQuery.refetch(), entriesQuery.refetch()])}
-        empty={{ illustration: 'people', title: 'Nobody was recorded inside', isCompact: true }}
+        empty={{ illustration: 'occupants', title: 'Nobody was recorded inside', isCompact: true }}
       />
       {contact && <CallSheet contact={contact} onClose={() => setContact(undefined)} />}
     </Screen>
