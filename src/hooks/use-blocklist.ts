@@ -1,17 +1,35 @@
 import { createBlockEntry, deleteBlockEntry, listBlockEntries } from '@/api/blocklist';
 import type { BlockEntry, BlockEntryInput } from '@/api/schema.gen';
+import { matchesSearch } from '@/lib/matches-search';
 
 import { usePagedQuery } from './use-api-query';
+import { useIsOnline } from './use-connection';
+import { useItemsWithQueuedRows } from './use-pending-writes';
 import { useSelectedSite } from './use-selected-site';
 import { useProfile } from './use-session';
 import { useQueuedWrite } from './use-write';
 
-export const useBlockEntries = (search: string) =>
-  usePagedQuery(
+function isSearchMatch({ fullName, phone = '' }: BlockEntry, search: string): boolean {
+  return matchesSearch(`${fullName} ${phone}`, search.replace(/[.,'()+-]/g, ' '));
+}
+
+/**
+ * Returns the entries that match `search`, with queued ones. Offline it searches the cached list,
+ * unless pages of it are missing: "No matches" could then clear someone who is blocked.
+ */
+export function useBlockEntries(search: string) {
+  const isOnline = useIsOnline();
+  const fullList = usePagedQuery('blocklist', listBlockEntries({}));
+  const isServerSearch = search !== '' && (isOnline || fullList.hasNextPage);
+  const query = usePagedQuery(
     'blocklist',
-    listBlockEntries({ search: search || undefined }),
-    search ? { persistence: 'never', keepsPreviousData: true } : {},
+    listBlockEntries(isServerSearch ? { search } : {}),
+    isServerSearch ? { persistence: 'never', keepsPreviousData: true } : {},
   );
+  const matchesEntry = (entry: BlockEntry) => isSearchMatch(entry, search);
+  const rows = useItemsWithQueuedRows('BlockEntry', query.items, matchesEntry);
+  return { query, items: isServerSearch ? rows : rows.filter(matchesEntry) };
+}
 
 export function useCreateBlockEntry() {
   const { user, organisation } = useProfile();

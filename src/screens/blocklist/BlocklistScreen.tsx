@@ -14,14 +14,12 @@ import {
 } from '@/components/shared';
 import { useBlockEntries } from '@/hooks/use-blocklist';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
-import { useItemsWithQueuedRows } from '@/hooks/use-pending-writes';
 import type { ScreenProps } from '@/navigation/types';
 
 export function BlocklistScreen({ route }: ScreenProps<'Blocklist'>) {
   const [searchText, setSearchText] = useState(route.params?.search ?? '');
   const search = useDebouncedValue(searchText.trim());
-  const query = useBlockEntries(search);
-  const items = useItemsWithQueuedRows('BlockEntry', query.items, () => search === '');
+  const { query, items } = useBlockEntries(search);
   const [selectedEntry, setSelectedEntry] = useState<BlockEntry>();
   const addSheet = useSheet();
 
