@@ -14,12 +14,12 @@ const SHORT_WINDOW_HEIGHT = 800;
 
 export function BadgeStep({ visitor, onNext }: { visitor: VisitorWithCode; onNext: () => void }) {
   const printBadge = usePrintBadge();
-  const contactHostAction = useContactHostAction(visitor.hostPersonId);
   const activity = useVisitActivity(visitor.id).data;
   // The cache can hold the activity from before this check-in.
   const hostAlert = activity?.events.some(({ kind }) => kind === 'checkedIn')
     ? describeHostAlert(visitor.hostName, activity.hostAlert)
     : { text: `Checking whether ${visitor.hostName} knows…`, needsAction: false };
+  const contactHostAction = useContactHostAction(visitor.hostPersonId, hostAlert.needsAction);
   const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
 
   return (
@@ -27,7 +27,7 @@ export function BadgeStep({ visitor, onNext }: { visitor: VisitorWithCode; onNex
       header={<CheckInHeader stepNumber={4} />}
       footer={
         <Box
-          flexDirection={isShortWindow ? 'row' : 'column'}
+          flexDirection={isShortWindow ? 'row-reverse' : 'column'}
           flexWrap={isShortWindow ? 'wrap' : 'nowrap'}
           gap="s"
         >
@@ -53,11 +53,9 @@ export function BadgeStep({ visitor, onNext }: { visitor: VisitorWithCode; onNex
         subtitle={hostAlert.text}
         subtitleColor={hostAlert.needsAction ? 'accent' : undefined}
       />
-      {hostAlert.needsAction && contactHostAction && (
-        <TextLink {...contactHostAction} alignSelf="flex-start" />
-      )}
+      {contactHostAction && <TextLink {...contactHostAction} alignSelf="flex-start" />}
       <Box marginTop="xs">
-        <VisitorBadge visitor={visitor} />
+        <VisitorBadge visitor={visitor} isCompact={isShortWindow} />
       </Box>
     </ScrollScreen>
   );

@@ -72,15 +72,30 @@ export function VisitTimeline({ visitor }: { visitor: Visitor }) {
   );
 }
 
+interface NoticeProps {
+  visitor: Visitor;
+  activity: VisitActivity;
+}
+
 /** Says whether the pass reached the visitor, or whether the arrival reached the host. */
-function MessageNotice({ visitor, activity }: { visitor: Visitor; activity: VisitActivity }) {
+function MessageNotice({ visitor, activity }: NoticeProps) {
   const isReception = useIsReception();
-  const contactHostAction = useContactHostAction(isReception ? visitor.hostPersonId : undefined);
   if (visitor.state === 'expected' && !visitor.isWalkIn && hasBadgeCode(visitor)) {
     return <Banner icon="mail" {...PASS_NOTICES[activity.passEmail]} />;
   }
   if (visitor.state !== 'onSite' || !isReception) return null;
+  return <HostNotice visitor={visitor} activity={activity} />;
+}
+
+function HostNotice({ visitor, activity }: NoticeProps) {
   const { text, needsAction } = describeHostAlert(visitor.hostName, activity.hostAlert);
-  if (needsAction) return <Banner icon="notifications" message={text} action={contactHostAction} />;
-  return <Banner icon="notifications" tone="neutral" message={text} />;
+  const contactHostAction = useContactHostAction(visitor.hostPersonId, needsAction);
+  return (
+    <Banner
+      icon="notifications"
+      tone={needsAction ? 'accent' : 'neutral'}
+      message={text}
+      action={contactHostAction}
+    />
+  );
 }

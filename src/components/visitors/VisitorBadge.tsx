@@ -10,14 +10,20 @@ import { VisitorAvatar } from './VisitorAvatar';
 const BADGE_WIDTH = 286;
 const LONG_NAME_LENGTH = 18;
 
-export function VisitorBadge({ visitor }: { visitor: VisitorWithCode }) {
+interface VisitorBadgeProps {
+  visitor: VisitorWithCode;
+  /** A smaller photo and gaps, for a short window. */
+  isCompact: boolean;
+}
+
+export function VisitorBadge({ visitor, isCompact }: VisitorBadgeProps) {
   const { fullName, company, hostName, stateAt, badgeCode } = visitor;
   return (
     <Box
       testID="visitor-badge"
       alignSelf="center"
       width={BADGE_WIDTH}
-      gap="m"
+      gap={isCompact ? 's' : 'm'}
       paddingBottom="m"
       borderRadius="sheet"
       overflow="hidden"
@@ -37,7 +43,7 @@ export function VisitorBadge({ visitor }: { visitor: VisitorWithCode }) {
         </Text>
       </Box>
       <Box alignSelf="center" marginTop="xs" borderRadius="pill" backgroundColor="card">
-        <VisitorAvatar visitor={visitor} size={104} />
+        <VisitorAvatar visitor={visitor} size={isCompact ? 72 : 104} />
       </Box>
       <Box paddingHorizontal="m">
         <Text

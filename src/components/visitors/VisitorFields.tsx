@@ -16,6 +16,7 @@ export function VisitorFields({ isWalkIn }: { isWalkIn: boolean }) {
         placeholder="As on their ID"
         maxLength={120}
       />
+      {!isHost && <PersonField name="hostPersonId" label="Host" filter={{ active: true }} />}
       <TextField name="company" label="Company" autoCapitalize="words" maxLength={120} isOptional />
       <TextField
         name="phone"
@@ -36,7 +37,6 @@ export function VisitorFields({ isWalkIn }: { isWalkIn: boolean }) {
       />
 
       <SectionHeader title="Visit" />
-      {!isHost && <PersonField name="hostPersonId" label="Host" filter={{ active: true }} />}
       {hasSiteChoice && <SiteField name="siteId" />}
       {!isWalkIn && (
         <FieldRow hasDate>

@@ -3,7 +3,7 @@ import { useWriteTag } from '@/components/offline/WriteStatusTag';
 import { ListRow, type ListRowProps } from '@/components/shared';
 import { useRole } from '@/hooks/use-session';
 import { joinParts } from '@/lib/format-text';
-import { formatDay, formatDuration, formatRelativeTime, formatTime } from '@/lib/format-time';
+import { formatDay, formatDuration, formatTime } from '@/lib/format-time';
 import { describeVisit } from '@/lib/visitor-text';
 
 import { countMinutesInState, getStateTag, getWarningTag } from './visitor-appearance';
@@ -46,6 +46,7 @@ function getStatus({
   }
   if (visitor.state !== 'expected') return { tag: getStateTag(visitor) };
   const day = formatDay(visitor.expectedAt, nowMs);
-  if (day === 'Today') return { meta: formatRelativeTime(visitor.expectedAt, nowMs) };
-  return shouldNameDay ? { meta: day } : {};
+  if (day !== 'Today') return shouldNameDay ? { meta: day } : {};
+  const remainingMin = -countMinutesInState(visitor, nowMs);
+  return { meta: remainingMin > 0 ? `in ${formatDuration(remainingMin)}` : 'Due now' };
 }

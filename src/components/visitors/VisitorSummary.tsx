@@ -3,9 +3,11 @@ import { useWriteTag } from '@/components/offline/WriteStatusTag';
 import { Banner, DetailList, Hero } from '@/components/shared';
 import { useContactActions } from '@/hooks/use-contact-actions';
 import { useNow } from '@/hooks/use-now';
+import { useIsReception } from '@/hooks/use-visitors';
 import { formatDateWithYear, formatDayAndTime } from '@/lib/format-time';
 import { isOverdue } from '@/lib/visitor-text';
 
+import { useContactHostAction } from './use-contact-host-action';
 import { getStateTag, getWarningTag } from './visitor-appearance';
 import { VisitorAvatar } from './VisitorAvatar';
 
@@ -15,6 +17,12 @@ export function VisitorSummary({ visitor }: { visitor: Visitor }) {
   const { phone = '', email = '' } = visitor;
   const nowMs = useNow();
   const writeTag = useWriteTag(visitor.id);
+  const isReception = useIsReception();
+  const isVisitOverdue = isOverdue(visitor, nowMs);
+  const contactHostAction = useContactHostAction(
+    visitor.hostPersonId,
+    isVisitOverdue && isReception,
+  );
   const tags = [getStateTag(visitor), getWarningTag(visitor, nowMs), writeTag];
 
   return (
@@ -25,11 +33,12 @@ export function VisitorSummary({ visitor }: { visitor: Visitor }) {
         subtitle={visitor.company}
         tags={tags.filter((tag) => tag !== undefined)}
       />
-      {isOverdue(visitor, nowMs) && (
+      {isVisitOverdue && (
         <Banner
           icon="time"
           title="On site for over 12 hours"
           message="They count in roll calls until checked out."
+          action={contactHostAction}
         />
       )}
       <DetailList

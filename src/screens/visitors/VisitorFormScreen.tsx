@@ -50,7 +50,7 @@ export function VisitorFormScreen(props: ScreenProps<'VisitorForm'>) {
   }
   if (templateId) {
     return (
-      <FormLoader title="New visit" query={query}>
+      <FormLoader title={TEXTS_BY_MODE[props.route.params?.kind ?? 'invite'].title} query={query}>
         {(template) => <VisitorForm {...props} template={template} />}
       </FormLoader>
     );

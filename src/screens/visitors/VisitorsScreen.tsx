@@ -35,6 +35,16 @@ const EMPTY_TEXTS = {
   },
 };
 
+const SCAN_ACTIONS = {
+  expected: {
+    route: 'CheckIn',
+    title: 'Scan a pass or badge',
+    subtitle: 'Check a visitor in or out',
+  },
+  // Unlike check-in, this works offline.
+  onSite: { route: 'CheckOut', title: 'Scan a badge', subtitle: 'Check a visitor out' },
+} as const;
+
 export function VisitorsScreen({ route, navigation }: ScreenProps<'Visitors'>) {
   const tab = route.params?.tab ?? 'expected';
   const role = useRole();
@@ -79,15 +89,14 @@ export function VisitorsScreen({ route, navigation }: ScreenProps<'Visitors'>) {
   const renderListHeader = () => {
     if (isSearchOpen) return null;
     if (tab === 'history') return role === 'admin' && <RetentionSetting />;
+    if (!isReception) return null;
+    const { route: scanRoute, ...scanTexts } = SCAN_ACTIONS[tab];
     return (
-      isReception && (
-        <ActionCard
-          icon="scan-outline"
-          title="Scan a pass or badge"
-          subtitle="Check a visitor in or out"
-          onPress={() => navigation.navigate('CheckIn')}
-        />
-      )
+      <ActionCard
+        icon="scan-outline"
+        {...scanTexts}
+        onPress={() => navigation.navigate(scanRoute)}
+      />
     );
   };
 

@@ -10,6 +10,7 @@ import { renderScreen } from '@dev/testing/render-screen';
 
 import { CheckInScreen } from '../CheckInScreen';
 import { VisitorDetailScreen } from '../VisitorDetailScreen';
+import { VisitorsScreen } from '../VisitorsScreen';
 
 const visitor = buildVisitor();
 const params = { visitorId: visitor.id };
@@ -130,4 +131,60 @@ test('HR gets no action on a visit', async () => {
 
   await screen.findByText('Not arrived yet');
   expect(screen.getByRole('button')).toHaveAccessibleName('Back');
+});
+
+test('the scan card of the On site tab opens check-out', async () => {
+  const { navigations } = await renderScreen(VisitorsScreen, {
+    api: buildApi(),
+    role: 'operator',
+    params: { tab: 'onSite' },
+  });
+
+  await fireEventAsync.press(await screen.findByText('Scan a badge'));
+
+  expect(navigations).toMatchObject([{ name: 'CheckOut' }]);
+});
+
+describe('the host of a visitor on site', () => {
+  async function renderVisit(hostAlert: object, people: object[], fields = {}) {
+    const api = new FakeApi()
+      .setRows('/visitors', [buildVisitor({ state: 'onSite', ...fields })])
+      .setRows('/people', people)
+      .respond('get', '/visitors/{id}/activity', { events: [], hostAlert, passEmail: 'sent' });
+    const view = await renderScreen(VisitorDetailScreen, { api, role: 'operator', params });
+    await screen.findByText('Not checked out yet');
+    await view.refetchQueries();
+    return view;
+  }
+
+  it('can be contacted when no message reached them', async () => {
+    const { navigations } = await renderVisit({ sms: 'failed' }, [{ id: visitor.hostPersonId }]);
+
+    await pressButton('Contact the host');
+
+    expect(navigations).toMatchObject([
+      { name: 'PersonDetail', params: { personId: visitor.hostPersonId } },
+    ]);
+  });
+
+  it('can be contacted when the visitor is overdue', async () => {
+    const overdueAt = '2020-01-01T09:00:00-06:00';
+
+    await renderVisit({ sms: 'sent' }, [{ id: visitor.hostPersonId }], { overdueAt });
+
+    expect(screen.getByRole('button', { name: 'Contact the host' })).toBeOnTheScreen();
+  });
+
+  it("has no contact link when they are outside the operator's sites", async () => {
+    await renderVisit({ sms: 'failed' }, []);
+
+    expect(screen.getByText(/Let them know yourself/)).toBeOnTheScreen();
+    expect(screen.queryByText('Contact the host')).toBeNull();
+  });
+
+  it('is not fetched when a message reached them', async () => {
+    const { api } = await renderVisit({ sms: 'sent' }, [{ id: visitor.hostPersonId }]);
+
+    expect(api.listRequests('get', '/people/{id}')).toEqual([]);
+  });
 });
