@@ -71,6 +71,15 @@ test('a fire roll call', async ({ page, phone, org, server, captureScreen }) => 
   await expect(page.getByRole('radio', { name: 'Swiped out' })).toBeVisible();
   await captureScreen('roll-call');
 
+  await page.evaluate(() => window.setFontScale(2));
+  await captureScreen('roll-call-large-text', { heightScale: 2 });
+  await page.evaluate(() => window.setFontScale(1));
+
+  await page.getByRole('searchbox').fill('zzz');
+  await expect(page.getByText('No matches')).toBeVisible();
+  await captureScreen('roll-call-no-matches');
+  await page.getByRole('searchbox').clear();
+
   await page.getByRole('button', { name: 'Call Ingrid Solberg' }).click();
   await captureScreen('roll-call-call');
   await page.getByRole('dialog').getByText('Call Amara Okafor').click();
@@ -110,6 +119,11 @@ test('a drill at an empty site', async ({ page, phone, org, captureScreen }) => 
   await page.getByRole('button', { name: 'Start a drill' }).click();
   await expect(page.getByText('Nobody is recorded inside')).toBeVisible();
   await captureScreen('roll-call-empty');
+  await phone.configureDevice({ deniedPermissions: ['camera'] });
+  await page.getByRole('button', { name: 'Scan', exact: true }).click();
+  await expect(page.getByText('Open settings')).toBeVisible();
+  await captureScreen('roll-call-camera-denied');
+  await page.getByRole('button', { name: 'Done' }).click();
   await page.getByRole('button', { name: 'Back', exact: true }).click();
   await expect(page.getByText('Drill in progress')).toBeVisible();
   await captureScreen('roll-calls-in-progress');
@@ -140,6 +154,34 @@ test('a lockdown', async ({ page, phone, org, captureScreen }) => {
   await phone.open();
   await expect(page.getByText('People on site')).toBeVisible();
   await captureScreen('lockdown-strip');
+});
+
+test('every strip, with large text', async ({ page, phone, org, captureScreen }) => {
+  const gateway = await org.createGateway();
+  const door = await org.createDoor();
+  await phone.signIn(await org.createUser('operator', { displayName: 'Sam Reyes' }), '/lockdown');
+  await page.evaluate(() => window.setFontScale(2));
+  await page.getByRole('button', { name: 'Lock down site' }).click();
+  await page.getByLabel('Reason').fill('Police incident');
+  await captureScreen('lockdown-reason-large-text');
+  await page.getByRole('button', { name: 'Lock down now' }).click();
+  await expect(page.getByText('Site locked down')).toBeVisible();
+
+  await gateway.postEvent(door, { type: 'fire' });
+  await expect(page.getByText('people inside')).toBeVisible();
+  await phone.goOffline();
+  await page.getByRole('button', { name: 'Acknowledge and start roll call' }).click();
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await expect(page.getByText('Fire roll call in progress')).toBeVisible();
+  await captureScreen('strips-large-text');
+});
+
+test('a deleted door', async ({ page, phone, org, captureScreen }) => {
+  const door = await org.createDoor();
+  await org.admin.delete(`/doors/${door.id}`);
+  await phone.signIn(org.admin, `/doors/${door.id}`);
+  await expect(page.getByText('Not available')).toBeVisible();
+  await captureScreen('door-deleted');
 });
 
 test('a door and its unlock', async ({ page, phone, org, server, captureScreen }) => {

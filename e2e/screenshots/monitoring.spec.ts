@@ -4,6 +4,11 @@ import { test } from '../support/screenshot-fixtures';
 
 const LONG_PERSON_NAME = 'Maria de los Ángeles Featherstonehaugh-Wolfeschlegelstein Jr';
 const LONG_DOOR_NAME = 'North-east loading dock roller shutter, beside the bin store';
+const FORBIDDEN_RESPONSE = {
+  status: 403,
+  headers: { 'Access-Control-Allow-Origin': '*' },
+  json: { code: 'forbidden', message: "Your role doesn't allow this." },
+};
 
 for (const role of ALL_ROLES) {
   test(`home for ${role}`, async ({ page, phone, logins, captureScreen }) => {
@@ -51,6 +56,30 @@ test('an alarm acknowledged offline', async ({ page, phone, logins, captureScree
   await captureScreen('alarm-queued');
 });
 
+test('a refused acknowledgement', async ({ page, phone, org, captureScreen }) => {
+  const gateway = await org.createGateway();
+  await gateway.postEvent(await org.createDoor({ name: LONG_DOOR_NAME }), { type: 'tamper' });
+  await phone.signIn(org.admin, '/alarms');
+  await page.getByRole('button', { name: /Reader tampered.*Open/ }).click();
+  await page.getByRole('button', { name: 'Acknowledge', exact: true }).click();
+  await phone.goOffline();
+  await page.getByRole('dialog').getByRole('button', { name: 'Acknowledge' }).click();
+  await page.getByText('Not sent yet').waitFor();
+
+  await page.route('**/ack', (route) => route.fulfill(FORBIDDEN_RESPONSE));
+  await phone.goOnline();
+  await page.getByText("Your update wasn't saved").waitFor();
+  await captureScreen('alarm-refused');
+
+  await phone.open('/alarms');
+  await page.getByText('Needs attention').waitFor();
+  await captureScreen('alarms-refused');
+
+  await page.getByText("1 action wasn't saved").click();
+  await page.getByRole('heading', { name: 'Pending actions' }).waitFor();
+  await captureScreen('pending-actions-refused');
+});
+
 test('door events', async ({ page, phone, logins, captureScreen }) => {
   await phone.signIn(logins.operator, '/door-events');
   await page.getByText('Granted').first().waitFor();
@@ -93,6 +122,19 @@ test('a site with no activity', async ({ page, phone, org, captureScreen }) => {
   await phone.open('/door-events');
   await page.getByText('No door events yet').waitFor();
   await captureScreen('door-events-empty');
+
+  await page.getByRole('button', { name: 'Result' }).click();
+  await page.getByRole('radio', { name: 'Interlock' }).click();
+  await page.getByText('No matches').waitFor();
+  await captureScreen('door-events-no-matches');
+
+  await phone.open('/people-on-site');
+  await page.getByText('Nobody is on site').waitFor();
+  await captureScreen('people-on-site-empty');
+
+  await phone.open('/late-arrivals');
+  await page.getByText('Nobody is late today').waitFor();
+  await captureScreen('late-arrivals-empty');
 });
 
 test('home while loading', async ({ page, phone, logins, captureScreen }) => {
@@ -124,6 +166,10 @@ test('a fire, with long names', async ({ page, phone, org, captureScreen }) => {
   await phone.signIn(org.admin, '/door-events');
   await page.getByText('person inside').waitFor();
   await captureScreen('fire');
+
+  await page.evaluate(() => window.setFontScale(2));
+  await captureScreen('fire-large-text');
+  await page.evaluate(() => window.setFontScale(1));
 
   await phone.goOffline();
   await page.getByRole('button', { name: 'Acknowledge', exact: true }).click();

@@ -9,6 +9,10 @@ test('sign in', async ({ page, phone, captureScreen }) => {
   await page.getByLabel('Work e-mail').fill('operator@example.com');
   await captureScreen('sign-in');
 
+  await page.evaluate(() => window.setFontScale(2));
+  await captureScreen('sign-in-large-text');
+  await page.evaluate(() => window.setFontScale(1));
+
   await page.getByRole('button', { name: 'Sign in' }).click();
   await page.getByText("don't match").waitFor();
   await captureScreen('sign-in-refused');

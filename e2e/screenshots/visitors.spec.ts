@@ -3,6 +3,7 @@ import { inlineEmailImages, waitForEmail } from '../support/sent-messages';
 import { inviteVisitor } from '../support/visitors';
 
 const LONG_NAME = 'Maria de los Ángeles Featherstonehaugh-Wolfeschlegelstein Jr';
+const LONG_COMPANY_NAME = 'The Amalgamated Instrument and Precision Engineering Company';
 
 test('visitors', async ({ page, phone, logins, captureScreen }) => {
   await phone.signIn(logins.operator, '/visitors');
@@ -122,6 +123,46 @@ for (const [suffix, fullName, photoAction] of [
   });
 }
 
+test('check-in without camera or location', async ({ page, phone, logins, captureScreen }) => {
+  await phone.configureDevice({ deniedPermissions: ['camera', 'location'] });
+  await phone.signIn(logins.operator, '/check-in');
+  await page.getByText('Open settings').first().waitFor();
+  await captureScreen('check-in-permissions-denied');
+
+  await page.getByRole('searchbox').fill('zzz');
+  await page.getByText('Nobody by that name is expected').waitFor();
+  await captureScreen('check-in-no-matches');
+});
+
+test('long names and queued writes', async ({ page, phone, org, captureScreen }) => {
+  const person = await org.createPerson({ fullName: LONG_NAME });
+  const host = await org.createUser('host', { personId: person.id });
+  const visitor = await inviteVisitor(host, { fullName: LONG_NAME, company: LONG_COMPANY_NAME });
+  await org.admin.post(`/visitors/${visitor.id}/check-in`, { idConfirmed: true });
+  await phone.signIn(org.admin, '/blocklist');
+  await page.getByText('Nobody is blocked').waitFor();
+  await phone.goOffline();
+  await page.getByRole('button', { name: 'Block someone' }).click();
+  await page.getByLabel('Full name').fill(LONG_NAME);
+  await page.getByLabel('Reason').fill('Followed staff through the loading dock twice');
+  await page.getByRole('button', { name: 'Block', exact: true }).click();
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
+  await captureScreen('blocklist-queued');
+
+  await phone.goOnline();
+  await phone.open('/visitors?tab=onSite');
+  await page.getByText(LONG_COMPANY_NAME).click();
+  await page.getByText('Not checked out yet').waitFor();
+  await captureScreen('visitor-long-names');
+
+  await phone.goOffline();
+  await page.getByRole('button', { name: 'Check out' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Check out' }).click();
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await captureScreen('visitors-queued');
+});
+
 test('blocklist stops', async ({ page, phone, org, captureScreen }) => {
   const host = await org.createUser('host');
   const entry = { fullName: 'Victor Hale', phone: '+13125550142' };
@@ -149,6 +190,13 @@ test('check-out', async ({ page, phone, logins, captureScreen }) => {
   await phone.open('/check-out');
   await page.getByText('Imani Cole').waitFor();
   await captureScreen('check-out-camera-denied');
+});
+
+test('check-out without its list', async ({ page, phone, logins, captureScreen }) => {
+  await page.route(/\/visitors\?/, (route) => route.abort());
+  await phone.signIn(logins.operator, '/check-out');
+  await page.getByRole('button', { name: 'Retry' }).waitFor();
+  await captureScreen('check-out-error');
 });
 
 test('blocklist', async ({ page, phone, logins, captureScreen }) => {
