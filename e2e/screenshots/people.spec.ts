@@ -182,8 +182,13 @@ test('audit log', async ({ page, phone, org, captureScreen }) => {
   await page.getByText('What changed').waitFor();
   await captureScreen('audit-entry');
 
-  await phone.open(`/audit-log?entityId=${org.admin.id}&entityName=Alex`);
-  await page.getByText('No matches').waitFor();
+  await phone.open(`/audit-log?entityId=${org.admin.id}&entityName=Alex Morgan`);
+  await page.getByText('No changes yet').waitFor();
+  await captureScreen('audit-log-empty');
+
+  await page.getByRole('button', { name: /^Kind/ }).click();
+  await page.getByRole('radio', { name: 'Door' }).click();
+  await page.getByText('No matches').click();
   await captureScreen('audit-log-no-matches');
 });
 

@@ -16,7 +16,7 @@ export function AccessGroupMembers({ group }: { group: AccessGroup }) {
           tone="info"
           label="In this group"
           value={formatNumber(group.memberCount)}
-          onPress={() => navigation.navigate('People', params)}
+          onPress={group.memberCount > 0 ? () => navigation.navigate('People', params) : undefined}
         />
         <MenuRow
           icon="person-add"

@@ -16,7 +16,7 @@ export function useEmptyDoorsState(): EmptyStateProps {
     return { ...heading, message: 'Doors appear here once an administrator adds them.' };
   return {
     ...heading,
-    message: 'Add each door that has a reader or a terminal.',
+    message: 'Add each door that has a reader or a terminal, and see its state as it changes.',
     action: { label: 'Add a door', onPress: () => navigation.navigate('DoorEditor') },
   };
 }

@@ -15,7 +15,8 @@ export function PersonHero({ person }: { person: Person }) {
       : { label: 'Not on site', tone: 'neutral' },
   ];
   if (!person.active) tags.push({ label: 'Inactive', tone: 'danger' });
-  if (write) tags.push(getWriteTag(write));
+  // Beside a name, "Refused" would read as an access decision. The banner below explains it.
+  if (write?.state === 'queued') tags.push(getWriteTag(write));
 
   return (
     <>

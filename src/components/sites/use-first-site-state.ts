@@ -16,7 +16,7 @@ export function useFirstSiteState(recordNoun: string): EmptyStateProps | undefin
   return {
     illustration: 'sites',
     title: 'Start with a site',
-    message: `Every ${recordNoun} belongs to a site, so add one first.`,
+    message: `Every ${recordNoun} belongs to a site.`,
     action: { label: 'Add a site', onPress: () => navigation.navigate('SiteEditor') },
   };
 }

@@ -17,8 +17,9 @@ export function AuditLogScreen({ route }: ScreenProps<'AuditLog'>) {
   );
   const [selectedEntry, setSelectedEntry] = useState<AuditEntry>();
   const nowMs = useNow();
+  const { record, ...otherFilters } = filter;
   const query = useAuditEntries({
-    entityId: filter.record?.id,
+    entityId: record?.id,
     entityType: filter.entityType,
     actorUserId: filter.actor?.id,
     siteId: filter.siteId,
@@ -40,16 +41,16 @@ export function AuditLogScreen({ route }: ScreenProps<'AuditLog'>) {
         empty={{
           illustration: 'reports',
           title: 'No changes yet',
-          message: 'Every change is recorded here, with who made it.',
+          message: `Every change to ${record?.name ?? 'your organisation'} is recorded here, with who made it.`,
         }}
-        isFiltered={Object.values(filter).some(Boolean)}
+        isFiltered={Object.values(otherFilters).some(Boolean)}
         onClearFilters={() => setFilter({})}
       />
       {selectedEntry && (
         <AuditEntrySheet
           entry={selectedEntry}
           onClose={() => setSelectedEntry(undefined)}
-          onShowRecord={filter.record ? undefined : () => showRecord(selectedEntry)}
+          onShowRecord={record ? undefined : () => showRecord(selectedEntry)}
         />
       )}
     </Screen>

@@ -36,7 +36,7 @@ export function GatewaysScreen({ navigation }: ScreenProps<'Gateways'>) {
           firstSiteState ?? {
             illustration: 'devices',
             title: 'No gateways yet',
-            message: "A gateway connects a site's readers to Lintel.",
+            message: "A gateway is the program that connects a site's readers to Lintel.",
             action: { label: 'Add a gateway', onPress: addGateway },
           }
         }
