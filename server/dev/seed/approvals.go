@@ -23,7 +23,7 @@ func (c *company) buildApprovalArguments() map[string]any {
 // createCorrections supplies the missing out punches, except the host's, which stay to be tried.
 // The sample people have no logins of their own, so the host's stands in as the sender.
 func (c *company) createCorrections(ctx context.Context) error {
-	var changes []attendance.PunchRange
+	var changes []attendance.PunchChange
 	err := c.DB.WithContext(ctx).Raw(`
 		INSERT INTO punch_corrections (id, org_id, person_id, date, at, direction, reason, state, requested_by, created_at)
 		SELECT gen_random_uuid(), @orgID, person_id, date, at, 'out',
@@ -33,11 +33,11 @@ func (c *company) createCorrections(ctx context.Context) error {
 		FROM attendance_days
 		CROSS JOIN date_trunc('hour', first_in + interval '8 hours 30 minutes') AS at
 		WHERE incomplete_at + interval '14 hours' < @now AND person_id <> @hostPersonID AND first_in IS NOT NULL
-		RETURNING person_id, at AS "from", at AS "to"`, c.buildApprovalArguments()).Scan(&changes).Error
+		RETURNING person_id, at`, c.buildApprovalArguments()).Scan(&changes).Error
 	if err != nil {
 		return err
 	}
-	_, err = attendance.NewService(c.Dependencies).RecomputePunchRanges(ctx, changes)
+	_, err = attendance.NewService(c.Dependencies).ApplyPunchChanges(ctx, changes, nil)
 	return err
 }
 

@@ -66,9 +66,9 @@ func describeSchedule(calendar rules.Calendar, date time.Time) api.AttendanceDay
 // listDayPunches returns date's punches in time order, including those that the figures ignore.
 func listDayPunches(person *personInputs, date time.Time) []api.AttendancePunch {
 	location := person.getSchedule(date).Location
-	punchesByDate, records := person.assignPunches()
+	records := person.listCountedRecords()
 	var items []api.AttendancePunch
-	for _, punch := range punchesByDate[date] {
+	for _, punch := range person.assignRecords(records)[date] {
 		item := toAttendancePunch(records[punch.SourceIndex], punch.Direction, location)
 		if punch.IsRepeat {
 			item.IgnoredReason = new(api.AttendancePunchIgnoredReasonRepeat)

@@ -146,20 +146,24 @@ func (p *personInputs) listEvents() []punchRecord {
 	return events
 }
 
-// assignPunches returns the punches that count, and the records that their SourceIndex refers to.
-func (p *personInputs) assignPunches() (map[time.Time][]rules.AssignedPunch, []punchRecord) {
-	records := slices.DeleteFunc(append(p.listEvents(), p.Corrections...), func(record punchRecord) bool {
+// listCountedRecords returns the events and corrections that no correction has replaced.
+func (p *personInputs) listCountedRecords() []punchRecord {
+	return slices.DeleteFunc(append(p.listEvents(), p.Corrections...), func(record punchRecord) bool {
 		return record.At.IsZero() || p.isReplaced(record)
 	})
-	return p.assignRecords(records), records
 }
 
 func (p *personInputs) assignRecords(records []punchRecord) map[time.Time][]rules.AssignedPunch {
+	return rules.AssignPunches(p.getSchedule, toPunches(records))
+}
+
+// toPunches sets each SourceIndex to the index in records.
+func toPunches(records []punchRecord) []rules.Punch {
 	punches := make([]rules.Punch, len(records))
 	for index, record := range records {
 		punches[index] = rules.Punch{SourceIndex: index, At: record.At, Direction: record.Direction}
 	}
-	return rules.AssignPunches(p.getSchedule, punches)
+	return punches
 }
 
 func (p *personInputs) isReplaced(event punchRecord) bool {

@@ -18,8 +18,8 @@ func TestRecomputeReadsHistoryByPersonEvenWithEmptyStatistics(t *testing.T) {
 
 	var leadingColumns []string
 	err := w.Deps.DB.RunInTransaction(t.Context(), func(ctx context.Context) error {
-		ranges := []attendance.PunchRange{{PersonID: personID, From: w.Clock.Now(), To: w.Clock.Now()}}
-		if _, err := attendance.NewService(w.Deps).RecomputePunchRanges(ctx, ranges); err != nil {
+		punches := []attendance.PunchChange{{PersonID: personID, At: w.Clock.Now()}}
+		if _, err := attendance.NewService(w.Deps).ApplyPunchChanges(ctx, punches, nil); err != nil {
 			return err
 		}
 		return w.Deps.DB.WithContext(ctx).Raw(`

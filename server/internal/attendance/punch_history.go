@@ -24,10 +24,9 @@ func (s *Service) ReadPunchHistory(ctx context.Context, personID uuid.UUID, date
 	if err != nil {
 		return PunchHistory{}, err
 	}
-	history := PunchHistory{Calendar: people[0].getSchedule}
-	_, records := people[0].assignPunches()
-	for index, record := range records {
-		history.Punches = append(history.Punches, rules.Punch{SourceIndex: index, At: record.At, Direction: record.Direction})
+	records := people[0].listCountedRecords()
+	history := PunchHistory{Calendar: people[0].getSchedule, Punches: toPunches(records)}
+	for _, record := range records {
 		history.SourceIDs = append(history.SourceIDs, record.ID)
 	}
 	return history, nil

@@ -29,9 +29,9 @@ type batch struct {
 	// newEvents are the valid events that are not duplicates.
 	newEvents []*event
 
-	// changedPunches are the events that became a punch or stopped being one.
-	changedPunches []*doorEvent
-	triggers       []alarms.Trigger
+	// replacedPunches are the stored events that became a punch or stopped being one.
+	replacedPunches []*doorEvent
+	triggers        []alarms.Trigger
 }
 
 func newBatch(gateway identity.Gateway, inputs []api.GatewayEvent, now time.Time, hmacKey string) *batch {

@@ -139,7 +139,7 @@ func (s *Service) replaceServerDecisions(ctx context.Context, b *batch) error {
 		return fmt.Errorf("replace server decisions: %w", err)
 	}
 	s.publishSiteUpdate(ctx, b.gateway, api.LiveTopicDoorEvents)
-	return s.rebuildPresence(ctx, b, listPersonIDs(b.changedPunches))
+	return s.rebuildPresence(ctx, b, listPersonIDs(b.replacedPunches))
 }
 
 func (b *batch) replaceDecision(enforced *event) {
@@ -148,7 +148,7 @@ func (b *batch) replaceDecision(enforced *event) {
 	stored.DenialReason, stored.Warning = enforced.DenialReason, enforced.Warning
 	if isPunch := stored.countsAsPunch(enforced.context.IsPerimeter); isPunch != stored.IsPunch {
 		stored.IsPunch = isPunch
-		b.changedPunches = append(b.changedPunches, stored)
+		b.replacedPunches = append(b.replacedPunches, stored)
 	}
 	if stored.Result == rules.AccessGranted {
 		b.applyGrant(enforced)

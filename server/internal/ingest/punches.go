@@ -9,20 +9,25 @@ import (
 
 	"lintel/server/internal/attendance"
 	"lintel/server/internal/platform/database"
+	"lintel/server/internal/rules"
 )
 
-func (s *Service) recomputeAttendance(ctx context.Context, batches []*batch) error {
-	var ranges []attendance.PunchRange
-	for _, b := range batches {
-		for _, punch := range b.changedPunches {
-			ranges = append(ranges, attendance.PunchRange{PersonID: punch.PersonID, From: punch.At, To: punch.At})
+func (b *batch) listPunchChanges() []attendance.PunchChange {
+	var punches []attendance.PunchChange
+	for _, stored := range b.replacedPunches {
+		punches = append(punches, attendance.PunchChange{PersonID: stored.PersonID, At: stored.At})
+	}
+	for _, e := range b.newEvents {
+		if !e.IsPunch {
+			continue
 		}
+		punch := attendance.PunchChange{PersonID: e.PersonID, At: e.At, NewEventID: e.ID, Direction: rules.PunchDirection(e.Direction)}
+		if e.IsAlternating {
+			punch.Direction = rules.PunchAlternating
+		}
+		punches = append(punches, punch)
 	}
-	isInByEventID, err := attendance.NewService(s.Dependencies).RecomputePunchRanges(ctx, ranges)
-	if err != nil || len(isInByEventID) == 0 {
-		return err
-	}
-	return s.storeDerivedDirections(ctx, batches, isInByEventID)
+	return punches
 }
 
 // storeDerivedDirections makes presence and the event list agree with attendance, which derives the

@@ -75,10 +75,7 @@ func (s *Service) ingestBatches(ctx context.Context, batches []*batch) error {
 	for _, b := range batches {
 		b.applyEvents()
 	}
-	if err := s.storeEventsAndPresence(ctx, batches); err != nil {
-		return err
-	}
-	if err := s.recomputeAttendance(ctx, batches); err != nil {
+	if err := s.storeEvents(ctx, batches); err != nil {
 		return err
 	}
 	return runSteps(ctx, batches, s.storeBatchDoors, s.raiseBatchAlarms)

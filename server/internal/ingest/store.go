@@ -2,32 +2,46 @@ package ingest
 
 import (
 	"context"
-	"fmt"
 	"slices"
 
 	"lintel/server/internal/alarms"
 	"lintel/server/internal/api"
+	"lintel/server/internal/attendance"
 	"lintel/server/internal/live"
 	"lintel/server/internal/platform/database"
 	"lintel/server/internal/platform/identity"
 )
 
-// A first presence is a plain insert, which fails when a simultaneous swipe got there first. Events are
-// inserted in key order, so that overlapping batches wait for each other without a deadlock.
-const storeEventsStatement = `
-	WITH first_presence AS (
-		INSERT INTO presence_states SELECT * FROM jsonb_populate_recordset(NULL::presence_states, ?)
-	), later_presence AS (
-		INSERT INTO presence_states SELECT * FROM jsonb_populate_recordset(NULL::presence_states, ?)
+const (
+	// Events are inserted in key order, so that overlapping batches wait for each other without a deadlock.
+	insertEventsStatement = `
+		INSERT INTO door_events SELECT * FROM jsonb_populate_recordset(NULL::door_events, ?)
+		ORDER BY door_id, sequence_epoch, device_seq`
+	// A first presence is a plain insert, which fails when a simultaneous swipe got there first.
+	insertPresenceStatement = `
+		INSERT INTO presence_states SELECT * FROM jsonb_populate_recordset(NULL::presence_states, ?)`
+	upsertPresenceStatement = insertPresenceStatement + `
 		ON CONFLICT (site_id, person_id) DO UPDATE SET inside = excluded.inside,
-			last_door_id = excluded.last_door_id, last_at = excluded.last_at, is_anti_passback_reset = false
-	)
-	INSERT INTO door_events SELECT * FROM jsonb_populate_recordset(NULL::door_events, ?)
-	ORDER BY door_id, sequence_epoch, device_seq`
+			last_door_id = excluded.last_door_id, last_at = excluded.last_at, is_anti_passback_reset = false`
+)
 
-func (s *Service) storeEventsAndPresence(ctx context.Context, batches []*batch) error {
-	var events database.JSONRows[*doorEvent]
-	var newPresence, changedPresence database.JSONRows[presenceState]
+// storeEvents writes the new events with the presence and attendance that follow from them.
+func (s *Service) storeEvents(ctx context.Context, batches []*batch) error {
+	var punches []attendance.PunchChange
+	for _, b := range batches {
+		punches = append(punches, b.listPunchChanges()...)
+		s.publishEventUpdates(ctx, b)
+	}
+	isInByEventID, err := attendance.NewService(s.Dependencies).ApplyPunchChanges(ctx, punches, buildEventWrites(batches))
+	if err != nil || len(isInByEventID) == 0 {
+		return err
+	}
+	return s.storeDerivedDirections(ctx, batches, isInByEventID)
+}
+
+func buildEventWrites(batches []*batch) []database.Write {
+	var events []*doorEvent
+	var newPresence, changedPresence []presenceState
 	for _, b := range batches {
 		for _, e := range b.newEvents {
 			events = append(events, &e.doorEvent)
@@ -39,15 +53,10 @@ func (s *Service) storeEventsAndPresence(ctx context.Context, batches []*batch) 
 				newPresence = append(newPresence, holder.presence)
 			}
 		}
-		s.publishEventUpdates(ctx, b)
 	}
-	if len(events) == 0 {
-		return nil
-	}
-	if err := s.DB.WithContext(ctx).Exec(storeEventsStatement, newPresence, changedPresence, events).Error; err != nil {
-		return fmt.Errorf("store events: %w", err)
-	}
-	return nil
+	writes := database.AppendWrite(nil, insertEventsStatement, events)
+	writes = database.AppendWrite(writes, insertPresenceStatement, newPresence)
+	return database.AppendWrite(writes, upsertPresenceStatement, changedPresence)
 }
 
 func (s *Service) publishEventUpdates(ctx context.Context, b *batch) {

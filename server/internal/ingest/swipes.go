@@ -21,7 +21,6 @@ func (b *batch) applySwipe(e *event) {
 	}
 	if e.IsPunch {
 		b.peopleByID[e.PersonID].addPassage(&e.doorEvent, e.shouldUnlock(b.now))
-		b.changedPunches = append(b.changedPunches, &e.doorEvent)
 	}
 }
 

@@ -1,0 +1,85 @@
+package attendance
+
+import (
+	"slices"
+	"time"
+
+	"github.com/google/uuid"
+
+	"lintel/server/internal/api"
+	"lintel/server/internal/live"
+	"lintel/server/internal/platform/sitetime"
+	"lintel/server/internal/rules"
+)
+
+// dayChanges collects the differences between computed and stored days.
+type dayChanges struct {
+	// newPunchesByPerson count, although they are not stored yet.
+	newPunchesByPerson map[uuid.UUID][]punchRecord
+	// hasOnlyNewPunches is true when nothing that is stored has changed.
+	hasOnlyNewPunches bool
+
+	upserts       []personDay
+	deletions     []personDay
+	updates       []live.Update
+	isInByEventID map[uuid.UUID]bool
+}
+
+func newDayChanges() *dayChanges {
+	return &dayChanges{newPunchesByPerson: map[uuid.UUID][]punchRecord{}, isInByEventID: map[uuid.UUID]bool{}}
+}
+
+// addAffectedDays adds nothing and reports false when the days need more than the interval that was read.
+func (c *dayChanges) addAffectedDays(person *personInputs, changed, read rules.Interval) bool {
+	calendar := rules.Calendar(person.getSchedule)
+	storedRecords := person.listCountedRecords()
+	records := slices.Concat(storedRecords, c.newPunchesByPerson[person.PersonID])
+
+	firstDate, lastDate := calendar.GetAffectedDates(changed)
+	needed := calendar.GetInputInterval(firstDate, lastDate)
+	if date := calendar.GetAttendanceDate(changed.Start); c.hasOnlyNewPunches &&
+		calendar.IsIndependentOfEarlierDays(date, toPunches(storedRecords)) &&
+		calendar.IsIndependentOfEarlierDays(date, toPunches(records)) {
+		firstDate, needed.Start = date, calendar.GetIndependentInputStart(date)
+	}
+	if needed.Start.Before(read.Start) || needed.End.After(read.End) {
+		return false
+	}
+	punchesByDate := person.assignRecords(records)
+	firstDate = sitetime.GetLater(firstDate, calendar.GetFirstOpenDate(punchesByDate, changed.Start))
+	if firstDate.Before(person.FirstStoredDate) {
+		return false
+	}
+	for date := firstDate; !date.After(lastDate); date = date.Add(oneDay) {
+		c.addDay(person, date, punchesByDate[date])
+		for _, punch := range punchesByDate[date] {
+			if record := records[punch.SourceIndex]; record.Direction == rules.PunchAlternating {
+				c.isInByEventID[record.ID] = punch.Direction == rules.PunchIn
+			}
+		}
+	}
+	return true
+}
+
+func (c *dayChanges) addDay(person *personInputs, date time.Time, punches []rules.AssignedPunch) {
+	stored, isStored := person.findStoredDay(date)
+	computed := storedDay{Date: date, SiteID: person.getSettings(date).SiteID}
+	switch {
+	case len(punches) > 0:
+		computed.AttendanceDay = rules.ComputeAttendanceDay(person.getSchedule(date), punches)
+		if computed.SiteID == stored.SiteID && computed.Equal(stored.AttendanceDay) {
+			return
+		}
+		c.upserts = append(c.upserts, personDay{person.PersonID, computed})
+	case isStored:
+		c.deletions = append(c.deletions, personDay{person.PersonID, computed})
+	default:
+		return
+	}
+	update := live.Update{OrgID: person.OrgID, SiteID: computed.SiteID, PersonID: person.PersonID, Topic: api.LiveTopicAttendance}
+	c.updates = append(c.updates, update)
+	if computed.OvertimeMin != stored.OvertimeMin {
+		update.Topic = api.LiveTopicApprovals
+		c.updates = append(c.updates, update)
+	}
+}
