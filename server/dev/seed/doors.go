@@ -50,7 +50,7 @@ func (c *company) createGateways(ctx context.Context) error {
 		if err != nil {
 			return err
 		}
-		gateway := identity.Gateway{ID: created.ID, OrgID: c.orgID, SiteID: created.SiteID}
+		gateway := identity.Gateway{ID: created.ID, OrgID: c.orgID, SiteID: created.SiteID, KeyHash: secret.HashToken(site.GatewayKey)}
 		if err := service.RecordHeartbeat(ctx, gateway); err != nil {
 			return err
 		}

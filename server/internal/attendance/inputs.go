@@ -100,11 +100,18 @@ func (s *Service) readInputs(ctx context.Context, intervals map[uuid.UUID]rules.
 	}
 	people := make([]personInputs, len(documents))
 	for index, document := range documents {
-		if err := json.Unmarshal([]byte(document), &people[index]); err != nil {
-			return nil, fmt.Errorf("decode attendance inputs: %w", err)
+		if people[index], err = decodeInputs(document); err != nil {
+			return nil, err
 		}
 	}
 	return people, nil
+}
+
+func decodeInputs(document string) (person personInputs, err error) {
+	if err := json.Unmarshal([]byte(document), &person); err != nil {
+		return person, fmt.Errorf("decode attendance inputs: %w", err)
+	}
+	return person, nil
 }
 
 func (p *personInputs) getSettings(date time.Time) settings {

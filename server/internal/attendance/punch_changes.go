@@ -21,6 +21,14 @@ type PunchChange struct {
 	// NewEventID and Direction are set for a door event that is not stored yet.
 	NewEventID uuid.UUID
 	Direction  rules.PunchDirection
+	// InputsJSON is optional. It is what read_attendance_inputs returns for GetNewPunchInterval of At,
+	// after the person was locked.
+	InputsJSON string
+}
+
+// GetNewPunchInterval returns the time whose inputs are usually enough for a new punch.
+func GetNewPunchInterval(at time.Time) rules.Interval {
+	return rules.Interval{Start: at.Add(-newPunchMargin), End: at.Add(inputMargin)}
 }
 
 // ApplyPunchChanges updates the days that punches can affect, with one read and one write in the usual
@@ -40,12 +48,27 @@ func (s *Service) ApplyPunchChanges(
 		record := punchRecord{ID: punch.NewEventID, At: punch.At, Direction: punch.Direction}
 		changes.newPunchesByPerson[punch.PersonID] = append(changes.newPunchesByPerson[punch.PersonID], record)
 	}
-	for _, intervals := range groupPunchChanges(punches) {
-		if err := s.computeIntervals(ctx, intervals, margin, changes); err != nil {
-			return nil, err
-		}
+	if err := s.computePunchChanges(ctx, punches, margin, changes); err != nil {
+		return nil, err
 	}
 	return changes.isInByEventID, s.storeDays(ctx, changes, eventWrites)
+}
+
+func (s *Service) computePunchChanges(ctx context.Context, punches []PunchChange, margin time.Duration, changes *dayChanges) error {
+	if len(punches) == 1 && punches[0].InputsJSON != "" {
+		person, err := decodeInputs(punches[0].InputsJSON)
+		at := punches[0].At
+		if err != nil || changes.addAffectedDays(&person, rules.Interval{Start: at, End: at}, GetNewPunchInterval(at)) {
+			return err
+		}
+		margin = inputMargin
+	}
+	for _, intervals := range groupPunchChanges(punches) {
+		if err := s.computeIntervals(ctx, intervals, margin, changes); err != nil {
+			return err
+		}
+	}
+	return nil
 }
 
 // groupPunchChanges merges each person's nearby punches into intervals. Group n holds each person's nth

@@ -5,6 +5,7 @@ import (
 	"fmt"
 	"math/rand/v2"
 	"slices"
+	"sync"
 	"testing"
 	"time"
 
@@ -122,4 +123,26 @@ func TestConcurrentJobsRaiseEachAlarmOnce(t *testing.T) {
 
 	assert.Equal(t, make([]error, 4), errs)
 	assert.Equal(t, []string{"doorHeld", "deviceOffline"}, site.listAlarmTypes())
+}
+
+func TestPunchThatWaitsForItsPersonCountsThePunchItWaitedFor(t *testing.T) {
+	site := createSite(t)
+	site.postEvent(site.buildSwipe("in", "09:00:00"))
+	gateway, err := auth.NewService(site.Deps).AuthenticateGateway(t.Context(), site.gateway.Token)
+	require.NoError(t, err)
+
+	var waitingPunch sync.WaitGroup
+	err = site.Deps.DB.RunInTransaction(t.Context(), func(uncommitted context.Context) error {
+		_, err := ingest.NewService(site.Deps).IngestEvents(uncommitted, gateway, []api.GatewayEvent{{
+			ReaderID: readerID, DeviceSeq: 100, At: site.parseTime("08:00:00"), Type: api.DoorEventTypeSwipe,
+			Direction: new(api.DirectionIn), CredentialKind: new(api.CredentialKindCard), CredentialValue: new(cardNumber),
+		}})
+		waitingPunch.Go(func() { site.postEvent(site.buildSwipe("out", "10:00:00")) })
+		site.WaitForBlockedQuery()
+		return err
+	})
+	waitingPunch.Wait()
+
+	require.NoError(t, err)
+	assert.Equal(t, []string{"120"}, site.QueryStrings("SELECT worked_min FROM attendance_days"))
 }

@@ -2,6 +2,7 @@ package ingest
 
 import (
 	"context"
+	"encoding/hex"
 	"fmt"
 	"time"
 
@@ -9,6 +10,8 @@ import (
 	"github.com/google/uuid"
 
 	"lintel/server/internal/api"
+	"lintel/server/internal/attendance"
+	"lintel/server/internal/auth"
 	"lintel/server/internal/platform/database"
 	"lintel/server/internal/platform/sitetime"
 	"lintel/server/internal/rules"
@@ -42,18 +45,23 @@ type eventContext struct {
 	Inside              bool
 	LastAt              time.Time
 	IsAntiPassbackReset bool
+
+	AttendanceInputsJSON string
 }
 
 type contextLookup struct {
 	BatchIndex int                `json:"batch_index"`
 	EventIndex int                `json:"event_index"`
-	SiteID     uuid.UUID          `json:"site_id"`
+	KeyHash    string             `json:"key_hash"`
 	ReaderID   string             `json:"reader_id"`
 	Kind       api.CredentialKind `json:"kind,omitzero"`
 	MatchKey   string             `json:"match_key,omitzero"`
 	// PastAt gives a backlog's swipe to whoever held a reissued card number at that time.
 	PastAt         time.Time `json:"past_at,omitzero"`
 	StoredPersonID uuid.UUID `json:"stored_person_id,omitzero"`
+	// InputsFrom and InputsTo ask for AttendanceInputsJSON.
+	InputsFrom time.Time `json:"inputs_from,omitzero"`
+	InputsTo   time.Time `json:"inputs_to,omitzero"`
 }
 
 // The lateral subqueries run in the order of the sorted events, which locks people by ID. A row lock
@@ -63,13 +71,19 @@ const eventContextQuery = `
 		presence.inside, presence.last_at, presence.is_anti_passback_reset,
 		(SELECT windows FROM access_groups WHERE org_id = person.org_id AND id = person.access_group_id) AS windows_json,
 		(SELECT true FROM access_group_doors
-			WHERE access_group_id = person.access_group_id AND door_id = event.door_id) AS is_door_in_group
+			WHERE access_group_id = person.access_group_id AND door_id = event.door_id) AS is_door_in_group,
+		CASE WHEN inputs_from IS NOT NULL AND is_perimeter AND person.id IS NOT NULL THEN
+			(SELECT read_attendance_inputs(ARRAY[person.id], ARRAY[inputs_from], ARRAY[inputs_to]))
+		END AS attendance_inputs_json
 	FROM (
-		SELECT batch_index, event_index, lookup.site_id, sites.timezone, lockdown_at, anti_passback_reset_hours,
-			door.*, credential_id, credential_status, coalesce(stored_person_id, credential.person_id) AS person_id
-		FROM jsonb_to_recordset(?) AS lookup (batch_index integer, event_index integer, site_id uuid,
-			reader_id text, kind text, match_key text, past_at timestamptz, stored_person_id uuid)
-		LEFT JOIN sites ON sites.id = lookup.site_id
+		SELECT batch_index, event_index, gateways.site_id, sites.timezone, lockdown_at, anti_passback_reset_hours,
+			door.*, credential_id, credential_status, coalesce(stored_person_id, credential.person_id) AS person_id,
+			inputs_from, inputs_to
+		FROM jsonb_to_recordset(?) AS lookup (batch_index integer, event_index integer, key_hash text,
+			reader_id text, kind text, match_key text, past_at timestamptz, stored_person_id uuid,
+			inputs_from timestamptz, inputs_to timestamptz)
+		JOIN gateways ON gateways.key_hash = decode(lookup.key_hash, 'hex') AND gateways.revoked_at IS NULL
+		LEFT JOIN sites ON sites.id = gateways.site_id
 		LEFT JOIN organisations ON organisations.id = sites.org_id
 		LEFT JOIN LATERAL (
 			SELECT id AS door_id, driver, direction_mode, anti_passback, is_perimeter,
@@ -93,13 +107,15 @@ const eventContextQuery = `
 		FROM presence_states WHERE site_id = event.site_id AND person_id = person.id FOR NO KEY UPDATE
 	) AS presence ON true`
 
-// loadEventContexts also locks the people whose credentials were swiped.
+// loadEventContexts also checks that each gateway's key is still valid, and locks the people whose
+// credentials were swiped.
 func (s *Service) loadEventContexts(ctx context.Context, batches []*batch) error {
 	var lookups database.JSONRows[contextLookup]
 	for batchIndex, b := range batches {
+		keyHash := hex.EncodeToString(b.gateway.KeyHash)
 		for eventIndex, e := range b.events {
 			lookup := contextLookup{
-				BatchIndex: batchIndex, EventIndex: eventIndex, SiteID: e.SiteID, ReaderID: e.input.ReaderID,
+				BatchIndex: batchIndex, EventIndex: eventIndex, KeyHash: keyHash, ReaderID: e.input.ReaderID,
 				Kind: e.CredentialKind, MatchKey: e.matchKey, StoredPersonID: b.storedPersonIDs[eventIndex],
 			}
 			if !e.isLive(b.now) {
@@ -108,9 +124,17 @@ func (s *Service) loadEventContexts(ctx context.Context, batches []*batch) error
 			lookups = append(lookups, lookup)
 		}
 	}
+	if len(lookups) == 1 {
+		// This saves one event a round trip. For several, one call for all of them costs less.
+		interval := attendance.GetNewPunchInterval(batches[0].events[0].At)
+		lookups[0].InputsFrom, lookups[0].InputsTo = interval.Start, interval.End
+	}
 	contexts := make([]eventContext, 0, len(lookups))
 	if err := s.DB.WithContext(ctx).Raw(eventContextQuery, lookups).Scan(&contexts).Error; err != nil {
 		return fmt.Errorf("load event contexts: %w", err)
+	}
+	if len(contexts) < len(lookups) {
+		return auth.ErrBadGatewayKey
 	}
 	for index := range contexts {
 		if err := batches[contexts[index].BatchIndex].addContext(&contexts[index]); err != nil {

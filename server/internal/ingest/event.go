@@ -54,9 +54,13 @@ func newEvent(input *api.GatewayEvent, siteID uuid.UUID, now time.Time, hmacKey 
 	}
 	if e.isSwipe() {
 		e.CredentialKind = optional.GetOrZero(input.CredentialKind)
-		e.matchKey = credentialkey.Build(e.CredentialKind, optional.GetOrZero(input.CredentialValue), hmacKey)
+		e.matchKey = buildMatchKey(input, hmacKey)
 	}
 	return e
+}
+
+func buildMatchKey(swipe *api.GatewayEvent, hmacKey string) string {
+	return credentialkey.Build(optional.GetOrZero(swipe.CredentialKind), optional.GetOrZero(swipe.CredentialValue), hmacKey)
 }
 
 // setContext fills the fields that depend on the event's door and credential.

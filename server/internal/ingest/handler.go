@@ -6,6 +6,7 @@ import (
 	"context"
 
 	"lintel/server/internal/api"
+	"lintel/server/internal/auth"
 	"lintel/server/internal/platform"
 	"lintel/server/internal/platform/identity"
 )
@@ -14,12 +15,13 @@ import (
 type Handler struct {
 	service *Service
 	swipes  *swipeQueue
+	batches *batchSplitter
 }
 
 // NewHandler returns a Handler on deps.
 func NewHandler(deps platform.Dependencies) *Handler {
 	service := NewService(deps)
-	return &Handler{service: service, swipes: newSwipeQueue(service)}
+	return &Handler{service: service, swipes: newSwipeQueue(service), batches: &batchSplitter{service: service}}
 }
 
 // IngestEvents answers an invalid event with its own error, and ingests the others.
@@ -27,13 +29,12 @@ func (h *Handler) IngestEvents(ctx context.Context, request api.IngestEventsRequ
 	results := make([]api.GatewayEventResult, len(request.Body.Events))
 	validEvents := make([]api.GatewayEvent, 0, len(results))
 	validIndexes := make([]int, 0, len(results))
-	for index, data := range request.Body.Events {
-		event, err := parseEvent(data)
-		if err != nil {
-			results[index] = buildErrorResult(parseDeviceSeq(data), err)
+	for index, parsed := range parseEvents(request.Body.Events) {
+		if parsed.err != nil {
+			results[index] = buildErrorResult(parseDeviceSeq(request.Body.Events[index]), parsed.err)
 			continue
 		}
-		validEvents, validIndexes = append(validEvents, event), append(validIndexes, index)
+		validEvents, validIndexes = append(validEvents, parsed.event), append(validIndexes, index)
 	}
 
 	validResults, err := h.ingestValidEvents(ctx, identity.GetGateway(ctx), validEvents)
@@ -47,10 +48,15 @@ func (h *Handler) IngestEvents(ctx context.Context, request api.IngestEventsRequ
 }
 
 func (h *Handler) ingestValidEvents(ctx context.Context, gateway identity.Gateway, inputs []api.GatewayEvent) ([]api.GatewayEventResult, error) {
+	if len(inputs) == 0 {
+		// No statement would check the key, which the route has only cached.
+		_, err := auth.NewService(h.service.Dependencies).FindGateway(ctx, gateway.KeyHash)
+		return nil, err
+	}
 	if len(inputs) == 1 && inputs[0].Type == api.DoorEventTypeSwipe && inputs[0].Result == nil {
 		return h.swipes.ingestSwipe(ctx, gateway, inputs[0])
 	}
-	return h.service.IngestEvents(ctx, gateway, inputs)
+	return h.batches.ingestBatch(ctx, gateway, inputs)
 }
 
 // RecordHeartbeat stores the health that a gateway reports.

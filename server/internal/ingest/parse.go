@@ -5,10 +5,12 @@ import (
 	"strings"
 
 	"github.com/go-json-experiment/json"
+	"github.com/go-json-experiment/json/jsontext"
 
 	"lintel/server/internal/api"
 	"lintel/server/internal/platform/apperror"
 	"lintel/server/internal/platform/optional"
+	"lintel/server/internal/platform/parallel"
 	"lintel/server/internal/platform/validation"
 )
 
@@ -19,6 +21,18 @@ var (
 		"readerId: No door at this gateway's site has this reader.")
 	errMissingDirection = newMissingFieldError("direction")
 )
+
+type parsedEvent struct {
+	event api.GatewayEvent
+	err   error
+}
+
+func parseEvents(documents []jsontext.Value) []parsedEvent {
+	return parallel.Map(documents, func(data jsontext.Value) parsedEvent {
+		event, err := parseEvent(data)
+		return parsedEvent{event, err}
+	})
+}
 
 // parseEvent checks everything about one event that does not depend on its door.
 func parseEvent(data []byte) (api.GatewayEvent, error) {

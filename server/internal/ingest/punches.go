@@ -21,7 +21,10 @@ func (b *batch) listPunchChanges() []attendance.PunchChange {
 		if !e.IsPunch {
 			continue
 		}
-		punch := attendance.PunchChange{PersonID: e.PersonID, At: e.At, NewEventID: e.ID, Direction: rules.PunchDirection(e.Direction)}
+		punch := attendance.PunchChange{
+			PersonID: e.PersonID, At: e.At, NewEventID: e.ID, Direction: rules.PunchDirection(e.Direction),
+			InputsJSON: e.context.AttendanceInputsJSON,
+		}
 		if e.IsAlternating {
 			punch.Direction = rules.PunchAlternating
 		}

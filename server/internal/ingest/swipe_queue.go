@@ -1,6 +1,7 @@
 package ingest
 
 import (
+	"bytes"
 	"context"
 	"fmt"
 	"maps"
@@ -101,6 +102,11 @@ func (q *swipeQueue) enqueueSwipe(gateway identity.Gateway, input api.GatewayEve
 	defer q.mutex.Unlock()
 	group := q.openGroup
 	site := group.sitesByID[gateway.SiteID]
+	if site != nil && !bytes.Equal(site.gateway.KeyHash, gateway.KeyHash) {
+		// A site has one batch in a group, and a batch is checked against one key.
+		group, site = newSwipeGroup(), nil
+		close(group.full)
+	}
 	if site == nil {
 		site = &siteSwipes{gateway: gateway}
 		group.sitesByID[gateway.SiteID] = site

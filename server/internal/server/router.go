@@ -50,6 +50,8 @@ func (r guardedRouter) Add(method, path string, handlers ...fiber.Handler) fiber
 	var guards []fiber.Handler
 	switch {
 	case operation.AllowsCaller(api.AccessPublic):
+	case operation.ID == ingestOperationID:
+		guards = append(guards, newIngestGuard(r.auth))
 	case operation.AllowsCaller(api.AccessGateway):
 		guards = append(guards, r.authoriseGateway)
 	default:

@@ -36,9 +36,10 @@ type User struct {
 
 // Gateway is a site gateway that presented a valid key.
 type Gateway struct {
-	ID     uuid.UUID
-	OrgID  uuid.UUID
-	SiteID uuid.UUID
+	ID      uuid.UUID
+	OrgID   uuid.UUID
+	SiteID  uuid.UUID
+	KeyHash []byte
 }
 
 // HasRole reports whether the user has one of roles.

@@ -11,6 +11,9 @@ import (
 // Map returns convert's result for each of inputs, in their order. convert is called concurrently.
 // Its panic is raised in the caller's goroutine, where it fails one request and not the process.
 func Map[Input, Result any](inputs []Input, convert func(Input) Result) []Result {
+	if len(inputs) == 1 {
+		return []Result{convert(inputs[0])}
+	}
 	results := make([]Result, len(inputs))
 	workerCount := min(len(inputs), runtime.GOMAXPROCS(0))
 	panicMessages := make(chan string, workerCount)
