@@ -1,6 +1,7 @@
 package ingest
 
 import (
+	"cmp"
 	"context"
 	"slices"
 
@@ -13,13 +14,9 @@ import (
 )
 
 const (
-	// Events are inserted in key order, so that overlapping batches wait for each other without a deadlock.
-	insertEventsStatement = `
-		INSERT INTO door_events SELECT * FROM jsonb_populate_recordset(NULL::door_events, ?)
-		ORDER BY door_id, sequence_epoch, device_seq`
+	insertEventsStatement = `INSERT INTO door_events SELECT * FROM json_populate_recordset(NULL::door_events, ?)`
 	// A first presence is a plain insert, which fails when a simultaneous swipe got there first.
-	insertPresenceStatement = `
-		INSERT INTO presence_states SELECT * FROM jsonb_populate_recordset(NULL::presence_states, ?)`
+	insertPresenceStatement = `INSERT INTO presence_states SELECT * FROM json_populate_recordset(NULL::presence_states, ?)`
 	upsertPresenceStatement = insertPresenceStatement + `
 		ON CONFLICT (site_id, person_id) DO UPDATE SET inside = excluded.inside,
 			last_door_id = excluded.last_door_id, last_at = excluded.last_at, is_anti_passback_reset = false`
@@ -54,6 +51,10 @@ func buildEventWrites(batches []*batch) []database.Write {
 			}
 		}
 	}
+	// In key order, overlapping batches wait for each other without a deadlock.
+	slices.SortFunc(events, func(a, b *doorEvent) int {
+		return cmp.Or(compareIDs(a.DoorID, b.DoorID), cmp.Compare(a.SequenceEpoch, b.SequenceEpoch), cmp.Compare(a.DeviceSeq, b.DeviceSeq))
+	})
 	writes := database.AppendWrite(nil, insertEventsStatement, events)
 	writes = database.AppendWrite(writes, insertPresenceStatement, newPresence)
 	return database.AppendWrite(writes, upsertPresenceStatement, changedPresence)

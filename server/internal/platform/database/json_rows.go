@@ -7,7 +7,7 @@ import (
 	"github.com/go-json-experiment/json"
 )
 
-// JSONRows binds structs as one parameter for jsonb_to_recordset or jsonb_populate_recordset. Their
+// JSONRows binds structs as one parameter for json_to_recordset and its relatives. Their
 // json tags name the columns. The statement, and so its cached plan, is the same for any number of rows.
 type JSONRows[Row any] []Row
 
