@@ -49,10 +49,14 @@ type eventContext struct {
 	AttendanceInputsJSON string
 }
 
+type batchLookup struct {
+	BatchIndex int             `json:"batch_index"`
+	KeyHash    string          `json:"key_hash"`
+	Lookups    []contextLookup `json:"lookups"`
+}
+
 type contextLookup struct {
-	BatchIndex int                `json:"batch_index"`
 	EventIndex int                `json:"event_index"`
-	KeyHash    string             `json:"key_hash"`
 	ReaderID   string             `json:"reader_id"`
 	Kind       api.CredentialKind `json:"kind,omitzero"`
 	MatchKey   string             `json:"match_key,omitzero"`
@@ -79,12 +83,12 @@ const eventContextQuery = `
 		SELECT batch_index, event_index, gateways.site_id, sites.timezone, lockdown_at, anti_passback_reset_hours,
 			door.*, credential_id, credential_status, coalesce(stored_person_id, credential.person_id) AS person_id,
 			inputs_from, inputs_to
-		FROM jsonb_to_recordset(?) AS lookup (batch_index integer, event_index integer, key_hash text,
-			reader_id text, kind text, match_key text, past_at timestamptz, stored_person_id uuid,
-			inputs_from timestamptz, inputs_to timestamptz)
-		JOIN gateways ON gateways.key_hash = decode(lookup.key_hash, 'hex') AND gateways.revoked_at IS NULL
+		FROM jsonb_to_recordset(?) AS batch (batch_index integer, key_hash text, lookups jsonb)
+		JOIN gateways ON gateways.key_hash = decode(batch.key_hash, 'hex') AND gateways.revoked_at IS NULL
 		LEFT JOIN sites ON sites.id = gateways.site_id
 		LEFT JOIN organisations ON organisations.id = sites.org_id
+		CROSS JOIN jsonb_to_recordset(lookups) AS lookup (event_index integer, reader_id text, kind text, match_key text,
+			past_at timestamptz, stored_person_id uuid, inputs_from timestamptz, inputs_to timestamptz)
 		LEFT JOIN LATERAL (
 			SELECT id AS door_id, driver, direction_mode, anti_passback, is_perimeter,
 				interlock_group IS NOT NULL AS is_interlocked
@@ -110,30 +114,22 @@ const eventContextQuery = `
 // loadEventContexts also checks that each gateway's key is still valid, and locks the people whose
 // credentials were swiped.
 func (s *Service) loadEventContexts(ctx context.Context, batches []*batch) error {
-	var lookups database.JSONRows[contextLookup]
+	var batchLookups database.JSONRows[batchLookup]
+	var eventCount int
 	for batchIndex, b := range batches {
-		keyHash := hex.EncodeToString(b.gateway.KeyHash)
-		for eventIndex, e := range b.events {
-			lookup := contextLookup{
-				BatchIndex: batchIndex, EventIndex: eventIndex, KeyHash: keyHash, ReaderID: e.input.ReaderID,
-				Kind: e.CredentialKind, MatchKey: e.matchKey, StoredPersonID: b.storedPersonIDs[eventIndex],
-			}
-			if !e.isLive(b.now) {
-				lookup.PastAt = e.At
-			}
-			lookups = append(lookups, lookup)
-		}
+		batchLookups = append(batchLookups, batchLookup{batchIndex, hex.EncodeToString(b.gateway.KeyHash), b.listContextLookups()})
+		eventCount += len(b.events)
 	}
-	if len(lookups) == 1 {
+	if eventCount == 1 {
 		// This saves one event a round trip. For several, one call for all of them costs less.
-		interval := attendance.GetNewPunchInterval(batches[0].events[0].At)
-		lookups[0].InputsFrom, lookups[0].InputsTo = interval.Start, interval.End
+		interval, lookup := attendance.GetNewPunchInterval(batches[0].events[0].At), &batchLookups[0].Lookups[0]
+		lookup.InputsFrom, lookup.InputsTo = interval.Start, interval.End
 	}
-	contexts := make([]eventContext, 0, len(lookups))
-	if err := s.DB.WithContext(ctx).Raw(eventContextQuery, lookups).Scan(&contexts).Error; err != nil {
+	contexts := make([]eventContext, 0, eventCount)
+	if err := s.DB.WithContext(ctx).Raw(eventContextQuery, batchLookups).Scan(&contexts).Error; err != nil {
 		return fmt.Errorf("load event contexts: %w", err)
 	}
-	if len(contexts) < len(lookups) {
+	if len(contexts) < eventCount {
 		return auth.ErrBadGatewayKey
 	}
 	for index := range contexts {
@@ -142,6 +138,20 @@ func (s *Service) loadEventContexts(ctx context.Context, batches []*batch) error
 		}
 	}
 	return nil
+}
+
+func (b *batch) listContextLookups() []contextLookup {
+	lookups := make([]contextLookup, len(b.events))
+	for index, e := range b.events {
+		lookups[index] = contextLookup{
+			EventIndex: index, ReaderID: e.input.ReaderID, Kind: e.CredentialKind, MatchKey: e.matchKey,
+			StoredPersonID: b.storedPersonIDs[index],
+		}
+		if !e.isLive(b.now) {
+			lookups[index].PastAt = e.At
+		}
+	}
+	return lookups
 }
 
 func (b *batch) addContext(context *eventContext) (err error) {
