@@ -14,7 +14,7 @@ import { useHasRoomForPicture, useIsLargeText, useScaledWindowWidth } from './us
 // The window width that each character of the title and tag needs for them to sit side by side.
 const WIDTH_PER_CHARACTER = 10;
 // The window width that each character of a tag needs for it to fit the trailing column unwrapped.
-const WIDTH_PER_TAG_CHARACTER = 21;
+const WIDTH_PER_TAG_CHARACTER = 21.5;
 const STATUS_BESIDE_TEXT: BoxProps = { alignItems: 'flex-end', gap: 'xs', maxWidth: '44%' };
 const STATUS_BELOW_TEXT: BoxProps = {
   flexDirection: 'row',
