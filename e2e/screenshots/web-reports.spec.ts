@@ -10,9 +10,9 @@ import { submitWebSignIn } from '../support/web-reports';
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'screenshots/web');
 const REPORT_HEIGHT = 2200;
 
-/** Writes the page at a phone's and a desktop's width, and checks it with axe. */
+/** Writes the page at each phone's width and a desktop's, and checks it with axe. */
 async function captureWebPage(page: Page, name: string, height = 800) {
-  for (const width of [390, 1280]) {
+  for (const width of [320, 390, 430, 1280]) {
     await page.setViewportSize({ width, height });
     await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${name}-${width}.png`) });
   }

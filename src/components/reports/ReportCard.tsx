@@ -12,11 +12,11 @@ import {
   SkeletonGroup,
   Text,
 } from '@/components/shared';
-import { useReport } from '@/hooks/use-reports';
-import { useSelectedSite, useSiteToday } from '@/hooks/use-selected-site';
+import { useHasRoomForPicture } from '@/components/shared/use-is-large-text';
 
-import { getDefaultPreset, REPORTS } from './report-kinds';
+import { REPORTS } from './report-kinds';
 import { describeChart, formatFigure, hasChartData } from './report-text';
+import { useDefaultReport } from './use-default-report';
 
 const CHART_HEIGHT = 36;
 
@@ -24,16 +24,16 @@ const CHART_HEIGHT = 36;
 export function ReportCard({ kind }: { kind: MainReportKind }) {
   const navigation = useNavigation();
   const { title, description, icon, tone, previewKeys } = REPORTS[kind];
-  const preset = getDefaultPreset(kind, useSiteToday());
-  const query = useReport(kind, { ...preset.range, siteId: useSelectedSite()?.id });
+  const hasRoomForPicture = useHasRoomForPicture();
+  const { preset, query } = useDefaultReport(kind);
   const summary = query.firstPage?.summary;
 
   return (
     <Card gap="sm" onPress={() => navigation.navigate('Report', { kind })}>
       <Box flexDirection="row" alignItems="center" gap="sm">
-        <IconBadge icon={icon} tone={tone} />
+        {hasRoomForPicture && <IconBadge icon={icon} tone={tone} />}
         <Box flex={1}>
-          <Text variant="subheading">{title}</Text>
+          <Text variant="rowTitle">{title}</Text>
           <Text variant="caption">{description}</Text>
         </Box>
         <Icon name="chevron-forward" size={18} color="textSecondary" />

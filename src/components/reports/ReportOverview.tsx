@@ -9,6 +9,8 @@ import {
   StatTile,
   Text,
 } from '@/components/shared';
+import { useScaledWindowWidth } from '@/components/shared/use-is-large-text';
+import { NARROW_WINDOW_WIDTH } from '@/theme/theme';
 
 import { describeChart, formatFigure, hasChartData } from './report-text';
 import { SiteComparison } from './SiteComparison';
@@ -27,8 +29,10 @@ export function ReportOverview({ summary }: { summary: ReportSummary }) {
   );
 }
 
-/** Six figures fill two rows of three. Otherwise short counts share a row, and the rest pair up. */
+/** Where there is room, six figures fill two rows and short counts share one. The rest pair up. */
 function HeadlineFigures({ figures }: { figures: ReportFigure[] }) {
+  const isNarrow = useScaledWindowWidth() < NARROW_WINDOW_WIDTH;
+  if (isNarrow) return <FigureTiles figures={figures} maxColumns={2} />;
   if (figures.length === 6) return <FigureTiles figures={figures} maxColumns={3} />;
 
   const counts = figures.filter((figure) => figure.unit === 'count');

@@ -17,7 +17,7 @@ interface ReportDescription {
 export const REPORTS: Record<MainReportKind, ReportDescription> = {
   attendance: {
     title: 'Attendance summary',
-    description: 'Days, hours, overtime and leave',
+    description: 'Hours, overtime and leave',
     emptyMessage: 'Nobody was employed here on these dates.',
     icon: 'calendar',
     tone: 'success',
@@ -25,7 +25,7 @@ export const REPORTS: Record<MainReportKind, ReportDescription> = {
   },
   'door-events': {
     title: 'Door events',
-    description: 'Every swipe, granted or denied',
+    description: 'Every swipe and its result',
     emptyMessage: 'Nobody swiped at a door on these dates.',
     icon: 'swap-horizontal',
     tone: 'info',

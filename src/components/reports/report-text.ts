@@ -1,8 +1,22 @@
+import { minutesInHour } from 'date-fns/constants';
+
 import type { ReportChart, ReportFigure } from '@/api/schema.gen';
 import { formatNumber } from '@/lib/format-text';
 import { formatDuration, formatSeconds } from '@/lib/format-time';
 
-const FORMATTERS_BY_UNIT = { count: formatNumber, minutes: formatDuration, seconds: formatSeconds };
+const MIN_ROUNDED_HOURS = 1000;
+
+/** Rounds a total of MIN_ROUNDED_HOURS or more to whole hours, so that it fits its tile. */
+function formatTotalMinutes(minutes: number): string {
+  const hours = Math.round(minutes / minutesInHour);
+  return formatDuration(hours < MIN_ROUNDED_HOURS ? minutes : hours * minutesInHour);
+}
+
+const FORMATTERS_BY_UNIT = {
+  count: formatNumber,
+  minutes: formatTotalMinutes,
+  seconds: formatSeconds,
+};
 
 export function formatFigure({ value, unit }: ReportFigure): string {
   return value === undefined ? '–' : FORMATTERS_BY_UNIT[unit](value);

@@ -44,3 +44,12 @@ td.text:last-child { grid-column: 1 / -1; }
 td.blank { display: none; }
 .sites td.title { width: auto; }
 .sites tr:not(:has(td:nth-child(6))) { grid-template-columns: repeat(2, minmax(0, 1fr)); }
+
+@media (max-width: 359px) {
+  h1 { font-size: 1.5rem; }
+  .segments a { padding: 0 6px; font-size: 0.75rem; }
+  .figures dd { font-size: 1.125rem; }
+  .figures dt { font-size: 0.75rem; }
+  .account span { display: none; }
+  tr { grid-template-columns: repeat(2, minmax(0, 1fr)); }
+}
