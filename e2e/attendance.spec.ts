@@ -32,6 +32,16 @@ test('totals and search narrow the grid', async ({ page, phone, org }) => {
   await expect(names).toHaveText(['Priya Nair']);
 });
 
+test('someone who is not in yet is listed with their shift', async ({ page, phone, org }) => {
+  await createTeam(org);
+
+  await phone.signIn(org.admin, '/attendance');
+
+  await expect(
+    page.getByRole('button', { name: 'Priya Nair Shift 09:00–17:00 Not in yet' }),
+  ).toBeVisible();
+});
+
 test('a swipe on the date strip shows the previous week', async ({ page, phone, org }) => {
   await createTeam(org);
   await phone.signIn(org.admin, '/attendance');

@@ -20,6 +20,19 @@ test('leave that HR approves shows in the calendar', async ({ page, phone, creat
   await expect(page.getByRole('button', { name: 'Sat 6 Mar, Week off' })).toBeVisible();
 });
 
+test("a leave request's dates open the person's month", async ({ page, phone, org }) => {
+  const { hr, requestLeave } = await createOffice(org);
+  await requestLeave('2027-04-06', '2027-04-07');
+  await phone.signIn(hr, '/approvals');
+
+  await page.getByRole('button', { name: /Priya Nair 6–7 Apr/ }).click();
+  await page.getByRole('button', { name: /^Dates/ }).click();
+
+  await expect(
+    page.getByRole('button', { name: 'Tue 6 Apr, Scheduled, leave pending' }),
+  ).toBeVisible();
+});
+
 test('a long request keeps Approve in view', async ({ page, phone, org }) => {
   const { hr, requestLeave } = await createOffice(org);
   await requestLeave('2027-03-02', '2027-03-04', 'Family trip\n'.repeat(30));
@@ -78,6 +91,40 @@ test('an approved correction completes a day', async ({ page, phone, createPhone
   await hrPhone.page.getByRole('button', { name: 'Approve', exact: true }).click();
 
   await expect(page.getByRole('button', { name: 'Fri 26 Feb, Present · late' })).toBeVisible();
+});
+
+test('a missing punch is queued offline for a day that was never opened', async ({
+  page,
+  phone,
+  org,
+}) => {
+  const { host, postPunch } = await createOffice(org);
+  await postPunch('in', '02-26T09:25');
+  await phone.signIn(host, '/my-time');
+  const prompt = page.getByRole('button', { name: /No out punch on 26 Feb/ });
+  await prompt.waitFor();
+  await phone.goOffline();
+  await prompt.click();
+  await page.getByRole('button', { name: /^Time/ }).click();
+  await phone.pickDateTime('17:00');
+  await page.getByLabel('Reason').fill('The reader was off');
+  await page.getByRole('button', { name: 'Send request' }).click();
+  await expect(page.getByRole('button', { name: 'Add out 17:00 Queued' })).toBeVisible();
+
+  await phone.goOnline();
+
+  await expect(page.getByRole('button', { name: 'Add out 17:00 Pending' })).toBeVisible();
+});
+
+test('leave asked for from a day starts on that day', async ({ page, phone, org }) => {
+  const { host } = await createOffice(org);
+  await phone.signIn(host, '/my-time');
+
+  await page.getByRole('button', { name: 'Fri 5 Mar, Scheduled' }).click();
+  await page.getByRole('button', { name: 'Request leave' }).click();
+  await page.getByRole('button', { name: 'Send request' }).click();
+
+  await expect(page.getByRole('button', { name: '5 Mar Annual · 1 day Pending' })).toBeVisible();
 });
 
 test('HR approves several days of overtime at once', async ({ page, phone, org }) => {

@@ -34,7 +34,7 @@ test('the warning leads to the incomplete day', async ({ page, phone, org }) => 
   await expect(page.getByText('1 incomplete day and 1 pending approval')).toBeVisible();
 
   await page.getByText('See the days').click();
-  await page.getByText('Tue 2 Mar · In 09:00, no out').click();
+  await page.getByText('Tue 2 Mar · No out punch').click();
 
   await expect(page).toHaveURL(/attendance\/.+\/2027-03-02$/);
 });

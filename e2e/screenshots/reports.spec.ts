@@ -20,7 +20,7 @@ test("HR's attendance report", async ({ page, phone, logins, captureScreen }) =>
   await captureScreen('report-attendance');
 
   await page.getByText('See the days').click();
-  await expect(page.getByText('no out').first()).toBeVisible();
+  await expect(page.getByText('No out punch').first()).toBeVisible();
   await captureScreen('report-incomplete-days');
 
   await page.getByRole('button', { name: 'Back' }).click();

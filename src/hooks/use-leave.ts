@@ -26,6 +26,10 @@ export function useLeaveRequests(personId: string) {
   return { ...query, items: useItemsWithQueuedRows('LeaveRequest', query.items, belongsInList) };
 }
 
+export function usePendingLeave(personId: string): LeaveRequest[] {
+  return useLeaveRequests(personId).items.filter(({ state }) => state === 'pending');
+}
+
 export function useLeavePreview(query: QueryOf<'/leave-preview'>) {
   return useApiQuery(LEAVE_TOPICS, previewLeave(query), { persistence: 'never' });
 }

@@ -7,7 +7,7 @@ import type {
   PunchCorrection,
 } from '@/api/schema.gen';
 
-import { formatCount, joinParts } from './format-text';
+import { formatCount, joinParts, preventWrapping } from './format-text';
 import { formatDate, formatDateRange, formatDuration, formatTime } from './format-time';
 
 export type ApprovalItem = LeaveRequest | OvertimeApproval | PunchCorrection;
@@ -60,11 +60,16 @@ export function formatItemDates(item: ApprovalItem, today: string): string {
   return isLeave(item) ? formatDateRange(item) : formatDate(item.date);
 }
 
+/** Returns "Half day" or "2 days". */
+export function formatLeaveLength({ days }: Pick<LeaveRequest, 'days'>): string {
+  return days === 0.5 ? 'Half day' : formatCount(days, 'day');
+}
+
 /** Returns "Annual · 2 days", "1h 5m overtime" or "Add out 17:00". */
 export function describeItem(item: ApprovalItem): string {
   // A request that was queued offline has no count of days yet.
   if (isLeave(item)) {
-    return joinParts(item.leaveTypeName, item.days > 0 && formatCount(item.days, 'day'));
+    return joinParts(item.leaveTypeName, item.days > 0 && preventWrapping(formatLeaveLength(item)));
   }
   if (isOvertime(item)) return `${formatDuration(item.overtimeMin)} overtime`;
   return describeCorrection(item);

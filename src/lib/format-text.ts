@@ -20,6 +20,11 @@ export function joinParts(...parts: (string | false | null | undefined)[]): stri
   return parts.filter(Boolean).join(' · ');
 }
 
+/** Makes the spaces of `text` non-breaking, so that "13 Jan" wraps as one word. */
+export function preventWrapping(text: string): string {
+  return text.replaceAll(' ', '\u00a0');
+}
+
 /** Returns the first letter, with its combining marks, of the first and last words of `name`. */
 export function getInitials(name: string): string {
   const [first = '', ...rest] = name

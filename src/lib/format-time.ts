@@ -103,7 +103,7 @@ function formatLargestUnit(minutes: number): string {
   return formatCount(Math.floor(minutes / minutesInDay), 'day');
 }
 
-function isSameYear(left: string, right: string): boolean {
+export function isSameYear(left: string, right: string): boolean {
   return left.slice(0, 4) === right.slice(0, 4);
 }
 

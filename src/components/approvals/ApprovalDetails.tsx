@@ -5,10 +5,12 @@ import { PendingCorrectionEffect } from '@/components/corrections/CorrectionEffe
 import { LeaveContextCards } from '@/components/leave/LeaveContextCards';
 import { Banner, Card, DetailList, Tag, Text, type DetailItem } from '@/components/shared';
 import { useNow } from '@/hooks/use-now';
+import { useSiteToday } from '@/hooks/use-selected-site';
 import { useUserSites } from '@/hooks/use-session';
 import { HALF_DAY_LABELS, isLeave, isOvertime, type ApprovalItem } from '@/lib/approval-items';
+import { getMonthPart } from '@/lib/calendar';
 import { joinParts } from '@/lib/format-text';
-import { formatDate, formatDayAndTime } from '@/lib/format-time';
+import { formatDate, formatDateWithYear, formatDayAndTime, isSameYear } from '@/lib/format-time';
 import type { QueuedWrite } from '@/store/write-queue';
 
 import { getItemTag, STATE_TAGS } from './approval-appearance';
@@ -25,6 +27,7 @@ interface ApprovalDetailsProps {
 export function ApprovalDetails({ item, write, canDecide, onNavigate }: ApprovalDetailsProps) {
   const navigation = useNavigation();
   const nowMs = useNow();
+  const today = useSiteToday();
   const hasSeveralSites = useUserSites().length > 1;
   const { decision } = item;
   const request = isOvertime(item) ? undefined : item;
@@ -33,8 +36,17 @@ export function ApprovalDetails({ item, write, canDecide, onNavigate }: Approval
     onNavigate();
     navigation.navigate('AttendanceDay', { personId: item.personId, date });
   };
+  const openMonth = (date: string) => {
+    onNavigate();
+    const params = { personId: item.personId, month: getMonthPart(date) };
+    navigation.navigate('PersonMonth', params, { pop: true });
+  };
   const dates: DetailItem = isLeave(item)
-    ? { label: 'Dates', value: describeLeaveDates(item) }
+    ? {
+        label: 'Dates',
+        value: describeLeaveDates(item, today),
+        onPress: canDecide ? () => openMonth(item.from) : undefined,
+      }
     : { label: 'Day', value: formatDate(item.date), onPress: () => openDay(item.date) };
 
   return (
@@ -65,9 +77,11 @@ export function ApprovalDetails({ item, write, canDecide, onNavigate }: Approval
   );
 }
 
-function describeLeaveDates({ from, to, halfDay }: LeaveRequest): string {
-  if (from !== to) return `${formatDate(from)} – ${formatDate(to)}`;
-  return joinParts(formatDate(from), halfDay && HALF_DAY_LABELS[halfDay]);
+function describeLeaveDates({ from, to, halfDay }: LeaveRequest, today: string): string {
+  const isCurrentYear = [from, to].every((date) => isSameYear(date, today));
+  const formatLeaveDate = isCurrentYear ? formatDate : formatDateWithYear;
+  if (from !== to) return `${formatLeaveDate(from)} – ${formatLeaveDate(to)}`;
+  return joinParts(formatLeaveDate(from), halfDay && HALF_DAY_LABELS[halfDay]);
 }
 
 function QuotedText({ label, text }: { label: string; text: string | undefined }) {

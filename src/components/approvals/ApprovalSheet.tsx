@@ -1,22 +1,22 @@
 import { useState } from 'react';
 
 import { getErrorMessage } from '@/api/api-error';
-import type { ApprovalOutcome } from '@/api/schema.gen';
+import type { ApprovalKind, ApprovalOutcome } from '@/api/schema.gen';
 import { Banner, Button, FieldRow, Sheet, useSheet } from '@/components/shared';
 import { useFindItemWrite } from '@/hooks/use-approvals';
-import { useSiteToday } from '@/hooks/use-selected-site';
 import { useSessionUser } from '@/hooks/use-session';
-import {
-  describeItem,
-  formatItemDates,
-  getApprovalKind,
-  type ApprovalItem,
-} from '@/lib/approval-items';
+import { describeItem, getApprovalKind, type ApprovalItem } from '@/lib/approval-items';
 
 import { ApprovalDetails } from './ApprovalDetails';
 import { CANCEL_TEXTS, CancelSheet } from './CancelSheet';
 import { DecisionSheet } from './DecisionSheet';
 import { useDecision } from './use-decision';
+
+const OWN_ITEM_TITLES: Record<ApprovalKind, string> = {
+  leave: 'Your leave',
+  overtime: 'Your overtime',
+  correction: 'Your correction',
+};
 
 interface OpenSheetProps {
   item: ApprovalItem;
@@ -32,7 +32,6 @@ function OpenApprovalSheet({ item, onClose }: OpenSheetProps) {
   const kind = getApprovalKind(item);
   const isOwn = useSessionUser().personId === item.personId;
   const write = useFindItemWrite()(item);
-  const today = useSiteToday();
   const { decideItems, isPending } = useDecision(kind, [item]);
   const [outcome, setOutcome] = useState<ApprovalOutcome>();
   const [errorMessage, setErrorMessage] = useState(write?.errorMessage);
@@ -75,7 +74,7 @@ function OpenApprovalSheet({ item, onClose }: OpenSheetProps) {
       <Sheet
         isOpen
         onClose={onClose}
-        title={isOwn ? formatItemDates(item, today) : item.personName}
+        title={isOwn ? OWN_ITEM_TITLES[kind] : item.personName}
         subtitle={describeItem(item)}
         footer={canDecide ? decisionButtons : cancelButton}
       >

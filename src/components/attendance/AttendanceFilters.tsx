@@ -24,35 +24,49 @@ const CHIPS = [
 
 interface AttendanceFiltersProps {
   totals: AttendanceTotals | undefined;
+  /** Leaves the tiles' room to the grid's error state. */
+  isUnavailable: boolean;
+  isFutureDate: boolean;
   value: AttendanceFilter;
   onChange: (filter: AttendanceFilter) => void;
 }
 
 /** A day's totals. Pressing one filters the grid, and pressing it again clears the filter. */
-export function AttendanceFilters({ totals, value, onChange }: AttendanceFiltersProps) {
+export function AttendanceFilters({
+  totals,
+  isUnavailable,
+  isFutureDate,
+  value,
+  onChange,
+}: AttendanceFiltersProps) {
   const toggleFilter = (filter: AttendanceFilter) => onChange(filter === value ? 'all' : filter);
 
   return (
     <Box gap="s">
-      <StatRow>
-        {TOTAL_TILES.map(({ filter, label, tone }) => (
-          <StatTile
-            key={filter}
-            label={label}
-            tone={tone}
-            value={totals?.[filter] ?? '–'}
-            isSelected={filter === value}
-            onPress={() => toggleFilter(filter)}
-          />
-        ))}
-      </StatRow>
+      {!isUnavailable && (
+        <StatRow>
+          {TOTAL_TILES.map(({ filter, label, tone }) => (
+            <StatTile
+              key={filter}
+              label={label}
+              tone={tone}
+              value={totals?.[filter] ?? '–'}
+              isSelected={filter === value}
+              onPress={() => toggleFilter(filter)}
+            />
+          ))}
+        </StatRow>
+      )}
       <ChipRow>
         <SiteChip />
         {CHIPS.filter(({ filter }) => filter === value || totals?.[filter]).map(
           ({ filter, label }) => (
             <FilterChip
               key={filter}
-              label={formatLabelWithCount(label, totals?.[filter])}
+              label={formatLabelWithCount(
+                filter === 'notInYet' && isFutureDate ? 'Scheduled' : label,
+                totals?.[filter],
+              )}
               isSelected={filter === value}
               onPress={() => toggleFilter(filter)}
             />

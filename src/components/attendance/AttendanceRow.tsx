@@ -3,10 +3,11 @@ import { memo } from 'react';
 
 import type { AttendanceDay } from '@/api/schema.gen';
 import { Avatar, Box, Card, Skeleton, SkeletonGroup, Tag, Text } from '@/components/shared';
+import { useHasRoomForPicture } from '@/components/shared/use-is-large-text';
 import { isDeepEqual } from '@/lib/is-deep-equal';
 
-import { getDayAppearance } from './day-appearance';
-import { WorkedTime } from './WorkedTime';
+import { getDayAppearance, hasPunches } from './day-appearance';
+import { WorkedTime, WorkedTimeSkeleton } from './WorkedTime';
 
 const AVATAR_SIZE = 32;
 
@@ -18,7 +19,9 @@ interface AttendanceRowProps {
 /** One person's day in the grid. It opens the day's punches. */
 export const AttendanceRow = memo(function AttendanceRow({ day, today }: AttendanceRowProps) {
   const navigation = useNavigation();
+  const hasRoomForPicture = useHasRoomForPicture();
   const appearance = getDayAppearance(day, today);
+  const showsShift = !hasPunches(day) && day.duePart !== undefined && day.duePart !== 'none';
 
   return (
     <Card
@@ -29,7 +32,9 @@ export const AttendanceRow = memo(function AttendanceRow({ day, today }: Attenda
       }
     >
       <Box flexDirection="row" alignItems="center" gap="sm">
-        <Avatar name={day.personName} size={AVATAR_SIZE} tone={appearance.tone} />
+        {hasRoomForPicture && (
+          <Avatar name={day.personName} size={AVATAR_SIZE} tone={appearance.tone} />
+        )}
         <Box
           flex={1}
           flexDirection="row"
@@ -39,9 +44,12 @@ export const AttendanceRow = memo(function AttendanceRow({ day, today }: Attenda
           columnGap="s"
           rowGap="xs"
         >
-          <Text variant="rowTitle" flexShrink={1}>
-            {day.personName}
-          </Text>
+          <Box flexShrink={1}>
+            <Text variant="rowTitle">{day.personName}</Text>
+            {showsShift && (
+              <Text variant="caption">{`Shift ${day.shiftStart}–${day.shiftEnd}`}</Text>
+            )}
+          </Box>
           <Tag {...appearance} />
         </Box>
       </Box>
@@ -60,8 +68,7 @@ export function AttendanceRowsSkeleton() {
             <Skeleton width={AVATAR_SIZE} height={AVATAR_SIZE} borderRadius="pill" />
             <Skeleton width="45%" height={14} />
           </Box>
-          <Skeleton height={6} />
-          <Skeleton height={36} />
+          <WorkedTimeSkeleton />
         </Card>
       ))}
     </SkeletonGroup>

@@ -6,10 +6,13 @@ import { sizes, type Color } from '@/theme/theme';
 
 import { getDayAppearance } from './day-appearance';
 
+export const MAX_CALENDAR_FONT_SCALE = 1.5;
+
 interface CalendarDayProps {
   date: string;
   today: string;
   day?: AttendanceDay;
+  hasPendingLeave: boolean;
   isSelected: boolean;
   isDisabled: boolean;
   onPress: () => void;
@@ -31,14 +34,17 @@ function getColors({ day, today, isSelected, isDisabled }: CalendarDayProps): {
 
 /** One cell of a MonthCalendar. */
 export function CalendarDay(props: CalendarDayProps) {
-  const { date, today, day, isDisabled, onPress } = props;
+  const { date, today, day, hasPendingLeave, isDisabled, onPress } = props;
   const colors = getColors(props);
+  const labelParts = [
+    formatDate(date),
+    day && getDayAppearance(day, today).label,
+    hasPendingLeave && 'leave pending',
+  ];
 
   return (
     <PressableBox
-      aria-label={
-        day ? `${formatDate(date)}, ${getDayAppearance(day, today).label}` : formatDate(date)
-      }
+      aria-label={labelParts.filter(Boolean).join(', ')}
       disabled={isDisabled}
       onPress={onPress}
       flex={1}
@@ -50,11 +56,17 @@ export function CalendarDay(props: CalendarDayProps) {
         alignItems="center"
         justifyContent="center"
         borderRadius="input"
-        borderWidth={date === today ? 2 : 0}
-        borderColor="white"
+        borderWidth={date === today || hasPendingLeave ? 2 : 0}
+        borderStyle={hasPendingLeave ? 'dashed' : 'solid'}
+        borderColor={date === today ? 'white' : 'violet'}
         backgroundColor={colors.fill}
       >
-        <Text variant="labelStrong" color={colors.text} maxFontSizeMultiplier={1.5} isTabular>
+        <Text
+          variant="labelStrong"
+          color={colors.text}
+          maxFontSizeMultiplier={MAX_CALENDAR_FONT_SCALE}
+          isTabular
+        >
           {parseDate(date).getDate()}
         </Text>
       </Box>

@@ -1,5 +1,6 @@
 import type { AttendanceDayDetail } from '@/api/schema.gen';
 import { Avatar, Box, Card, Tag, Text } from '@/components/shared';
+import { useHasRoomForPicture } from '@/components/shared/use-is-large-text';
 import { useSiteToday } from '@/hooks/use-selected-site';
 import { joinParts } from '@/lib/format-text';
 
@@ -8,11 +9,12 @@ import { WorkedTime } from './WorkedTime';
 
 /** Whose day it is, with its status, shift and figures. */
 export function DaySummary({ detail: { day, shift, siteName } }: { detail: AttendanceDayDetail }) {
+  const hasRoomForPicture = useHasRoomForPicture();
   const appearance = getDayAppearance(day, useSiteToday());
   return (
     <Card gap="sm">
       <Box flexDirection="row" alignItems="center" gap="sm">
-        <Avatar name={day.personName} tone={appearance.tone} />
+        {hasRoomForPicture && <Avatar name={day.personName} tone={appearance.tone} />}
         <Box flex={1}>
           <Text variant="subheading">{day.personName}</Text>
           <Text variant="caption">{joinParts(day.employeeCode, siteName)}</Text>

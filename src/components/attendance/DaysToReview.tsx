@@ -2,17 +2,19 @@ import { useNavigation } from '@react-navigation/native';
 
 import type { AttendanceDay } from '@/api/schema.gen';
 import { IconBadge, ListRow } from '@/components/shared';
+import { preventWrapping } from '@/lib/format-text';
 import { formatShortDate } from '@/lib/format-time';
 
-function getProblemLabel(day: AttendanceDay): string {
-  if (day.status !== 'incomplete') return 'Punched during leave';
+/** Names the punch that an incomplete day lacks. */
+export function describeMissingPunch(day: Pick<AttendanceDay, 'firstIn' | 'lastOut'>): string {
   if (!day.firstIn) return 'No in punch';
   return day.lastOut ? 'Missing punch' : 'No out punch';
 }
 
 /** Returns text such as "No out punch on 13 Jan". */
 export function describeProblem(day: AttendanceDay): string {
-  return `${getProblemLabel(day)} on ${formatShortDate(day.date)}`;
+  const problem = day.status === 'incomplete' ? describeMissingPunch(day) : 'Punched during leave';
+  return `${problem} on ${preventWrapping(formatShortDate(day.date))}`;
 }
 
 /** A row for each of one person's `days` that has a missing punch or punches during leave. */

@@ -2,13 +2,13 @@ import type { AttendanceDay } from '@/api/schema.gen';
 import { Box, Card, IconButton, Legend, Text } from '@/components/shared';
 import { addMonthsToMonth, getMonthPart, listMonthWeeks } from '@/lib/calendar';
 import { formatMonth } from '@/lib/format-time';
+import type { DateRange } from '@/lib/site-time';
 import { WEEKDAYS } from '@/lib/weekdays';
 
-import { CalendarDay } from './CalendarDay';
-import { LATE_APPEARANCE, STATUS_APPEARANCE } from './day-appearance';
+import { CalendarDay, MAX_CALENDAR_FONT_SCALE } from './CalendarDay';
+import { getDayAppearance, LATE_APPEARANCE, STATUS_APPEARANCE } from './day-appearance';
 
-const { present, leave, incomplete } = STATUS_APPEARANCE;
-const OCCASIONAL_STATUSES = ['absent', 'holiday'] as const;
+const { present, leave, incomplete, absent, holiday } = STATUS_APPEARANCE;
 
 interface MonthCalendarProps {
   /** `YYYY-MM`. */
@@ -17,21 +17,21 @@ interface MonthCalendarProps {
   today: string;
   /** One person's days, which colour the dates. Without it, the calendar is a plain date picker. */
   days?: readonly AttendanceDay[];
+  /** Outlines the working days in these ranges. */
+  pendingLeave?: readonly DateRange[];
   selectedDate?: string;
   onSelectDate: (date: string) => void;
 }
 
-function listLegendItems(days: readonly AttendanceDay[]) {
-  const occurring = OCCASIONAL_STATUSES.filter((status) =>
-    days.some((day) => day.status === status),
+/** Returns the key to the colours that `days` use. */
+function listLegendItems(days: readonly AttendanceDay[], today: string) {
+  // A key while the days load keeps the content below from moving.
+  if (days.length === 0) return [present, LATE_APPEARANCE, leave, incomplete];
+  const tones = days.map((day) => getDayAppearance(day, today).tone);
+  const items = [present, LATE_APPEARANCE, leave, incomplete, absent].filter(({ tone }) =>
+    tones.includes(tone),
   );
-  return [
-    present,
-    LATE_APPEARANCE,
-    leave,
-    incomplete,
-    ...occurring.map((status) => STATUS_APPEARANCE[status]),
-  ];
+  return days.some((day) => day.status === 'holiday') ? [...items, holiday] : items;
 }
 
 export function MonthCalendar({
@@ -39,9 +39,15 @@ export function MonthCalendar({
   onMonthChange,
   today,
   days,
+  pendingLeave = [],
   selectedDate,
   onSelectDate,
 }: MonthCalendarProps) {
+  const legendItems = days ? listLegendItems(days, today) : [];
+  const pendingDates = (days ?? [])
+    .filter((day) => day.duePart !== 'none')
+    .map((day) => day.date)
+    .filter((date) => pendingLeave.some(({ from, to }) => from <= date && date <= to));
   const renderDate = (date: string) => {
     if (getMonthPart(date) !== month) return <Box key={date} flex={1} />;
     const day = days?.find((candidate) => candidate.date === date);
@@ -51,6 +57,7 @@ export function MonthCalendar({
         date={date}
         today={today}
         day={day}
+        hasPendingLeave={pendingDates.includes(date)}
         isSelected={date === selectedDate}
         isDisabled={Boolean(days) && !day}
         onPress={() => onSelectDate(date)}
@@ -67,7 +74,14 @@ export function MonthCalendar({
           variant="plain"
           onPress={() => onMonthChange(addMonthsToMonth(month, -1))}
         />
-        <Text role="heading" aria-live="polite" variant="subheading" flex={1} textAlign="center">
+        <Text
+          role="heading"
+          aria-live="polite"
+          variant="subheading"
+          maxFontSizeMultiplier={MAX_CALENDAR_FONT_SCALE}
+          flex={1}
+          textAlign="center"
+        >
           {formatMonth(month)}
         </Text>
         <IconButton
@@ -79,7 +93,13 @@ export function MonthCalendar({
       </Box>
       <Box aria-hidden flexDirection="row" paddingBottom="xs">
         {WEEKDAYS.map(({ label }) => (
-          <Text key={label} variant="caption" flex={1} textAlign="center">
+          <Text
+            key={label}
+            variant="caption"
+            maxFontSizeMultiplier={MAX_CALENDAR_FONT_SCALE}
+            flex={1}
+            textAlign="center"
+          >
             {label[0]}
           </Text>
         ))}
@@ -89,10 +109,15 @@ export function MonthCalendar({
           {week.map(renderDate)}
         </Box>
       ))}
-      {days && (
+      {legendItems.length > 0 && (
         <Box paddingTop="sm" paddingBottom="xs">
-          <Legend items={listLegendItems(days)} />
+          <Legend items={legendItems} />
         </Box>
+      )}
+      {pendingDates.length > 0 && (
+        <Text variant="micro" textAlign="center" paddingTop="xs">
+          Dashed days have leave waiting for approval
+        </Text>
       )}
     </Card>
   );

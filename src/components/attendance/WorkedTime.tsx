@@ -1,4 +1,5 @@
 import type { AttendanceDay } from '@/api/schema.gen';
+import { Box, Skeleton } from '@/components/shared';
 import type { Tone } from '@/theme/theme';
 
 import { hasPunches } from './day-appearance';
@@ -12,6 +13,22 @@ export function WorkedTime({ day, tone }: { day: AttendanceDay; tone: Tone }) {
     <>
       <ShiftBar day={day} tone={tone} />
       <DayFigures day={day} />
+    </>
+  );
+}
+
+export function WorkedTimeSkeleton() {
+  return (
+    <>
+      <Skeleton height={6} />
+      <Box flexDirection="row" gap="sm">
+        {Array.from({ length: 6 }, (_, index) => (
+          <Box key={index} flex={1} gap="s" paddingVertical="xs">
+            <Skeleton width="60%" height={8} />
+            <Skeleton />
+          </Box>
+        ))}
+      </Box>
     </>
   );
 }

@@ -6,6 +6,7 @@ import { DayFigures } from '@/components/attendance/DayFigures';
 import { formatPunchTime } from '@/components/attendance/explain-figures';
 import { DIRECTION_LABELS } from '@/components/door-events/door-event-labels';
 import {
+  Banner,
   Card,
   SegmentedField,
   SelectField,
@@ -13,6 +14,7 @@ import {
   TimeField,
   useFormField,
 } from '@/components/shared';
+import { formatTime } from '@/lib/format-time';
 
 import { toPunchChange, type CorrectionFormValues } from './correction-form';
 import { DraftCorrectionEffect } from './CorrectionEffectCard';
@@ -42,6 +44,9 @@ export function CorrectionFields({
   const countedPunches = punches.filter((punch) => !punch.ignoredReason);
   const change = toPunchChange(values);
   const isComplete = !Object.values(change).includes('');
+  const replacedPunch = countedPunches.find(({ id }) => id === change.replacedPunchId);
+  const suggestedTimestamp =
+    replacedPunch?.at ?? (values.direction === 'in' ? duty?.start : duty?.end);
   const formatAt = (at: string) => formatPunchTime(at, day.date);
 
   // The server's refusal shows under the time, but depends on these fields too.
@@ -74,6 +79,7 @@ export function CorrectionFields({
         <SelectField
           name="replacedPunchId"
           label="Punch"
+          placeholder="Choose a punch"
           options={countedPunches.map((punch) => ({
             value: punch.id,
             label: `${DIRECTION_LABELS[punch.direction]} ${formatAt(punch.at)}`,
@@ -84,10 +90,11 @@ export function CorrectionFields({
       )}
       {values.action !== 'remove' && (
         <>
-          <SegmentedField name="direction" label="Direction" options={DIRECTION_OPTIONS} />
+          <DirectionField />
           <TimeField
             name="time"
             label="Time"
+            initialTime={suggestedTimestamp && formatTime(suggestedTimestamp)}
             hint={duty && `The shift was ${formatAt(duty.start)} to ${formatAt(duty.end)}.`}
           />
         </>
@@ -95,13 +102,39 @@ export function CorrectionFields({
       {isComplete && !timeError && (
         <DraftCorrectionEffect personId={day.personId} date={day.date} {...change} />
       )}
-      <TextField
-        name="reason"
-        label="Reason"
-        placeholder="What happened?"
-        multiline
-        maxLength={500}
-      />
+      <ReasonField />
     </>
+  );
+}
+
+/** The fields for a day whose punches are unknown, to which a punch can only be added. */
+export function OfflineCorrectionFields() {
+  return (
+    <>
+      <Banner
+        tone="neutral"
+        icon="cloud-offline"
+        message="You're offline, so you can only add a missing punch. It is sent when you reconnect."
+      />
+      <DirectionField />
+      <TimeField name="time" label="Time" />
+      <ReasonField />
+    </>
+  );
+}
+
+function DirectionField() {
+  return <SegmentedField name="direction" label="Direction" options={DIRECTION_OPTIONS} />;
+}
+
+function ReasonField() {
+  return (
+    <TextField
+      name="reason"
+      label="Reason"
+      placeholder="What happened?"
+      multiline
+      maxLength={500}
+    />
   );
 }

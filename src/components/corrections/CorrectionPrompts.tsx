@@ -7,8 +7,19 @@ import { useCorrections } from '@/hooks/use-corrections';
 import { useSiteToday } from '@/hooks/use-selected-site';
 import { addMonthsToMonth, getMonthPart, getMonthRange } from '@/lib/calendar';
 
+interface CorrectionPromptsProps {
+  personId: string;
+  month: string;
+  /** Keeps only this many of the latest days. */
+  maxCount?: number;
+}
+
 /** A prompt for each incomplete day of `month` that has no correction waiting. */
-export function CorrectionPrompts({ personId, month }: { personId: string; month: string }) {
+export function CorrectionPrompts({
+  personId,
+  month,
+  maxCount = Infinity,
+}: CorrectionPromptsProps) {
   const navigation = useNavigation();
   // The previous month may not have been paid yet, so its prompts stay on the current one.
   const isCurrentMonth = getMonthPart(useSiteToday()) === month;
@@ -25,6 +36,7 @@ export function CorrectionPrompts({ personId, month }: { personId: string; month
 
   return days
     .filter((day) => !pendingDates.includes(day.date))
+    .slice(-maxCount)
     .map((day) => (
       <ListRow
         key={day.date}
@@ -32,7 +44,13 @@ export function CorrectionPrompts({ personId, month }: { personId: string; month
         title={describeProblem(day)}
         subtitle="Ask HR to correct it"
         hasChevron
-        onPress={() => navigation.navigate('CorrectionForm', { personId, date: day.date })}
+        onPress={() =>
+          navigation.navigate('CorrectionForm', {
+            personId,
+            date: day.date,
+            direction: day.firstIn ? 'out' : 'in',
+          })
+        }
       />
     ));
 }

@@ -21,8 +21,13 @@ export const correctionFormSchema = object({
   reason: string().trim().required('Say what happened.'),
 });
 
-export function buildInitialValues(detail: AttendanceDayDetail): CorrectionFormValues {
-  const direction = isOutPunchMissing(detail) ? 'out' : 'in';
+/** `fallbackDirection` applies to a day whose punches are unknown. */
+export function buildInitialValues(
+  detail: AttendanceDayDetail | null,
+  fallbackDirection: Direction = 'in',
+): CorrectionFormValues {
+  const isOutMissing = detail ? isOutPunchMissing(detail) : fallbackDirection === 'out';
+  const direction = isOutMissing ? 'out' : 'in';
   return { action: 'add', replacedPunchId: '', direction, time: '', reason: '' };
 }
 
@@ -37,16 +42,15 @@ export function toPunchChange({ action, replacedPunchId, direction, time }: Corr
 /** Returns the row to show while the correction is queued. The server settles the punch's date. */
 export function buildQueuedCorrection(
   values: CorrectionFormValues,
-  { day, siteName, punches }: AttendanceDayDetail,
-): Omit<PunchCorrection, 'id' | 'createdAt'> {
+  fields: Pick<PunchCorrection, 'id' | 'createdAt' | 'personId' | 'personName' | 'date'>,
+  detail: AttendanceDayDetail | null,
+): PunchCorrection {
   const { replacedPunchId, direction, time } = toPunchChange(values);
   return {
-    personId: day.personId,
-    personName: day.personName,
-    siteName,
-    date: day.date,
-    addedPunch: direction && { direction, at: `${day.date}T${time}:00` },
-    replacedPunch: punches.find((punch) => punch.id === replacedPunchId),
+    ...fields,
+    siteName: detail?.siteName ?? '',
+    addedPunch: direction && { direction, at: `${fields.date}T${time}:00` },
+    replacedPunch: detail?.punches.find((punch) => punch.id === replacedPunchId),
     reason: values.reason.trim(),
     state: 'pending',
     canCancel: true,

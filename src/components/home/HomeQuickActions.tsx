@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import type { Role } from '@/api/schema.gen';
-import { QuickAction, QuickActionRow, type IconName } from '@/components/shared';
+import { Button, QuickAction, QuickActionRow, type IconName } from '@/components/shared';
 import { useRole } from '@/hooks/use-session';
 import { useCanOpenRoute } from '@/navigation/route-access';
 import type { RouteName } from '@/navigation/types';
@@ -32,7 +32,17 @@ export function HomeQuickActions() {
   const navigation = useNavigation();
   const canOpenRoute = useCanOpenRoute();
   const routes = ROUTES_BY_ROLE[useRole()].filter(canOpenRoute);
-  if (routes.length === 0) return null;
+  const [firstRoute] = routes;
+  if (!firstRoute) return null;
+  if (routes.length === 1) {
+    return (
+      <Button
+        {...ACTIONS_BY_ROUTE[firstRoute]}
+        variant="secondary"
+        onPress={() => navigation.navigate(firstRoute)}
+      />
+    );
+  }
 
   return (
     <QuickActionRow>

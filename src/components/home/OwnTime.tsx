@@ -3,16 +3,18 @@ import { useNavigation } from '@react-navigation/native';
 import type { AttendanceDayDetail } from '@/api/schema.gen';
 import { getDayAppearance } from '@/components/attendance/day-appearance';
 import { formatPunchTime } from '@/components/attendance/explain-figures';
-import { WorkedTime } from '@/components/attendance/WorkedTime';
+import { WorkedTime, WorkedTimeSkeleton } from '@/components/attendance/WorkedTime';
+import { CorrectionPrompts } from '@/components/corrections/CorrectionPrompts';
 import { DIRECTION_LABELS } from '@/components/door-events/door-event-labels';
 import { LeaveBalances } from '@/components/leave/LeaveBalances';
 import {
   Banner,
   Box,
   Card,
-  ListSkeleton,
   QueryContent,
   Section,
+  Skeleton,
+  SkeletonGroup,
   Tag,
   Text,
 } from '@/components/shared';
@@ -20,13 +22,22 @@ import { useAttendanceDay } from '@/hooks/use-attendance';
 import { useNow } from '@/hooks/use-now';
 import { useSiteToday } from '@/hooks/use-selected-site';
 import { useSessionUser } from '@/hooks/use-session';
+import { getMonthPart } from '@/lib/calendar';
 import { joinParts } from '@/lib/format-text';
 import { addDaysToDate, parseDate } from '@/lib/site-time';
 
-/** The user's current attendance day, or why they have none. */
+/** The user's current attendance day and latest day to correct, or why they have none. */
 export function OwnDay() {
   const { personId } = useSessionUser();
-  if (personId) return <CurrentDay personId={personId} />;
+  const month = getMonthPart(useSiteToday());
+  if (personId) {
+    return (
+      <>
+        <CurrentDay personId={personId} />
+        <CorrectionPrompts personId={personId} month={month} maxCount={1} />
+      </>
+    );
+  }
   return (
     <Banner
       tone="info"
@@ -62,7 +73,7 @@ function CurrentDay({ personId }: { personId: string }) {
     );
   }
   return (
-    <QueryContent isSection query={query} skeleton={<ListSkeleton rowCount={2} />}>
+    <QueryContent isSection query={query} skeleton={<DayCardSkeleton />}>
       {(detail) => <DayCard detail={detail} today={today} />}
     </QueryContent>
   );
@@ -111,5 +122,18 @@ function DayCard({
       </Box>
       <WorkedTime day={day} tone={appearance.tone} />
     </Card>
+  );
+}
+
+function DayCardSkeleton() {
+  return (
+    <SkeletonGroup>
+      <Card gap="sm">
+        <Skeleton width="45%" height={14} />
+        <Skeleton width="55%" height={26} />
+        <Skeleton width="30%" />
+        <WorkedTimeSkeleton />
+      </Card>
+    </SkeletonGroup>
   );
 }

@@ -11,7 +11,6 @@ import {
   StatTile,
 } from '@/components/shared';
 import { useHomeSummary } from '@/hooks/use-home';
-import { useRole } from '@/hooks/use-session';
 import { useCanOpenRoute } from '@/navigation/route-access';
 
 import { OccupancyCard } from './OccupancyCard';
@@ -39,7 +38,6 @@ export function SiteFigures({ siteId }: { siteId: string }) {
 function FigureTiles({ summary }: { summary: HomeSummary }) {
   const navigation = useNavigation();
   const canOpenRoute = useCanOpenRoute();
-  const role = useRole();
   const { openAlarmCount, visitorsOnSiteCount, lateArrivalCount } = summary;
 
   return (
@@ -54,7 +52,7 @@ function FigureTiles({ summary }: { summary: HomeSummary }) {
       )}
       {canOpenRoute('Visitors') && (
         <StatTile
-          label={role === 'host' ? 'Your visitors on site' : 'Visitors on site'}
+          label="Visitors on site"
           value={visitorsOnSiteCount}
           onPress={() => navigation.navigate('Visitors', { tab: 'onSite' })}
         />
@@ -78,7 +76,6 @@ function FiguresSkeleton() {
       <Skeleton width="80%" />
     </Card>
   );
-  if (useRole() === 'host') return <SkeletonGroup>{tile}</SkeletonGroup>;
   return (
     <SkeletonGroup>
       <Card gap="m" marginBottom="xs">

@@ -38,6 +38,9 @@ export function LeaveFields({
   const fromError = useFormField('from').error;
   const toError = useFormField('to').error;
   const today = useSiteToday();
+  const typeOptions = balances.map(toTypeOption);
+  const selectedType = typeOptions.find(({ value }) => value === values.leaveTypeId);
+  const isSingleDate = values.from === values.to;
   const hasDates = values.from !== '' && values.to !== '';
 
   // The server's refusal shows under the last day, but depends on these fields too.
@@ -47,11 +50,16 @@ export function LeaveFields({
   );
 
   const changeFirstDay = (from: string) =>
-    setValues({ ...values, from, to: values.to < from ? from : values.to });
+    setValues({ ...values, from, to: isSingleDate || values.to < from ? from : values.to });
 
   return (
     <>
-      <SelectField name="leaveTypeId" label="Leave type" options={balances.map(toTypeOption)} />
+      <SelectField
+        name="leaveTypeId"
+        label="Leave type"
+        hint={selectedType?.description}
+        options={typeOptions}
+      />
       <DateInput
         label="First day"
         value={values.from}
@@ -60,7 +68,7 @@ export function LeaveFields({
         onChange={changeFirstDay}
       />
       <DateField name="to" label="Last day" minimumDate={values.from} initialDate={today} />
-      {hasDates && values.from === values.to && (
+      {hasDates && isSingleDate && (
         <SegmentedField name="dayPart" label="Part of the day" options={DAY_PART_OPTIONS} />
       )}
       {hasDates && !fromError && !toError && (

@@ -26,8 +26,14 @@ const RECORD_TEXTS = {
   toast: 'Leave recorded',
 };
 
+interface LeaveFormProps {
+  personId: string;
+  personName: string;
+  initialDate?: string;
+}
+
 /** A whole screen on which users ask for their own leave, or record someone else's. */
-export function LeaveForm({ personId, personName }: { personId: string; personName: string }) {
+export function LeaveForm({ personId, personName, initialDate = '' }: LeaveFormProps) {
   const navigation = useNavigation();
   const isOwn = useSessionUser().personId === personId;
   const { title, submitLabel, toast } = isOwn ? REQUEST_TEXTS : RECORD_TEXTS;
@@ -65,8 +71,8 @@ export function LeaveForm({ personId, personName }: { personId: string; personNa
             submitLabel={submitLabel}
             initialValues={{
               leaveTypeId: balances[0].leaveTypeId,
-              from: '',
-              to: '',
+              from: initialDate,
+              to: initialDate,
               dayPart: 'fullDay',
               reason: '',
             }}

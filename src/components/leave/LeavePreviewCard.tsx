@@ -2,7 +2,7 @@ import type { QueryOf } from '@/api/request';
 import { LiveFigures } from '@/components/approvals/LiveFigures';
 import { Banner, Box, Card, IconBadge, Text } from '@/components/shared';
 import { useLeavePreview } from '@/hooks/use-leave';
-import { formatCount } from '@/lib/format-text';
+import { formatLeaveLength } from '@/lib/approval-items';
 
 import { BalanceBar } from './BalanceBar';
 
@@ -22,8 +22,8 @@ export function LeavePreviewCard(selection: QueryOf<'/leave-preview'>) {
             <Box flexDirection="row" alignItems="center" gap="sm">
               <IconBadge icon="airplane" tone="violet" />
               <Box flex={1}>
-                <Text variant="heading">{formatCount(days, 'day')}</Text>
-                <Text variant="caption">Days off and holidays are not counted</Text>
+                <Text variant="heading">{formatLeaveLength({ days })}</Text>
+                <Text variant="caption">Only working days count</Text>
               </Box>
             </Box>
             {years.map((year) => (

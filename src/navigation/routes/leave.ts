@@ -1,4 +1,4 @@
-import type { ApprovalKind, Role } from '@/api/schema.gen';
+import type { ApprovalKind, Direction, Role } from '@/api/schema.gen';
 import { ApprovalsBadge } from '@/components/approvals/ApprovalsBadge';
 import { ApprovalsScreen } from '@/screens/approvals/ApprovalsScreen';
 import { PastDecisionsScreen } from '@/screens/approvals/PastDecisionsScreen';
@@ -13,9 +13,9 @@ import type { Feature } from '../types';
 
 export type LeaveParamList = {
   MyTime: { month?: string } | undefined;
-  LeaveForm: undefined;
-  RecordLeave: { personId: string };
-  CorrectionForm: { personId: string; date: string };
+  LeaveForm: { date?: string } | undefined;
+  RecordLeave: { personId: string; date?: string };
+  CorrectionForm: { personId: string; date: string; direction?: Direction };
   RequestHistory: { personId: string; kind?: 'leave' | 'correction' };
   Approvals: { kind?: ApprovalKind } | undefined;
   PastDecisions: { kind?: ApprovalKind } | undefined;

@@ -73,7 +73,13 @@ export function AttendanceScreen({ route, navigation }: ScreenProps<'Attendance'
         renderItem={(day) => <AttendanceRow day={day} today={today} />}
         header={
           !isSearching && (
-            <AttendanceFilters totals={totals.data} value={status} onChange={selectStatus} />
+            <AttendanceFilters
+              totals={totals.data}
+              isFutureDate={date > today}
+              isUnavailable={totals.isError && !totals.data && !days.data}
+              value={status}
+              onChange={selectStatus}
+            />
           )
         }
         skeleton={<AttendanceRowsSkeleton />}

@@ -8,6 +8,7 @@ import { LeaveSection } from '@/components/leave/LeaveSection';
 import { ConnectionBanner } from '@/components/offline/ConnectionBanner';
 import { Banner, ErrorState, ListSkeleton, ScreenHeader, ScrollScreen } from '@/components/shared';
 import { usePersonMonth } from '@/hooks/use-attendance';
+import { usePendingLeave } from '@/hooks/use-leave';
 import { usePerson } from '@/hooks/use-people';
 import { useSiteToday } from '@/hooks/use-selected-site';
 import { getMonthPart } from '@/lib/calendar';
@@ -18,6 +19,7 @@ export function PersonMonthScreen({ route, navigation }: ScreenProps<'PersonMont
   const today = useSiteToday();
   const { personId, month = getMonthPart(today) } = route.params;
   const query = usePersonMonth(personId, month);
+  const pendingLeave = usePendingLeave(personId);
   const personName = usePerson(personId).data?.fullName ?? query.items[0]?.personName;
 
   return (
@@ -39,6 +41,7 @@ export function PersonMonthScreen({ route, navigation }: ScreenProps<'PersonMont
         onMonthChange={(nextMonth) => navigation.setParams({ month: nextMonth })}
         today={today}
         days={query.items}
+        pendingLeave={pendingLeave}
         onSelectDate={(date) => navigation.navigate('AttendanceDay', { personId, date })}
       />
       {query.isPending && <ListSkeleton rowCount={2} />}
@@ -51,7 +54,7 @@ export function PersonMonthScreen({ route, navigation }: ScreenProps<'PersonMont
       {query.items.length > 0 && (
         <>
           <DaysToReview days={query.items} />
-          <MonthTotals personId={personId} month={month} />
+          {month <= getMonthPart(today) && <MonthTotals personId={personId} month={month} />}
           <LeaveSection personId={personId} month={month} />
           <CorrectionsSection personId={personId} />
         </>

@@ -8,6 +8,7 @@ import { OwnPunches, SiteActivity } from '@/components/home/HomeActivity';
 import { HomeQuickActions } from '@/components/home/HomeQuickActions';
 import { NoSiteState } from '@/components/home/NoSiteState';
 import { OwnDay, OwnLeave } from '@/components/home/OwnTime';
+import { OwnVisitors } from '@/components/home/OwnVisitors';
 import { PendingApprovals } from '@/components/home/PendingApprovals';
 import { HomeConnectionBanner, SiteFigures } from '@/components/home/SiteFigures';
 import { NotificationsDeniedBanner } from '@/components/notifications/NotificationsDeniedBanner';
@@ -24,7 +25,7 @@ const SECTIONS_BY_ROLE: Record<Role, ComponentType<{ siteId: string }>[]> = {
   admin: [SiteFigures, HomeQuickActions, SiteActivity],
   operator: [SiteFigures, HomeQuickActions, SiteActivity],
   hr: [AttendanceToday, PendingApprovals, HomeQuickActions, SiteFigures, SiteActivity],
-  host: [Greeting, OwnDay, SiteFigures, HomeQuickActions, NextVisitors, OwnLeave, OwnPunches],
+  host: [Greeting, OwnDay, OwnVisitors, HomeQuickActions, NextVisitors, OwnLeave, OwnPunches],
 };
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>) {

@@ -9,10 +9,14 @@ import {
   toPunchChange,
   type CorrectionFormValues,
 } from '@/components/corrections/correction-form';
-import { CorrectionFields } from '@/components/corrections/CorrectionFields';
+import {
+  CorrectionFields,
+  OfflineCorrectionFields,
+} from '@/components/corrections/CorrectionFields';
 import { showWriteToast } from '@/components/offline/write-toasts';
 import { FormLoader, FormScreen } from '@/components/shared';
 import { useAttendanceDay } from '@/hooks/use-attendance';
+import { useIsOnline } from '@/hooks/use-connection';
 import { useCreateCorrection } from '@/hooks/use-corrections';
 import { useNow } from '@/hooks/use-now';
 import { useSiteTimestamp } from '@/hooks/use-selected-site';
@@ -33,35 +37,43 @@ const ENTRY_TEXTS = {
 };
 
 export function CorrectionFormScreen({ route, navigation }: ScreenProps<'CorrectionForm'>) {
-  const { personId, date } = route.params;
-  const isOwn = useSessionUser().personId === personId;
+  const { personId, date, direction } = route.params;
+  const user = useSessionUser();
+  const isOwn = user.personId === personId;
   const { title, submitLabel, toast } = isOwn ? REQUEST_TEXTS : ENTRY_TEXTS;
   const query = useAttendanceDay(personId, date);
+  const isOnline = useIsOnline();
+  // Offline, users can report a missing punch of their own without the day, which is then null.
+  const data = query.data ?? (isOwn && !isOnline ? null : undefined);
   const createCorrection = useCreateCorrection();
   const createdAt = useSiteTimestamp(useNow());
   const [id] = useState(randomUUID);
 
-  const submitCorrection = async (values: CorrectionFormValues, detail: AttendanceDayDetail) => {
+  const submitCorrection = async (
+    values: CorrectionFormValues,
+    detail: AttendanceDayDetail | null,
+  ) => {
+    const personName = detail?.day.personName ?? user.displayName;
     const result = await createCorrection.submit(
       { id, personId, date, reason: values.reason.trim(), ...toPunchChange(values) },
-      { id, createdAt, ...buildQueuedCorrection(values, detail) },
+      buildQueuedCorrection(values, { id, createdAt, personId, personName, date }, detail),
     );
     showWriteToast(result, toast);
     navigation.goBack();
   };
 
   return (
-    <FormLoader title={title} query={query}>
+    <FormLoader title={title} query={{ ...query, data }}>
       {(detail) => (
         <FormScreen
           title={title}
-          subtitle={joinParts(formatDate(date), !isOwn && detail.day.personName)}
+          subtitle={joinParts(formatDate(date), !isOwn && detail?.day.personName)}
           submitLabel={submitLabel}
-          initialValues={buildInitialValues(detail)}
+          initialValues={buildInitialValues(detail, direction)}
           validationSchema={correctionFormSchema}
           onSubmit={(values) => submitCorrection(values, detail)}
         >
-          <CorrectionFields detail={detail} />
+          {detail ? <CorrectionFields detail={detail} /> : <OfflineCorrectionFields />}
         </FormScreen>
       )}
     </FormLoader>

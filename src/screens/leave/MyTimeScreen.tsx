@@ -9,6 +9,7 @@ import { ConnectionBanner } from '@/components/offline/ConnectionBanner';
 import { ErrorState, IconButton, ScreenHeader, ScrollScreen } from '@/components/shared';
 import { SiteTag } from '@/components/site-selector/SiteTag';
 import { usePersonMonth } from '@/hooks/use-attendance';
+import { usePendingLeave } from '@/hooks/use-leave';
 import { useNearestSite } from '@/hooks/use-nearest-site';
 import { useSiteToday } from '@/hooks/use-selected-site';
 import { useSessionUser } from '@/hooks/use-session';
@@ -26,6 +27,7 @@ function MyTime({ route, navigation, personId }: ScreenProps<'MyTime'> & { perso
   const today = useSiteToday();
   const month = route.params?.month ?? getMonthPart(today);
   const query = usePersonMonth(personId, month);
+  const pendingLeave = usePendingLeave(personId);
 
   const requestButton = (
     <IconButton
@@ -55,12 +57,15 @@ function MyTime({ route, navigation, personId }: ScreenProps<'MyTime'> & { perso
         onMonthChange={(nextMonth) => navigation.setParams({ month: nextMonth })}
         today={today}
         days={query.items}
+        pendingLeave={pendingLeave}
         onSelectDate={(date) => navigation.navigate('AttendanceDay', { personId, date })}
       />
       <CorrectionPrompts personId={personId} month={month} />
       <LeaveSection personId={personId} month={month} />
       <CorrectionsSection personId={personId} />
-      {query.items.length > 0 && <MonthTotals personId={personId} month={month} />}
+      {query.items.length > 0 && month <= getMonthPart(today) && (
+        <MonthTotals personId={personId} month={month} />
+      )}
     </ScrollScreen>
   );
 }

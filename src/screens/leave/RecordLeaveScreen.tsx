@@ -7,7 +7,13 @@ export function RecordLeaveScreen({ route }: ScreenProps<'RecordLeave'>) {
   const query = usePerson(route.params.personId);
   return (
     <FormLoader title="Record leave" query={query}>
-      {(person) => <LeaveForm personId={person.id} personName={person.fullName} />}
+      {(person) => (
+        <LeaveForm
+          personId={person.id}
+          personName={person.fullName}
+          initialDate={route.params.date}
+        />
+      )}
     </FormLoader>
   );
 }

@@ -1,6 +1,7 @@
 import { ApprovalSheet } from '@/components/approvals/ApprovalSheet';
 import { RequestRow } from '@/components/approvals/RequestRow';
 import { useItemSheet } from '@/components/approvals/use-item-sheet';
+import { useLeaveAction } from '@/components/leave/use-leave-action';
 import { PagedList, Screen, ScreenHeader, SegmentedControl } from '@/components/shared';
 import { useCorrections } from '@/hooks/use-corrections';
 import { useLeaveRequests } from '@/hooks/use-leave';
@@ -27,6 +28,7 @@ export function RequestHistoryScreen({ route, navigation }: ScreenProps<'Request
   const isOwn = useSessionUser().personId === personId;
   const queries = { leave: useLeaveRequests(personId), correction: useCorrections(personId) };
   const { items } = queries[kind];
+  const leaveAction = useLeaveAction(personId);
   const sheet = useItemSheet(items);
 
   return (
@@ -48,7 +50,11 @@ export function RequestHistoryScreen({ route, navigation }: ScreenProps<'Request
         query={queries[kind]}
         items={items}
         renderItem={(item) => <RequestRow item={item} onPress={() => sheet.open(item)} />}
-        empty={{ illustration: 'calendar', ...EMPTY_TEXTS[kind] }}
+        empty={{
+          illustration: 'calendar',
+          ...EMPTY_TEXTS[kind],
+          action: kind === 'leave' ? leaveAction : undefined,
+        }}
       />
       <ApprovalSheet {...sheet.props} />
     </Screen>

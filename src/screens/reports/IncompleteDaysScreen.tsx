@@ -1,21 +1,17 @@
-import type { AttendanceDayReportRow } from '@/api/schema.gen';
+import { describeMissingPunch } from '@/components/attendance/DaysToReview';
 import { Avatar, ListRow, PagedList, Screen, ScreenHeader } from '@/components/shared';
 import { useIncompleteDays } from '@/hooks/use-reports';
 import { joinParts } from '@/lib/format-text';
-import { formatDate, formatTime } from '@/lib/format-time';
+import { formatDate, formatDateRange } from '@/lib/format-time';
 import type { ScreenProps } from '@/navigation/types';
-
-function describePunches({ firstIn, lastOut }: AttendanceDayReportRow): string {
-  if (firstIn && !lastOut) return `In ${formatTime(firstIn)}, no out`;
-  if (lastOut && !firstIn) return `Out ${formatTime(lastOut)}, no in`;
-  return 'A punch is missing';
-}
 
 export function IncompleteDaysScreen({ route, navigation }: ScreenProps<'IncompleteDays'>) {
   const query = useIncompleteDays(route.params);
 
   return (
-    <Screen header={<ScreenHeader title="Incomplete days" subtitle="Open a day to correct it" />}>
+    <Screen
+      header={<ScreenHeader title="Incomplete days" subtitle={formatDateRange(route.params)} />}
+    >
       <PagedList
         query={query}
         getKey={(day) => `${day.personId}:${day.date}`}
@@ -23,7 +19,7 @@ export function IncompleteDaysScreen({ route, navigation }: ScreenProps<'Incompl
           <ListRow
             leading={<Avatar name={day.personName} />}
             title={day.personName}
-            subtitle={joinParts(formatDate(day.date), describePunches(day))}
+            subtitle={joinParts(formatDate(day.date), describeMissingPunch(day))}
             hasChevron
             onPress={() =>
               navigation.navigate('AttendanceDay', { personId: day.personId, date: day.date })
@@ -33,7 +29,7 @@ export function IncompleteDaysScreen({ route, navigation }: ScreenProps<'Incompl
         empty={{
           illustration: 'approvals',
           title: 'No incomplete days',
-          message: 'Every in has its out on these dates.',
+          message: 'No punch is missing on these dates.',
           action: { label: 'Back to the report', onPress: navigation.goBack },
         }}
       />

@@ -102,7 +102,9 @@ function ShiftForm({ shift }: { shift?: Shift }) {
               <TimeField name="start" label="Start" />
               <TimeField name="end" label="End" />
             </FieldRow>
-            <Text variant="caption">{describeLength(values)}</Text>
+            <Text variant="caption" color="textPlaceholder" marginHorizontal="xxs">
+              {describeLength(values)}
+            </Text>
           </Box>
           <NumberField
             name="graceMin"

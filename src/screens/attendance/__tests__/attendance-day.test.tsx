@@ -9,12 +9,8 @@ import { AttendanceDayScreen } from '../AttendanceDayScreen';
 
 const PARAMS = { personId: 'person-9', date: '2027-03-01' };
 
-function renderDay(overrides: Partial<AttendanceDayDetail>) {
-  const api = new FakeApi().respond(
-    'get',
-    '/people/{id}/attendance-days/{date}',
-    buildDayDetail(overrides),
-  );
+function renderDay(overrides: Partial<AttendanceDayDetail>, api = new FakeApi()) {
+  api.respond('get', '/people/{id}/attendance-days/{date}', buildDayDetail(overrides));
   return renderScreen(AttendanceDayScreen, { api, role: 'hr', params: PARAMS });
 }
 
@@ -40,4 +36,34 @@ test('offers no correction for a future day', async () => {
 
   await screen.findByText('Priya Nair');
   expect(screen.queryByRole('button', { name: 'Correct a punch' })).toBeNull();
+});
+
+test('offers to record leave for an absence', async () => {
+  const day = buildAttendanceDay({
+    ...PARAMS,
+    status: 'absent',
+    firstIn: undefined,
+    lastOut: undefined,
+  });
+  const { navigations } = await renderDay({ day, punches: [] });
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Record leave' }));
+
+  expect(navigations).toEqual([{ name: 'RecordLeave', params: PARAMS }]);
+});
+
+test("lists only the day's own corrections", async () => {
+  const api = new FakeApi().setRows(
+    '/punch-corrections',
+    ['2027-02-26T16:00', '2027-03-01T17:00'].map((siteTime) => ({
+      id: siteTime,
+      date: siteTime.slice(0, 10),
+      state: 'pending',
+      addedPunch: { direction: 'out', at: `${siteTime}:00-06:00` },
+    })),
+  );
+
+  await renderDay({}, api);
+
+  expect(await screen.findByText(/^Add out/)).toHaveTextContent('Add out 17:00');
 });

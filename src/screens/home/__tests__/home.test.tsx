@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import * as eventLabels from '@/components/door-events/door-event-labels';
 import { FakeApi } from '@dev/fakeApi';
+import { buildAttendanceDay } from '@dev/testing/build-attendance';
 import { renderScreen } from '@dev/testing/render-screen';
 
 import { HomeScreen } from '../HomeScreen';
@@ -77,4 +78,23 @@ test('Retry in one section reloads every section that failed', async () => {
   fireEvent.press(screen.getAllByText('Retry')[0]);
 
   expect(await screen.findByText('Mei Kato')).toBeOnTheScreen();
+});
+
+test('a host is prompted to correct only the latest incomplete day', async () => {
+  const days = ['2027-02-25', '2027-02-26'].map((date) =>
+    buildAttendanceDay({ date, status: 'incomplete', lastOut: undefined }),
+  );
+  const api = buildApi().setRows('/attendance-days', days);
+
+  await renderScreen(HomeScreen, { api, role: 'host' });
+
+  expect(await screen.findByText(/^No out punch/)).toHaveTextContent('No out punch on 26 Feb');
+});
+
+test("a host's visitor count opens the visitors on site", async () => {
+  const { navigations } = await renderScreen(HomeScreen, { api: buildApi(), role: 'host' });
+
+  fireEvent.press(await screen.findByText('9 visitors on site'));
+
+  expect(navigations).toMatchObject([{ name: 'Visitors', params: { tab: 'onSite' } }]);
 });

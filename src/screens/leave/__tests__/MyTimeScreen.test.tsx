@@ -56,3 +56,24 @@ test('an incomplete day has a prompt unless its correction is waiting', async ()
 
   expect(await screen.findByText(/No out punch/)).toHaveTextContent('No out punch on 26 Feb');
 });
+
+test('pending leave marks only its working days in the calendar', async () => {
+  const api = new FakeApi()
+    .setRows('/attendance-days', [
+      buildAttendanceDay({ date: '2027-03-05', status: undefined, duePart: 'whole' }),
+      buildAttendanceDay({ date: '2027-03-06', status: 'weekOff', duePart: 'none' }),
+    ])
+    .setRows('/leave-requests', [
+      {
+        id: 'leave-1',
+        leaveTypeId: 'type-1',
+        from: '2027-03-05',
+        to: '2027-03-06',
+        state: 'pending',
+      },
+    ]);
+
+  await renderScreen(MyTimeScreen, { api, role: 'host', params: { month: '2027-03' } });
+
+  expect(await screen.findByRole('button', { name: /leave pending/ })).toHaveTextContent('5');
+});
