@@ -13,6 +13,10 @@ test('attendance', async ({ page, phone, logins, captureScreen }) => {
   await page.getByRole('button', { name: /Late: \d/ }).waitFor();
   await captureScreen('attendance-today');
 
+  await page.getByRole('radio', { name: 'Wed 20 Jan' }).click();
+  await page.getByRole('checkbox', { name: /^Scheduled \d/ }).waitFor();
+  await captureScreen('attendance-future');
+
   await page.getByRole('button', { name: 'Go to a date' }).click();
   await page.getByRole('button', { name: 'Thu 14 Jan' }).waitFor();
   await captureScreen('attendance-calendar');
@@ -32,8 +36,14 @@ test('attendance', async ({ page, phone, logins, captureScreen }) => {
   await captureScreen('attendance-month');
 
   await page.getByRole('button', { name: 'Wed 20 Jan' }).click();
-  await page.getByText('No punches').waitFor();
+  await page.getByText('Still to come').waitFor();
   await captureScreen('attendance-day-no-punches');
+
+  await phone.open('/attendance');
+  await page.getByRole('button', { name: 'Search' }).click();
+  await page.getByRole('searchbox').fill('Zebulon');
+  await page.getByText('No matches').waitFor();
+  await captureScreen('attendance-no-matches');
 
   await phone.goOffline();
   await phone.open('/attendance');
@@ -56,6 +66,10 @@ test('an incomplete night with long names', async ({ page, phone, org, captureSc
   await page.getByText(LONG_PERSON_NAME).click();
   await page.getByText('No out punch').waitFor();
   await captureScreen('attendance-day-incomplete');
+
+  await phone.open('/shifts');
+  await page.getByText(LONG_SHIFT_NAME).waitFor();
+  await captureScreen('shifts-long-name');
 });
 
 test('days with leave or a correction', async ({ page, phone, org, captureScreen }) => {
@@ -89,7 +103,7 @@ test('days with leave or a correction', async ({ page, phone, org, captureScreen
   await phone.signIn(hr, `/attendance/${person.id}`);
   await page.getByText('Month totals').waitFor();
   await captureScreen('attendance-month-leave', { heightScale: 2 });
-  const days = { leave: 11, 'half-day': 12, 'punched-on-leave': 13, corrected: 14 };
+  const days = { leave: 11, 'half-day': 12, 'punched-on-leave': 13, corrected: 14, absent: 15 };
   for (const [name, dayOfMonth] of Object.entries(days)) {
     await phone.open(`/attendance/${person.id}/2027-01-${dayOfMonth}`);
     await page.getByRole('button', { name: 'Correct a punch' }).waitFor();
@@ -172,4 +186,12 @@ test('an empty organisation', async ({ page, phone, org, captureScreen }) => {
   await phone.open('/shifts');
   await page.getByText('No shifts yet').waitFor();
   await captureScreen('shifts-empty');
+
+  await page.getByRole('tab', { name: 'Holidays' }).click();
+  await page.getByRole('button', { name: 'Add a holiday' }).waitFor();
+  await captureScreen('holidays-empty');
+
+  await phone.open('/incomplete-days/2027-01-01/2027-01-19');
+  await page.getByText('No incomplete days').waitFor();
+  await captureScreen('incomplete-days-empty');
 });
