@@ -38,7 +38,7 @@ test('someone who is not in yet is listed with their shift', async ({ page, phon
   await phone.signIn(org.admin, '/attendance');
 
   await expect(
-    page.getByRole('button', { name: 'Priya Nair Shift 09:00–17:00 Not in yet' }),
+    page.getByRole('button', { name: 'Priya Nair Not in yet Shift 09:00–17:00' }),
   ).toBeVisible();
 });
 

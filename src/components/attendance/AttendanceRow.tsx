@@ -44,13 +44,13 @@ export const AttendanceRow = memo(function AttendanceRow({ day, today }: Attenda
           columnGap="s"
           rowGap="xs"
         >
-          <Box flexShrink={1}>
-            <Text variant="rowTitle">{day.personName}</Text>
-            {showsShift && (
-              <Text variant="caption">{`Shift ${day.shiftStart}–${day.shiftEnd}`}</Text>
-            )}
-          </Box>
+          <Text variant="rowTitle" flexShrink={1}>
+            {day.personName}
+          </Text>
           <Tag {...appearance} />
+          {showsShift && (
+            <Text variant="caption" width="100%">{`Shift ${day.shiftStart}–${day.shiftEnd}`}</Text>
+          )}
         </Box>
       </Box>
       <WorkedTime day={day} tone={appearance.tone} />
