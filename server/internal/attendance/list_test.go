@@ -29,8 +29,12 @@ func createTeam(t *testing.T) (*workplace, map[string]uuid.UUID) {
 	return w, personIDs
 }
 
-func listNames(client servertest.Client, query string) (names []string) {
-	for _, day := range servertest.DecodeBody[api.AttendanceDayList](client.Get("/attendance-days" + query)).Items {
+func listNames(client servertest.Client, query string) []string {
+	return getNames(servertest.DecodeBody[api.AttendanceDayList](client.Get("/attendance-days" + query)).Items)
+}
+
+func getNames(days []api.AttendanceDay) (names []string) {
+	for _, day := range days {
 		names = append(names, day.PersonName)
 	}
 	return names
@@ -146,4 +150,61 @@ func TestFiguresForTotalsEqualListedDays(t *testing.T) {
 		" INTERSECT SELECT " + columns + " FROM list_attendance_figures" + arguments + ") matching")
 
 	assert.Equal(t, 4*7, matchingRowCount)
+}
+
+// unscheduledPersonCount is more than the window of a small page. InsertPeople's names sort early.
+const unscheduledPersonCount = 30
+
+func TestRareStatusIsFoundAfterManyOtherPeople(t *testing.T) {
+	w, _ := createTeam(t)
+	w.InsertPeople(unscheduledPersonCount)
+
+	for filter, expected := range map[string][]string{
+		"":                            {"Mei", "Priya", "Tomás"},
+		"&status=present":             {"Priya", "Tomás"},
+		"&status=present&search=a":    {"Priya", "Tomás"},
+		"&status=present&search=priy": {"Priya"},
+		"&status=leave":               {"Mei"},
+		"&status=holiday":             nil,
+	} {
+		assert.Equal(t, expected, getNames(w.listAllPages("/attendance-days"+mondayQuery+"&limit=1"+filter)), filter)
+	}
+}
+
+func TestLongRangeContinuesPastPeopleWithoutDays(t *testing.T) {
+	w := newWorkplace(t)
+	w.InsertPeople(unscheduledPersonCount)
+	w.CreatePerson(object{"full_name": "Ade", "start_date": "2026-12-31"})
+	w.CreatePerson(object{"full_name": "Zoe", "start_date": "2026-12-30"})
+
+	days := w.listAllPages("/attendance-days?from=2026-01-01&to=2026-12-31&status=all&limit=2")
+
+	assert.Equal(t, []string{"Ade", "Zoe", "Zoe"}, getNames(days))
+}
+
+// createStaffedSites adds a site for each name, with one person who is expected and has not punched.
+func (w *workplace) createStaffedSites(names ...string) {
+	shiftID := w.CreateShift(dayShift)
+	for _, name := range names {
+		w.createEmployee(shiftID, object{"full_name": name, "site_id": w.CreateSite()})
+	}
+}
+
+func TestMatchesOfManySitesAreMergedInNameOrder(t *testing.T) {
+	w := newWorkplace(t)
+	w.InsertPeople(unscheduledPersonCount)
+	w.createStaffedSites("Zoe", "Uma", "Yara", "Vic", "Xia", "Wei")
+
+	days := w.listAllPages("/attendance-days" + mondayQuery + "&status=notInYet&limit=2")
+
+	assert.Equal(t, []string{"Uma", "Vic", "Wei", "Xia", "Yara", "Zoe"}, getNames(days))
+}
+
+func TestTotalsAddUpEverySite(t *testing.T) {
+	w, _ := createTeam(t)
+	w.createStaffedSites("Zoe", "Uma", "Yara", "Vic", "Xia", "Wei")
+
+	actual := servertest.DecodeBody[api.AttendanceTotals](w.Admin.Get("/attendance-totals" + mondayQuery))
+
+	assert.Equal(t, api.AttendanceTotals{Present: 2, Late: 1, LateMin: 15, Leave: 1, LeaveDays: 1, NotInYet: 7}, actual)
 }

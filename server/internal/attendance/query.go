@@ -25,8 +25,11 @@ const (
 type daySource string
 
 const (
-	fullDays   daySource = "list_attendance_days(?, ?, ?, ?)"
-	dayFigures daySource = "list_attendance_figures(?, ?, ?, ?)"
+	fullDays      daySource = "list_attendance_days(?, ?, ?, ?)"
+	punchedDays   daySource = "list_punched_days(?, ?, ?, ?)"
+	unpunchedDays daySource = "group_unpunched_days(?, ?, ?, ?)"
+	// personFigures has the columns of those two that totals need, and also person_id.
+	personFigures daySource = "(SELECT *, 1 AS day_count FROM list_attendance_figures(?, ?, ?, ?)) AS days"
 )
 
 // Selection is the days that a request asks for.
@@ -35,6 +38,24 @@ type Selection struct {
 	To       time.Time
 	PersonID *uuid.UUID
 	SiteID   *uuid.UUID
+}
+
+// readableDays is a Selection within a user's scope.
+type readableDays struct {
+	siteIDs  []uuid.UUID
+	from     time.Time
+	to       time.Time
+	personID *uuid.UUID
+	readAt   time.Time
+}
+
+func (d readableDays) countDates() int {
+	return int(d.to.Sub(d.from)/oneDay) + 1
+}
+
+func (d readableDays) withSites(siteIDs []uuid.UUID) readableDays {
+	d.siteIDs = siteIDs
+	return d
 }
 
 func (s Selection) isOnePerson(user identity.User) bool {
@@ -49,33 +70,54 @@ func (s Selection) getScanDayLimit(user identity.User) int {
 	return maxScannedDayCount
 }
 
+// resolveSelection returns the part of selection that user may read.
+func (s *Service) resolveSelection(ctx context.Context, user identity.User, selection Selection) (readableDays, error) {
+	days := readableDays{from: selection.From, to: selection.To, personID: selection.PersonID, readAt: s.Clock.Now()}
+	var err error
+	if days.siteIDs, err = user.ResolveSiteFilter(selection.SiteID); err != nil {
+		return days, err
+	}
+	if user.HasRole(api.RoleHost) && days.personID == nil {
+		if days.personID = user.PersonID; days.personID == nil {
+			days.siteIDs = nil
+		}
+	}
+	if days.personID != nil {
+		personSiteIDs, err := s.listReadableSiteIDs(ctx, user, *days.personID)
+		if err != nil {
+			return days, err
+		}
+		if selection.SiteID == nil {
+			days.siteIDs = personSiteIDs
+		}
+	}
+	return days, nil
+}
+
 // queryDays selects the rows of source that selection asks for and user may read.
 func (s *Service) queryDays(ctx context.Context, source daySource, user identity.User, selection Selection) (*gorm.DB, error) {
-	siteIDs, err := user.ResolveSiteFilter(selection.SiteID)
+	days, err := s.resolveSelection(ctx, user, selection)
 	if err != nil {
 		return nil, err
 	}
-	personID := selection.PersonID
-	if user.HasRole(api.RoleHost) && personID == nil {
-		if personID = user.PersonID; personID == nil {
-			siteIDs = nil
-		}
+	return s.querySource(ctx, source, days), nil
+}
+
+// querySource selects the rows of source for days.
+func (s *Service) querySource(ctx context.Context, source daySource, days readableDays) *gorm.DB {
+	query := s.DB.WithContext(ctx).Table(string(source), database.NewArray(days.siteIDs), days.from, days.to, days.readAt)
+	if days.personID != nil {
+		query = query.Where("person_id = ?", *days.personID)
 	}
-	if personID != nil {
-		personSiteIDs, err := s.listReadableSiteIDs(ctx, user, *personID)
-		if err != nil {
-			return nil, err
-		}
-		if selection.SiteID == nil {
-			siteIDs = personSiteIDs
-		}
-	}
-	query := s.DB.WithContext(ctx).
-		Table(string(source), database.NewArray(siteIDs), selection.From, selection.To, s.Clock.Now())
-	if personID != nil {
-		query = query.Where("person_id = ?", *personID)
-	}
-	return query, nil
+	return query
+}
+
+// queryAllDays selects columns from the punched and from the unpunched days that meet condition. It is
+// the fastest way to read the days of many people.
+func (s *Service) queryAllDays(ctx context.Context, days readableDays, columns, condition string) *gorm.DB {
+	return s.DB.WithContext(ctx).Raw("(?) UNION ALL (?)",
+		s.querySource(ctx, punchedDays, days).Select(columns).Where(condition),
+		s.querySource(ctx, unpunchedDays, days).Select(columns).Where(condition))
 }
 
 // listReadableSiteIDs returns those of a person's current and former sites whose days user may read.

@@ -113,13 +113,14 @@ func (b *Batch) Insert(ctx context.Context) error {
 	if err := organisations.NewService(s.Dependencies).RequirePeopleCapacity(ctx, orgID, len(b.rows)); err != nil {
 		return err
 	}
-	if err := s.insertPeople(ctx, b.rows); err != nil {
-		return err
-	}
+	// With the assignments first, the trigger on people computes each person's periods only once.
 	for shiftID, personIDs := range b.personIDsByShiftID {
 		if err := shifts.NewService(s.Dependencies).AssignInitialShift(ctx, orgID, shiftID, personIDs); err != nil {
 			return err
 		}
+	}
+	if err := s.insertPeople(ctx, b.rows); err != nil {
+		return err
 	}
 	s.publishChange(ctx, orgID)
 	return nil

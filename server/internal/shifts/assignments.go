@@ -38,7 +38,7 @@ type assignee struct {
 	ShiftName *string
 }
 
-// AssignInitialShift gives people who were just created a shift that extends back without limit.
+// AssignInitialShift gives new people a shift that extends back without limit.
 func (s *Service) AssignInitialShift(ctx context.Context, orgID, shiftID uuid.UUID, personIDs []uuid.UUID) error {
 	return s.runScheduleChange(ctx, orgID, func(ctx context.Context) error {
 		if _, err := s.getAssignableShiftName(ctx, orgID, &shiftID); err != nil {

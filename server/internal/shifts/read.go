@@ -61,16 +61,17 @@ func (s *Service) getShiftRow(ctx context.Context, orgID, shiftID uuid.UUID) (sh
 
 // queryCurrentAssignments selects today's assignments of the active people whom user may read.
 func (s *Service) queryCurrentAssignments(ctx context.Context, user identity.User) *gorm.DB {
-	// The planner expects a bare @> to match 1 row in 1,000, and would then sort everyone to count them.
-	query := s.DB.WithContext(ctx).Table("shift_assignments").
-		Joins("JOIN people ON people.id = person_id").
-		Joins(`JOIN (SELECT id, (?::timestamptz AT TIME ZONE timezone)::date AS today FROM sites WHERE org_id = ? OFFSET 0)
-			AS sites ON sites.id = people.site_id`, s.Clock.Now(), user.OrgID).
-		Where("people.active AND coalesce(dates @> today, false)")
+	periods := s.DB.WithContext(ctx).Table("person_periods").Select("shift_id").
+		Where("current_site_id = sites.id AND is_active AND shift_id IS NOT NULL AND from_date <= today AND until_date > today")
+	sites := s.DB.WithContext(ctx).Table("sites").
+		Select("id, (?::timestamptz AT TIME ZONE timezone)::date AS today", s.Clock.Now()).Where("org_id = ?", user.OrgID)
 	if user.HasRole(api.RoleHost) {
-		return query.Where("people.id = ?", user.PersonID)
+		periods = periods.Where("person_id = ?", user.PersonID)
+	} else {
+		sites = sites.Where("id = ANY(?)", database.NewArray(user.SiteIDs()))
 	}
-	return query.Where("people.site_id = ANY(?)", database.NewArray(user.SiteIDs()))
+	// OFFSET 0 computes each site's date once, and reads its people from one index range.
+	return s.DB.WithContext(ctx).Table("(? OFFSET 0) AS sites CROSS JOIN LATERAL (? OFFSET 0) AS periods", sites, periods)
 }
 
 func (s *Service) listVersions(ctx context.Context, shiftIDs ...uuid.UUID) (map[uuid.UUID][]shiftVersion, error) {
@@ -108,7 +109,7 @@ func (s *Service) buildShifts(ctx context.Context, user identity.User, rows []sh
 	if err != nil {
 		return nil, err
 	}
-	personCounts, err := s.countPeopleByShift(ctx, user, shiftIDs)
+	personCounts, err := s.countPeopleByShift(ctx, user)
 	if err != nil {
 		return nil, err
 	}
@@ -127,13 +128,12 @@ func (s *Service) buildShifts(ctx context.Context, user identity.User, rows []sh
 	return items, nil
 }
 
-func (s *Service) countPeopleByShift(ctx context.Context, user identity.User, shiftIDs []uuid.UUID) (map[uuid.UUID]int, error) {
+func (s *Service) countPeopleByShift(ctx context.Context, user identity.User) (map[uuid.UUID]int, error) {
 	var rows []struct {
 		ShiftID     uuid.UUID
 		PersonCount int
 	}
-	err := s.queryCurrentAssignments(ctx, user).Select("shift_id, count(*) AS person_count").
-		Where("shift_id = ANY(?)", database.NewArray(shiftIDs)).Group("shift_id").Scan(&rows).Error
+	err := s.queryCurrentAssignments(ctx, user).Select("shift_id, count(*) AS person_count").Group("shift_id").Scan(&rows).Error
 	if err != nil {
 		return nil, fmt.Errorf("count people by shift org_id=%s: %w", user.OrgID, err)
 	}

@@ -1,6 +1,8 @@
 package pagination
 
 import (
+	"bytes"
+	"cmp"
 	"time"
 
 	"github.com/google/uuid"
@@ -17,6 +19,11 @@ type TimeKey struct {
 type SearchKey struct {
 	SearchKey string
 	ID        uuid.UUID
+}
+
+// Compare orders keys as PostgreSQL does, where search_key has the C collation.
+func (k SearchKey) Compare(other SearchKey) int {
+	return cmp.Or(cmp.Compare(k.SearchKey, other.SearchKey), bytes.Compare(k.ID[:], other.ID[:]))
 }
 
 // NameKey is the sort key of a list in alphabetical order.
