@@ -2,6 +2,7 @@ package people
 
 import (
 	"context"
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -21,8 +22,26 @@ type Filter api.ListPersonSummariesParams
 
 // isCountable reports whether one index of people can count the matches.
 func (f Filter) isCountable() bool {
-	return textnorm.TrimOptional(f.Search) == nil && f.ShiftID == nil && f.HasCard == nil
+	return textnorm.TrimOptional(f.Search) == nil && !f.hasRelations()
 }
+
+// hasRelations reports whether f tests other tables than people.
+func (f Filter) hasRelations() bool {
+	return f.ShiftID != nil || f.HasCard != nil
+}
+
+// rowTests are the SQL conditions that a person has, or lacks, a row in their one parameter, a subquery.
+type rowTests struct {
+	hasRow   string
+	lacksRow string
+}
+
+var (
+	// OFFSET 0 makes the subquery an index lookup for each person.
+	testsByLookup = rowTests{hasRow: "EXISTS (? OFFSET 0)", lacksRow: "NOT EXISTS (? OFFSET 0)"}
+	// With only IDs to compare, PostgreSQL merges two indexes, which is twice as fast as hashing one table.
+	testsByJoin = rowTests{hasRow: "EXISTS (?)", lacksRow: "id IN (SELECT id FROM people WHERE NOT EXISTS (?) OFFSET 0)"}
+)
 
 func canReadAccess(user identity.User) bool {
 	return user.HasRole(api.RoleAdmin, api.RoleOperator)
@@ -32,8 +51,9 @@ func canReadShifts(user identity.User) bool {
 	return user.HasRole(api.RoleAdmin, api.RoleHR)
 }
 
-// buildMatchQuery returns a query on people for the rows within user's scope that match filter.
-func (s *Service) buildMatchQuery(ctx context.Context, user identity.User, filter Filter) (*gorm.DB, error) {
+// buildCandidateQuery returns a query on people for the rows within user's scope that match filter,
+// apart from what matchRelations tests.
+func (s *Service) buildCandidateQuery(ctx context.Context, user identity.User, filter Filter) (*gorm.DB, error) {
 	usesAccess := filter.AccessGroupID != nil || filter.HasAccessGroup != nil || filter.HasCard != nil
 	if usesAccess && !canReadAccess(user) || filter.ShiftID != nil && !canReadShifts(user) {
 		return nil, apperror.NewForbidden()
@@ -54,15 +74,6 @@ func (s *Service) buildMatchQuery(ctx context.Context, user identity.User, filte
 	} else if filter.HasAccessGroup != nil {
 		query = query.Where("access_group_id IS NULL")
 	}
-	if filter.ShiftID != nil {
-		query = query.Where(s.buildShiftCondition(user, *filter.ShiftID))
-	}
-	const hasCard = "EXISTS (SELECT FROM credentials WHERE person_id = people.id AND kind = 'card' AND status <> 'revoked')"
-	if filter.HasCard != nil && *filter.HasCard {
-		query = query.Where(hasCard)
-	} else if filter.HasCard != nil {
-		query = query.Not(hasCard)
-	}
 	if search := textnorm.TrimOptional(filter.Search); search != nil {
 		condition, err := s.buildSearchCondition(ctx, user, *search)
 		if err != nil {
@@ -73,14 +84,30 @@ func (s *Service) buildMatchQuery(ctx context.Context, user identity.User, filte
 	return query, nil
 }
 
-// buildShiftCondition matches the people who have the shift on their site's current date.
-func (s *Service) buildShiftCondition(user identity.User, shiftID uuid.UUID) clause.Expr {
+// matchRelations narrows query, which reads people, by filter's shift and card.
+func (s *Service) matchRelations(query *gorm.DB, user identity.User, filter Filter, tests rowTests) *gorm.DB {
+	if filter.ShiftID != nil {
+		query = query.Where(tests.hasRow, s.buildAssignmentSubquery(user, *filter.ShiftID))
+	}
+	cards := gorm.Expr("SELECT FROM credentials WHERE person_id = people.id AND kind = 'card' AND status <> 'revoked'")
+	if filter.HasCard != nil && *filter.HasCard {
+		query = query.Where(tests.hasRow, cards)
+	} else if filter.HasCard != nil {
+		query = query.Where(tests.lacksRow, cards)
+	}
+	return query
+}
+
+// buildAssignmentSubquery has a row for a person who has the shift on their site's current date.
+func (s *Service) buildAssignmentSubquery(user identity.User, shiftID uuid.UUID) clause.Expr {
 	siteDates := make([]time.Time, len(user.Sites))
 	for index, site := range user.Sites {
 		siteDates[index] = sitetime.GetDate(s.Clock.Now(), site.Location)
 	}
-	return gorm.Expr(`EXISTS (
-		SELECT FROM shift_assignments
-		WHERE person_id = people.id AND shift_id = ? AND dates @> (?::date[])[array_position(?::uuid[], people.site_id)])`,
-		shiftID, database.NewArray(siteDates), database.NewArray(user.SiteIDs()))
+	distinctDates := slices.CompactFunc(slices.SortedFunc(slices.Values(siteDates), time.Time.Compare), time.Time.Equal)
+	// With only equalities to the outer query, the planner can start from a rare shift's assignments.
+	return gorm.Expr(`
+		SELECT FROM shift_assignments JOIN unnest(?::date[]) AS today ON is_usually_true(dates @> today)
+		WHERE person_id = people.id AND shift_id = ? AND today = (?::date[])[array_position(?::uuid[], people.site_id)]`,
+		database.NewArray(distinctDates), shiftID, database.NewArray(siteDates), database.NewArray(user.SiteIDs()))
 }

@@ -102,3 +102,29 @@ func TestPersonIsOnSiteFor24HoursAfterEntering(t *testing.T) {
 	org.SetTime("2027-03-02 10:01:00")
 	require.False(t, getPerson(org.Admin, personID).Presence.IsOnSite)
 }
+
+func TestRareShiftOrMissingCardIsFoundAfterManyOtherPeople(t *testing.T) {
+	org := servertest.NewOrganisation(t)
+	shiftID := org.CreateShift()
+	org.InsertPeople(50)
+	org.ExecuteSQL(`INSERT INTO credentials (id, org_id, person_id, kind, value, match_key, status, issued_at)
+		SELECT id, org_id, id, 'card', employee_code, employee_code, 'active', created_at FROM people`)
+	for _, name := range []string{"Zoe", "Yara", "Xia"} {
+		createPerson(org, object{"fullName": name, "employeeCode": name, "shiftId": shiftID})
+	}
+
+	for _, query := range []string{"hasCard=false", "shiftId=" + shiftID.String(), "hasCard=false&shiftId=" + shiftID.String()} {
+		assert.Equal(t, []string{"Xia", "Yara"}, listNames(org.Admin, query+"&limit=2"), query)
+	}
+}
+
+func TestShiftFilterUsesTheDateOfEachPersonsSite(t *testing.T) {
+	org := servertest.NewOrganisation(t)
+	org.SetTime("2027-03-01 20:00:00")
+	shiftID := org.CreateShift()
+	org.CreatePerson(object{"full_name": "Chicago"})
+	org.CreatePerson(object{"full_name": "Tokyo", "site_id": org.CreateSite(object{"timezone": "Asia/Tokyo"})})
+	org.ExecuteSQL("INSERT INTO shift_assignments SELECT id, '[2027-03-02,)', ? FROM people", shiftID)
+
+	assert.Equal(t, []string{"Tokyo"}, listNames(org.Admin, "shiftId="+shiftID.String()))
+}

@@ -15,6 +15,7 @@ import (
 	"lintel/server/internal/platform/identity"
 	"lintel/server/internal/platform/optional"
 	"lintel/server/internal/platform/pagination"
+	"lintel/server/internal/platform/queryplan"
 )
 
 const maxInvitationCount = 5000
@@ -38,15 +39,27 @@ func (s *Service) ListHostCandidates(ctx context.Context, admin identity.User, p
 		return api.HostCandidateList{}, err
 	}
 	var page api.HostCandidateList
+	sharedEmails, err := s.listSharedEmails(ctx, admin.OrgID)
+	if err != nil {
+		return page, err
+	}
 	if request.After == nil && params.Search == nil {
-		var totalCount int64
-		if err := s.queryCandidates(ctx, admin.OrgID, siteIDs).Count(&totalCount).Error; err != nil {
+		counts, err := queryplan.ScanBySite[int](ctx, s.DB, siteIDs, func(ctx context.Context, siteIDs []uuid.UUID) *gorm.DB {
+			return s.queryCandidates(ctx, admin.OrgID, siteIDs, sharedEmails).Select("count(*)")
+		})
+		if err != nil {
 			return page, fmt.Errorf("count host candidates org_id=%s: %w", admin.OrgID, err)
 		}
-		page.TotalCount = new(int(totalCount))
+		page.TotalCount = new(0)
+		for _, count := range counts {
+			*page.TotalCount += count
+		}
 	}
 	var rows []hostCandidate
-	if err := selectPage(s.queryCandidates(ctx, admin.OrgID, siteIDs), params.Search, request).Find(&rows).Error; err != nil {
+	err = queryplan.RunWithCustomPlans(ctx, s.DB, func(ctx context.Context) error {
+		return selectPage(s.queryCandidates(ctx, admin.OrgID, siteIDs, sharedEmails), params.Search, request).Find(&rows).Error
+	})
+	if err != nil {
 		return page, fmt.Errorf("list host candidates org_id=%s: %w", admin.OrgID, err)
 	}
 	rows, page.NextCursor, err = pagination.TrimPage(request, rows, func(row hostCandidate) pagination.SearchKey {
@@ -96,7 +109,11 @@ func (s *Service) listSelectedCandidates(ctx context.Context, admin identity.Use
 	if err != nil {
 		return nil, err
 	}
-	query := s.queryCandidates(ctx, admin.OrgID, siteIDs)
+	sharedEmails, err := s.listSharedEmails(ctx, admin.OrgID)
+	if err != nil {
+		return nil, err
+	}
+	query := s.queryCandidates(ctx, admin.OrgID, siteIDs, sharedEmails)
 	if input.PersonIDs != nil {
 		query = query.Where("id = ANY(?)", database.NewArray(*input.PersonIDs))
 	}
@@ -133,13 +150,25 @@ func (s *Service) createHosts(ctx context.Context, admin identity.User, candidat
 	return rows, s.audit.RecordChanges(ctx, admin, changes...)
 }
 
-// queryCandidates leaves out an address that two people share: whoever read it first would see the
-// other's attendance and leave.
-func (s *Service) queryCandidates(ctx context.Context, orgID uuid.UUID, siteIDs []uuid.UUID) *gorm.DB {
-	return s.DB.WithContext(ctx).Table("people").
-		Where("org_id = ? AND site_id = ANY(?) AND active AND email IS NOT NULL", orgID, database.NewArray(siteIDs)).
+// queryCandidates leaves out sharedEmails: whoever read such an invitation first would see the other
+// person's attendance and leave.
+func (s *Service) queryCandidates(ctx context.Context, orgID uuid.UUID, siteIDs []uuid.UUID, sharedEmails []string) *gorm.DB {
+	return s.queryPeopleWithEmail(ctx, orgID).
+		Where("site_id = ANY(?) AND email_key <> ALL(?)", database.NewArray(siteIDs), database.NewArray(sharedEmails)).
 		Where("NOT EXISTS (SELECT FROM users WHERE users.person_id = people.id)").
-		Where("NOT EXISTS (SELECT FROM users WHERE users.email = lower(people.email))").
-		Where(`NOT EXISTS (SELECT FROM people AS other WHERE lower(other.email) = lower(people.email)
-			AND other.id <> people.id AND other.org_id = people.org_id AND other.active)`)
+		Where(`NOT EXISTS (SELECT FROM users WHERE users.email = email_key COLLATE "default")`)
+}
+
+// listSharedEmails returns, in lower case, the addresses that several active people have.
+func (s *Service) listSharedEmails(ctx context.Context, orgID uuid.UUID) ([]string, error) {
+	var emails []string
+	err := s.queryPeopleWithEmail(ctx, orgID).Group("email_key").Having("count(*) > 1").Order("email_key").Pluck("email_key", &emails).Error
+	if err != nil {
+		return nil, fmt.Errorf("list shared e-mail addresses org_id=%s: %w", orgID, err)
+	}
+	return emails, nil
+}
+
+func (s *Service) queryPeopleWithEmail(ctx context.Context, orgID uuid.UUID) *gorm.DB {
+	return s.DB.WithContext(ctx).Table("people").Where("org_id = ? AND active AND email_key IS NOT NULL", orgID)
 }

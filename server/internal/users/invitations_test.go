@@ -171,3 +171,14 @@ func TestInvitingHostsNeedsSMTP(t *testing.T) {
 
 	require.Equal(t, "emailUnavailable", response.RequireError(http.StatusUnprocessableEntity).Code)
 }
+
+func TestCandidateCountAddsUpEverySite(t *testing.T) {
+	org := servertest.NewOrganisation(t)
+	for _, email := range []string{"a@example.com", "b@example.com", "c@example.com", "shared@example.com", "Shared@example.com"} {
+		org.CreatePerson(object{"site_id": org.CreateSite(), "email": email})
+	}
+
+	list := servertest.DecodeBody[api.HostCandidateList](org.Admin.Get("/host-candidates"))
+
+	require.Equal(t, new(3), list.TotalCount)
+}

@@ -123,3 +123,14 @@ func TestHRReadsAVisitWithoutItsBadgeCode(t *testing.T) {
 	assert.Equal(t, "Lena Fischer", visit.FullName)
 	assert.Nil(t, visit.BadgeCode)
 }
+
+func TestSearchFindsAVisitAfterManyOthers(t *testing.T) {
+	f := newFixture(t)
+	f.ExecuteSQL(`
+		INSERT INTO visitors (id, org_id, site_id, full_name, host_person_id, purpose, expected_at, badge_code, state, created_at)
+		SELECT gen_random_uuid(), ?, ?, 'Other', ?, '', ?, number, 'expected', now() FROM generate_series(1, 150) AS number`,
+		f.ID, f.SiteID, f.hostPersonID, f.Clock.Now().Add(-time.Hour))
+	f.createVisitor(object{"fullName": "Wei Li"})
+
+	assert.Equal(t, []string{"Wei Li"}, listNames(f.operator, "view=expected&search=wei&limit=1"))
+}
