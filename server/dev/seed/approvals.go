@@ -37,8 +37,11 @@ func (c *company) createCorrections(ctx context.Context) error {
 	if err != nil {
 		return err
 	}
-	_, err = attendance.NewService(c.Dependencies).ApplyPunchChanges(ctx, changes, nil)
-	return err
+	effects, err := attendance.NewService(c.Dependencies).ComputePunchEffects(ctx, changes, nil)
+	if err != nil {
+		return err
+	}
+	return c.DB.ExecuteWrites(ctx, effects.Writes)
 }
 
 // createDecisions signs the approved requests, and decides all overtime but that of the last days.

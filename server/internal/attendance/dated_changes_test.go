@@ -146,3 +146,16 @@ func TestMoveToAnotherSiteLeavesEarlierDays(t *testing.T) {
 	assert.Equal(t, newSiteID, w.getDay(personID, "03-02").SiteID)
 	assert.Equal(t, 75, w.getDay(personID, "03-02").LateMin)
 }
+
+func TestOutJoinsItsInWhenAMoveEastMakesDaysOverlap(t *testing.T) {
+	w := newWorkplace(t)
+	personID := w.createEmployee(w.CreateShift(nightShift))
+	w.setClock("03-02 08:00")
+	w.Admin.Post("/shift-assignments", object{"personIds": []uuid.UUID{personID}, "effectiveFrom": "2027-03-02"}).RequireStatus(http.StatusOK)
+	w.updateRecord("/people/"+personID.String(), object{"siteId": w.CreateSite(object{"timezone": "Asia/Tokyo"})})
+	w.setClock("03-03 08:00")
+
+	w.postPunches(personID, "in 03-02 10:00, out 03-02 18:00")
+
+	assert.Equal(t, 480, w.getDay(personID, "03-01").WorkedMin)
+}

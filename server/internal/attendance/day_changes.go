@@ -30,23 +30,24 @@ func newDayChanges() *dayChanges {
 }
 
 // addAffectedDays adds nothing and reports false when the days need more than the interval that was read.
-func (c *dayChanges) addAffectedDays(person *personInputs, changed, read rules.Interval) bool {
+func (c *dayChanges) addAffectedDays(person *personInputs, changedInterval, readInterval rules.Interval) bool {
 	calendar := rules.Calendar(person.getSchedule)
 	storedRecords := person.listCountedRecords()
 	records := slices.Concat(storedRecords, c.newPunchesByPerson[person.PersonID])
 
-	firstDate, lastDate := calendar.GetAffectedDates(changed)
-	needed := calendar.GetInputInterval(firstDate, lastDate)
-	if date := calendar.GetAttendanceDate(changed.Start); c.hasOnlyNewPunches &&
+	firstDate, lastDate := calendar.GetAffectedDates(changedInterval)
+	requiredInterval := calendar.GetInputInterval(firstDate, lastDate)
+	// A day that is independent both without and with the new punches leaves the earlier days as they are.
+	if date := calendar.GetAttendanceDate(changedInterval.Start); c.hasOnlyNewPunches &&
 		calendar.IsIndependentOfEarlierDays(date, toPunches(storedRecords)) &&
 		calendar.IsIndependentOfEarlierDays(date, toPunches(records)) {
-		firstDate, needed.Start = date, calendar.GetIndependentInputStart(date)
+		firstDate, requiredInterval.Start = date, calendar.GetIndependentInputStart(date)
 	}
-	if needed.Start.Before(read.Start) || needed.End.After(read.End) {
+	if requiredInterval.Start.Before(readInterval.Start) || requiredInterval.End.After(readInterval.End) {
 		return false
 	}
 	punchesByDate := person.assignRecords(records)
-	firstDate = sitetime.GetLater(firstDate, calendar.GetFirstOpenDate(punchesByDate, changed.Start))
+	firstDate = sitetime.GetLater(firstDate, calendar.GetFirstOpenDate(punchesByDate, changedInterval.Start))
 	if firstDate.Before(person.FirstStoredDate) {
 		return false
 	}

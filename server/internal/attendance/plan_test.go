@@ -19,7 +19,7 @@ func TestRecomputeReadsHistoryByPersonEvenWithEmptyStatistics(t *testing.T) {
 	var leadingColumns []string
 	err := w.Deps.DB.RunInTransaction(t.Context(), func(ctx context.Context) error {
 		punches := []attendance.PunchChange{{PersonID: personID, At: w.Clock.Now()}}
-		if _, err := attendance.NewService(w.Deps).ApplyPunchChanges(ctx, punches, nil); err != nil {
+		if _, err := attendance.NewService(w.Deps).ComputePunchEffects(ctx, punches, nil); err != nil {
 			return err
 		}
 		return w.Deps.DB.WithContext(ctx).Raw(`

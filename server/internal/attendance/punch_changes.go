@@ -18,51 +18,70 @@ const newPunchMargin = 25 * time.Hour
 type PunchChange struct {
 	PersonID uuid.UUID
 	At       time.Time
-	// NewEventID and Direction are set for a door event that is not stored yet.
-	NewEventID uuid.UUID
-	Direction  rules.PunchDirection
-	// InputsJSON is optional. It is what read_attendance_inputs returns for GetNewPunchInterval of At,
-	// after the person was locked.
+}
+
+// NewPunch is a door event that is not stored yet.
+type NewPunch struct {
+	PunchChange
+	EventID   uuid.UUID
+	Direction rules.PunchDirection
+	// InputsJSON is optional, and saves a lone punch its read. It is what the SQL function
+	// read_attendance_inputs returns for GetNewPunchInterval of At, once the person is locked.
 	InputsJSON string
+}
+
+// PunchEffects is what follows from changed punches.
+type PunchEffects struct {
+	// Writes store the days. The caller executes them in the same transaction.
+	Writes []database.Write
+	// IsInByEventID has the derived direction of each event from an alternating terminal on those days.
+	IsInByEventID map[uuid.UUID]bool
 }
 
 // GetNewPunchInterval returns the time whose inputs are usually enough for a new punch.
 func GetNewPunchInterval(at time.Time) rules.Interval {
-	return rules.Interval{Start: at.Add(-newPunchMargin), End: at.Add(inputMargin)}
+	return widenInterval(rules.Interval{Start: at, End: at}, newPunchMargin)
 }
 
-// ApplyPunchChanges updates the days that punches can affect, with one read and one write in the usual
-// case. That write also executes eventWrites, which store the new events. The caller's transaction must
-// hold the locks on the people rows. It returns the derived direction of each event from an alternating
-// terminal on those days.
-func (s *Service) ApplyPunchChanges(
-	ctx context.Context, punches []PunchChange, eventWrites []database.Write,
-) (isInByEventID map[uuid.UUID]bool, err error) {
-	changes, margin := newDayChanges(), newPunchMargin
-	changes.hasOnlyNewPunches = true
-	for _, punch := range punches {
-		if punch.NewEventID == uuid.Nil {
-			changes.hasOnlyNewPunches, margin = false, inputMargin
-			continue
-		}
-		record := punchRecord{ID: punch.NewEventID, At: punch.At, Direction: punch.Direction}
+// ComputePunchEffects computes the days that storedChanges and newPunches can affect, with one read in
+// the usual case. The caller's transaction must hold the locks on the people rows.
+func (s *Service) ComputePunchEffects(ctx context.Context, storedChanges []PunchChange, newPunches []NewPunch) (PunchEffects, error) {
+	changes := newDayChanges()
+	changes.hasOnlyNewPunches = len(storedChanges) == 0
+	punches := slices.Clone(storedChanges)
+	for _, punch := range newPunches {
+		punches = append(punches, punch.PunchChange)
+		record := punchRecord{ID: punch.EventID, At: punch.At, Direction: punch.Direction}
 		changes.newPunchesByPerson[punch.PersonID] = append(changes.newPunchesByPerson[punch.PersonID], record)
 	}
-	if err := s.computePunchChanges(ctx, punches, margin, changes); err != nil {
-		return nil, err
+	var err error
+	switch {
+	case !changes.hasOnlyNewPunches:
+		err = s.computePunches(ctx, punches, inputMargin, changes)
+	case len(newPunches) == 1 && newPunches[0].InputsJSON != "":
+		err = s.computeLonePunch(ctx, newPunches[0], changes)
+	default:
+		err = s.computePunches(ctx, punches, newPunchMargin, changes)
 	}
-	return changes.isInByEventID, s.storeDays(ctx, changes, eventWrites)
+	if err != nil {
+		return PunchEffects{}, err
+	}
+	s.publishDayChanges(ctx, changes)
+	return PunchEffects{Writes: changes.buildWrites(), IsInByEventID: changes.isInByEventID}, nil
 }
 
-func (s *Service) computePunchChanges(ctx context.Context, punches []PunchChange, margin time.Duration, changes *dayChanges) error {
-	if len(punches) == 1 && punches[0].InputsJSON != "" {
-		person, err := decodeInputs(punches[0].InputsJSON)
-		at := punches[0].At
-		if err != nil || changes.addAffectedDays(&person, rules.Interval{Start: at, End: at}, GetNewPunchInterval(at)) {
-			return err
-		}
-		margin = inputMargin
+func (s *Service) computeLonePunch(ctx context.Context, punch NewPunch, changes *dayChanges) error {
+	person, err := decodeInputs(punch.InputsJSON)
+	if err != nil {
+		return err
 	}
+	if changes.addAffectedDays(&person, rules.Interval{Start: punch.At, End: punch.At}, GetNewPunchInterval(punch.At)) {
+		return nil
+	}
+	return s.computePunches(ctx, []PunchChange{punch.PunchChange}, inputMargin, changes)
+}
+
+func (s *Service) computePunches(ctx context.Context, punches []PunchChange, margin time.Duration, changes *dayChanges) error {
 	for _, intervals := range groupPunchChanges(punches) {
 		if err := s.computeIntervals(ctx, intervals, margin, changes); err != nil {
 			return err

@@ -51,7 +51,11 @@ func (s *Service) recomputeInterval(ctx context.Context, personIDs []uuid.UUID, 
 	if err := s.computeIntervals(ctx, intervals, inputMargin, changes); err != nil {
 		return err
 	}
-	return s.storeDays(ctx, changes, nil)
+	s.publishDayChanges(ctx, changes)
+	if err := s.DB.ExecuteWrites(ctx, changes.buildWrites()); err != nil {
+		return fmt.Errorf("store attendance days person_count=%d: %w", len(personIDs), err)
+	}
+	return nil
 }
 
 // RecomputeFromDate is RecomputeDates for a change that has no end date.
@@ -79,7 +83,7 @@ func (s *Service) computeIntervals(
 	}
 	readIntervals := make(map[uuid.UUID]rules.Interval, len(intervals))
 	for personID, changed := range intervals {
-		readIntervals[personID] = rules.Interval{Start: changed.Start.Add(-margin), End: changed.End.Add(max(margin, inputMargin))}
+		readIntervals[personID] = widenInterval(changed, margin)
 	}
 	people, err := s.readInputs(ctx, readIntervals)
 	if err != nil {
@@ -94,4 +98,9 @@ func (s *Service) computeIntervals(
 		}
 	}
 	return s.computeIntervals(ctx, needsWiderRead, max(2*margin, inputMargin), changes)
+}
+
+// widenInterval reaches at least inputMargin ahead, where a live punch has nothing to read.
+func widenInterval(changed rules.Interval, margin time.Duration) rules.Interval {
+	return rules.Interval{Start: changed.Start.Add(-margin), End: changed.End.Add(max(margin, inputMargin))}
 }

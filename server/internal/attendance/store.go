@@ -2,7 +2,6 @@ package attendance
 
 import (
 	"context"
-	"fmt"
 
 	"github.com/google/uuid"
 
@@ -35,15 +34,14 @@ type personDay struct {
 	storedDay
 }
 
-// storeDays executes otherWrites in the same statement.
-func (s *Service) storeDays(ctx context.Context, changes *dayChanges, otherWrites []database.Write) error {
-	writes := database.AppendWrite(otherWrites, upsertDaysStatement, changes.upserts)
-	writes = database.AppendWrite(writes, deleteDaysStatement, changes.deletions)
-	if err := s.DB.ExecuteWrites(ctx, writes); err != nil {
-		return fmt.Errorf("store attendance upsert_count=%d deletion_count=%d: %w", len(changes.upserts), len(changes.deletions), err)
-	}
+func (c *dayChanges) buildWrites() []database.Write {
+	writes := database.AppendWrite(nil, upsertDaysStatement, c.upserts)
+	return database.AppendWrite(writes, deleteDaysStatement, c.deletions)
+}
+
+// publishDayChanges takes effect when ctx's transaction commits.
+func (s *Service) publishDayChanges(ctx context.Context, changes *dayChanges) {
 	if len(changes.updates) > 0 {
 		s.Hub.Publish(ctx, changes.updates...)
 	}
-	return nil
 }

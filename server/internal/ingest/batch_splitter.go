@@ -18,21 +18,26 @@ import (
 
 const (
 	minSplitEventCount = 100
-	partitionCount     = 4
+	maxPartitionCount  = 4
 )
 
 // batchSplitter divides a download of swipes by person into concurrent transactions, because one
-// transaction uses only one of PostgreSQL's cores.
+// transaction uses only one of PostgreSQL's cores. To leave connections for live swipes, it splits one
+// batch at a time, over at most half of the pool.
 type batchSplitter struct {
-	service *Service
-	// mutex lets one batch be split at a time, which leaves connections for live swipes.
-	mutex sync.Mutex
+	service        *Service
+	partitionCount int
+	mutex          sync.Mutex
+}
+
+func newBatchSplitter(service *Service) *batchSplitter {
+	return &batchSplitter{service: service, partitionCount: min(maxPartitionCount, service.Config.Database.MaxPriorityConnections/2)}
 }
 
 // ingestBatch returns what Service.IngestEvents would return. After an error, some of inputs can be
 // stored; the gateway's retry gets those back as duplicates.
 func (s *batchSplitter) ingestBatch(ctx context.Context, gateway identity.Gateway, inputs []api.GatewayEvent) ([]api.GatewayEventResult, error) {
-	if len(inputs) < minSplitEventCount || !areDistinctSwipes(inputs) || !s.mutex.TryLock() {
+	if s.partitionCount < 2 || !canSplitBatch(inputs) || !s.mutex.TryLock() {
 		return s.service.IngestEvents(ctx, gateway, inputs)
 	}
 	defer s.mutex.Unlock()
@@ -40,33 +45,44 @@ func (s *batchSplitter) ingestBatch(ctx context.Context, gateway identity.Gatewa
 	if err != nil {
 		return nil, err
 	}
-	results := make([]api.GatewayEventResult, len(inputs))
-	errs := parallel.Map(partitions, func(indexes []int) error {
+	merged := batch{events: make([]*event, len(inputs))}
+	partitionErrors := parallel.MapWithWorkers(len(partitions), partitions, func(indexes []int) error {
 		partitionInputs := make([]api.GatewayEvent, len(indexes))
 		for position, index := range indexes {
 			partitionInputs[position] = inputs[index]
 		}
-		partitionResults, err := s.service.IngestEvents(ctx, gateway, partitionInputs)
-		for position, result := range partitionResults {
-			results[indexes[position]] = result
+		partition, err := s.service.commitBatch(ctx, gateway, partitionInputs)
+		if err != nil {
+			return err
 		}
-		return err
+		for position, index := range indexes {
+			merged.events[index] = partition.events[position]
+		}
+		return nil
 	})
-	return results, errors.Join(errs...)
+	if err := errors.Join(partitionErrors...); err != nil {
+		return nil, err
+	}
+	return merged.buildResults(s.service.Clock.Now()), nil
 }
 
-// areDistinctSwipes reports false when events of different people can depend on their order: a sensor
-// event follows anyone's grant, and the first of two events with one sequence is the one to store.
-func areDistinctSwipes(inputs []api.GatewayEvent) bool {
+// canSplitBatch reports false when the events of different people can depend on their order. A sensor
+// event follows anyone's grant, a PIN swipe can arrive without naming its person, and the first of two
+// events with one sequence is the one to store.
+func canSplitBatch(inputs []api.GatewayEvent) bool {
+	if len(inputs) < minSplitEventCount {
+		return false
+	}
 	type sequence struct {
 		readerID         string
 		epoch, deviceSeq int64
 	}
 	sequences := make(map[sequence]struct{}, len(inputs))
 	for _, input := range inputs {
-		if input.Type == api.DoorEventTypeSwipe {
-			sequences[sequence{input.ReaderID, optional.GetOrZero(input.SequenceEpoch), input.DeviceSeq}] = struct{}{}
+		if input.Type != api.DoorEventTypeSwipe || optional.GetOrZero(input.CredentialKind) == api.CredentialKindPIN {
+			return false
 		}
+		sequences[sequence{input.ReaderID, optional.GetOrZero(input.SequenceEpoch), input.DeviceSeq}] = struct{}{}
 	}
 	return len(sequences) == len(inputs)
 }
@@ -90,16 +106,16 @@ func (s *batchSplitter) partitionByPerson(ctx context.Context, gateway identity.
 	partitionIndexByPerson := map[uuid.UUID]int{}
 	for index, swipe := range swipes {
 		holderIDs := holderIDsByMatchKey[matchKeys[index]]
-		isShared := len(holderIDs) > 1 || slices.Contains(interlockedReaderIDs, swipe.ReaderID)
+		dependsOnOthers := len(holderIDs) > 1 || slices.Contains(interlockedReaderIDs, swipe.ReaderID)
 		for _, personID := range holderIDs {
-			if isShared {
+			if dependsOnOthers {
 				partitionIndexByPerson[personID] = 0
 			} else if _, isAssigned := partitionIndexByPerson[personID]; !isAssigned {
-				partitionIndexByPerson[personID] = len(partitionIndexByPerson) % partitionCount
+				partitionIndexByPerson[personID] = len(partitionIndexByPerson) % s.partitionCount
 			}
 		}
 	}
-	partitions := make([][]int, partitionCount)
+	partitions := make([][]int, s.partitionCount)
 	for index, matchKey := range matchKeys {
 		var partitionIndex int
 		if holderIDs := holderIDsByMatchKey[matchKey]; len(holderIDs) > 0 {

@@ -3,12 +3,17 @@ package ingest_test
 import (
 	"fmt"
 	"slices"
+	"sync"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
 	"lintel/server/internal/api"
+	"lintel/server/internal/platform"
+	"lintel/server/internal/platform/credentialkey"
+	"lintel/server/internal/platform/database"
+	"lintel/server/internal/servertest"
 )
 
 // splitEventCount is enough for a batch to be split.
@@ -91,4 +96,63 @@ func TestLargeBatchStoresTheFirstOfTwoSwipesWithOneSequence(t *testing.T) {
 	site.postLargeBatch(site.buildSwipe("in", "09:00:00", sequence), mergeFields(site.buildHolderSwipe(0), sequence))
 
 	require.Equal(t, []string{fmt.Sprint(site.personID)}, site.QueryStrings("SELECT person_id FROM door_events WHERE device_seq = 9000"))
+}
+
+func TestLargeBatchAppliesAPINOverrideBeforeThePersonsNextSwipe(t *testing.T) {
+	site := createSite(t, hardAntiPassback)
+	site.CreateCardHolder(site.groupID, "2002")
+	matchKey := credentialkey.Build(api.CredentialKindPIN, "123456", site.Deps.Config.CredentialHMACKey)
+	site.CreateCard(site.personID, "", object{"kind": "pin", "value": nil, "match_key": matchKey})
+	pinSwipe := site.buildSwipe("in", "10:00:00", object{"credentialKind": "pin", "credentialValue": "123456"})
+	site.postEvent(pinSwipe)
+	site.setTime("10:30:00")
+
+	results := site.postLargeBatch(
+		site.buildSwipe("in", "09:00:00", object{"credentialValue": "2002"}),
+		mergeFields(pinSwipe, deniedByGateway, object{"credentialValue": nil}),
+		site.buildSwipe("in", "10:00:20"),
+	)
+
+	require.Equal(t, api.AccessResultGranted, results[2])
+}
+
+func TestLargeBatchDoesNotUnlockAfterAnotherPartitionWaited(t *testing.T) {
+	site := createSite(t)
+	lockedPersonID := site.CreateCardHolder(site.groupID, "2002")
+	swipes := append(site.buildUnknownSwipes(splitEventCount),
+		site.buildSwipe("in", "09:00:00", object{"credentialValue": "2002"}), site.buildSwipe("in", "10:00:00"))
+	releasePerson := site.LockRows(fmt.Sprintf("people WHERE id = '%s'", lockedPersonID))
+
+	response := make(chan []api.GatewayEventResult)
+	go func() { response <- site.gateway.PostEvents(swipes...) }()
+	site.WaitForRows(1, "door_events WHERE person_id = ?", site.personID)
+	site.setTime("10:01:00")
+	releasePerson()
+
+	require.False(t, (<-response)[len(swipes)-1].ShouldUnlock)
+}
+
+func TestLargeBatchLeavesAConnectionOfASmallPoolForALiveSwipe(t *testing.T) {
+	site := createSiteIn(t, servertest.NewOrganisation(t, func(deps *platform.Dependencies) {
+		deps.Config.Database.MaxPriorityConnections = 4
+		db, err := database.Open(t.Context(), deps.Config.Database)
+		require.NoError(t, err)
+		t.Cleanup(db.Close)
+		deps.DB = db
+	}))
+	site.createCardHolders()
+	swipes := site.buildUnknownSwipes(splitEventCount)
+	for index := range competitorCount {
+		swipes = append(swipes, site.buildHolderSwipe(index))
+	}
+	releasePeople := site.LockRows(fmt.Sprintf("people WHERE id <> '%s'", site.personID))
+	var download sync.WaitGroup
+	download.Go(func() { site.gateway.PostEvents(swipes...) })
+	site.WaitForRows(2, "pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'")
+
+	result := site.postEvent(site.buildSwipe("in", "10:00:00"))
+	releasePeople()
+	download.Wait()
+
+	require.True(t, result.ShouldUnlock)
 }

@@ -22,6 +22,7 @@ import (
 type eventContext struct {
 	BatchIndex int
 	EventIndex int
+	IsKeyValid bool
 
 	Timezone               string
 	LockdownAt             time.Time
@@ -80,12 +81,15 @@ const eventContextQuery = `
 			(SELECT read_attendance_inputs(ARRAY[person.id], ARRAY[inputs_from], ARRAY[inputs_to]))
 		END AS attendance_inputs_json
 	FROM (
-		SELECT batch_index, event_index, gateways.site_id, sites.timezone, lockdown_at, anti_passback_reset_hours,
+		SELECT batch_index, event_index, gateway.site_id IS NOT NULL AS is_key_valid,
+			gateway.site_id, sites.timezone, lockdown_at, anti_passback_reset_hours,
 			door.*, credential_id, credential_status, coalesce(stored_person_id, credential.person_id) AS person_id,
 			inputs_from, inputs_to
 		FROM jsonb_to_recordset(?) AS batch (batch_index integer, key_hash text, lookups jsonb)
-		JOIN gateways ON gateways.key_hash = decode(batch.key_hash, 'hex') AND gateways.revoked_at IS NULL
-		LEFT JOIN sites ON sites.id = gateways.site_id
+		LEFT JOIN LATERAL (
+			SELECT site_id FROM gateways WHERE key_hash = decode(batch.key_hash, 'hex') AND revoked_at IS NULL LIMIT 1
+		) AS gateway ON true
+		LEFT JOIN sites ON sites.id = gateway.site_id
 		LEFT JOIN organisations ON organisations.id = sites.org_id
 		CROSS JOIN jsonb_to_recordset(lookups) AS lookup (event_index integer, reader_id text, kind text, match_key text,
 			past_at timestamptz, stored_person_id uuid, inputs_from timestamptz, inputs_to timestamptz)
@@ -129,9 +133,6 @@ func (s *Service) loadEventContexts(ctx context.Context, batches []*batch) error
 	if err := s.DB.WithContext(ctx).Raw(eventContextQuery, batchLookups).Scan(&contexts).Error; err != nil {
 		return fmt.Errorf("load event contexts: %w", err)
 	}
-	if len(contexts) < eventCount {
-		return auth.ErrBadGatewayKey
-	}
 	for index := range contexts {
 		if err := batches[contexts[index].BatchIndex].addContext(&contexts[index]); err != nil {
 			return err
@@ -155,6 +156,9 @@ func (b *batch) listContextLookups() []contextLookup {
 }
 
 func (b *batch) addContext(context *eventContext) (err error) {
+	if !context.IsKeyValid {
+		return auth.ErrBadGatewayKey
+	}
 	b.events[context.EventIndex].setContext(context)
 	if context.PersonID != uuid.Nil && b.peopleByID[context.PersonID] == nil {
 		b.peopleByID[context.PersonID] = newPerson(presenceState{

@@ -10,8 +10,8 @@ import (
 	"lintel/server/internal/servertest"
 )
 
-// useKey leaves the gateway's key in the route's cache, and returns the gateway's path.
-func (s *testSite) useKey() string {
+// cacheGatewayKey leaves the gateway's key in the route's cache, and returns the gateway's path.
+func (s *testSite) cacheGatewayKey() string {
 	s.postEvent(s.buildSwipe("in", "10:00:00"))
 	return "/gateways/" + s.QueryStrings("SELECT id FROM gateways")[0]
 }
@@ -26,7 +26,7 @@ func TestKeyInUseIsRefusedOnceRevoked(t *testing.T) {
 	for name, buildBody := range buildBodiesByName {
 		t.Run(name, func(t *testing.T) {
 			site := createSite(t)
-			site.Admin.Post(site.useKey()+"/revoke", nil).RequireStatus(http.StatusOK)
+			site.Admin.Post(site.cacheGatewayKey()+"/revoke", nil).RequireStatus(http.StatusOK)
 
 			refusal := site.gateway.Post("/gateway/events", buildBody(site)).RequireError(http.StatusUnauthorized)
 
@@ -38,7 +38,7 @@ func TestKeyInUseIsRefusedOnceRevoked(t *testing.T) {
 
 func TestKeyInUseIsRefusedOnceRotated(t *testing.T) {
 	site := createSite(t)
-	site.Admin.Post(site.useKey()+"/rotate-key", nil).RequireStatus(http.StatusOK)
+	site.Admin.Post(site.cacheGatewayKey()+"/rotate-key", nil).RequireStatus(http.StatusOK)
 
 	response := site.gateway.Post("/gateway/events", object{"events": []object{site.buildSwipe("out", "10:00:00")}})
 
@@ -48,7 +48,7 @@ func TestKeyInUseIsRefusedOnceRotated(t *testing.T) {
 func TestRevokedKeyIsRefusedAmongSimultaneousSwipesOfItsSite(t *testing.T) {
 	site := createSite(t)
 	site.createCardHolders()
-	gatewayPath := site.useKey()
+	gatewayPath := site.cacheGatewayKey()
 	gateways := []servertest.Client{site.CreateGateway(), site.gateway}
 	site.Admin.Post(gatewayPath+"/revoke", nil).RequireStatus(http.StatusOK)
 

@@ -13,15 +13,15 @@ import (
 
 // Handler serves this package's operations.
 type Handler struct {
-	service *Service
-	swipes  *swipeQueue
-	batches *batchSplitter
+	service  *Service
+	swipes   *swipeQueue
+	splitter *batchSplitter
 }
 
 // NewHandler returns a Handler on deps.
 func NewHandler(deps platform.Dependencies) *Handler {
 	service := NewService(deps)
-	return &Handler{service: service, swipes: newSwipeQueue(service), batches: &batchSplitter{service: service}}
+	return &Handler{service: service, swipes: newSwipeQueue(service), splitter: newBatchSplitter(service)}
 }
 
 // IngestEvents answers an invalid event with its own error, and ingests the others.
@@ -56,7 +56,7 @@ func (h *Handler) ingestValidEvents(ctx context.Context, gateway identity.Gatewa
 	if len(inputs) == 1 && inputs[0].Type == api.DoorEventTypeSwipe && inputs[0].Result == nil {
 		return h.swipes.ingestSwipe(ctx, gateway, inputs[0])
 	}
-	return h.batches.ingestBatch(ctx, gateway, inputs)
+	return h.splitter.ingestBatch(ctx, gateway, inputs)
 }
 
 // RecordHeartbeat stores the health that a gateway reports.

@@ -58,6 +58,9 @@ func TestPlansMadeOnEmptyTablesDoNotReadHistory(t *testing.T) {
 			WITH other_people AS (
 				INSERT INTO presence_states (site_id, person_id, inside, last_door_id, last_at)
 				SELECT site_id, gen_random_uuid(), true, id, created_at FROM doors, generate_series(1, 5000)
+			), other_gateways AS (
+				INSERT INTO gateways (id, org_id, site_id, name, key_hash, created_at)
+				SELECT gen_random_uuid(), org_id, site_id, n, sha256(n::text::bytea), created_at FROM gateways, generate_series(1, 1000) AS n
 			)
 			INSERT INTO door_events (id, site_id, door_id, device_seq, at, received_at, type, direction, result, person_id, is_punch, record_key)
 			SELECT gen_random_uuid(), site_id, id, n, created_at - n * interval '1 hour', created_at,

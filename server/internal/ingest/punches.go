@@ -12,25 +12,37 @@ import (
 	"lintel/server/internal/rules"
 )
 
-func (b *batch) listPunchChanges() []attendance.PunchChange {
-	var punches []attendance.PunchChange
-	for _, stored := range b.replacedPunches {
-		punches = append(punches, attendance.PunchChange{PersonID: stored.PersonID, At: stored.At})
-	}
-	for _, e := range b.newEvents {
-		if !e.IsPunch {
-			continue
+func listReplacedPunches(batches []*batch) (punches []attendance.PunchChange) {
+	for _, b := range batches {
+		for _, stored := range b.replacedPunches {
+			punches = append(punches, attendance.PunchChange{PersonID: stored.PersonID, At: stored.At})
 		}
-		punch := attendance.PunchChange{
-			PersonID: e.PersonID, At: e.At, NewEventID: e.ID, Direction: rules.PunchDirection(e.Direction),
-			InputsJSON: e.context.AttendanceInputsJSON,
-		}
-		if e.IsAlternating {
-			punch.Direction = rules.PunchAlternating
-		}
-		punches = append(punches, punch)
 	}
 	return punches
+}
+
+func listNewPunches(batches []*batch) (punches []attendance.NewPunch) {
+	for _, b := range batches {
+		for _, e := range b.newEvents {
+			if e.IsPunch {
+				punches = append(punches, e.toNewPunch())
+			}
+		}
+	}
+	return punches
+}
+
+func (e *event) toNewPunch() attendance.NewPunch {
+	direction := rules.PunchDirection(e.Direction)
+	if e.IsAlternating {
+		direction = rules.PunchAlternating
+	}
+	return attendance.NewPunch{
+		PunchChange: attendance.PunchChange{PersonID: e.PersonID, At: e.At},
+		EventID:     e.ID,
+		Direction:   direction,
+		InputsJSON:  e.context.AttendanceInputsJSON,
+	}
 }
 
 // storeDerivedDirections makes presence and the event list agree with attendance, which derives the

@@ -34,6 +34,14 @@ func NewService(deps platform.Dependencies) *Service {
 // IngestEvents decides and stores inputs in their order, in one transaction, and returns one result
 // for each.
 func (s *Service) IngestEvents(ctx context.Context, gateway identity.Gateway, inputs []api.GatewayEvent) ([]api.GatewayEventResult, error) {
+	b, err := s.commitBatch(ctx, gateway, inputs)
+	if err != nil {
+		return nil, err
+	}
+	return b.buildResults(s.Clock.Now()), nil
+}
+
+func (s *Service) commitBatch(ctx context.Context, gateway identity.Gateway, inputs []api.GatewayEvent) (*batch, error) {
 	ctx = database.WithPriority(ctx)
 	storedPersonIDs := map[int]uuid.UUID{}
 	for attempt := 1; ; attempt++ {
@@ -43,7 +51,7 @@ func (s *Service) IngestEvents(ctx context.Context, gateway identity.Gateway, in
 		b.shouldLoadStoredEvents = len(inputs) > 1 || attempt > 1
 		err := s.DB.RunInTransaction(ctx, func(ctx context.Context) error { return s.ingestBatches(ctx, []*batch{b}) })
 		if err == nil {
-			return b.buildResults(s.Clock.Now()), nil
+			return b, nil
 		}
 		if attempt == maxAttemptCount || !isRetryable(err) {
 			return nil, fmt.Errorf("ingest event_count=%d gateway_id=%s: %w", len(inputs), gateway.ID, err)

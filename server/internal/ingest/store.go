@@ -3,6 +3,7 @@ package ingest
 import (
 	"cmp"
 	"context"
+	"fmt"
 	"slices"
 
 	"lintel/server/internal/alarms"
@@ -24,16 +25,20 @@ const (
 
 // storeEvents writes the new events with the presence and attendance that follow from them.
 func (s *Service) storeEvents(ctx context.Context, batches []*batch) error {
-	var punches []attendance.PunchChange
-	for _, b := range batches {
-		punches = append(punches, b.listPunchChanges()...)
-		s.publishEventUpdates(ctx, b)
-	}
-	isInByEventID, err := attendance.NewService(s.Dependencies).ApplyPunchChanges(ctx, punches, buildEventWrites(batches))
-	if err != nil || len(isInByEventID) == 0 {
+	effects, err := attendance.NewService(s.Dependencies).ComputePunchEffects(ctx, listReplacedPunches(batches), listNewPunches(batches))
+	if err != nil {
 		return err
 	}
-	return s.storeDerivedDirections(ctx, batches, isInByEventID)
+	if err := s.DB.ExecuteWrites(ctx, slices.Concat(buildEventWrites(batches), effects.Writes)); err != nil {
+		return fmt.Errorf("store events: %w", err)
+	}
+	for _, b := range batches {
+		s.publishEventUpdates(ctx, b)
+	}
+	if len(effects.IsInByEventID) == 0 {
+		return nil
+	}
+	return s.storeDerivedDirections(ctx, batches, effects.IsInByEventID)
 }
 
 func buildEventWrites(batches []*batch) []database.Write {

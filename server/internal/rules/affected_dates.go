@@ -40,6 +40,10 @@ func (c Calendar) GetFirstOpenDate(punchesByDate map[time.Time][]AssignedPunch, 
 // be a repeat. punches must include those since GetIndependentInputStart.
 func (c Calendar) IsIndependentOfEarlierDays(date time.Time, punches []Punch) bool {
 	dayStart := c.GetDayInterval(date).Start
+	if c.GetAttendanceDate(dayStart).Before(date) {
+		// After a move to a zone far to the east, an earlier day can overlap this one.
+		return false
+	}
 	sorted := sortPunches(punches)
 	firstIndex := slices.IndexFunc(sorted, func(punch Punch) bool { return !punch.At.Before(dayStart) })
 	if firstIndex < 0 {

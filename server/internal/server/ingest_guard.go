@@ -15,8 +15,8 @@ import (
 const ingestOperationID = "ingestEvents"
 
 // newIngestGuard is authoriseGateway without a query for each swipe. A key's gateway and site never
-// change, so it caches them. Whether the key is still valid is checked by ingest's first statement,
-// which reaches the site only through the key.
+// change, so it caches them. Ingest checks that the key is still valid in the first statement of each
+// transaction, before it stores or answers anything.
 func newIngestGuard(service *auth.Service) fiber.Handler {
 	var gatewaysByKeyHash sync.Map
 	return func(c *fiber.Ctx) error {

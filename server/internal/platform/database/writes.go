@@ -26,11 +26,11 @@ func (db *DB) ExecuteWrites(ctx context.Context, writes []Write) error {
 	if len(writes) == 0 {
 		return nil
 	}
-	var commonTables []string
+	var cteClauses []string
 	var parameters []any
 	for index, write := range writes {
-		commonTables = append(commonTables, fmt.Sprintf("write_%d AS (%s)", index, write.SQL))
+		cteClauses = append(cteClauses, fmt.Sprintf("write_%d AS (%s)", index, write.SQL))
 		parameters = slices.Concat(parameters, write.Vars)
 	}
-	return db.WithContext(ctx).Exec("WITH "+strings.Join(commonTables, ", ")+" SELECT", parameters...).Error
+	return db.WithContext(ctx).Exec("WITH "+strings.Join(cteClauses, ", ")+" SELECT", parameters...).Error
 }
