@@ -36,3 +36,21 @@ test("a new site appears on the user's other phone", async ({ createPhone, org }
 
   await expect(otherPhone.page.getByText('Westgate Depot')).toBeVisible();
 });
+
+for (const width of [320, 360, 390]) {
+  test(`the Attendance tab label fits at ${width} points with 200% text`, async ({
+    page,
+    phone,
+    org,
+  }) => {
+    await page.setViewportSize({ width, height: 700 });
+    await phone.signIn(await org.createUser('hr'));
+    const label = page.getByRole('tab', { name: 'Attendance' }).getByText('Attendance');
+
+    await page.evaluate(() => window.setFontScale(2));
+
+    await expect
+      .poll(() => label.evaluate((element) => element.scrollWidth - element.clientWidth))
+      .toBe(0);
+  });
+}

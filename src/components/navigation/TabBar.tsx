@@ -16,13 +16,20 @@ import { SlidingIndicator } from '@/components/shared/SlidingIndicator';
 import { Text } from '@/components/shared/Text';
 import { NARROW_WINDOW_WIDTH, theme } from '@/theme/theme';
 
+import { getTabLabelSize, type TabLabelSize } from './tab-label-size';
+
 const BAR_HEIGHT = 66;
 const ICON_SIZE = 23;
 
 /** The floating pill tab bar. It reports its height so that screens can keep content clear of it. */
 export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
   const reportLayout = useContext(TabBarLayoutCallbackContext);
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const { width } = useWindowDimensions();
+  const barMargin = width < NARROW_WINDOW_WIDTH ? 's' : 'm';
+  const labelSize = getTabLabelSize(
+    state.routes.map((route) => descriptors[route.key]?.options.title ?? route.name),
+    width - 2 * (theme.spacing[barMargin] + theme.spacing.xs),
+  );
 
   const selectTab = (route: (typeof state.routes)[number], isFocused: boolean) => {
     const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
@@ -32,7 +39,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
   return (
     <Box
       onLayout={(event) => reportLayout?.(event.nativeEvent.layout)}
-      paddingHorizontal={isNarrow ? 's' : 'm'}
+      paddingHorizontal={barMargin}
       style={[styles.container, { paddingBottom: Math.max(insets.bottom, theme.spacing.m) }]}
     >
       <LinearGradient
@@ -49,7 +56,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
               key={route.key}
               options={{ title: route.name, ...descriptors[route.key]?.options }}
               isFocused={index === state.index}
-              isNarrow={isNarrow}
+              labelSize={labelSize}
               onPress={() => selectTab(route, index === state.index)}
             />
           ))}
@@ -80,11 +87,11 @@ function TabBarBackground() {
 interface TabButtonProps {
   options: BottomTabNavigationOptions;
   isFocused: boolean;
-  isNarrow: boolean;
+  labelSize: TabLabelSize;
   onPress: () => void;
 }
 
-function TabButton({ options, isFocused, isNarrow, onPress }: TabButtonProps) {
+function TabButton({ options, isFocused, labelSize, onPress }: TabButtonProps) {
   const { title, tabBarIcon, tabBarBadge } = options;
   const color = isFocused ? 'accent' : 'textSecondary';
   return (
@@ -99,14 +106,7 @@ function TabButton({ options, isFocused, isNarrow, onPress }: TabButtonProps) {
       gap="xxs"
     >
       {tabBarIcon?.({ focused: isFocused, color: theme.colors[color], size: ICON_SIZE })}
-      <Text
-        variant="micro"
-        fontSize={isNarrow ? 10 : 11}
-        color={color}
-        numberOfLines={1}
-        adjustsFontSizeToFit
-        maxFontSizeMultiplier={isNarrow ? 1 : 1.2}
-      >
+      <Text variant="micro" {...labelSize} color={color} numberOfLines={1} adjustsFontSizeToFit>
         {title}
       </Text>
       <Box position="absolute" top={7} left="54%">
