@@ -157,7 +157,13 @@ test('requests made offline', async ({ page, phone, org, captureScreen }) => {
 
   await phone.goOnline();
   await page.getByText("1 action wasn't saved").waitFor();
-  await captureScreen('my-time-refused');
+  const refusedRow = page.getByRole('button', { name: /Annual Refused/ });
+  await refusedRow.waitFor();
+  await captureScreen('my-time-refused', { heightScale: 2 });
+
+  await refusedRow.click();
+  await page.getByRole('button', { name: 'Dismiss', exact: true }).waitFor();
+  await captureScreen('my-time-refusal-sheet');
 });
 
 test('a decision made offline', async ({ page, phone, logins, captureScreen }) => {

@@ -9,13 +9,13 @@ import type { AccessGroup, AccessGroupInput } from '@/api/schema.gen';
 
 import { useApiQuery } from './use-api-query';
 import { useCompleteList } from './use-complete-list';
-import { useItemsWithQueuedRows, useQueryWithQueuedRow } from './use-pending-writes';
+import { usePendingRows, useQueryWithQueuedRow } from './use-pending-writes';
 import { useQueuedWrite } from './use-write';
 
 /** Returns every access group. For admins and operators. */
 export function useAccessGroups() {
   const query = useCompleteList(['accessGroups', 'people'], listAccessGroups());
-  return { ...query, items: useItemsWithQueuedRows('AccessGroup', query.items) };
+  return { ...query, ...usePendingRows('AccessGroup', query.items) };
 }
 
 export function useAccessGroup(groupId: string) {

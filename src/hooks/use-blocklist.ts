@@ -4,7 +4,7 @@ import { matchesSearch } from '@/lib/matches-search';
 
 import { usePagedQuery } from './use-api-query';
 import { useIsOnline } from './use-connection';
-import { useItemsWithQueuedRows } from './use-pending-writes';
+import { usePendingRows } from './use-pending-writes';
 import { useSelectedSite } from './use-selected-site';
 import { useProfile } from './use-session';
 import { useQueuedWrite } from './use-write';
@@ -27,8 +27,8 @@ export function useBlockEntries(search: string) {
     isServerSearch ? { persistence: 'never', keepsPreviousData: true } : {},
   );
   const matchesEntry = (entry: BlockEntry) => isSearchMatch(entry, search);
-  const rows = useItemsWithQueuedRows('BlockEntry', query.items, matchesEntry);
-  return { query, items: isServerSearch ? rows : rows.filter(matchesEntry) };
+  const { items: rows, unsavedRows } = usePendingRows('BlockEntry', query.items, matchesEntry);
+  return { query, items: isServerSearch ? rows : rows.filter(matchesEntry), unsavedRows };
 }
 
 export function useCreateBlockEntry() {

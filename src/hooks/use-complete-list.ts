@@ -7,7 +7,7 @@ import { usePagedQuery } from './use-api-query';
 
 const MAX_PAGE_SIZE = 500;
 
-/** Fetches every page of a short list, so that a picker can search all of it offline. */
+/** Fetches every page of a short list, so that all of it can be searched on the phone. */
 export function useCompleteList<Response extends Page>(
   topics: LiveTopic | LiveTopic[],
   request: ApiRequest<Response>,

@@ -8,14 +8,16 @@ import type { QueryOf } from '@/api/request';
 import type { PunchCorrection, PunchCorrectionInput } from '@/api/schema.gen';
 import { formatShortDate } from '@/lib/format-time';
 
-import { useApiQuery, usePagedQuery } from './use-api-query';
-import { useItemsWithQueuedRows } from './use-pending-writes';
+import { useApiQuery } from './use-api-query';
+import { useCompleteList } from './use-complete-list';
+import { usePendingRows } from './use-pending-writes';
 import { useQueuedWrite } from './use-write';
 
+/** Returns the person's whole history, since a day or a month may concern any correction in it. */
 export function useCorrections(personId: string) {
-  const query = usePagedQuery('approvals', listCorrections({ personId }));
+  const query = useCompleteList('approvals', listCorrections({ personId }));
   const belongsInList = (correction: PunchCorrection) => correction.personId === personId;
-  return { ...query, items: useItemsWithQueuedRows('PunchCorrection', query.items, belongsInList) };
+  return { ...query, ...usePendingRows('PunchCorrection', query.items, belongsInList) };
 }
 
 export function useCorrectionPreview(query: QueryOf<'/punch-correction-preview'>) {

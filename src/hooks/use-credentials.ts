@@ -9,7 +9,7 @@ import {
 import type { CredentialKind, Person, PersonCredential } from '@/api/schema.gen';
 import { CREDENTIAL_NOUNS } from '@/lib/credential-labels';
 
-import { useItemsWithQueuedRows } from './use-pending-writes';
+import { usePendingRows } from './use-pending-writes';
 import { useProfile } from './use-session';
 import { useOnlineWrite, useQueuedWrite } from './use-write';
 
@@ -25,8 +25,8 @@ const ACTION_LABELS: Record<CredentialAction, string> = {
 };
 
 /** Returns a person's credentials, with those whose enrolment is queued first. */
-export function usePersonCredentials(person: Person): PersonCredential[] {
-  return useItemsWithQueuedRows(
+export function usePersonCredentials(person: Person) {
+  return usePendingRows(
     'PersonCredential',
     person.credentials ?? NO_CREDENTIALS,
     (credential) => credential.personId === person.id,

@@ -13,7 +13,11 @@ import { matchesSearch } from '@/lib/matches-search';
 import { useApiQuery, usePagedQuery } from './use-api-query';
 import { useCompleteList } from './use-complete-list';
 import { useIsOnline } from './use-connection';
-import { useItemsWithQueuedRows, useQueryWithQueuedRow } from './use-pending-writes';
+import {
+  useItemsWithQueuedRows,
+  usePendingRows,
+  useQueryWithQueuedRow,
+} from './use-pending-writes';
 import { useUserSites } from './use-session';
 import { useSiteNames } from './use-sites';
 import { useQueuedWrite } from './use-write';
@@ -42,12 +46,12 @@ export function useDoors({ siteId, search, state }: QueryOf<'/doors'>) {
   // A site that was added offline cannot be selected yet, so its doors show under any site.
   const matchesSite = (door: Door) =>
     door.siteId === siteId || sites.every((site) => site.id !== door.siteId);
-  const items = useItemsWithQueuedRows(
+  const { items, unsavedRows } = usePendingRows(
     'Door',
     query.items,
     (door) => matchesSite(door) && matchesFilter(door),
   );
-  return { ...query, items: isOnline ? items : items.filter(matchesFilter) };
+  return { ...query, items: isOnline ? items : items.filter(matchesFilter), unsavedRows };
 }
 
 /** Returns every door, for admins and operators. A change of door state does not refetch it. */

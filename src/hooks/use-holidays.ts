@@ -2,13 +2,13 @@ import type { Holiday } from '@/api/schema.gen';
 import { createHoliday, deleteHoliday, listHolidays } from '@/api/shifts';
 
 import { useCompleteList } from './use-complete-list';
-import { useItemsWithQueuedRows } from './use-pending-writes';
+import { usePendingRows } from './use-pending-writes';
 import { useQueuedWrite } from './use-write';
 
 /** Returns the holidays of all the user's sites. */
 export function useHolidays() {
   const query = useCompleteList('shifts', listHolidays());
-  return { ...query, items: useItemsWithQueuedRows('Holiday', query.items) };
+  return { ...query, ...usePendingRows('Holiday', query.items) };
 }
 
 export const useCreateHoliday = () =>

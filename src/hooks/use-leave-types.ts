@@ -2,12 +2,12 @@ import { createLeaveType, deleteLeaveType, listLeaveTypes, updateLeaveType } fro
 import type { LeaveType } from '@/api/schema.gen';
 
 import { usePagedQuery } from './use-api-query';
-import { useItemsWithQueuedRows } from './use-pending-writes';
+import { usePendingRows } from './use-pending-writes';
 import { useQueuedWrite } from './use-write';
 
 export function useLeaveTypes() {
   const query = usePagedQuery('leaveTypes', listLeaveTypes());
-  return { ...query, items: useItemsWithQueuedRows('LeaveType', query.items) };
+  return { ...query, ...usePendingRows('LeaveType', query.items) };
 }
 
 export const useSaveLeaveType = () =>

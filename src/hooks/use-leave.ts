@@ -9,8 +9,9 @@ import type { QueryOf } from '@/api/request';
 import type { LeaveRequest, LiveTopic } from '@/api/schema.gen';
 import { formatDateRange } from '@/lib/format-time';
 
-import { useApiQuery, usePagedQuery } from './use-api-query';
-import { useItemsWithQueuedRows } from './use-pending-writes';
+import { useApiQuery } from './use-api-query';
+import { useCompleteList } from './use-complete-list';
+import { usePendingRows } from './use-pending-writes';
 import { useQueuedWrite } from './use-write';
 
 /** Days of leave follow shifts and holidays. */
@@ -20,10 +21,11 @@ export function useLeaveBalances(personId: string, year: number) {
   return useApiQuery(LEAVE_TOPICS, listLeaveBalances({ personId, year }));
 }
 
+/** Returns the person's whole history, since a day or a month may concern any request in it. */
 export function useLeaveRequests(personId: string) {
-  const query = usePagedQuery(LEAVE_TOPICS, listLeaveRequests({ personId }));
+  const query = useCompleteList(LEAVE_TOPICS, listLeaveRequests({ personId }));
   const belongsInList = (request: LeaveRequest) => request.personId === personId;
-  return { ...query, items: useItemsWithQueuedRows('LeaveRequest', query.items, belongsInList) };
+  return { ...query, ...usePendingRows('LeaveRequest', query.items, belongsInList) };
 }
 
 export function usePendingLeave(personId: string): LeaveRequest[] {

@@ -4,6 +4,7 @@ import { useShallow } from 'zustand/react/shallow';
 
 import type { ApiError } from '@/api/api-error';
 import {
+  isUnsavedCreation,
   useWriteQueueStore,
   type QueuedWrite,
   type RowData,
@@ -38,8 +39,13 @@ export function usePendingWriteCounts() {
   );
 }
 
-function hasQueuedRow(write: QueuedWrite, type: RowType): boolean {
-  return write.state === 'queued' && write.row?.type === type;
+/** Leaves out the edits of a record whose creation was not saved, since it does not exist. */
+function listQueuedRowWrites(writes: QueuedWrite[], type: RowType): QueuedWrite[] {
+  const unsavedIds = new Set(writes.filter(isUnsavedCreation).map((write) => write.entityId));
+  return writes.filter(
+    ({ state, row, entityId }) =>
+      state === 'queued' && row?.type === type && !unsavedIds.has(entityId),
+  );
 }
 
 /** Returns the record as its latest queued write will leave it, if such a write exists. */
@@ -47,10 +53,10 @@ export function useQueuedRow<Type extends RowType>(
   type: Type,
   entityId: string | undefined,
 ): RowData<Type> | undefined {
-  const writes = usePendingWrites(
-    (write) => write.entityId === entityId && hasQueuedRow(write, type),
+  const latestWrite = useWriteQueueStore(({ writes }) =>
+    listQueuedRowWrites(writes, type).findLast((write) => write.entityId === entityId),
   );
-  return writes.at(-1)?.row?.data as RowData<Type> | undefined;
+  return latestWrite?.row?.data as RowData<Type> | undefined;
 }
 
 /** Returns the record's query with the queued row, if there is one, in place of its data. */
@@ -71,8 +77,7 @@ export function useQueuedRows<Type extends RowType>(
 ): RowData<Type>[] {
   return useWriteQueueStore(
     useShallow(({ writes }) =>
-      writes
-        .filter((write) => hasQueuedRow(write, type))
+      listQueuedRowWrites(writes, type)
         .map((write) => write.row?.data as RowData<Type>)
         .filter((row) => predicate?.(row) ?? true),
     ),
@@ -99,4 +104,25 @@ export function useItemsWithQueuedRows<Type extends EntityType>(
     );
     return [...newRows.reverse(), ...items.map((item) => latestRows.get(item.id) ?? item)];
   }, [items, queuedRows, listedRows]);
+}
+
+/**
+ * Returns `useItemsWithQueuedRows` as `items`, and the refused and failed creations, newest first,
+ * as `unsavedRows`. Those stay out of `items` so that no total, calendar or picker includes them.
+ */
+export function usePendingRows<Type extends EntityType>(
+  type: Type,
+  items: RowData<Type>[],
+  belongsInList?: (row: RowData<Type>) => boolean,
+) {
+  const unsavedRows = useWriteQueueStore(
+    useShallow(({ writes }) =>
+      writes
+        .filter((write) => isUnsavedCreation(write) && write.row?.type === type)
+        .map((write) => write.row?.data as RowData<Type>)
+        .filter((row) => (belongsInList?.(row) ?? true) && !items.some(({ id }) => id === row.id))
+        .reverse(),
+    ),
+  );
+  return { items: useItemsWithQueuedRows(type, items, belongsInList), unsavedRows };
 }

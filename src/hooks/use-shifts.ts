@@ -13,7 +13,7 @@ import { formatCount } from '@/lib/format-text';
 
 import { useApiQuery } from './use-api-query';
 import { useCompleteList } from './use-complete-list';
-import { useItemsWithQueuedRows, useQueryWithQueuedRow } from './use-pending-writes';
+import { usePendingRows, useQueryWithQueuedRow } from './use-pending-writes';
 import { useSiteToday } from './use-selected-site';
 import { useQueuedWrite } from './use-write';
 
@@ -22,7 +22,7 @@ export type ShiftValues = Omit<ShiftUpdate, 'version' | 'effectiveFrom'>;
 /** Returns every shift. For admins and HR; a host gets only their own. */
 export function useShifts() {
   const query = useCompleteList(['shifts', 'people'], listShifts());
-  return { ...query, items: useItemsWithQueuedRows('Shift', query.items) };
+  return { ...query, ...usePendingRows('Shift', query.items) };
 }
 
 export function useShift(shiftId: string) {

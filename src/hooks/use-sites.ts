@@ -2,14 +2,14 @@ import type { Site, SiteInput } from '@/api/schema.gen';
 import { createSite, deleteSite, getSite, listSites, updateSite } from '@/api/sites';
 
 import { useApiQuery, usePagedQuery } from './use-api-query';
-import { useItemsWithQueuedRows, useQueryWithQueuedRow, useQueuedRows } from './use-pending-writes';
+import { usePendingRows, useQueryWithQueuedRow, useQueuedRows } from './use-pending-writes';
 import { useSelectedSite } from './use-selected-site';
 import { useProfile, useUserSites } from './use-session';
 import { useQueuedWrite } from './use-write';
 
 export function useSites() {
   const query = usePagedQuery(['sites', 'doorSettings', 'people'], listSites());
-  return { ...query, items: useItemsWithQueuedRows('Site', query.items) };
+  return { ...query, ...usePendingRows('Site', query.items) };
 }
 
 export function useSite(siteId: string) {

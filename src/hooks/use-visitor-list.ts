@@ -5,7 +5,7 @@ import { matchesSearch } from '@/lib/matches-search';
 
 import { useIsOnline } from './use-connection';
 import { useDebouncedValue } from './use-debounced-value';
-import { useItemsWithQueuedRows } from './use-pending-writes';
+import { usePendingRows } from './use-pending-writes';
 import { useVisitors } from './use-visitors';
 
 function isSearchMatch({ fullName, company = '' }: Visitor, search: string): boolean {
@@ -30,7 +30,7 @@ export function useVisitorList(
       ? { view, siteId: searchesAllSites ? undefined : siteId, search }
       : { view, siteId },
   );
-  const rows = useItemsWithQueuedRows(
+  const { items: rows, unsavedRows } = usePendingRows(
     'Visitor',
     query.items,
     (row) => row.state === view && (!siteId || row.siteId === siteId) && isSearchMatch(row, search),
@@ -40,5 +40,5 @@ export function useVisitorList(
     return view === 'expected' ? matches.sort(compareStateTimes) : matches;
   }, [rows, isOnline, search, view]);
 
-  return { query, items, isFiltered: search !== '' };
+  return { query, items, unsavedRows, isFiltered: search !== '' };
 }

@@ -133,6 +133,20 @@ export async function removeWrite(removed: QueuedWrite): Promise<void> {
   await AsyncStorage.removeItem(getStorageKey(removed)).catch(logStorageError);
 }
 
+/** Removes the record's refused writes: a refused creation, and the edits that followed it. */
+export async function dismissRefusals(entityId: string): Promise<void> {
+  const refusedWrites = getState().writes.filter(
+    (write) => write.entityId === entityId && write.state === 'refused',
+  );
+  await Promise.all(refusedWrites.map(removeWrite));
+}
+
+/** Reports whether `write` is a refused or failed creation. Each one posts its record's `id`. */
+export function isUnsavedCreation({ state, request, entityId }: QueuedWrite): boolean {
+  const isCreation = request.method === 'post' && request.body?.id === entityId;
+  return isCreation && (state === 'refused' || state === 'failed');
+}
+
 export function isWaiting(write: QueuedWrite): boolean {
   return (write.state === 'sending' || write.state === 'queued') && !write.isAccepted;
 }

@@ -11,7 +11,7 @@ import {
 import { getItemTag, KIND_BADGES } from './approval-appearance';
 
 /** An item in one person's history, under its dates. */
-export function RequestRow({ item, onPress }: { item: ApprovalItem; onPress: () => void }) {
+export function RequestRow({ item, onPress }: { item: ApprovalItem; onPress?: () => void }) {
   const write = useFindItemWrite()(item);
   const today = useSiteToday();
   return (

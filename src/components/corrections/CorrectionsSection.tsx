@@ -4,11 +4,16 @@ import { useCorrections } from '@/hooks/use-corrections';
 
 /** One person's latest punch corrections, if they have any. */
 export function CorrectionsSection({ personId }: { personId: string }) {
-  const { items } = useCorrections(personId);
-  if (items.length === 0) return null;
+  const { items, unsavedRows } = useCorrections(personId);
+  if (items.length + unsavedRows.length === 0) return null;
   return (
     <Section title="Corrections">
-      <RecentRequests personId={personId} kind="correction" items={items} />
+      <RecentRequests
+        personId={personId}
+        kind="correction"
+        items={items}
+        unsavedRows={unsavedRows}
+      />
     </Section>
   );
 }

@@ -1,10 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import type { Person, PersonCredential } from '@/api/schema.gen';
+import { UnsavedRows } from '@/components/offline/UnsavedRow';
 import { ActionCard, Banner, Section, useSheet } from '@/components/shared';
 import { usePersonCredentials } from '@/hooks/use-credentials';
-import { usePendingWrites } from '@/hooks/use-pending-writes';
 import { useRole } from '@/hooks/use-session';
 
 import { AddCredentialSheets } from './AddCredentialSheets';
@@ -15,7 +14,7 @@ import { CredentialRow } from './CredentialRow';
 /** A person's credentials, with what the user's role may do to them. */
 export function CredentialsSection({ person }: { person: Person }) {
   const role = useRole();
-  const credentials = usePersonCredentials(person);
+  const { items: credentials, unsavedRows } = usePersonCredentials(person);
   const addMenu = useSheet();
   const actionMenu = useSheet();
   const [selectedId, setSelectedId] = useState<string>();
@@ -36,7 +35,10 @@ export function CredentialsSection({ person }: { person: Person }) {
       title="Credentials"
       action={canEnrol && hasCurrent ? { label: 'Add', onPress: addMenu.open } : undefined}
     >
-      <FailedEnrolments personId={person.id} credentials={credentials} />
+      <UnsavedRows
+        rows={unsavedRows}
+        renderRow={(credential) => <CredentialRow credential={credential} />}
+      />
       {!hasCurrent && canEnrol && (
         <ActionCard
           icon="card-outline"
@@ -69,30 +71,4 @@ export function CredentialsSection({ person }: { person: Person }) {
       )}
     </Section>
   );
-}
-
-/** A queued enrolment that failed has no row on which its state could show. */
-function FailedEnrolments({
-  personId,
-  credentials,
-}: {
-  personId: string;
-  credentials: PersonCredential[];
-}) {
-  const navigation = useNavigation();
-  const failedWrites = usePendingWrites(
-    (write) =>
-      write.parentId === personId &&
-      write.row?.type === 'PersonCredential' &&
-      !credentials.some(({ id }) => id === write.entityId),
-  );
-  return failedWrites.map((write) => (
-    <Banner
-      key={write.id}
-      tone="danger"
-      title={`Not saved: ${write.label}`}
-      message={write.errorMessage}
-      action={{ label: 'Review', onPress: () => navigation.navigate('PendingWrites') }}
-    />
-  ));
 }

@@ -17,7 +17,12 @@ export function LeaveSection({ personId, month }: { personId: string; month: str
   return (
     <Section title={isCurrentYear ? 'Leave' : `Leave in ${year}`} action={action}>
       <LeaveBalances personId={personId} year={year} />
-      <RecentRequests personId={personId} kind="leave" items={query.items} />
+      <RecentRequests
+        personId={personId}
+        kind="leave"
+        items={query.items}
+        unsavedRows={query.unsavedRows}
+      />
     </Section>
   );
 }

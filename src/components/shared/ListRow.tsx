@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useContext, type ReactNode } from 'react';
 
 import { sizes, type Color } from '@/theme/theme';
 
@@ -6,6 +6,7 @@ import { Box, type BoxProps } from './Box';
 import { Card } from './Card';
 import { Icon } from './Icon';
 import { PressableBox } from './PressableBox';
+import { RowOverrideContext } from './row-override';
 import { SelectionMark } from './SelectionMark';
 import { Tag, type TagProps } from './Tag';
 import { Text } from './Text';
@@ -53,7 +54,16 @@ export interface ListRowProps {
 }
 
 /** One card in a list: leading picture, title and subtitle, then status at the trailing edge. */
-export function ListRow({
+export function ListRow(props: ListRowProps) {
+  const override = useContext(RowOverrideContext);
+  if (!override) return <RowCard {...props} />;
+  const { leading, title, subtitle, subtitleLineCount, value, testID } = props;
+  return (
+    <RowCard {...{ leading, title, subtitle, subtitleLineCount, value, testID }} {...override} />
+  );
+}
+
+function RowCard({
   accessory,
   footer,
   onPress,

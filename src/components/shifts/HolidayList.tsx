@@ -62,6 +62,7 @@ export function HolidayList({ onAdd }: { onAdd: () => void }) {
           ...holidays.filter((holiday) => !isPast(holiday)),
           ...holidays.filter(isPast).reverse(),
         ]}
+        unsavedRows={query.unsavedRows.filter((holiday) => holiday.siteId === siteId)}
         header={
           <ChipRow>
             <SiteChip />

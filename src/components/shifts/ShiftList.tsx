@@ -43,6 +43,7 @@ export function ShiftList({ onAdd }: { onAdd: () => void }) {
     <PagedList
       query={query}
       items={query.items}
+      unsavedRows={query.unsavedRows}
       renderItem={(shift) => <ShiftRow shift={shift} />}
       footer={
         query.items.length > 0 && (

@@ -31,6 +31,7 @@ export function AccessGroupsScreen({ navigation }: ScreenProps<'AccessGroups'>) 
       <PagedList
         query={query}
         items={query.items.filter((group) => matchesSearch(group.name, search))}
+        unsavedRows={query.unsavedRows.filter((group) => matchesSearch(group.name, search))}
         renderItem={(group) => (
           <AccessGroupRow
             group={group}

@@ -66,7 +66,7 @@ export function AttendanceDayScreen({ route, navigation }: ScreenProps<'Attendan
             ) : (
               <NoPunches detail={detail} hasPendingLeave={requests.hasPendingLeave} />
             )}
-            <DayRequests items={requests.items} />
+            <DayRequests items={requests.items} unsavedRows={requests.unsavedRows} />
             {hasPunches(detail.day) && <FigureExplanations detail={detail} />}
           </>
         )}

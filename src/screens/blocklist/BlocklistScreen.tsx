@@ -19,7 +19,7 @@ import type { ScreenProps } from '@/navigation/types';
 export function BlocklistScreen({ route }: ScreenProps<'Blocklist'>) {
   const [searchText, setSearchText] = useState(route.params?.search ?? '');
   const search = useDebouncedValue(searchText.trim());
-  const { query, items } = useBlockEntries(search);
+  const { query, items, unsavedRows } = useBlockEntries(search);
   const [selectedEntry, setSelectedEntry] = useState<BlockEntry>();
   const addSheet = useSheet();
 
@@ -40,6 +40,7 @@ export function BlocklistScreen({ route }: ScreenProps<'Blocklist'>) {
       <PagedList
         query={query}
         items={items}
+        unsavedRows={unsavedRows}
         renderItem={(entry) => (
           <BlockEntryRow entry={entry} onPress={() => setSelectedEntry(entry)} />
         )}

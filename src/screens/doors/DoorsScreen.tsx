@@ -92,6 +92,7 @@ export function DoorsScreen({ navigation }: ScreenProps<'Doors'>) {
       <PagedList
         query={query}
         items={query.items}
+        unsavedRows={query.unsavedRows}
         renderItem={(door) => <DoorRow door={door} onPress={() => openDoor(door)} />}
         empty={emptyState}
         isFiltered={Boolean(search)}

@@ -31,6 +31,7 @@ export function LeaveTypesScreen() {
       <PagedList
         query={query}
         items={query.items}
+        unsavedRows={query.unsavedRows}
         renderItem={(leaveType) => (
           <LeaveTypeRow
             leaveType={leaveType}

@@ -27,7 +27,7 @@ export function RequestHistoryScreen({ route, navigation }: ScreenProps<'Request
   const kind = route.params.kind === 'correction' ? 'correction' : 'leave';
   const isOwn = useSessionUser().personId === personId;
   const queries = { leave: useLeaveRequests(personId), correction: useCorrections(personId) };
-  const { items } = queries[kind];
+  const { items, unsavedRows } = queries[kind];
   const leaveAction = useLeaveAction(personId);
   const sheet = useItemSheet(items);
 
@@ -49,6 +49,7 @@ export function RequestHistoryScreen({ route, navigation }: ScreenProps<'Request
         key={kind}
         query={queries[kind]}
         items={items}
+        unsavedRows={unsavedRows}
         renderItem={(item) => <RequestRow item={item} onPress={() => sheet.open(item)} />}
         empty={{
           illustration: 'calendar',

@@ -17,7 +17,7 @@ import {
   type EmptyStateProps,
 } from '@/components/shared';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
-import { useItemsWithQueuedRows } from '@/hooks/use-pending-writes';
+import { usePendingRows } from '@/hooks/use-pending-writes';
 import { usePeople } from '@/hooks/use-people';
 import { useRole, useUserSites } from '@/hooks/use-session';
 import { useSiteNames } from '@/hooks/use-sites';
@@ -40,7 +40,7 @@ export function PeopleScreen({ route, navigation }: ScreenProps<'People'>) {
   const [searchText, setSearchText] = useState('');
   const filter = { ...chipFilter, search: useDebouncedValue(searchText.trim()) };
   const query = usePeople(filter);
-  const people = useItemsWithQueuedRows('Person', query.items, (person) =>
+  const { items: people, unsavedRows } = usePendingRows('Person', query.items, (person) =>
     matchesPeopleFilter(person, filter),
   );
 
@@ -95,6 +95,7 @@ export function PeopleScreen({ route, navigation }: ScreenProps<'People'>) {
       <PagedList
         query={query}
         items={people}
+        unsavedRows={unsavedRows}
         header={
           totalCount ? (
             <Text variant="caption" paddingHorizontal="xxs">

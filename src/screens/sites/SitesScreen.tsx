@@ -26,6 +26,7 @@ export function SitesScreen({ navigation }: ScreenProps<'Sites'>) {
       <PagedList
         query={query}
         items={query.items}
+        unsavedRows={query.unsavedRows}
         renderItem={(site) => (
           <SiteRow
             site={site}

@@ -2,6 +2,7 @@ import type { FetchNextPageOptions, UseInfiniteQueryResult } from '@tanstack/rea
 import { useMemo, type ReactElement } from 'react';
 
 import { ConnectionBanner } from '@/components/offline/ConnectionBanner';
+import { UnsavedRow } from '@/components/offline/UnsavedRow';
 
 import { Banner } from '../Banner';
 import { EmptyState, type EmptyStateProps } from '../EmptyState';
@@ -29,6 +30,8 @@ interface PagedListProps<Item> extends Omit<
   query: PagedListQuery<Item>;
   /** Replaces the query's items, for example to add rows for queued writes. */
   items?: readonly Item[];
+  /** From `usePendingRows`. They come first, and a press on one shows why it was not saved. */
+  unsavedRows?: readonly (Item & { id: string })[];
   /** The "nothing yet" state. */
   empty: EmptyStateProps;
   /** While true, an empty list shows "No matches" instead of `empty`. */
@@ -41,6 +44,9 @@ interface PagedListProps<Item> extends Omit<
 export function PagedList<Item>({
   query,
   items,
+  unsavedRows,
+  renderItem,
+  getSectionTitle,
   empty,
   isFiltered = false,
   onClearFilters,
@@ -51,6 +57,22 @@ export function PagedList<Item>({
 }: PagedListProps<Item>) {
   const { data, error } = query;
   const queryItems = useMemo(() => data?.pages.flatMap((page) => page.items) ?? [], [data]);
+  const savedItems = items ?? queryItems;
+  const listedItems = useMemo(
+    () => (unsavedRows?.length ? [...unsavedRows, ...savedItems] : savedItems),
+    [unsavedRows, savedItems],
+  );
+  const findUnsavedRow = (item: Item) => unsavedRows?.find((row) => row === item);
+
+  const renderRow = (item: Item) => {
+    const entityId = findUnsavedRow(item)?.id;
+    if (!entityId) return renderItem(item);
+    return (
+      <UnsavedRow key={entityId} entityId={entityId}>
+        {renderItem(item)}
+      </UnsavedRow>
+    );
+  };
 
   const requestNextPage = async () => {
     if (!query.hasNextPage || query.isFetchingNextPage) return;
@@ -90,9 +112,14 @@ export function PagedList<Item>({
   return (
     <>
       {data && <ConnectionBanner query={query} />}
-      <CardList
+      <CardList<Item>
         {...listProps}
-        items={items ?? queryItems}
+        items={listedItems}
+        renderItem={renderRow}
+        getSectionTitle={
+          getSectionTitle &&
+          ((item) => (findUnsavedRow(item) ? 'Not saved' : getSectionTitle(item)))
+        }
         placeholder={renderPlaceholder()}
         footer={renderFooter()}
         onRefresh={onRefresh}

@@ -67,3 +67,19 @@ test("lists only the day's own corrections", async () => {
 
   expect(await screen.findByText(/^Add out/)).toHaveTextContent('Add out 17:00');
 });
+
+test('lists a correction from a later page of the history', async () => {
+  const correction = {
+    id: 'correction-1',
+    date: PARAMS.date,
+    state: 'approved',
+    addedPunch: { direction: 'out', at: '2027-03-01T17:00:00-06:00' },
+  };
+  const api = new FakeApi().respond('get', '/punch-corrections', ({ query }) =>
+    query.cursor ? { items: [correction] } : { items: [], nextCursor: 'page-2' },
+  );
+
+  await renderDay({}, api);
+
+  expect(await screen.findByText('Add out 17:00')).toBeOnTheScreen();
+});

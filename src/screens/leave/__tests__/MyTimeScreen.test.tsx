@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { FakeApi } from '@dev/fakeApi';
 import { buildAttendanceDay } from '@dev/testing/build-attendance';
@@ -76,4 +76,63 @@ test('pending leave marks only its working days in the calendar', async () => {
   await renderScreen(MyTimeScreen, { api, role: 'host', params: { month: '2027-03' } });
 
   expect(await screen.findByRole('button', { name: /leave pending/ })).toHaveTextContent('5');
+});
+
+describe('leave on a working day', () => {
+  const PARAMS = { month: '2027-03' };
+  const LEAVE = {
+    id: 'leave-1',
+    personId: buildProfile('host').user.personId,
+    leaveTypeId: 'type-1',
+    from: '2027-03-05',
+    to: '2027-03-05',
+    state: 'pending',
+  };
+
+  function buildApi() {
+    return new FakeApi().setRows('/attendance-days', [
+      buildAttendanceDay({ date: '2027-03-05', status: undefined, duePart: 'whole' }),
+    ]);
+  }
+
+  async function renderRefusedLeave() {
+    const api = buildApi()
+      .setRows('/leave-requests', [])
+      .refuse('post', '/leave-requests', { status: 422, message: 'You have no days left.' });
+    const view = await renderScreen(MyTimeScreen, { api, role: 'host', params: PARAMS });
+    await view.goOffline();
+    await act(() =>
+      view.runtime.writeSender.submit({
+        request: { method: 'post', path: '/leave-requests', body: LEAVE },
+        topics: ['approvals'],
+        label: 'Leave',
+        entityId: LEAVE.id,
+        row: { type: 'LeaveRequest', data: LEAVE },
+      }),
+    );
+    await screen.findByRole('button', { name: /leave pending/ });
+    await view.goOnline();
+  }
+
+  test('is marked when it is on a later page of the history', async () => {
+    const api = buildApi().respond('get', '/leave-requests', ({ query }) =>
+      query.cursor ? { items: [LEAVE] } : { items: [], nextCursor: 'page-2' },
+    );
+
+    await renderScreen(MyTimeScreen, { api, role: 'host', params: PARAMS });
+
+    expect(await screen.findByRole('button', { name: /leave pending/ })).toHaveTextContent('5');
+  });
+
+  test('keeps its row when it is refused', async () => {
+    await renderRefusedLeave();
+
+    expect(await screen.findByRole('button', { name: 'Refused' })).toHaveTextContent(/5 Mar/);
+  });
+
+  test('leaves the calendar when it is refused', async () => {
+    await renderRefusedLeave();
+
+    expect(screen.queryByRole('button', { name: /leave pending/ })).toBeNull();
+  });
 });
