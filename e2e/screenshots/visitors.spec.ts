@@ -163,6 +163,43 @@ test('long names and queued writes', async ({ page, phone, org, captureScreen })
   await captureScreen('visitors-queued');
 });
 
+test('a refused visitor', async ({ page, phone, org, server, captureScreen }) => {
+  const host = await org.createUser('host');
+  await inviteVisitor(host, { fullName: 'Felix Aubert' });
+  await phone.signIn(host, '/visitors');
+  await page.getByText('Felix Aubert').waitFor();
+  await phone.open('/visitor-form');
+  await phone.goOffline();
+  await page.getByLabel('Full name').fill('Lena Fischer');
+  await page.getByRole('button', { name: /^Time/ }).click();
+  await phone.pickDateTime('15:30');
+  await page.getByRole('button', { name: 'Pre-register' }).click();
+  await page.getByText('Will be sent when you reconnect', { exact: true }).waitFor();
+  await page.route(`${server.url}/visitors`, (route) =>
+    route.fulfill({
+      status: 422,
+      headers: { 'Access-Control-Allow-Origin': '*' },
+      json: { code: 'invalid', message: 'Choose a time that has not passed.' },
+    }),
+  );
+  await phone.goOnline();
+  await page.getByText('Not saved: Register Lena Fischer').waitFor();
+
+  await phone.open('/visitors');
+  const refusedRow = page.getByRole('button', { name: /Lena Fischer.*Refused/ });
+  await refusedRow.waitFor();
+  await captureScreen('visitors-refused');
+
+  await refusedRow.click();
+  const dismissButton = page.getByRole('button', { name: 'Dismiss', exact: true });
+  await dismissButton.waitFor();
+  await captureScreen('visitors-refusal-sheet');
+
+  await dismissButton.click();
+  await page.getByText('Felix Aubert').click();
+  await page.getByRole('button', { name: 'Edit visit' }).waitFor();
+});
+
 test('blocklist stops', async ({ page, phone, org, captureScreen }) => {
   const host = await org.createUser('host');
   const entry = { fullName: 'Victor Hale', phone: '+13125550142' };

@@ -1,6 +1,6 @@
 const DEFAULT_FONT_SIZE = 11;
 const MAX_FONT_SIZE = 13;
-/** The mean width of a character of the tab titles in Inter Medium, in ems. */
+/** An upper bound of the mean character width of a tab title in Inter Medium, in ems. */
 const CHARACTER_WIDTH_EM = 0.56;
 /** Keeps a label inside the selected tab's rounded highlight. */
 const LABEL_INSET = 2;

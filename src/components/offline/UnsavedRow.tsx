@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 
 import { Banner } from '@/components/shared/Banner';
+import { Button } from '@/components/shared/Button';
 import { RowOverrideContext } from '@/components/shared/row-override';
-import { ConfirmSheet } from '@/components/shared/sheets/ConfirmSheet';
+import { Sheet } from '@/components/shared/sheets/Sheet';
 import { useSheet } from '@/components/shared/sheets/use-sheet';
 import { usePendingWrites } from '@/hooks/use-pending-writes';
 import { useRuntime } from '@/runtime/context';
@@ -22,26 +23,19 @@ export function UnsavedRow({ entityId, children }: { entityId: string; children:
   );
   if (!write) return null;
 
-  const action =
-    write.state === 'refused'
-      ? { confirmLabel: 'Dismiss', onConfirm: () => dismissRefusals(entityId) }
-      : { confirmLabel: 'Send again', onConfirm: () => writeSender.resend(write) };
-
   return (
     <>
       <RowOverrideContext value={{ tag: getWriteTag(write), onPress: sheet.open }}>
         {children}
       </RowOverrideContext>
-      <ConfirmSheet
-        {...sheet.props}
-        {...action}
-        icon="alert-circle"
-        title="Not saved"
-        message={write.label}
-        cancelLabel="Keep in the list"
-      >
+      <Sheet {...sheet.props} title="Not saved" subtitle={write.label}>
         <Banner tone="danger" message={write.errorMessage} />
-      </ConfirmSheet>
+        {write.state === 'refused' ? (
+          <Button label="Dismiss" onPress={() => dismissRefusals(entityId)} />
+        ) : (
+          <Button label="Send again" onPress={() => writeSender.resend(write)} />
+        )}
+      </Sheet>
     </>
   );
 }

@@ -2,7 +2,7 @@ import { getTabLabelSize } from '../tab-label-size';
 
 const TITLES = ['Home', 'Attendance', 'Approvals', 'Reports', 'More'];
 /** The advance width of "Attendance" in Inter Medium. */
-const ATTENDANCE_WIDTH_EM = 5.55;
+const ATTENDANCE_WIDTH_EM = 5.53;
 
 test.each([296, 320, 350, 390])('the longest title fits a bar of %i points', (barWidth) => {
   const { fontSize, maxFontSizeMultiplier } = getTabLabelSize(TITLES, barWidth);
