@@ -1,14 +1,15 @@
-import { useWindowDimensions } from 'react-native';
-
 import { toggleValue } from '@/lib/toggle-value';
 import { WEEKDAYS } from '@/lib/weekdays';
-import { NARROW_WINDOW_WIDTH, sizes } from '@/theme/theme';
+import { sizes, theme } from '@/theme/theme';
 
 import { Box } from '../Box';
 import { PressableBox } from '../PressableBox';
 import { Text } from '../Text';
 import { FieldFrame } from './FieldFrame';
 import { useFormField } from './use-form-field';
+
+// Half of the gap, so that the targets meet without overlapping.
+const HIT_SLOP = theme.spacing.xs / 2;
 
 interface WeekdaysFieldProps {
   name: string;
@@ -19,11 +20,9 @@ interface WeekdaysFieldProps {
 /** Seven toggles bound to the field `name`, a sorted array of day numbers where 0 is Sunday. */
 export function WeekdaysField({ name, label, hint }: WeekdaysFieldProps) {
   const { value: days, error, setValue } = useFormField<number[]>(name);
-  // Seven 44-point targets do not fit a narrow window, so the weekend moves to a second line.
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   return (
     <FieldFrame label={label} hint={hint} error={error}>
-      <Box role="group" aria-label={label} flexDirection="row" flexWrap="wrap" gap="xs">
+      <Box role="group" aria-label={label} flexDirection="row" gap="xs">
         {WEEKDAYS.map((weekday) => {
           const isSelected = days.includes(weekday.value);
           return (
@@ -33,8 +32,8 @@ export function WeekdaysField({ name, label, hint }: WeekdaysFieldProps) {
               aria-label={weekday.label}
               aria-checked={isSelected}
               onPress={() => setValue(toggleValue(days, weekday.value).sort())}
-              hitSlop={2}
-              {...(isNarrow ? { width: '18.8%' } : { flex: 1 })}
+              hitSlop={HIT_SLOP}
+              flex={1}
               alignItems="center"
               justifyContent="center"
               minHeight={sizes.touchTarget + 4}
