@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import type { ImportSource } from '@/api/imports';
 import { Button, EmptyState, ScrollScreen, useSheet } from '@/components/shared';
 import type { ImportWizard } from '@/hooks/use-import-wizard';
+import { allowFileNameWrap } from '@/lib/allow-wrap';
 
 import { EncodingSheet } from './EncodingSheet';
 import { RequestErrorBanner } from './RequestErrorBanner';
@@ -27,7 +28,7 @@ export function EncodingStep({ header, source, wizard }: EncodingStepProps) {
       <EmptyState
         illustration="import"
         title="How was this file saved?"
-        message={`Lintel needs the encoding of ${source.file.name} to spell every name correctly.`}
+        message={`Lintel needs the encoding of ${allowFileNameWrap(source.file.name)} to spell every name correctly.`}
       />
       <EncodingSheet {...sheet.props} value={source.encoding} onSelect={wizard.changeEncoding} />
     </ScrollScreen>

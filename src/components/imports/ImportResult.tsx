@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 
 import type { ImportJob } from '@/api/schema.gen';
 import { Hero } from '@/components/shared';
+import { allowFileNameWrap } from '@/lib/allow-wrap';
 import { joinParts } from '@/lib/format-text';
 import { formatDateTime } from '@/lib/format-time';
 import { formatImportCount } from '@/lib/import-fields';
@@ -23,7 +24,7 @@ export function ImportResult({ job, hasNextSteps }: { job: ImportJob; hasNextSte
       title={
         hasImported ? `${formatImportCount(job.kind, job.imported)} imported` : 'Nothing imported'
       }
-      subtitle={`${job.fileName}\n${byline}`}
+      subtitle={`${allowFileNameWrap(job.fileName)}\n${byline}`}
     />
   );
   return (

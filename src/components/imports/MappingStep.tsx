@@ -11,6 +11,7 @@ import {
   useSheet,
 } from '@/components/shared';
 import type { ImportWizard, MappingState } from '@/hooks/use-import-wizard';
+import { allowFileNameWrap } from '@/lib/allow-wrap';
 import { formatCount, joinParts } from '@/lib/format-text';
 import { FIELD_LABELS, hasSplitName, listRequiredFields, setNameSplit } from '@/lib/import-fields';
 
@@ -52,7 +53,10 @@ export function MappingStep({ header, state, wizard }: MappingStepProps) {
     <ScrollScreen header={header} footer={footer}>
       <StepTitle
         title="Match the columns"
-        subtitle={joinParts(source.file.name, formatCount(layout.rowCount, 'row'))}
+        subtitle={joinParts(
+          allowFileNameWrap(source.file.name),
+          formatCount(layout.rowCount, 'row'),
+        )}
       />
       <MappingFields
         kind={source.kind}

@@ -1,5 +1,6 @@
 import type { ImportSummary } from '@/api/schema.gen';
 import { Box, IconBadge, ListRow, Tag } from '@/components/shared';
+import { allowFileNameWrap } from '@/lib/allow-wrap';
 import { formatNumber, joinParts } from '@/lib/format-text';
 import { formatDay } from '@/lib/format-time';
 import { formatImportCount } from '@/lib/import-fields';
@@ -17,7 +18,7 @@ export function PastImportRow({ job, nowMs, onPress }: PastImportRowProps) {
       leading={
         kind === 'people' ? <IconBadge icon="people" /> : <IconBadge icon="card" tone="info" />
       }
-      title={job.fileName}
+      title={allowFileNameWrap(job.fileName)}
       subtitle={joinParts(formatDay(job.committedAt, nowMs), job.userName)}
       hasChevron
       onPress={onPress}

@@ -5,6 +5,7 @@ import type { ImportJob } from '@/api/schema.gen';
 import { Banner, Button, Screen, StepTitle } from '@/components/shared';
 import type { ImportWizard } from '@/hooks/use-import-wizard';
 import { usePreviewRows } from '@/hooks/use-imports';
+import { allowFileNameWrap } from '@/lib/allow-wrap';
 import { formatCount, joinParts } from '@/lib/format-text';
 import { formatImportCount } from '@/lib/import-fields';
 
@@ -58,7 +59,7 @@ export function PreviewStep({ header, job, excludedRows, wizard }: PreviewStepPr
         heading={
           <StepTitle
             title="Check before importing"
-            subtitle={joinParts(job.fileName, formatCount(job.total, 'row'))}
+            subtitle={joinParts(allowFileNameWrap(job.fileName), formatCount(job.total, 'row'))}
           />
         }
         onToggleRow={wizard.isPending ? undefined : wizard.toggleRow}

@@ -4,6 +4,7 @@ import type { Person } from '@/api/schema.gen';
 import { DetailList, Section } from '@/components/shared';
 import { useContactActions } from '@/hooks/use-contact-actions';
 import { useRole } from '@/hooks/use-session';
+import { allowEmailWrap } from '@/lib/allow-wrap';
 import { formatDateWithYear } from '@/lib/format-time';
 import { useCanOpenRoute } from '@/navigation/route-access';
 
@@ -36,7 +37,7 @@ export function PersonDetailList({ person }: { person: Person }) {
           { label: 'Start date', value: formatDateWithYear(person.startDate) },
           {
             label: 'E-mail',
-            value: email,
+            value: allowEmailWrap(email),
             onPress: () => composeEmail(email),
           },
           {

@@ -1,7 +1,7 @@
 import type { User } from '@/api/schema.gen';
 import { useWriteTag } from '@/components/offline/WriteStatusTag';
 import { Avatar, ListRow, type TagProps } from '@/components/shared';
-import { allowEmailWrap } from '@/lib/allow-email-wrap';
+import { allowEmailWrap } from '@/lib/allow-wrap';
 
 import { ROLE_TAGS, USER_STATUS_LABELS } from './user-appearance';
 

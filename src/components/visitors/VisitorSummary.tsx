@@ -4,6 +4,7 @@ import { Banner, DetailList, Hero } from '@/components/shared';
 import { useContactActions } from '@/hooks/use-contact-actions';
 import { useNow } from '@/hooks/use-now';
 import { useIsReception } from '@/hooks/use-visitors';
+import { allowEmailWrap } from '@/lib/allow-wrap';
 import { formatDateWithYear, formatDayAndTime } from '@/lib/format-time';
 import { isOverdue } from '@/lib/visitor-text';
 
@@ -55,7 +56,7 @@ export function VisitorSummary({ visitor }: { visitor: Visitor }) {
             value: visitor.formattedPhone,
             onPress: () => callPhone(phone),
           },
-          { label: 'E-mail', value: email, onPress: () => composeEmail(email) },
+          { label: 'E-mail', value: allowEmailWrap(email), onPress: () => composeEmail(email) },
         ]}
       />
       {visitor.erasedAt ? (

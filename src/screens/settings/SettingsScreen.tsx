@@ -19,6 +19,7 @@ import {
 import { SiteMenuRow } from '@/components/site-selector/SiteMenuRow';
 import { useNotificationSettings } from '@/hooks/use-notifications';
 import { useServerUrl, useSessionUser } from '@/hooks/use-session';
+import { allowEmailWrap } from '@/lib/allow-wrap';
 import { formatServerUrl } from '@/lib/server-url';
 import type { ScreenProps } from '@/navigation/types';
 
@@ -45,7 +46,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
           icon="key"
           tone="info"
           label="Change password"
-          description={email}
+          description={allowEmailWrap(email)}
           onPress={() => navigation.navigate('ChangePassword')}
         />
       </MenuGroup>

@@ -17,7 +17,7 @@ import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import { useNotificationSettings } from '@/hooks/use-notifications';
 import { useUserSites } from '@/hooks/use-session';
 import { useHostCandidates } from '@/hooks/use-users';
-import { allowEmailWrap } from '@/lib/allow-email-wrap';
+import { allowEmailWrap } from '@/lib/allow-wrap';
 import { formatCount } from '@/lib/format-text';
 import { toggleValue } from '@/lib/toggle-value';
 import type { ScreenProps } from '@/navigation/types';

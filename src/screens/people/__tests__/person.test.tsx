@@ -3,6 +3,7 @@ import { renderScreen } from '@dev/testing/render-screen';
 import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import type { Person } from '@/api/schema.gen';
+import { allowEmailWrap } from '@/lib/allow-wrap';
 
 import { PersonDetailScreen } from '../PersonDetailScreen';
 import { PersonEditorScreen } from '../PersonEditorScreen';
@@ -10,6 +11,7 @@ import { PersonEditorScreen } from '../PersonEditorScreen';
 const CREATED_AT = '2027-01-04T09:00:00-06:00';
 const PERSON: Person = {
   id: 'person-1',
+  orgId: 'org-1',
   siteId: 'site-1',
   siteName: 'Riverside HQ',
   employeeCode: 'E-1042',
@@ -119,7 +121,7 @@ test('an e-mail address says so when the phone has no mail app', async () => {
   const openUrl = jest.fn().mockRejectedValue(new Error('Unable to open URL'));
   await renderPerson({ api, services: { system: { openUrl } } });
 
-  await pressText('priya@example.com');
+  await pressText(allowEmailWrap('priya@example.com'));
 
   expect(openUrl).toHaveBeenCalledWith('mailto:priya@example.com');
   expect(await screen.findByText('This device has no e-mail app.')).toBeOnTheScreen();
