@@ -4456,6 +4456,7 @@ components:
       description: HR gets no access group or credentials, and an operator no shift.
       required:
         - id
+        - orgId
         - siteId
         - siteName
         - employeeCode
@@ -4466,6 +4467,7 @@ components:
         - createdAt
       properties:
         id: {type: string, format: uuid}
+        orgId: {type: string, format: uuid}
         siteId: {type: string, format: uuid}
         siteName: {type: string}
         employeeCode: {type: string}

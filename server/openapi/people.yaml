@@ -151,6 +151,7 @@ components:
       description: HR gets no access group or credentials, and an operator no shift.
       required:
         - id
+        - orgId
         - siteId
         - siteName
         - employeeCode
@@ -161,6 +162,7 @@ components:
         - createdAt
       properties:
         id: { type: string, format: uuid }
+        orgId: { type: string, format: uuid }
         siteId: { type: string, format: uuid }
         siteName: { type: string }
         employeeCode: { type: string }

@@ -29,7 +29,7 @@ export function useSavePerson(person: Person | undefined) {
   const siteNames = useSiteNames();
   const accessGroups = useAccessGroups().items;
   const shifts = useShifts().items;
-  const createdAt = useProfile().organisation.currentTime;
+  const { id: orgId, currentTime: createdAt } = useProfile().organisation;
 
   return useQueuedWrite((id: string, details: PersonDetails) => ({
     request: person ? buildUpdateRequest(person, details) : createPerson({ ...details, id }),
@@ -39,7 +39,7 @@ export function useSavePerson(person: Person | undefined) {
     row: {
       type: 'Person',
       data: {
-        ...(person ?? { id, active: true, credentials: [], version: 1, createdAt }),
+        ...(person ?? { id, orgId, active: true, credentials: [], version: 1, createdAt }),
         ...details,
         formattedPhone: details.phone,
         siteName: siteNames.get(details.siteId) ?? '',

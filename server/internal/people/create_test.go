@@ -30,6 +30,12 @@ func TestNewPersonHasAnEmptyListOfCredentials(t *testing.T) {
 	require.Equal(t, &[]api.PersonCredential{}, createPerson(org, nil).Credentials)
 }
 
+func TestNewPersonHasTheOrganisationID(t *testing.T) {
+	org := servertest.NewOrganisation(t)
+
+	require.Equal(t, org.ID, createPerson(org, nil).OrgID)
+}
+
 func TestNewPersonKeepsTheClientID(t *testing.T) {
 	org := servertest.NewOrganisation(t)
 	clientID := uuid.New()

@@ -95,6 +95,7 @@ func (s *Service) attachCredentials(ctx context.Context, user identity.User, hol
 func (d personDetails) toAPI(user identity.User) api.Person {
 	result := api.Person{
 		ID:           d.Person.ID,
+		OrgID:        d.Person.OrgID,
 		SiteID:       d.Person.SiteID,
 		SiteName:     d.SiteName,
 		EmployeeCode: d.Person.EmployeeCode,
