@@ -32,18 +32,47 @@ export function SkeletonGroup({ children }: PropsWithChildren) {
   );
 }
 
+function RowSummarySkeleton({ index }: { index: number }) {
+  return (
+    <>
+      <Skeleton width={44} height={44} marginLeft="xxs" />
+      <Box flex={1} gap="s">
+        <Skeleton width={TITLE_WIDTHS[index % TITLE_WIDTHS.length]} height={14} />
+        <Skeleton width="35%" height={10} />
+      </Box>
+    </>
+  );
+}
+
 /** The loading state of a list of ListRows. */
 export function ListSkeleton({ rowCount = 6 }: { rowCount?: number }) {
   return (
     <SkeletonGroup>
       {Array.from({ length: rowCount }, (_, index) => (
         <Card key={index} flexDirection="row" alignItems="center" gap="sm" padding="sm">
-          <Skeleton width={44} height={44} marginLeft="xxs" />
-          <Box flex={1} gap="s">
-            <Skeleton width={TITLE_WIDTHS[index % TITLE_WIDTHS.length]} height={14} />
-            <Skeleton width="35%" height={10} />
-          </Box>
+          <RowSummarySkeleton index={index} />
           <Skeleton width={56} height={22} borderRadius="s" />
+        </Card>
+      ))}
+    </SkeletonGroup>
+  );
+}
+
+/** The loading state of a list of ListRows that have `children` under their summary. */
+export function ExpandedListSkeleton({
+  rowCount,
+  children,
+}: PropsWithChildren<{ rowCount: number }>) {
+  return (
+    <SkeletonGroup>
+      {Array.from({ length: rowCount }, (_, index) => (
+        <Card key={index} gap="sm" padding="sm">
+          <Box flexDirection="row" alignItems="center" gap="sm">
+            <RowSummarySkeleton index={index} />
+          </Box>
+          <Box gap="sm" padding="xxs">
+            {children}
+          </Box>
         </Card>
       ))}
     </SkeletonGroup>

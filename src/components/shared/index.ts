@@ -32,7 +32,7 @@ export { SearchField } from './SearchField';
 export { Section, SectionHeader } from './Section';
 export { SegmentedControl } from './SegmentedControl';
 export { SelectionMark } from './SelectionMark';
-export { ListSkeleton, Skeleton, SkeletonGroup } from './Skeleton';
+export { ExpandedListSkeleton, ListSkeleton, Skeleton, SkeletonGroup } from './Skeleton';
 export { StatRow, StatTile } from './StatTile';
 export { StepTitle } from './StepTitle';
 export { SwitchRow } from './SwitchRow';
