@@ -2,6 +2,8 @@ import type { Role } from '@/api/schema.gen';
 import type { RouteName } from '@/navigation/types';
 
 import type { TestUser } from '../support/api-caller';
+import { createReportingDevices } from '../support/devices';
+import type { TestOrganisation } from '../support/organisation';
 
 interface RouteCase {
   role: Role;
@@ -9,6 +11,8 @@ interface RouteCase {
   path: string;
   /** The screen waits for no request, so it has no loading or error state. */
   isStatic?: boolean;
+  /** Fills a new organisation, for data that would raise alarms in the shared sample company. */
+  createData?: (org: TestOrganisation) => Promise<void>;
 }
 
 type Logins = Record<Role, TestUser>;
@@ -55,7 +59,7 @@ export const ROUTE_CASES: Partial<Record<RouteName, RouteCase>> = {
   CheckIn: { role: 'operator', path: '/check-in?visitorId={visitorId}' },
   CheckOut: { role: 'operator', path: '/check-out', isStatic: true },
   CorrectionForm: { role: 'host', path: '/correction/{personId}/2027-01-13' },
-  DeviceHealth: { role: 'admin', path: '/device-health' },
+  DeviceHealth: { role: 'admin', path: '/device-health', createData: createReportingDevices },
   DoorDetail: { role: 'operator', path: '/doors/{doorId}' },
   DoorEditor: { role: 'admin', path: '/door-editor?doorId={doorId}' },
   DoorEvents: { role: 'operator', path: '/door-events' },

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { createOrganisation } from '../support/organisation';
 import { expect, test } from '../support/screenshot-fixtures';
 import { resolveRoutePath, ROLE_VARIANT_CASES, ROUTE_CASES } from './route-table';
 
@@ -27,18 +28,24 @@ test('the table has every registered route', async ({ page, phone }) => {
 });
 
 for (const [name, routeCase] of Object.entries({ ...ROUTE_CASES, ...ROLE_VARIANT_CASES })) {
-  const { role, isStatic } = routeCase;
+  const { role, isStatic, createData } = routeCase;
 
   test(`${name} as ${role}`, async ({ page, phone, server, logins, captureScreen }) => {
     const path = await resolveRoutePath(routeCase.path, logins);
+    let user = logins[role];
+    if (createData) {
+      const org = await createOrganisation(server);
+      await createData(org);
+      user = await org.createUser(role);
+    }
     const skeletons = page.getByRole('progressbar', { name: 'Loading', exact: true });
     const retryButtons = page.getByRole('button', { name: 'Retry', exact: true });
 
     if (isStatic) {
-      await phone.signIn(logins[role], path);
+      await phone.signIn(user, path);
     } else {
       const requests = await interceptRequests(page, server.serverUrl);
-      await phone.signIn(logins[role], path);
+      await phone.signIn(user, path);
       await expect.soft(skeletons.first()).toBeVisible();
       await captureScreen(`${name}-loading`);
 
