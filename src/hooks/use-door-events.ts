@@ -4,9 +4,12 @@ import {
   listPeopleOnSite,
   type DoorEventQuery,
 } from '@/api/door-events';
+import type { PersonOnSite } from '@/api/schema.gen';
+import { matchesSearch } from '@/lib/matches-search';
 
 import { usePagedQuery } from './use-api-query';
 import { useFallbackPollInterval } from './use-fallback-poll-interval';
+import { useSearchableList } from './use-searchable-list';
 
 export function useDoorEvents(query: DoorEventQuery) {
   return usePagedQuery('doorEvents', listDoorEvents(query), {
@@ -15,11 +18,15 @@ export function useDoorEvents(query: DoorEventQuery) {
 }
 
 export function usePeopleOnSite(siteId: string | undefined, search: string) {
-  return usePagedQuery('presence', listPeopleOnSite({ siteId, search }), {
+  const { query, isLocalSearch } = useSearchableList('presence', {
+    search,
+    // The empty `search` is part of the key under which the whole list is stored.
+    buildRequest: (serverSearch = '') => listPeopleOnSite({ siteId, search: serverSearch }),
     refetchIntervalMs: useFallbackPollInterval(),
-    persistence: search ? 'never' : 'default',
-    keepsPreviousData: true,
   });
+  const matchesPerson = ({ fullName, employeeCode = '' }: PersonOnSite) =>
+    matchesSearch(`${fullName} ${employeeCode}`, search);
+  return { query, items: isLocalSearch ? query.items.filter(matchesPerson) : query.items };
 }
 
 export function useLateArrivals(siteId: string | undefined) {

@@ -38,7 +38,7 @@ export function PeopleOnSiteScreen() {
   const nowMs = useNow();
   const [searchText, setSearchText] = useState('');
   const search = useDebouncedValue(searchText.trim());
-  const query = usePeopleOnSite(site?.id, search);
+  const { query, items } = usePeopleOnSite(site?.id, search);
   const countLabel = query.firstPage && `${formatNumber(query.firstPage.totalCount)} inside`;
 
   return (
@@ -52,6 +52,7 @@ export function PeopleOnSiteScreen() {
       />
       <PagedList
         query={query}
+        items={items}
         getKey={(person) => person.personId}
         renderItem={(person) => (
           <PersonOnSiteRow person={person} dayLabel={formatDay(person.lastAt, nowMs)} />
