@@ -100,3 +100,19 @@ test('anti-passback is reset from the denied event', async ({ page, phone, org }
   await expect(page.getByRole('dialog')).toHaveCount(0);
   expect(await gateway.swipeCard(door, CARD_NUMBER)).toMatchObject({ result: 'granted' });
 });
+
+test('a sheet stays inside a window that shrinks below its height', async ({
+  page,
+  phone,
+  org,
+}) => {
+  await org.createDoor();
+  await phone.signIn(await org.createUser('operator'), '/lockdown');
+  await page.getByRole('button', { name: 'Lock down site' }).click();
+  const submitButton = page.getByRole('button', { name: 'Lock down now' });
+  await submitButton.click({ trial: true });
+
+  await page.setViewportSize({ width: 390, height: 280 });
+
+  await expect(submitButton).toBeInViewport({ ratio: 1 });
+});

@@ -16,7 +16,6 @@ const SAMPLE_COMPANY_TIME = '2027-01-19T14:30:00-06:00';
 const SAMPLE_COMPANY_PASSWORD = 'lintel-dev-password';
 const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
 const DEFAULT_VIEWPORT = { width: 390, height: 844 };
-/** Ascending, because a tall sheet follows a growing window but not always a shrinking one. */
 const VIEWPORTS = [{ width: 320, height: 693 }, DEFAULT_VIEWPORT, { width: 430, height: 932 }];
 /** SCREENSHOT_WIDTH selects one viewport, for a quicker run. */
 const SELECTED_VIEWPORTS = VIEWPORTS.filter(
@@ -45,7 +44,14 @@ function waitForSheets(page: Page): Promise<void> {
       Math.abs(dialog.getBoundingClientRect().bottom - window.innerHeight) < 2;
     for (let index = 0; index < maxFrameCount; index++) {
       await new Promise(requestAnimationFrame);
-      if ([...document.querySelectorAll('[role=dialog]')].every(isAtBottom)) return;
+      const dialogs = [...document.querySelectorAll('[role=dialog]')];
+      // A browser, unlike a phone, scrolls a sheet's clipped container to reveal a focused input.
+      for (const dialog of dialogs) {
+        for (let parent = dialog.parentElement; parent; parent = parent.parentElement) {
+          parent.scrollTop = 0;
+        }
+      }
+      if (dialogs.every(isAtBottom)) return;
     }
   }, MAX_SHEET_FRAME_COUNT);
 }

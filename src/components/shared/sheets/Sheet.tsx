@@ -1,6 +1,7 @@
 import { BottomSheetModal, type BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
 import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
 import { useCallback, useContext, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -14,6 +15,9 @@ import { SheetContent, type SheetContentProps } from './SheetContent';
 import { useSheetPresentation } from './use-sheet-presentation';
 
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
+// When the window shrinks, as in split screen, @gorhom/bottom-sheet ignores a move to position 0
+// and leaves the sheet's end outside the window. A sheet that is sized to its content stops short.
+const MIN_POSITION = 1;
 const ANIMATION_CONFIG = { duration: 260, easing: Easing.out(Easing.cubic) };
 
 export interface SheetProps extends SheetContentProps {
@@ -39,7 +43,8 @@ function PresentedSheet({ renderProvider = (dialog) => dialog, ...props }: Prese
   const { onClose, isFullHeight = false, canDragToClose = true, hasDraggableContent } = props;
   const sheetId = useSheetRegistration();
   const { modalRef, requestClose, isClosing } = useSheetPresentation(onClose);
-  const insets = useSafeAreaInsets();
+  const topInset = useSafeAreaInsets().top + theme.spacing.l;
+  const windowHeight = useWindowDimensions().height;
   const navigation = useContext(NavigationContext);
   const route = useContext(NavigationRouteContext);
 
@@ -67,9 +72,10 @@ function PresentedSheet({ renderProvider = (dialog) => dialog, ...props }: Prese
       ref={modalRef}
       onDismiss={requestClose}
       stackBehavior="push"
-      topInset={insets.top + theme.spacing.l}
+      topInset={topInset}
       snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
       enableDynamicSizing={!isFullHeight}
+      maxDynamicContentSize={windowHeight - topInset - MIN_POSITION}
       enableContentPanningGesture={!isFullHeight && !hasDraggableContent}
       enablePanDownToClose={canDragToClose}
       keyboardBehavior={isFullHeight ? 'extend' : 'interactive'}
