@@ -1,6 +1,8 @@
 import { TextField, useFormField } from '@/components/shared';
 import { describeCoordinates, parseCoordinates } from '@/lib/coordinates';
 
+import { COORDINATES_HELP } from './site-form';
+
 const MAX_LINK_LENGTH = 2000;
 
 /** Takes coordinates as text or a map link, and shows how it read them. */
@@ -17,7 +19,7 @@ export function CoordinatesField({ name }: { name: string }) {
       hint={
         coordinates
           ? describeCoordinates(coordinates)
-          : 'Type or paste coordinates, or paste a map link.'
+          : `${COORDINATES_HELP} They let the app suggest the nearest site.`
       }
     />
   );

@@ -12,15 +12,18 @@ interface SiteValues {
   version?: number;
 }
 
+export const COORDINATES_HELP =
+  'In a maps app, press and hold the building, copy the two numbers and paste them here.';
+
 export const siteSchema = object({
   name: string().trim().required("Enter the site's name."),
   coordinates: string()
-    .required("Enter the site's coordinates, or use your location.")
+    .required(`Enter the site's coordinates. ${COORDINATES_HELP}`)
     .test(
       'readable',
       ({ value }) =>
         isLink(value)
-          ? 'This link has no coordinates. In your maps app, press and hold the building, then copy the numbers.'
+          ? `This link has no coordinates. ${COORDINATES_HELP}`
           : 'Enter latitude, then longitude, such as 41.8868, -87.6386.',
       (text) => !text || parseCoordinates(text) !== undefined,
     ),

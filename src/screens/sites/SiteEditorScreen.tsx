@@ -55,6 +55,7 @@ function SiteForm({ site }: { site?: Site }) {
             placeholder="Head office"
             maxLength={120}
           />
+          <CoordinatesField name="coordinates" />
           <TimeZoneField
             name="timezone"
             hint={
@@ -77,7 +78,6 @@ function SiteForm({ site }: { site?: Site }) {
             options={countryOptions}
             isOptional
           />
-          <CoordinatesField name="coordinates" />
         </>
       )}
     </FormScreen>
