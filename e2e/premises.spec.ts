@@ -195,3 +195,40 @@ test("a day's overnight hours are copied to another day", async ({ page, phone, 
   await expect(page.getByText('Mon, Wed 22:00–06:00')).toBeVisible();
   expect((await org.admin.get('/access-groups')).items).toMatchObject([{ doorIds: [door.id] }]);
 });
+
+test("a group's people are moved, and then it is deleted", async ({ page, phone, org }) => {
+  const door = await org.createDoor();
+  const group = await org.createAccessGroup([door], { name: 'Contractors' });
+  await org.createAccessGroup([door], { name: 'Cleaners' });
+  await org.createPerson({ accessGroupId: group.id });
+  await phone.signIn(org.admin, `/access-group-editor?accessGroupId=${group.id}`);
+
+  await page.getByRole('button', { name: 'Delete access group' }).click();
+  await page.getByRole('button', { name: 'Move people' }).click();
+  await page.getByText('Choose people').click();
+  await page.getByText('Select all').click();
+  await page.getByText('1 selected').waitFor();
+  await page.getByRole('button', { name: 'Done' }).click();
+  await page.getByRole('button', { name: 'Access group', exact: true }).click();
+  await page.getByRole('radio', { name: /Cleaners/ }).click();
+  await page.getByRole('button', { name: 'Save assignment' }).click();
+  await page.getByText('0 people').waitFor();
+  await page.getByRole('button', { name: 'Delete access group' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Delete access group' }).click();
+
+  await expect(page.getByText('Access group deleted')).toBeVisible();
+});
+
+test('deleting a group of deactivated people leads to them', async ({ page, phone, org }) => {
+  const group = await org.createAccessGroup([await org.createDoor()]);
+  const person = await org.createPerson({ accessGroupId: group.id, fullName: 'Victor Hale' });
+  await org.admin.post(`/people/${person.id}/deactivate`);
+  await phone.signIn(org.admin, `/access-group-editor?accessGroupId=${group.id}`);
+
+  await page.getByRole('button', { name: 'Delete access group' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Delete access group' }).click();
+  await page.getByRole('button', { name: 'Move people' }).click();
+  await page.getByText('Choose people').click();
+
+  await expect(page.getByRole('checkbox', { name: /Victor Hale/ })).toBeVisible();
+});

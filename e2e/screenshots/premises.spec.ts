@@ -49,6 +49,9 @@ test('sites', async ({ page, phone, logins, captureScreen }) => {
 
 test('new site with errors', async ({ page, phone, org, captureScreen }) => {
   await phone.signIn(org.admin, '/site-editor');
+  await page.getByText('In a maps app').waitFor();
+  await captureScreen('site-editor-new');
+
   await page.getByLabel('Coordinates').fill('https://maps.app.goo.gl/AbCdEf123');
   await page.getByRole('button', { name: 'Add site' }).click();
   await page.getByText('This link has no coordinates').click();
@@ -147,6 +150,14 @@ test('access groups', async ({ page, phone, logins, captureScreen }) => {
   await page.getByRole('button', { name: /^Monday/ }).click();
   await page.getByRole('button', { name: 'Add another period' }).click();
   await captureScreen('access-group-day');
+});
+
+test('an access group in use', async ({ page, phone, logins, captureScreen }) => {
+  await phone.signIn(logins.admin, '/access-groups');
+  await page.getByRole('button', { name: /doors/ }).first().click();
+  await page.getByRole('button', { name: 'Delete access group' }).click();
+  await page.getByText('Move its people first').click();
+  await captureScreen('access-group-in-use');
 });
 
 test('a site with nothing in it', async ({ page, phone, org, captureScreen }) => {

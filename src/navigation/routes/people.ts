@@ -11,7 +11,8 @@ export type PeopleParamList = {
   People: { shouldFocusSearch?: boolean; accessGroupId?: string } | undefined;
   PersonDetail: { personId: string };
   PersonEditor: { personId?: string } | undefined;
-  AssignAccessGroup: { accessGroupId?: string; startsWithUngrouped?: boolean } | undefined;
+  AssignAccessGroup:
+    { accessGroupId?: string; sourceGroupId?: string; startsWithUngrouped?: boolean } | undefined;
   AccessCheck: { personId?: string; doorId?: string } | undefined;
   AuditLog: { entityId?: string; entityName?: string } | undefined;
 };

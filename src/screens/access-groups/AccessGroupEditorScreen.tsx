@@ -5,15 +5,12 @@ import { object, string } from 'yup';
 
 import type { AccessGroup } from '@/api/schema.gen';
 import { AccessGroupMembers } from '@/components/access-groups/AccessGroupMembers';
+import { DeleteAccessGroupButton } from '@/components/access-groups/DeleteAccessGroupButton';
 import { OFFICE_HOURS, WeekField } from '@/components/access-groups/WeekField';
 import { MultiDoorField } from '@/components/doors/MultiDoorField';
 import { showWriteToast } from '@/components/offline/write-toasts';
-import { DeleteButton, FormLoader, FormScreen, TextField } from '@/components/shared';
-import {
-  useAccessGroup,
-  useDeleteAccessGroup,
-  useSaveAccessGroup,
-} from '@/hooks/use-access-groups';
+import { FormLoader, FormScreen, TextField } from '@/components/shared';
+import { useAccessGroup, useSaveAccessGroup } from '@/hooks/use-access-groups';
 import { formatCount } from '@/lib/format-text';
 import type { ScreenProps } from '@/navigation/types';
 
@@ -71,21 +68,5 @@ function AccessGroupForm({ group }: { group?: AccessGroup }) {
         </>
       )}
     </FormScreen>
-  );
-}
-
-function DeleteAccessGroupButton({ group }: { group: AccessGroup }) {
-  const navigation = useNavigation();
-  const deleteGroup = useDeleteAccessGroup();
-  return (
-    <DeleteButton
-      label="Delete access group"
-      recordName={group.name}
-      message="A group can be deleted once nobody is in it. Its doors stay."
-      onConfirm={async () => {
-        showWriteToast(await deleteGroup.submit(group), 'Access group deleted');
-        navigation.goBack();
-      }}
-    />
   );
 }

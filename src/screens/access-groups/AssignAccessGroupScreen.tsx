@@ -22,7 +22,14 @@ const assignmentSchema = object({
 });
 
 export function AssignAccessGroupScreen({ route, navigation }: ScreenProps<'AssignAccessGroup'>) {
+  const {
+    accessGroupId: initialGroupId = '',
+    sourceGroupId,
+    startsWithUngrouped,
+  } = route.params ?? {};
   const assignAccessGroup = useAssignAccessGroup();
+  // Deactivated members are listed too, because they also keep a group from being deleted.
+  const sourceFilter = sourceGroupId ? { accessGroupId: sourceGroupId } : undefined;
 
   const submitAssignment = async ({ people, accessGroupId }: AssignmentValues) => {
     const personIds = people.map(({ id }) => id);
@@ -35,14 +42,14 @@ export function AssignAccessGroupScreen({ route, navigation }: ScreenProps<'Assi
     <FormScreen<AssignmentValues>
       title="Assign an access group"
       submitLabel="Save assignment"
-      initialValues={{ people: [], accessGroupId: route.params?.accessGroupId ?? '' }}
+      initialValues={{ people: [], accessGroupId: initialGroupId }}
       validationSchema={assignmentSchema}
       onSubmit={submitAssignment}
     >
       <PeopleField
         name="people"
         label="People"
-        initialFilter={route.params?.startsWithUngrouped ? PEOPLE_WITHOUT_A_GROUP : undefined}
+        initialFilter={startsWithUngrouped ? PEOPLE_WITHOUT_A_GROUP : sourceFilter}
       />
       <AccessGroupField name="accessGroupId" hint="It replaces the group that they have now." />
     </FormScreen>
