@@ -175,7 +175,7 @@ test('a refused visitor', async ({ page, phone, org, server, captureScreen }) =>
   await phone.pickDateTime('15:30');
   await page.getByRole('button', { name: 'Pre-register' }).click();
   await page.getByText('Will be sent when you reconnect', { exact: true }).waitFor();
-  await page.route(`${server.url}/visitors`, (route) =>
+  await page.route(`${server.serverUrl}/visitors`, (route) =>
     route.fulfill({
       status: 422,
       headers: { 'Access-Control-Allow-Origin': '*' },
