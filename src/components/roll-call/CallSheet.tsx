@@ -1,5 +1,6 @@
 import { ActionSheet } from '@/components/shared';
 import { useContactActions } from '@/hooks/use-contact-actions';
+import { formatPhone } from '@/lib/format-phone';
 import { joinParts } from '@/lib/format-text';
 import type { Occupant } from '@/lib/roster';
 
@@ -14,7 +15,7 @@ export function CallSheet({ contact, onClose }: { contact: Contact; onClose: () 
     return {
       label: `Call ${name}`,
       icon: 'call-outline' as const,
-      description: joinParts(role, phone),
+      description: joinParts(role, formatPhone(phone)),
       onPress: () => callPhone(phone),
     };
   }

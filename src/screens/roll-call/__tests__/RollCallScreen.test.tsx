@@ -67,7 +67,7 @@ test('a missing person can be called from their row', async () => {
   const { device } = await renderRollCall();
 
   fireEvent.press(screen.getByRole('button', { name: 'Call Ben' }));
-  fireEvent.press(await screen.findByText('+13125550100'));
+  fireEvent.press(await screen.findByText('+1 312 555 0100'));
 
   expect(device.openedUrls).toEqual(['tel:+13125550100']);
 });
