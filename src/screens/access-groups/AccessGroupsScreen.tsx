@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { AccessGroupRow } from '@/components/access-groups/AccessGroupRow';
+import { AccessGroupsSkeleton } from '@/components/access-groups/AccessGroupsSkeleton';
 import { IconButton, PagedList, Screen, ScreenHeader, SearchField } from '@/components/shared';
 import { useAccessGroups } from '@/hooks/use-access-groups';
 import { useDoorNames } from '@/hooks/use-doors';
@@ -38,6 +39,7 @@ export function AccessGroupsScreen({ navigation }: ScreenProps<'AccessGroups'>) 
             onPress={() => navigation.navigate('AccessGroupEditor', { accessGroupId: group.id })}
           />
         )}
+        skeleton={<AccessGroupsSkeleton />}
         isFiltered={search !== ''}
         onClearFilters={() => setSearch('')}
         empty={{

@@ -1,6 +1,7 @@
 import { describeSiteLimit } from '@/components/organisation/editions';
 import { Banner, IconButton, PagedList, Screen, ScreenHeader } from '@/components/shared';
 import { SiteRow } from '@/components/sites/SiteRow';
+import { SitesSkeleton } from '@/components/sites/SitesSkeleton';
 import { useOrganisation } from '@/hooks/use-organisation';
 import { useSites } from '@/hooks/use-sites';
 import type { ScreenProps } from '@/navigation/types';
@@ -33,6 +34,7 @@ export function SitesScreen({ navigation }: ScreenProps<'Sites'>) {
             onPress={() => navigation.navigate('SiteEditor', { siteId: site.id })}
           />
         )}
+        skeleton={<SitesSkeleton />}
         footer={
           isAtLimit && (
             <Banner
