@@ -2,9 +2,8 @@ import { createBlockEntry, deleteBlockEntry, listBlockEntries } from '@/api/bloc
 import type { BlockEntry, BlockEntryInput } from '@/api/schema.gen';
 import { matchesSearch } from '@/lib/matches-search';
 
-import { usePagedQuery } from './use-api-query';
-import { useIsOnline } from './use-connection';
 import { usePendingRows } from './use-pending-writes';
+import { useSearchableList } from './use-searchable-list';
 import { useSelectedSite } from './use-selected-site';
 import { useProfile } from './use-session';
 import { useQueuedWrite } from './use-write';
@@ -13,22 +12,15 @@ function isSearchMatch({ fullName, phone = '' }: BlockEntry, search: string): bo
   return matchesSearch(`${fullName} ${phone}`, search.replace(/[.,'()+-]/g, ' '));
 }
 
-/**
- * Returns the entries that match `search`, with queued ones. Offline it searches the cached list,
- * unless pages of it are missing: "No matches" could then clear someone who is blocked.
- */
+/** Returns the entries that match `search`, with queued ones. */
 export function useBlockEntries(search: string) {
-  const isOnline = useIsOnline();
-  const fullList = usePagedQuery('blocklist', listBlockEntries({}));
-  const isServerSearch = search !== '' && (isOnline || fullList.hasNextPage);
-  const query = usePagedQuery(
-    'blocklist',
-    listBlockEntries(isServerSearch ? { search } : {}),
-    isServerSearch ? { persistence: 'never', keepsPreviousData: true } : {},
-  );
+  const { query, isLocalSearch } = useSearchableList('blocklist', {
+    search,
+    buildRequest: (serverSearch) => listBlockEntries({ search: serverSearch }),
+  });
   const matchesEntry = (entry: BlockEntry) => isSearchMatch(entry, search);
   const { items: rows, unsavedRows } = usePendingRows('BlockEntry', query.items, matchesEntry);
-  return { query, items: isServerSearch ? rows : rows.filter(matchesEntry), unsavedRows };
+  return { query, items: isLocalSearch ? rows.filter(matchesEntry) : rows, unsavedRows };
 }
 
 export function useCreateBlockEntry() {
