@@ -71,6 +71,14 @@ func TestAttendanceOfVersion16ReadsTheSameAfterMigrating(t *testing.T) {
 	}
 }
 
+func TestSharedEmailOfVersion16IsRecorded(t *testing.T) {
+	pool := createSchedulesDatabase(t)
+
+	require.NoError(t, migrations.Apply(t.Context(), pool))
+
+	assert.Equal(t, "(desk@example.com)", dumpRows(t, pool, "(SELECT email_key FROM repeated_emails)"))
+}
+
 func TestGroupedFiguresHoldTheSameDaysAsListedFigures(t *testing.T) {
 	pool := createSchedulesDatabase(t)
 	require.NoError(t, migrations.Apply(t.Context(), pool))

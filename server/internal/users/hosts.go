@@ -162,7 +162,9 @@ func (s *Service) queryCandidates(ctx context.Context, orgID uuid.UUID, siteIDs 
 // listSharedEmails returns, in lower case, the addresses that several active people have.
 func (s *Service) listSharedEmails(ctx context.Context, orgID uuid.UUID) ([]string, error) {
 	var emails []string
-	err := s.queryPeopleWithEmail(ctx, orgID).Group("email_key").Having("count(*) > 1").Order("email_key").Pluck("email_key", &emails).Error
+	err := s.queryPeopleWithEmail(ctx, orgID).
+		Where("email_key = ANY(ARRAY(SELECT email_key FROM repeated_emails WHERE org_id = ?))", orgID).
+		Group("email_key").Having("count(*) > 1").Pluck("email_key", &emails).Error
 	if err != nil {
 		return nil, fmt.Errorf("list shared e-mail addresses org_id=%s: %w", orgID, err)
 	}

@@ -182,3 +182,20 @@ func TestCandidateCountAddsUpEverySite(t *testing.T) {
 
 	require.Equal(t, new(3), list.TotalCount)
 }
+
+func TestAddressIsSharedOnlyWhileSeveralActivePeopleHaveIt(t *testing.T) {
+	org := servertest.NewOrganisation(t)
+	org.CreatePerson(object{"email": "desk@example.com"})
+	otherID := org.CreatePerson()
+
+	for _, step := range []struct {
+		change        string
+		expectedCount int
+	}{
+		{"email = 'Desk@example.com'", 0}, {"active = false", 1}, {"active = true", 0}, {"email = 'own@example.com'", 2},
+	} {
+		org.ExecuteSQL("UPDATE people SET "+step.change+" WHERE id = ?", otherID)
+
+		require.Len(t, servertest.DecodeBody[api.HostCandidateList](org.Admin.Get("/host-candidates")).Items, step.expectedCount, step.change)
+	}
+}

@@ -23,6 +23,10 @@ FROM (VALUES
     ('former', 'tokyo', '2027-01-01'), ('returned', 'chicago', '2027-01-01')
 ) AS person (name, site, start_date);
 
+UPDATE people SET email = 'desk@example.com' WHERE full_name = 'regular';
+UPDATE people SET email = 'Desk@example.com' WHERE full_name = 'colleague';
+UPDATE people SET email = 'own@example.com' WHERE full_name IN ('new', 'former');
+
 INSERT INTO shift_assignments
 SELECT build_id(name), '(,)', build_id('day') FROM unnest(ARRAY['regular', 'colleague', 'new', 'moved', 'former', 'returned']) AS name;
 INSERT INTO shift_assignments VALUES
