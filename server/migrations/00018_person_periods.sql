@@ -1,4 +1,8 @@
 -- +goose Up
+-- A running instance must not write between the first fill of the derived tables and their triggers.
+LOCK TABLE people IN ACCESS EXCLUSIVE MODE;
+LOCK TABLE sites, past_attendance_settings, inactive_periods, shift_assignments IN SHARE ROW EXCLUSIVE MODE;
+
 CREATE INDEX inactive_periods_person_index ON inactive_periods (person_id);
 
 -- Divides all of each person's dates into periods in which the site, time zone, shift and employment
