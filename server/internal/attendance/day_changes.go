@@ -12,7 +12,7 @@ import (
 	"lintel/server/internal/rules"
 )
 
-// dayChanges collects the differences between computed and stored days.
+// dayChanges collects the computed days that can differ from the stored ones.
 type dayChanges struct {
 	// newPunchesByPerson count, although they are not stored yet.
 	newPunchesByPerson map[uuid.UUID][]punchRecord
@@ -48,11 +48,12 @@ func (c *dayChanges) addAffectedDays(person *personInputs, changedInterval, read
 	}
 	punchesByDate := person.assignRecords(records)
 	firstDate = sitetime.GetLater(firstDate, calendar.GetFirstOpenDate(punchesByDate, changedInterval.Start))
-	if firstDate.Before(person.FirstStoredDate) {
-		return false
+	var previousPunchesByDate map[time.Time][]rules.AssignedPunch
+	if c.hasOnlyNewPunches {
+		previousPunchesByDate = person.assignRecords(storedRecords)
 	}
 	for date := firstDate; !date.After(lastDate); date = date.Add(oneDay) {
-		c.addDay(person, date, punchesByDate[date])
+		c.addDay(person, date, punchesByDate[date], previousPunchesByDate[date])
 		for _, punch := range punchesByDate[date] {
 			if record := records[punch.SourceIndex]; record.Direction == rules.PunchAlternating {
 				c.isInByEventID[record.ID] = punch.Direction == rules.PunchIn
@@ -62,24 +63,22 @@ func (c *dayChanges) addAffectedDays(person *personInputs, changedInterval, read
 	return true
 }
 
-func (c *dayChanges) addDay(person *personInputs, date time.Time, punches []rules.AssignedPunch) {
-	stored, isStored := person.findStoredDay(date)
-	computed := storedDay{Date: date, SiteID: person.getSettings(date).SiteID}
-	switch {
-	case len(punches) > 0:
-		computed.AttendanceDay = rules.ComputeAttendanceDay(person.getSchedule(date), punches)
-		if computed.SiteID == stored.SiteID && computed.Equal(stored.AttendanceDay) {
-			return
-		}
-		c.upserts = append(c.upserts, personDay{person.PersonID, computed})
-	case isStored:
-		c.deletions = append(c.deletions, personDay{person.PersonID, computed})
-	default:
+// addDay knows the stored day only with hasOnlyNewPunches: it is then the day of previousPunches.
+func (c *dayChanges) addDay(person *personInputs, date time.Time, punches, previousPunches []rules.AssignedPunch) {
+	if c.hasOnlyNewPunches && slices.Equal(punches, previousPunches) {
 		return
 	}
-	update := live.Update{OrgID: person.OrgID, SiteID: computed.SiteID, PersonID: person.PersonID, Topic: api.LiveTopicAttendance}
+	schedule := person.getSchedule(date)
+	day := personDay{PersonID: person.PersonID, Date: date, SiteID: person.getSettings(date).SiteID}
+	if len(punches) > 0 {
+		day.AttendanceDay = rules.ComputeAttendanceDay(schedule, punches)
+		c.upserts = append(c.upserts, day)
+	} else {
+		c.deletions = append(c.deletions, day)
+	}
+	update := live.Update{OrgID: person.OrgID, SiteID: day.SiteID, PersonID: person.PersonID, Topic: api.LiveTopicAttendance}
 	c.updates = append(c.updates, update)
-	if computed.OvertimeMin != stored.OvertimeMin {
+	if !c.hasOnlyNewPunches || day.OvertimeMin != rules.ComputeAttendanceDay(schedule, previousPunches).OvertimeMin {
 		update.Topic = api.LiveTopicApprovals
 		c.updates = append(c.updates, update)
 	}

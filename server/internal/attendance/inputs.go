@@ -54,13 +54,7 @@ type punchRecord struct {
 	ReplacedEventID uuid.UUID
 }
 
-type storedDay struct {
-	Date   time.Time
-	SiteID uuid.UUID
-	rules.AttendanceDay
-}
-
-// personInputs is one document of the SQL function read_attendance_inputs.
+// personInputs is one document of the SQL function read_person_inputs.
 type personInputs struct {
 	PersonID uuid.UUID
 	OrgID    uuid.UUID
@@ -81,9 +75,6 @@ type personInputs struct {
 	EventUnixMicros []int64
 	EventDirections []rules.PunchDirection
 	Corrections     []punchRecord
-	// StoredDays has no day before FirstStoredDate.
-	StoredDays      []storedDay
-	FirstStoredDate time.Time
 }
 
 func (s *Service) readInputs(ctx context.Context, intervals map[uuid.UUID]rules.Interval) ([]personInputs, error) {
@@ -93,7 +84,7 @@ func (s *Service) readInputs(ctx context.Context, intervals map[uuid.UUID]rules.
 		personIDs, starts, ends = append(personIDs, personID), append(starts, interval.Start), append(ends, interval.End)
 	}
 	var documents []string
-	err := s.DB.WithContext(ctx).Raw("SELECT read_attendance_inputs(?, ?, ?)",
+	err := s.DB.WithContext(ctx).Raw("SELECT read_person_inputs(?, ?, ?)",
 		database.NewArray(personIDs), database.NewArray(starts), database.NewArray(ends)).Scan(&documents).Error
 	if err != nil {
 		return nil, fmt.Errorf("read attendance inputs person_count=%d: %w", len(personIDs), err)
@@ -177,13 +168,4 @@ func (p *personInputs) isReplaced(event punchRecord) bool {
 	return slices.ContainsFunc(p.Corrections, func(correction punchRecord) bool {
 		return correction.ReplacedEventID == event.ID
 	})
-}
-
-func (p *personInputs) findStoredDay(date time.Time) (storedDay, bool) {
-	for _, day := range p.StoredDays {
-		if day.Date.Equal(date) {
-			return day, true
-		}
-	}
-	return storedDay{}, false
 }

@@ -26,7 +26,7 @@ type NewPunch struct {
 	EventID   uuid.UUID
 	Direction rules.PunchDirection
 	// InputsJSON is optional, and saves a lone punch its read. It is what the SQL function
-	// read_attendance_inputs returns for GetNewPunchInterval of At, once the person is locked.
+	// read_person_inputs returns for GetNewPunchInterval of At, once the person is locked.
 	InputsJSON string
 }
 

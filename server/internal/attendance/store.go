@@ -2,10 +2,12 @@ package attendance
 
 import (
 	"context"
+	"time"
 
 	"github.com/google/uuid"
 
 	"lintel/server/internal/platform/database"
+	"lintel/server/internal/rules"
 )
 
 const upsertDaysStatement = `
@@ -25,17 +27,30 @@ const upsertDaysStatement = `
 		approved_overtime_min = CASE WHEN stored.overtime_min = excluded.overtime_min
 			THEN stored.approved_overtime_min ELSE 0 END`
 
+// differsFromStoredClause keeps a recompute from rewriting the days that it does not change.
+const differsFromStoredClause = `
+	WHERE (stored.site_id, stored.first_in, stored.last_out, stored.worked_min, stored.late_min, stored.early_min,
+			stored.overtime_min, stored.incomplete_at, stored.leave_days, stored.has_punches_during_leave)
+		IS DISTINCT FROM (excluded.site_id, excluded.first_in, excluded.last_out, excluded.worked_min, excluded.late_min,
+			excluded.early_min, excluded.overtime_min, excluded.incomplete_at, excluded.leave_days, excluded.has_punches_during_leave)`
+
 const deleteDaysStatement = `
 	DELETE FROM attendance_days USING json_to_recordset(?::json) AS day ("PersonID" uuid, "Date" date)
 	WHERE person_id = "PersonID" AND date = "Date"`
 
 type personDay struct {
 	PersonID uuid.UUID
-	storedDay
+	Date     time.Time
+	SiteID   uuid.UUID
+	rules.AttendanceDay
 }
 
 func (c *dayChanges) buildWrites() []database.Write {
-	writes := database.AppendWrite(nil, upsertDaysStatement, c.upserts)
+	upsertStatement := upsertDaysStatement
+	if !c.hasOnlyNewPunches {
+		upsertStatement += differsFromStoredClause
+	}
+	writes := database.AppendWrite(nil, upsertStatement, c.upserts)
 	return database.AppendWrite(writes, deleteDaysStatement, c.deletions)
 }
 

@@ -78,7 +78,7 @@ const eventContextQuery = `
 		(SELECT true FROM access_group_doors
 			WHERE access_group_id = person.access_group_id AND door_id = event.door_id) AS is_door_in_group,
 		CASE WHEN inputs_from IS NOT NULL AND is_perimeter AND person.id IS NOT NULL THEN
-			(SELECT read_attendance_inputs(ARRAY[person.id], ARRAY[inputs_from], ARRAY[inputs_to]))
+			(SELECT read_person_inputs(ARRAY[person.id], ARRAY[inputs_from], ARRAY[inputs_to]))
 		END AS attendance_inputs_json
 	FROM (
 		SELECT batch_index, event_index, gateway.site_id IS NOT NULL AS is_key_valid,

@@ -39,7 +39,7 @@ type rowTests struct {
 var (
 	// OFFSET 0 makes the subquery an index lookup for each person.
 	testsByLookup = rowTests{hasRow: "EXISTS (? OFFSET 0)", lacksRow: "NOT EXISTS (? OFFSET 0)"}
-	// With only IDs to compare, PostgreSQL merges two indexes, which is twice as fast as hashing one table.
+	// The subquery compares only IDs, so the join handles narrow rows.
 	testsByJoin = rowTests{hasRow: "EXISTS (?)", lacksRow: "id IN (SELECT id FROM people WHERE NOT EXISTS (?) OFFSET 0)"}
 )
 

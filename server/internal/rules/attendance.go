@@ -26,16 +26,6 @@ type AttendanceDay struct {
 	HasPunchesDuringLeave bool
 }
 
-// Equal reports whether both days have the same figures and instants.
-func (d AttendanceDay) Equal(other AttendanceDay) bool {
-	return d.convertToUTC() == other.convertToUTC()
-}
-
-func (d AttendanceDay) convertToUTC() AttendanceDay {
-	d.FirstIn, d.LastOut, d.IncompleteAt = d.FirstIn.UTC(), d.LastOut.UTC(), d.IncompleteAt.UTC()
-	return d
-}
-
 // ComputeAttendanceDay returns the figures of one day from its punches, which are in time order.
 func ComputeAttendanceDay(schedule DaySchedule, punches []AssignedPunch) AttendanceDay {
 	summary := summarisePunches(punches)
