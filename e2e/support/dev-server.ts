@@ -18,8 +18,9 @@ export class DevServer extends ApiCaller {
 
   /** The clock keeps running from `timestamp`, and the jobs that are then due have run. */
   async setTime(timestamp: string): Promise<void> {
-    await this.put('/dev/clock', { now: timestamp });
+    // Timed before the request: the server sets its clock first, and answers only after the jobs.
     this.clockOffsetMs = Date.parse(timestamp) - Date.now();
+    await this.put('/dev/clock', { now: timestamp });
   }
 
   getTime(): Date {
