@@ -38,9 +38,9 @@ func (s *testServer) createOrganisationRows() rowSet {
 	r := rowSet{testServer: s, org: *org, ids: map[rowName]string{"emptySite": org.SiteID.String()}}
 	r.callers = map[string]servertest.Client{api.AccessPublic: s.NewClient(""), "admin": org.Admin}
 
-	sharedEmail := object{"email": buildEmail("example.com")}
-	org.CreatePerson(object{"site_id": org.CreateSite(object{"name": "Head office"})}, sharedEmail)
-	org.CreatePerson(sharedEmail)
+	personWithSharedEmail := object{"site_id": org.CreateSite(object{"name": "Head office"}), "email": buildEmail("example.com")}
+	org.CreatePerson(personWithSharedEmail)
+	org.CreatePerson(personWithSharedEmail)
 	r.sendRequest(org.Admin, http.MethodPut, "/policy", object{"workedTimeMethod": "pairs", "version": 1})
 	r.createRow("shifts", "/shifts", object{"name": "Day", "start": "09:00", "end": "17:00", "weekOff": []int{0, 6}})
 	r.createRow("unusedShift", "/shifts", object{"name": "Night", "start": "22:00", "end": "06:00"})
