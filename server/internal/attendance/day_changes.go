@@ -31,26 +31,27 @@ func newDayChanges() *dayChanges {
 
 // addAffectedDays adds nothing and reports false when the days need more than the interval that was read.
 func (c *dayChanges) addAffectedDays(person *personInputs, changedInterval, readInterval rules.Interval) bool {
-	calendar := rules.Calendar(person.getSchedule)
+	calendar := rules.NewCalendar(person.getSchedule)
 	storedRecords := person.listCountedRecords()
 	records := slices.Concat(storedRecords, c.newPunchesByPerson[person.PersonID])
+	storedPunches, punches := toPunches(storedRecords), toPunches(records)
 
 	firstDate, lastDate := calendar.GetAffectedDates(changedInterval)
 	requiredInterval := calendar.GetInputInterval(firstDate, lastDate)
 	// A day that is independent both without and with the new punches leaves the earlier days as they are.
 	if date := calendar.GetAttendanceDate(changedInterval.Start); c.hasOnlyNewPunches &&
-		calendar.IsIndependentOfEarlierDays(date, toPunches(storedRecords)) &&
-		calendar.IsIndependentOfEarlierDays(date, toPunches(records)) {
+		calendar.IsIndependentOfEarlierDays(date, storedPunches) &&
+		calendar.IsIndependentOfEarlierDays(date, punches) {
 		firstDate, requiredInterval.Start = date, calendar.GetIndependentInputStart(date)
 	}
 	if requiredInterval.Start.Before(readInterval.Start) || requiredInterval.End.After(readInterval.End) {
 		return false
 	}
-	punchesByDate := person.assignRecords(records)
+	punchesByDate := rules.AssignPunches(calendar, punches)
 	firstDate = sitetime.GetLater(firstDate, calendar.GetFirstOpenDate(punchesByDate, changedInterval.Start))
 	var previousPunchesByDate map[time.Time][]rules.AssignedPunch
 	if c.hasOnlyNewPunches {
-		previousPunchesByDate = person.assignRecords(storedRecords)
+		previousPunchesByDate = rules.AssignPunches(calendar, storedPunches)
 	}
 	for date := firstDate; !date.After(lastDate); date = date.Add(oneDay) {
 		c.addDay(person, date, punchesByDate[date], previousPunchesByDate[date])

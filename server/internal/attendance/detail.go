@@ -17,24 +17,23 @@ import (
 
 // GetDayDetail returns one day with the schedule and the punches that its figures come from.
 func (s *Service) GetDayDetail(ctx context.Context, user identity.User, personID uuid.UUID, date time.Time) (detail api.AttendanceDayDetail, err error) {
-	query, err := s.queryDays(ctx, fullDays, user, Selection{From: date, To: date, PersonID: &personID})
+	days, err := s.resolveSelection(ctx, user, Selection{From: date, To: date, PersonID: &personID})
 	if err != nil {
 		return detail, err
 	}
 	var rows []dayRow
-	if err := query.Select(dayColumns).Scan(&rows).Error; err != nil {
+	if err := s.querySource(ctx, fullDays, days).Select(dayColumns).Scan(&rows).Error; err != nil {
 		return detail, fmt.Errorf("read attendance day person_id=%s: %w", personID, err)
 	}
 	if len(rows) == 0 {
 		return detail, apperror.NewNotFound("attendance day")
 	}
-	const margin = 3 * inputMargin
-	people, err := s.readInputs(ctx, map[uuid.UUID]rules.Interval{personID: {Start: date.Add(-margin), End: date.Add(margin)}})
+	person, err := s.readDayInputs(ctx, personID, date)
 	if err != nil {
 		return detail, err
 	}
-	detail = describeSchedule(people[0].getSchedule, date)
-	detail.Punches = listDayPunches(&people[0], date)
+	detail = describeSchedule(rules.NewCalendar(person.getSchedule), date)
+	detail.Punches = listDayPunches(person, date)
 	if detail.Day, err = toAttendanceDay(rows[0]); err != nil {
 		return detail, err
 	}
@@ -45,7 +44,7 @@ func (s *Service) GetDayDetail(ctx context.Context, user identity.User, personID
 }
 
 func describeSchedule(calendar rules.Calendar, date time.Time) api.AttendanceDayDetail {
-	schedule, dayInterval := calendar(date), calendar.GetDayInterval(date)
+	schedule, dayInterval := calendar.GetSchedule(date), calendar.GetDayInterval(date)
 	detail := api.AttendanceDayDetail{
 		DayStart:         dayInterval.Start.In(schedule.Location),
 		DayEnd:           dayInterval.End.In(schedule.Location),
@@ -65,10 +64,11 @@ func describeSchedule(calendar rules.Calendar, date time.Time) api.AttendanceDay
 
 // listDayPunches returns date's punches in time order, including those that the figures ignore.
 func listDayPunches(person *personInputs, date time.Time) []api.AttendancePunch {
-	location := person.getSchedule(date).Location
+	calendar := rules.NewCalendar(person.getSchedule)
+	location := calendar.GetSchedule(date).Location
 	records := person.listCountedRecords()
 	var items []api.AttendancePunch
-	for _, punch := range person.assignRecords(records)[date] {
+	for _, punch := range rules.AssignPunches(calendar, toPunches(records))[date] {
 		item := toAttendancePunch(records[punch.SourceIndex], punch.Direction, location)
 		if punch.IsRepeat {
 			item.IgnoredReason = new(api.AttendancePunchIgnoredReasonRepeat)
@@ -77,7 +77,7 @@ func listDayPunches(person *personInputs, date time.Time) []api.AttendancePunch 
 	}
 	// A corrected event is listed on the day that it belonged to before any correction.
 	events := person.listEvents()
-	for _, punch := range person.assignRecords(events)[date] {
+	for _, punch := range rules.AssignPunches(calendar, toPunches(events))[date] {
 		if event := events[punch.SourceIndex]; person.isReplaced(event) {
 			item := toAttendancePunch(event, punch.Direction, location)
 			item.IgnoredReason = new(api.AttendancePunchIgnoredReasonCorrected)

@@ -114,7 +114,7 @@ func (p *personInputs) getSettings(date time.Time) settings {
 	return p.settings
 }
 
-// getSchedule is the person's rules.Calendar.
+// getSchedule is the person's rules.ScheduleFunc.
 func (p *personInputs) getSchedule(date time.Time) rules.DaySchedule {
 	settings := p.getSettings(date)
 	schedule := rules.DaySchedule{
@@ -149,10 +149,6 @@ func (p *personInputs) listCountedRecords() []punchRecord {
 	return slices.DeleteFunc(append(p.listEvents(), p.Corrections...), func(record punchRecord) bool {
 		return record.At.IsZero() || p.isReplaced(record)
 	})
-}
-
-func (p *personInputs) assignRecords(records []punchRecord) map[time.Time][]rules.AssignedPunch {
-	return rules.AssignPunches(p.getSchedule, toPunches(records))
 }
 
 // toPunches sets each SourceIndex to the index in records.

@@ -19,15 +19,23 @@ type PunchHistory struct {
 
 // ReadPunchHistory returns all that the rules need to compute an existing person's day on date.
 func (s *Service) ReadPunchHistory(ctx context.Context, personID uuid.UUID, date time.Time) (PunchHistory, error) {
-	const margin = 3 * inputMargin
-	people, err := s.readInputs(ctx, map[uuid.UUID]rules.Interval{personID: {Start: date.Add(-margin), End: date.Add(margin)}})
+	person, err := s.readDayInputs(ctx, personID, date)
 	if err != nil {
 		return PunchHistory{}, err
 	}
-	records := people[0].listCountedRecords()
-	history := PunchHistory{Calendar: people[0].getSchedule, Punches: toPunches(records)}
+	records := person.listCountedRecords()
+	history := PunchHistory{Calendar: rules.NewCalendar(person.getSchedule), Punches: toPunches(records)}
 	for _, record := range records {
 		history.SourceIDs = append(history.SourceIDs, record.ID)
 	}
 	return history, nil
+}
+
+func (s *Service) readDayInputs(ctx context.Context, personID uuid.UUID, date time.Time) (*personInputs, error) {
+	const margin = 3 * inputMargin
+	people, err := s.readInputs(ctx, map[uuid.UUID]rules.Interval{personID: {Start: date.Add(-margin), End: date.Add(margin)}})
+	if err != nil {
+		return nil, err
+	}
+	return &people[0], nil
 }

@@ -94,15 +94,6 @@ func (s *Service) resolveSelection(ctx context.Context, user identity.User, sele
 	return days, nil
 }
 
-// queryDays selects the rows of source that selection asks for and user may read.
-func (s *Service) queryDays(ctx context.Context, source daySource, user identity.User, selection Selection) (*gorm.DB, error) {
-	days, err := s.resolveSelection(ctx, user, selection)
-	if err != nil {
-		return nil, err
-	}
-	return s.querySource(ctx, source, days), nil
-}
-
 // querySource selects the rows of source for days.
 func (s *Service) querySource(ctx context.Context, source daySource, days readableDays) *gorm.DB {
 	query := s.DB.WithContext(ctx).Table(string(source), database.NewArray(days.siteIDs), days.from, days.to, days.readAt)

@@ -85,7 +85,7 @@ func (d day) buildEffect(row correction, refusal *apperror.Error) api.Correction
 }
 
 func (d day) computeFigures(punches []rules.Punch) api.CorrectionFigures {
-	schedule := d.Calendar(d.date)
+	schedule := d.Calendar.GetSchedule(d.date)
 	computed := rules.ComputeAttendanceDay(schedule, d.assignPunches(punches))
 	figures := api.CorrectionFigures{
 		WorkedMin: computed.WorkedMin, LateMin: computed.LateMin, EarlyMin: computed.EarlyMin, OvertimeMin: computed.OvertimeMin,

@@ -47,7 +47,7 @@ type weekOffPeriod struct {
 	Mask  int
 }
 
-// getSchedule is a rules.Calendar.
+// getSchedule is a rules.ScheduleFunc.
 func (d daysOff) getSchedule(date time.Time) rules.DaySchedule {
 	var shift rules.Shift
 	for _, period := range d.WeekOffs {

@@ -20,9 +20,9 @@ func drawCalendar(t *rapid.T, location *time.Location) rules.Calendar {
 		return rules.Shift{StartMinute: 60 * hour.Draw(t, "startHour"), EndMinute: 60*hour.Draw(t, "endHour") + 30}
 	}), true)
 	rota := rapid.SliceOfN(shift, 1, 4).Draw(t, "rota")
-	return func(date time.Time) rules.DaySchedule {
+	return rules.NewCalendar(func(date time.Time) rules.DaySchedule {
 		return rules.DaySchedule{Date: date, Location: location, Shift: rota[date.YearDay()%len(rota)]}
-	}
+	})
 }
 
 func drawPunchHistory(t *rapid.T, at time.Time) []rules.Punch {

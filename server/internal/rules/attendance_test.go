@@ -54,10 +54,10 @@ func parsePunches(t *testing.T, list string) (punches []rules.Punch) {
 
 // buildCalendar repeats schedule on every date, in Chicago.
 func buildCalendar(t *testing.T, schedule rules.DaySchedule) rules.Calendar {
-	return func(date time.Time) rules.DaySchedule {
+	return rules.NewCalendar(func(date time.Time) rules.DaySchedule {
 		schedule.Date, schedule.Location = date, loadZone(t, "America/Chicago")
 		return schedule
-	}
+	})
 }
 
 func computeDay(t *testing.T, schedule rules.DaySchedule, monthDay, punchList string) rules.AttendanceDay {
@@ -65,7 +65,7 @@ func computeDay(t *testing.T, schedule rules.DaySchedule, monthDay, punchList st
 	calendar, date := buildCalendar(t, schedule), parseMonthDay(t, monthDay)
 	punches := rules.AssignPunches(calendar, parsePunches(t, punchList))[date]
 	require.NotEmpty(t, punches)
-	return rules.ComputeAttendanceDay(calendar(date), punches)
+	return rules.ComputeAttendanceDay(calendar.GetSchedule(date), punches)
 }
 
 func TestAttendanceMinutes(t *testing.T) {

@@ -12,7 +12,7 @@ func ResolveCorrectedPunch(
 	calendar Calendar, punches []Punch, date time.Time, minuteOfDay int, direction PunchDirection,
 ) (Punch, bool) {
 	for _, dayOffset := range []int{1, 0, -1} {
-		at := ResolveWallClock(date.AddDate(0, 0, dayOffset), minuteOfDay, calendar(date).Location)
+		at := ResolveWallClock(date.AddDate(0, 0, dayOffset), minuteOfDay, calendar.GetSchedule(date).Location)
 		if punch := (Punch{At: at, Direction: direction}); JoinsAttendanceDay(calendar, punches, date, punch) {
 			return punch, true
 		}

@@ -16,7 +16,7 @@ import (
 
 func TestFirstPunchDecidesWhetherDayIsIndependent(t *testing.T) {
 	date := parseMonthDay(t, "03-02")
-	calendar := rules.Calendar(func(date time.Time) rules.DaySchedule { return rules.DaySchedule{Date: date, Location: time.UTC} })
+	calendar := rules.NewCalendar(func(date time.Time) rules.DaySchedule { return rules.DaySchedule{Date: date, Location: time.UTC} })
 	isIndependent := func(direction rules.PunchDirection, sinceMidnight time.Duration) bool {
 		return calendar.IsIndependentOfEarlierDays(date, []rules.Punch{
 			{At: date.Add(-time.Minute), Direction: rules.PunchIn},

@@ -27,10 +27,10 @@ func (d LeaveDays) Sum() (total float64) {
 
 // CountLeaveDays returns the days that period takes from each year's quota. Week-offs and holidays
 // take none.
-func CountLeaveDays(calendar Calendar, period LeavePeriod) LeaveDays {
+func CountLeaveDays(getSchedule ScheduleFunc, period LeavePeriod) LeaveDays {
 	daysByYear := LeaveDays{}
 	for date := period.From; !date.After(period.To); date = date.Add(dateStep) {
-		schedule := calendar(date)
+		schedule := getSchedule(date)
 		schedule.Leave = period.Coverage
 		if days := schedule.countLeaveDays(); days > 0 {
 			daysByYear[date.Year()] += days

@@ -74,11 +74,11 @@ func TestDayBoundaryAtShiftChange(t *testing.T) {
 	for _, testCase := range cases {
 		t.Run(testCase.name, func(t *testing.T) {
 			changeDate := parseMonthDay(t, "03-02")
-			calendar := rules.Calendar(func(date time.Time) rules.DaySchedule {
+			calendar := rules.NewCalendar(func(date time.Time) rules.DaySchedule {
 				if date.Before(changeDate) {
-					return buildCalendar(t, rules.DaySchedule{Shift: testCase.before})(date)
+					return buildCalendar(t, rules.DaySchedule{Shift: testCase.before}).GetSchedule(date)
 				}
-				return buildCalendar(t, rules.DaySchedule{Shift: testCase.after})(date)
+				return buildCalendar(t, rules.DaySchedule{Shift: testCase.after}).GetSchedule(date)
 			})
 
 			assert.Equal(t, parsePunchTime(t, testCase.expectedStart), calendar.GetDayInterval(changeDate).Start)

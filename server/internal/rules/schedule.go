@@ -101,38 +101,6 @@ func (d DaySchedule) getShiftEnd() time.Time {
 	return ResolveWallClock(d.Date, endMinute, d.Location)
 }
 
-// Calendar returns one person's schedule for a date.
-type Calendar func(date time.Time) DaySchedule
-
-// GetDayInterval returns the time that belongs to the attendance day of date.
-func (c Calendar) GetDayInterval(date time.Time) Interval {
-	return Interval{Start: c.getDayEnd(date.Add(-dateStep)), End: c.getDayEnd(date)}
-}
-
-// GetAttendanceDate returns the date whose day interval contains instant.
-func (c Calendar) GetAttendanceDate(instant time.Time) time.Time {
-	// A day ends less than 3 days after its date starts in UTC, whatever its zone and shift.
-	date := instant.UTC().Truncate(dateStep).Add(-2 * dateStep)
-	for !instant.Before(c.getDayEnd(date)) {
-		date = date.Add(dateStep)
-	}
-	return date
-}
-
-// getDayEnd returns the middle of the off-duty interval that follows date's shift. A change to a
-// later shift does not move it, so a day never takes punches from the date of the change.
-func (c Calendar) getDayEnd(date time.Time) time.Time {
-	schedule, nextDate := c(date), date.Add(dateStep)
-	if schedule.Shift == nil {
-		return ResolveWallClock(nextDate, 0, schedule.Location)
-	}
-	nextStart := ResolveWallClock(nextDate, schedule.Shift.StartMinute, schedule.Location)
-	if next := c(nextDate); next.Shift != nil && next.getShiftStart().Before(nextStart) {
-		nextStart = next.getShiftStart()
-	}
-	return Interval{Start: schedule.getShiftEnd(), End: nextStart}.getMidpoint()
-}
-
 // ResolveWallClock returns the instant at which location's clocks show minuteOfDay on date. A time
 // that occurs twice is the first, and a skipped time moves forward with the clocks; time.Date
 // leaves both cases unspecified.
