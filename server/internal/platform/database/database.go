@@ -67,7 +67,7 @@ func Open(ctx context.Context, cfg config.Database) (*DB, error) {
 		return nil, err
 	}
 	priorityConfig := connConfig.Copy()
-	maps.Copy(priorityConfig.RuntimeParams, priorityPlannerSettings)
+	maps.Copy(priorityConfig.RuntimeParams, IndexLookupSettings)
 	priorityConfig.RuntimeParams["idle_in_transaction_session_timeout"] = priorityIdleTimeout
 	priority, err := openPool(priorityConfig, cfg.MaxPriorityConnections)
 	if err != nil {
