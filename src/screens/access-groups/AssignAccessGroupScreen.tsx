@@ -1,8 +1,9 @@
-import { array, object, string } from 'yup';
+import { object, string } from 'yup';
 
 import type { PersonSummary } from '@/api/schema.gen';
 import { AccessGroupField } from '@/components/access-groups/AccessGroupField';
 import { showWriteToast } from '@/components/offline/write-toasts';
+import { assigneesSchema } from '@/components/people/assignees-schema';
 import { PeopleField } from '@/components/people/PeopleField';
 import { FormScreen } from '@/components/shared';
 import { useAssignAccessGroup } from '@/hooks/use-person-writes';
@@ -17,7 +18,7 @@ interface AssignmentValues {
 const PEOPLE_WITHOUT_A_GROUP = { active: true, hasAccessGroup: false };
 
 const assignmentSchema = object({
-  people: array().min(1, 'Choose at least one person.').max(5000, 'Choose at most 5,000 people.'),
+  people: assigneesSchema,
   accessGroupId: string().required('Choose an access group.'),
 });
 

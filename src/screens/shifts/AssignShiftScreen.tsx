@@ -1,7 +1,8 @@
-import { array, object, string } from 'yup';
+import { object, string } from 'yup';
 
 import type { PersonSummary } from '@/api/schema.gen';
 import { showWriteToast } from '@/components/offline/write-toasts';
+import { assigneesSchema } from '@/components/people/assignees-schema';
 import { PeopleField } from '@/components/people/PeopleField';
 import { Avatar, FormScreen, IconBadge, ListRow, SwitchField } from '@/components/shared';
 import { EffectiveDateField } from '@/components/shifts/EffectiveDateField';
@@ -20,7 +21,7 @@ interface AssignmentValues {
 }
 
 const assignmentSchema = object({
-  people: array().min(1, 'Choose at least one person.').max(5000, 'Choose at most 5,000 people.'),
+  people: assigneesSchema,
   shiftId: string()
     .nullable()
     .when('hasNoShift', { is: false, then: (shiftId) => shiftId.required('Choose a shift.') }),
