@@ -32,8 +32,9 @@ func (s *Service) GetDayDetail(ctx context.Context, user identity.User, personID
 	if err != nil {
 		return detail, err
 	}
-	detail = describeSchedule(rules.NewCalendar(person.getSchedule), date)
-	detail.Punches = listDayPunches(person, date)
+	calendar := rules.NewCalendar(person.getSchedule)
+	detail = describeSchedule(calendar, date)
+	detail.Punches = listDayPunches(person, calendar, date)
 	if detail.Day, err = toAttendanceDay(rows[0]); err != nil {
 		return detail, err
 	}
@@ -63,8 +64,7 @@ func describeSchedule(calendar rules.Calendar, date time.Time) api.AttendanceDay
 }
 
 // listDayPunches returns date's punches in time order, including those that the figures ignore.
-func listDayPunches(person *personInputs, date time.Time) []api.AttendancePunch {
-	calendar := rules.NewCalendar(person.getSchedule)
+func listDayPunches(person *personInputs, calendar rules.Calendar, date time.Time) []api.AttendancePunch {
 	location := calendar.GetSchedule(date).Location
 	records := person.listCountedRecords()
 	var items []api.AttendancePunch
